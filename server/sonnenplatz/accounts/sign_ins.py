@@ -1,0 +1,73 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager
+
+from sonnenplatz.accounts.models import SignIn, User
+from sonnenplatz.accounts.schemas import TokenPair
+from sonnenplatz.accounts.tokens import TOKEN_LIFETIMES, TokenKind, decode_token, encode_token_pair
+from sonnenplatz.clock import get_current_time
+from sonnenplatz.config import Settings
+from sonnenplatz.errors import UnauthorizedError
+
+SIGN_IN_LIFETIME = TOKEN_LIFETIMES[TokenKind.REFRESH]
+
+
+async def create_sign_in(session: AsyncSession, settings: Settings, *, user: User) -> TokenPair:
+    sign_in = SignIn(user_id=user.id, expires_at=get_current_time() + SIGN_IN_LIFETIME)
+    session.add(sign_in)
+    await session.flush()
+    return encode_token_pair(settings, sign_in)
+
+
+async def authenticate_access_token(
+    session: AsyncSession, settings: Settings, *, access_token: str
+) -> SignIn:
+    """Return the sign-in of `access_token` with its user, in one query."""
+    claims = decode_token(settings, access_token, TokenKind.ACCESS)
+    sign_in = await session.scalar(select_valid_sign_in(claims.sign_in_id))
+    if sign_in is None:
+        raise UnauthorizedError(f"Sign-in {claims.sign_in_id} is revoked")
+    return sign_in
+
+
+async def refresh_sign_in(
+    session: AsyncSession, settings: Settings, *, refresh_token: str
+) -> TokenPair | None:
+    """Rotate `refresh_token`, or return None if its sign-in is revoked.
+
+    A token stays valid until its successor is used, so a refresh whose response was lost can be
+    retried. Any older token must be a copy, and revokes the sign-in.
+    """
+    claims = decode_token(settings, refresh_token, TokenKind.REFRESH)
+    sign_in = await session.scalar(
+        select_valid_sign_in(claims.sign_in_id).with_for_update(of=SignIn)
+    )
+    if sign_in is None:
+        return None
+    if claims.refresh_count < sign_in.refresh_count - 1:
+        await revoke_sign_ins(session, SignIn.id == sign_in.id)
+        return None
+    sign_in.refresh_count = claims.refresh_count + 1
+    sign_in.expires_at = get_current_time() + SIGN_IN_LIFETIME
+    return encode_token_pair(settings, sign_in)
+
+
+async def end_sign_in(session: AsyncSession, settings: Settings, *, refresh_token: str) -> None:
+    claims = decode_token(settings, refresh_token, TokenKind.REFRESH)
+    await revoke_sign_ins(session, SignIn.id == claims.sign_in_id)
+
+
+async def revoke_sign_ins(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    """End the sign-ins that match `condition`. No other function deletes a sign-in."""
+    await session.execute(delete(SignIn).where(condition))
+
+
+def select_valid_sign_in(sign_in_id: UUID) -> Select[SignIn]:
+    return (
+        select(SignIn)
+        .join(SignIn.user)
+        .options(contains_eager(SignIn.user))
+        .where(SignIn.id == sign_in_id, User.suspended_at.is_(None), User.deleted_at.is_(None))
+    )

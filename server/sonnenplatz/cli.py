@@ -1,0 +1,67 @@
+import asyncio
+import json
+from pathlib import Path
+from typing import Annotated, Any
+
+import typer
+import uvicorn
+
+from sonnenplatz.config import Settings
+from sonnenplatz.migrations import upgrade_database
+from sonnenplatz.openapi import build_openapi_document
+from sonnenplatz.product_data import load_product_data
+from sonnenplatz.worker import create_worker
+
+UVICORN_OPTIONS: dict[str, Any] = {
+    # These two cut the memory of an open socket from 145 KB to about 40 KB.
+    "ws": "websockets-sansio",
+    "ws_per_message_deflate": False,
+    # The URLs of mail links and shared pages contain tokens.
+    "access_log": False,
+}
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+@cli.command("migrate")
+def run_migrations() -> None:
+    """Upgrade the database to the newest schema."""
+    upgrade_database(Settings().database_url)
+
+
+@cli.command("load-product-data")
+def run_product_data_load() -> None:
+    """Load the bundled postcodes and species. Safe to repeat."""
+    asyncio.run(load_product_data(Settings()))
+
+
+@cli.command("export-openapi")
+def export_openapi(output_file: Annotated[Path, typer.Argument()] = Path("openapi.json")) -> None:
+    """Write the OpenAPI document. Needs no database and no settings."""
+    document = json.dumps(build_openapi_document(), indent=2, ensure_ascii=False)
+    output_file.write_text(f"{document}\n", encoding="utf-8")
+
+
+@cli.command("serve")
+def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+    """Run the API."""
+    uvicorn.run(
+        "sonnenplatz.main:create_app_from_environment",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        **UVICORN_OPTIONS,
+    )
+
+
+@cli.command("worker")
+def run_worker(concurrency: int = 2) -> None:
+    """Run background tasks."""
+    create_worker(Settings()).start(["worker", f"--concurrency={concurrency}", "--loglevel=INFO"])
+
+
+@cli.command("scheduler")
+def run_scheduler() -> None:
+    """Enqueue the periodic tasks. Run one scheduler per deployment."""
+    create_worker(Settings()).start(["beat", "--loglevel=INFO"])

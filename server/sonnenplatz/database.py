@@ -1,0 +1,87 @@
+import logging
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from fastapi import Depends
+from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
+
+from sonnenplatz.clock import get_current_time
+from sonnenplatz.resources import Resources, ResourcesDependency
+
+logger = logging.getLogger(__name__)
+
+AfterCommitCallback = Callable[[Resources], Awaitable[object]]
+
+AFTER_COMMIT_CALLBACKS_KEY = "after_commit_callbacks"
+
+NAMING_CONVENTION = {
+    "pk": "pk_%(table_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "ck": "ck_%(table_name)s_%(constraint_name)s",
+}
+
+
+class Base(DeclarativeBase):
+    """Maps `str` to text, `datetime` to timestamptz and a `StrEnum` to varchar with a CHECK.
+
+    Declare every relationship with `lazy="raise"` and load it in the query that needs it.
+    """
+
+    registry = registry(
+        metadata=MetaData(naming_convention=NAMING_CONVENTION),
+        type_annotation_map={
+            str: Text(),
+            datetime: DateTime(timezone=True),
+            StrEnum: Enum(
+                StrEnum,
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+                values_callable=lambda members: [member.value for member in members],
+            ),
+        },
+    )
+
+
+class Entity(Base):
+    """A table with a random UUID primary key and a creation time. Both are set on flush."""
+
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+def register_after_commit_callback(session: AsyncSession, callback: AfterCommitCallback) -> None:
+    """Await `callback(resources)` after the commit of `session`. A rollback discards it."""
+    session.info.setdefault(AFTER_COMMIT_CALLBACKS_KEY, []).append(callback)
+
+
+@asynccontextmanager
+async def open_transaction(resources: Resources) -> AsyncIterator[AsyncSession]:
+    """Yield a session that commits when the block ends and rolls back when it raises."""
+    async with resources.session_factory.begin() as session:
+        yield session
+    for callback in session.info.get(AFTER_COMMIT_CALLBACKS_KEY, []):
+        try:
+            await callback(resources)
+        except Exception:
+            # The data is committed, so the caller must still see a success.
+            logger.exception("After-commit callback %r failed", callback)
+
+
+async def get_session(resources: ResourcesDependency) -> AsyncIterator[AsyncSession]:
+    async with open_transaction(resources) as session:
+        yield session
+
+
+# With the default scope, the commit would run after the response is sent.
+SessionDependency = Annotated[AsyncSession, Depends(get_session, scope="function")]

@@ -1,0 +1,33 @@
+from typing import Any
+
+from fastapi import FastAPI
+from pydantic import BaseModel
+from pydantic.json_schema import models_json_schema
+
+from sonnenplatz.errors import ApiError, ErrorResponse
+from sonnenplatz.routers import ROUTERS
+
+# Models that the app needs as types although no route uses them, such as socket events.
+EXTRA_MODELS: list[type[BaseModel]] = []
+
+
+def build_openapi_document() -> dict[str, Any]:
+    app = FastAPI(
+        title="Sonnenplatz",
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    document = app.openapi()
+    schemas = build_model_schemas(EXTRA_MODELS) | document["components"]["schemas"]
+    schemas["ErrorCode"]["enum"] = sorted(ApiError.classes_by_code)
+    document["components"]["schemas"] = dict(sorted(schemas.items()))
+    return document
+
+
+def build_model_schemas(models: list[type[BaseModel]]) -> dict[str, Any]:
+    _, schema = models_json_schema(
+        [(model, "serialization") for model in models], ref_template="#/components/schemas/{model}"
+    )
+    return dict(schema.get("$defs", {}))

@@ -1,0 +1,51 @@
+"""Rate limits in the notation of the `limits` package, such as "10/minute" or "5/15 minutes"."""
+
+import logging
+import math
+import time
+
+import limits
+from fastapi import Request, params
+from redis import RedisError
+
+from sonnenplatz.accounts.dependencies import CurrentUser
+from sonnenplatz.errors import RateLimitedError
+from sonnenplatz.resources import Resources, ResourcesDependency
+
+logger = logging.getLogger(__name__)
+
+
+def limit_by_user(action: str, rate: str) -> params.Depends:
+    """Build a route dependency: `dependencies=[limit_by_user("upload", "60/minute")]`."""
+
+    async def check_user_limit(resources: ResourcesDependency, user: CurrentUser) -> None:
+        await check_rate_limit(resources, action=action, rate=rate, key=str(user.id))
+
+    return params.Depends(check_user_limit)
+
+
+def limit_by_address(action: str, rate: str) -> params.Depends:
+    """Build a dependency for a route without sign-in, keyed by the client's IP address."""
+
+    async def check_address_limit(resources: ResourcesDependency, request: Request) -> None:
+        address = request.client.host if request.client else "unknown"
+        await check_rate_limit(resources, action=action, rate=rate, key=address)
+
+    return params.Depends(check_address_limit)
+
+
+async def check_rate_limit(resources: Resources, *, action: str, rate: str, key: str) -> None:
+    """Count one `action` for `key` and raise above `rate`. A Redis outage allows the action."""
+    limit = limits.parse(rate)
+    limit.amount *= resources.settings.rate_limit_multiplier
+    try:
+        if await resources.rate_limiter.hit(limit, action, key):
+            return
+        window = await resources.rate_limiter.get_window_stats(limit, action, key)
+    except RedisError as error:
+        logger.warning("Rate limit of %s was not checked: %s", action, error)
+        return
+    raise RateLimitedError(
+        f"{action} is limited to {limit}",
+        retry_after_seconds=max(1, math.ceil(window.reset_time - time.time())),
+    )

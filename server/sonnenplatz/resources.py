@@ -1,0 +1,121 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from typing import Annotated
+
+from celery import Celery
+from fastapi import Depends, Request
+from limits.aio.storage import RedisStorage
+from limits.aio.strategies import MovingWindowRateLimiter, RateLimiter
+from obstore.store import LocalStore, S3Store
+from redis.asyncio import Redis
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+
+from sonnenplatz.config import Settings
+
+REDIS_TIMEOUTS = {"socket_connect_timeout": 2, "socket_timeout": 2}
+
+MediaStore = LocalStore | S3Store
+
+
+@dataclass(frozen=True)
+class Resources:
+    """The settings and connection pools of one process. All pools connect on first use."""
+
+    settings: Settings
+    engine: AsyncEngine
+    session_factory: async_sessionmaker[AsyncSession]
+    redis: Redis
+    rate_limiter: RateLimiter
+    celery: Celery
+    media_store: MediaStore
+
+
+def create_resources(settings: Settings) -> Resources:
+    engine = create_database_engine(settings)
+    redis = Redis.from_url(settings.redis_url, **REDIS_TIMEOUTS)
+    return Resources(
+        settings=settings,
+        engine=engine,
+        session_factory=async_sessionmaker(engine, expire_on_commit=False),
+        redis=redis,
+        rate_limiter=create_rate_limiter(settings, redis),
+        celery=create_celery(settings),
+        media_store=create_media_store(settings),
+    )
+
+
+async def close_resources(resources: Resources) -> None:
+    await resources.engine.dispose()
+    await resources.redis.aclose()
+    resources.celery.close()
+
+
+@asynccontextmanager
+async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
+    resources = create_resources(settings)
+    try:
+        yield resources
+    finally:
+        await close_resources(resources)
+
+
+def create_database_engine(settings: Settings) -> AsyncEngine:
+    return create_async_engine(
+        settings.database_url,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={
+            "connect_timeout": 5,
+            # Generic plans of prepared statements and JIT compilation slow the feed query down.
+            "prepare_threshold": None,
+            "options": "-c jit=off -c random_page_cost=1.1 -c timezone=UTC",
+        },
+    )
+
+
+def create_rate_limiter(settings: Settings, redis: Redis) -> RateLimiter:
+    storage = RedisStorage(
+        f"async+{settings.redis_url}",
+        implementation="redispy",
+        key_prefix=f"{settings.redis_key_prefix}:rate-limits",
+        connection_pool=redis.connection_pool,  # type: ignore[arg-type]
+    )
+    return MovingWindowRateLimiter(storage)
+
+
+def create_celery(settings: Settings) -> Celery:
+    celery = Celery("sonnenplatz", broker=settings.redis_url, set_as_current=False)
+    celery.conf.update(
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
+            # Publishing fails at once during an outage instead of delaying the response.
+            "max_retries": 0,
+            **REDIS_TIMEOUTS,
+        },
+        broker_connection_max_retries=None,
+        task_publish_retry=False,
+        task_ignore_result=True,
+    )
+    return celery
+
+
+def create_media_store(settings: Settings) -> MediaStore:
+    if settings.media_store_url.startswith("file://"):
+        return LocalStore.from_url(settings.media_store_url, mkdir=True, automatic_cleanup=True)
+    return S3Store.from_url(settings.media_store_url)
+
+
+async def get_resources(request: Request) -> Resources:
+    resources: Resources = request.app.state.resources
+    return resources
+
+
+ResourcesDependency = Annotated[Resources, Depends(get_resources)]

@@ -1,0 +1,5 @@
+from sonnenplatz.health import router as health_router
+
+ROUTERS = [
+    health_router,
+]

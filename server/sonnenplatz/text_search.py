@@ -1,0 +1,65 @@
+"""Substring search that ignores case, accents and the spelling of umlauts.
+
+PostgreSQL's German full-text search finds "Königspython" with neither "python" nor
+"Koenigspython". A searchable row stores `build_search_text` in a column with a trigram index,
+and a query filters that column with `build_search_conditions`.
+"""
+
+import re
+import unicodedata
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, or_
+
+UMLAUT_DIGRAPHS = str.maketrans({"ä": "ae", "ö": "oe", "ü": "ue"})
+DIGRAPH_PATTERN = re.compile(r"([aou])e")
+# NUL is a separator because PostgreSQL rejects it in text values.
+TOKEN_PATTERN = re.compile(r"[^\s\x00,;:!?/()\"'\-\u2010-\u201f]+")
+
+
+def build_search_text(*parts: str | None) -> str:
+    """Return the distinct tokens of `parts`, each in both spellings ("oe" and "o" for "ö")."""
+    tokens = split_search_tokens(" ".join(part for part in parts if part))
+    spellings = (spelling for token in tokens for spelling in _list_stored_spellings(token))
+    return " ".join(dict.fromkeys(spellings))
+
+
+def build_search_conditions(
+    column: SQLColumnExpression[str], query: str | None
+) -> list[ColumnElement[bool]]:
+    """Return one condition per token of `query`, for `statement.where(*conditions)`."""
+    return [
+        or_(*(column.contains(spelling, autoescape=True) for spelling in _list_spellings(token)))
+        for token in dict.fromkeys(split_search_tokens(query or ""))
+    ]
+
+
+def split_search_tokens(text: str) -> list[str]:
+    """Split `text` into case-folded, composed tokens at whitespace and punctuation."""
+    folded_text = unicodedata.normalize("NFKC", text).casefold()
+    tokens = (token.strip(".") for token in TOKEN_PATTERN.findall(folded_text))
+    return [token for token in tokens if token]
+
+
+def normalize_text(text: str) -> str:
+    """Return one form for all spellings of `text`, to compare two strings in Python."""
+    return _collapse_digraphs(_strip_accents(" ".join(split_search_tokens(text))))
+
+
+def _list_spellings(token: str) -> list[str]:
+    with_digraphs = _strip_accents(token.translate(UMLAUT_DIGRAPHS))
+    return list(dict.fromkeys([with_digraphs, _strip_accents(token)]))
+
+
+def _list_stored_spellings(token: str) -> list[str]:
+    # Only stored text is collapsed: the query "oel" must not become "ol" and match "Holz".
+    spellings = _list_spellings(token)
+    return [*spellings, _collapse_digraphs(spellings[0])]
+
+
+def _collapse_digraphs(text: str) -> str:
+    return DIGRAPH_PATTERN.sub(r"\1", text)
+
+
+def _strip_accents(text: str) -> str:
+    decomposed_text = unicodedata.normalize("NFD", text)
+    return "".join(char for char in decomposed_text if not unicodedata.combining(char))

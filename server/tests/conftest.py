@@ -1,0 +1,137 @@
+"""Each pytest process migrates its own database, and each test is rolled back.
+
+A test marked `real_commits` runs on a disposable copy of that database instead. Its requests use
+separate connections and can race, so it calls `await session.commit()` after arranging its data.
+"""
+
+from dataclasses import replace
+from uuid import uuid4
+
+import pytest
+from httpx import ASGITransport, AsyncClient
+from sqlalchemy import event
+from sqlalchemy.ext.asyncio import async_sessionmaker
+
+from dev import databases
+from sonnenplatz.main import create_app
+from sonnenplatz.migrations import upgrade_database
+from sonnenplatz.product_data import load_product_data
+from sonnenplatz.resources import open_resources
+from tests.factories.accounts import create_auth_headers, create_user
+from tests.settings import BASE_SETTINGS
+
+
+@pytest.fixture(scope="session")
+async def process_resources(tmp_path_factory):
+    name = f"sonnenplatz_test_{uuid4().hex[:12]}"
+    settings = BASE_SETTINGS.model_copy(
+        update={
+            "database_url": databases.replace_database_name(BASE_SETTINGS.database_url, name),
+            "redis_key_prefix": name,
+            "media_store_url": tmp_path_factory.mktemp("media").as_uri(),
+        }
+    )
+    databases.create_database_if_missing(settings.database_url)
+    try:
+        upgrade_database(settings.database_url)
+        await load_product_data(settings)
+        async with open_resources(settings) as resources:
+            yield resources
+    finally:
+        databases.drop_test_database(settings.database_url)
+        databases.delete_redis_keys(settings)
+
+
+@pytest.fixture
+async def rollback_resources(process_resources):
+    async with process_resources.engine.connect() as connection:
+        await connection.begin()
+        session_factory = async_sessionmaker(
+            connection, expire_on_commit=False, join_transaction_mode="create_savepoint"
+        )
+        yield replace(process_resources, session_factory=session_factory)
+        await connection.rollback()
+
+
+@pytest.fixture
+async def committing_resources(process_resources):
+    template_url = process_resources.settings.database_url
+    template_name = databases.get_database_name(template_url)
+    database_url = databases.replace_database_name(template_url, f"{template_name}_copy")
+    # PostgreSQL copies a database only while nothing is connected to it.
+    await process_resources.engine.dispose()
+    databases.create_database_if_missing(database_url, template_name=template_name)
+    settings = process_resources.settings.model_copy(update={"database_url": database_url})
+    async with open_resources(settings) as resources:
+        yield resources
+    databases.drop_test_database(database_url)
+
+
+@pytest.fixture
+def resources(request):
+    has_real_commits = request.node.get_closest_marker("real_commits")
+    return request.getfixturevalue(
+        "committing_resources" if has_real_commits else "rollback_resources"
+    )
+
+
+@pytest.fixture
+def settings(resources):
+    return resources.settings
+
+
+@pytest.fixture
+async def session(resources):
+    """The test's own session. After a request changed a row, `await session.refresh(row)`."""
+    async with resources.session_factory() as session:
+        yield session
+
+
+@pytest.fixture(scope="session")
+def process_app(process_resources):
+    return create_app(process_resources.settings)
+
+
+@pytest.fixture
+def app(process_app, resources):
+    process_app.state.resources = resources
+    return process_app
+
+
+@pytest.fixture
+async def client(app):
+    """A client without a sign-in. Its address is unique, so tests share no rate limit."""
+    transport = ASGITransport(app, client=(uuid4().hex, 0))
+    async with AsyncClient(transport=transport, base_url=BASE_SETTINGS.public_url) as client:
+        yield client
+
+
+@pytest.fixture
+async def user(session):
+    return await create_user(session)
+
+
+@pytest.fixture
+async def auth_headers(session, user):
+    """The Authorization header of `user`."""
+    return await create_auth_headers(session, user)
+
+
+@pytest.fixture
+def release_rate_limits(app, resources):
+    settings = resources.settings.model_copy(update={"rate_limit_multiplier": 1})
+    app.state.resources = replace(resources, settings=settings)
+
+
+@pytest.fixture
+def executed_statements(resources):
+    """The SQL statements executed so far, without savepoints. Clear it before a request."""
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_):
+        if "SAVEPOINT" not in statement:
+            statements.append(statement)
+
+    event.listen(resources.engine.sync_engine, "before_cursor_execute", record_statement)
+    yield statements
+    event.remove(resources.engine.sync_engine, "before_cursor_execute", record_statement)

@@ -1,0 +1,17 @@
+import os
+
+from dev.databases import DEFAULT_DATABASE_URL, DEFAULT_REDIS_URL
+from sonnenplatz.config import Settings
+
+# The `settings` fixture replaces the database name, the Redis key prefix and the media store.
+BASE_SETTINGS = Settings(
+    database_url=os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL),
+    redis_url=os.environ.get("REDIS_URL", DEFAULT_REDIS_URL),
+    secret_key="a-secret-key-that-only-the-tests-use",
+    smtp_url="smtp://smtp.invalid",
+    mail_from="Sonnenplatz <hallo@sonnenplatz.example>",
+    public_url="https://sonnenplatz.example",
+    media_store_url="file:///unused",
+    password_hash_rounds=4,
+    rate_limit_multiplier=1000,
+)
