@@ -19,7 +19,7 @@ TOKEN_PATTERN = re.compile(r"[^\s\x00,;:!?/()\"'\-\u2010-\u201f]+")
 def build_search_text(*parts: str | None) -> str:
     """Return the distinct tokens of `parts`, each in both spellings ("oe" and "o" for "ö")."""
     tokens = split_search_tokens(" ".join(part for part in parts if part))
-    spellings = (spelling for token in tokens for spelling in _list_stored_spellings(token))
+    spellings = (spelling for token in tokens for spelling in _list_spellings(token))
     return " ".join(dict.fromkeys(spellings))
 
 
@@ -46,14 +46,9 @@ def normalize_text(text: str) -> str:
 
 
 def _list_spellings(token: str) -> list[str]:
+    """Return `token` with "oe" for "ö" and, if that differs, with "o" for both "ö" and "oe"."""
     with_digraphs = _strip_accents(token.translate(UMLAUT_DIGRAPHS))
-    return list(dict.fromkeys([with_digraphs, _strip_accents(token)]))
-
-
-def _list_stored_spellings(token: str) -> list[str]:
-    # Only stored text is collapsed: the query "oel" must not become "ol" and match "Holz".
-    spellings = _list_spellings(token)
-    return [*spellings, _collapse_digraphs(spellings[0])]
+    return list(dict.fromkeys([with_digraphs, _collapse_digraphs(with_digraphs)]))
 
 
 def _collapse_digraphs(text: str) -> str:
