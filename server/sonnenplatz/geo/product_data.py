@@ -1,0 +1,26 @@
+import csv
+import json
+from pathlib import Path
+
+from sqlalchemy import text
+from sqlalchemy.ext.asyncio import AsyncSession
+
+POSTCODES_FILE = Path(__file__).with_name("postcodes.csv")
+
+# One JSON parameter, because binding 33,000 separate values is slow.
+UPSERT_POSTCODES = text("""
+    INSERT INTO postcodes
+    SELECT * FROM json_populate_recordset(NULL::postcodes, :rows)
+    ON CONFLICT (code) DO UPDATE SET city = excluded.city, lat = excluded.lat, lng = excluded.lng
+    WHERE postcodes IS DISTINCT FROM excluded
+""")
+
+
+async def load_postcodes(session: AsyncSession) -> None:
+    """Insert or update the bundled postcodes. None is deleted, since other rows refer to them."""
+    await session.execute(UPSERT_POSTCODES, {"rows": json.dumps(read_postcode_rows())})
+
+
+def read_postcode_rows() -> list[dict[str, str]]:
+    with POSTCODES_FILE.open(encoding="utf-8", newline="") as file:
+        return list(csv.DictReader(file))
