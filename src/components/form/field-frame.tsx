@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
+import { spacing } from "@/constants/theme";
+
+/** The props that every field bound to a form takes. */
+export type FieldProps = { name: string; label: string; hint?: string; disabled?: boolean };
+
+type FieldFrameProps = {
+  label?: string;
+  hint?: string;
+  /** Replaces `hint`. */
+  error?: string;
+  counter?: string;
+  children: ReactNode;
+};
+
+/** The label above a control and the hint or error below it. */
+export function FieldFrame({ label, hint, error, counter, children }: FieldFrameProps) {
+  const message = error ?? hint;
+
+  return (
+    <View style={styles.frame}>
+      {!!label && <AppText variant="caption">{label}</AppText>}
+      {children}
+      {!!(message || counter) && (
+        <View style={styles.footer}>
+          {!!error && <Icon name="alert-circle" size={16} color="danger" />}
+          <AppText
+            variant="secondary"
+            color={error ? "danger" : "textSecondary"}
+            style={styles.message}
+          >
+            {message}
+          </AppText>
+          {!!counter && <AppText variant="secondary">{counter}</AppText>}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: spacing.sm },
+  footer: { flexDirection: "row", gap: 6, marginTop: -2, paddingHorizontal: spacing.xs },
+  message: { flex: 1 },
+});

@@ -1,0 +1,91 @@
+import { useFormikContext } from "formik";
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
+
+import { FieldFrame, type FieldProps } from "@/components/form/field-frame";
+import { IconButton } from "@/components/ui/icon-button";
+import { TextBox, type TextBoxProps } from "@/components/ui/text-box";
+import { useFormField } from "@/hooks/use-form-field";
+import { formatDecimal } from "@/utils/format-number";
+
+type TextFieldProps = FieldProps &
+  Omit<TextBoxProps, "value" | "hasError" | "maxLength"> & {
+    /** Hides the text and adds a reveal button. */
+    isPassword?: boolean;
+    /** The counter's limit in a multiline field. The schema enforces it, so pasted text is never cut. */
+    maxLength?: number;
+  };
+
+const PASSWORD_PROPS = { autoCapitalize: "none", autoCorrect: false } as const;
+
+export function TextField({
+  ref,
+  name,
+  label,
+  hint,
+  disabled,
+  isPassword = false,
+  maxLength,
+  trailing,
+  onChangeText,
+  onBlur,
+  ...boxProps
+}: TextFieldProps) {
+  const { t } = useTranslation();
+  const { value, error, setValue, markTouched } = useFormField<string>(name);
+  const { errors, isSubmitting, submitCount } = useFormikContext();
+  const [isRevealed, setIsRevealed] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+
+  // Focus scrolls the first invalid field into view after a rejected submit.
+  const focusIfFirstInvalid = useEffectEvent(() => {
+    if (Object.keys(errors)[0] === name) inputRef.current?.focus();
+  });
+  useEffect(() => {
+    if (submitCount > 0 && !isSubmitting) focusIfFirstInvalid();
+  }, [submitCount, isSubmitting]);
+
+  const counter =
+    boxProps.multiline && maxLength
+      ? `${formatDecimal(value.length)} / ${formatDecimal(maxLength)}`
+      : undefined;
+
+  return (
+    <FieldFrame label={label} hint={hint} error={error} counter={counter}>
+      <TextBox
+        ref={inputRef}
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        value={value}
+        hasError={!!error}
+        readOnly={disabled}
+        secureTextEntry={isPassword && !isRevealed}
+        onChangeText={(text) => {
+          setValue(text);
+          onChangeText?.(text);
+        }}
+        onBlur={(event) => {
+          // An empty field is reported on submit, not when the focus merely passes through it.
+          if (value !== "") markTouched();
+          onBlur?.(event);
+        }}
+        trailing={
+          isPassword ? (
+            <IconButton
+              icon={isRevealed ? "eye-off-outline" : "eye-outline"}
+              label={isRevealed ? t("form.hidePassword") : t("form.showPassword")}
+              variant="ghost"
+              onPress={() => setIsRevealed(!isRevealed)}
+            />
+          ) : (
+            trailing
+          )
+        }
+        {...(isPassword && PASSWORD_PROPS)}
+        {...boxProps}
+      />
+    </FieldFrame>
+  );
+}

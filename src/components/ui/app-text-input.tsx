@@ -1,0 +1,27 @@
+import type { Ref } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+
+import { useTheme } from "@/hooks/use-theme";
+
+export type AppTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
+
+/** A borderless `TextInput` in the theme's colours. The parent draws its frame and focus state. */
+export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
+  const { colors, isDark } = useTheme();
+
+  return (
+    <TextInput
+      placeholderTextColor={colors.textSecondary}
+      selectionColor={colors.accent}
+      cursorColor={colors.accentText}
+      keyboardAppearance={isDark ? "dark" : "light"}
+      maxFontSizeMultiplier={2}
+      style={[styles.input, { color: colors.text }, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minWidth: 0, padding: 0, fontSize: 16, outlineStyle: "solid", outlineWidth: 0 },
+});

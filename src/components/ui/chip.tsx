@@ -1,0 +1,84 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppPressable } from "@/components/ui/app-pressable";
+import { AppText } from "@/components/ui/app-text";
+import { Icon, type IconName } from "@/components/ui/icon";
+import { radii, sizes, spacing } from "@/constants/theme";
+import { useTheme } from "@/hooks/use-theme";
+
+type ChipProps = {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  leading?: ReactNode;
+  isSelected?: boolean;
+  /** Draws the chip as selected with a cross. `onPress` removes it. */
+  isRemovable?: boolean;
+  disabled?: boolean;
+  role?: "button" | "tab" | "radio" | "checkbox";
+};
+
+export function Chip({
+  label,
+  onPress,
+  icon,
+  leading,
+  isSelected = false,
+  isRemovable = false,
+  disabled,
+  role = "button",
+}: ChipProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isFilled = isSelected || isRemovable;
+  const isCheckable = role === "radio" || role === "checkbox";
+  const foreground = isFilled ? "background" : "text";
+
+  return (
+    <AppPressable
+      role={role}
+      aria-label={isRemovable ? t("ui.remove", { label }) : label}
+      aria-checked={isCheckable ? isSelected : undefined}
+      aria-selected={isCheckable ? undefined : isSelected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.touchTarget}
+    >
+      <View
+        style={[
+          styles.chip,
+          {
+            backgroundColor: isFilled ? colors.text : colors.surface,
+            borderColor: isFilled ? colors.text : colors.border,
+          },
+        ]}
+      >
+        {icon && <Icon name={icon} size={16} color={foreground} />}
+        {leading}
+        <AppText variant="control" color={foreground} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+        {isRemovable && <Icon name="close" size={16} color={foreground} />}
+      </View>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { maxWidth: "100%", paddingVertical: spacing.xs },
+  chip: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget - 2 * spacing.xs,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    paddingHorizontal: spacing.rowInset,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    borderWidth: sizes.hairline,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,66 @@
+import type { ComponentProps } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Illustration } from "@/components/illustrations/illustration";
+import { AppText } from "@/components/ui/app-text";
+import { Button, type ButtonAction } from "@/components/ui/button";
+import { spacing } from "@/constants/theme";
+
+export type EmptyStateProps = {
+  illustration?: ComponentProps<typeof Illustration>["name"];
+  title: string;
+  message?: string;
+  action?: ButtonAction;
+  secondaryAction?: ButtonAction;
+  /** A smaller illustration and a secondary button, for one section of a screen. */
+  isCompact?: boolean;
+};
+
+export function EmptyState({
+  illustration = "sun",
+  title,
+  message,
+  action,
+  secondaryAction,
+  isCompact = false,
+}: EmptyStateProps) {
+  return (
+    <View style={[styles.container, isCompact && styles.compact]}>
+      <Illustration name={illustration} size={isCompact ? 96 : 148} />
+      <AppText role="heading" variant="title" align="center">
+        {title}
+      </AppText>
+      {!!message && (
+        <AppText color="textSecondary" align="center" style={styles.message}>
+          {message}
+        </AppText>
+      )}
+      {(action || secondaryAction) && (
+        <View style={styles.actions}>
+          {action && (
+            <Button
+              {...action}
+              variant={isCompact ? "secondary" : "accent"}
+              isCompact={isCompact}
+            />
+          )}
+          {secondaryAction && <Button {...secondaryAction} variant="ghost" isCompact={isCompact} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xxl,
+  },
+  compact: { paddingVertical: spacing.lg },
+  message: { maxWidth: 310 },
+  actions: { minWidth: 256, maxWidth: "100%", gap: spacing.sm, marginTop: spacing.md },
+});

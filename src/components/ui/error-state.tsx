@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next";
+
+import { getErrorMessage } from "@/api/errors";
+import { EmptyState } from "@/components/ui/empty-state";
+
+type ErrorStateProps = { error: unknown; onRetry: () => void; isRetrying?: boolean };
+
+export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps) {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      illustration="lamp"
+      title={t("ui.error.title")}
+      message={getErrorMessage(error)}
+      action={{ label: t("ui.retry"), icon: "refresh", onPress: onRetry, isLoading: isRetrying }}
+    />
+  );
+}

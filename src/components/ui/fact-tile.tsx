@@ -1,0 +1,35 @@
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Panel } from "@/components/ui/panel";
+import { spacing } from "@/constants/theme";
+
+type FactTileProps = { label: string; value: string; detail?: string; onPress?: () => void };
+
+/** A labelled figure. Put two or three in `Columns`. */
+export function FactTile({ label, value, detail, onPress }: FactTileProps) {
+  return (
+    <Panel
+      accessible
+      aria-label={[label, value, detail].filter(Boolean).join(", ")}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <AppText variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </AppText>
+      <AppText variant="figure">{value}</AppText>
+      {!!detail && <AppText variant="secondary">{detail}</AppText>}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.rowInset,
+    paddingRight: spacing.sm,
+  },
+});

@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { BottomBar } from "@/components/ui/bottom-bar";
+import { spacing } from "@/constants/theme";
+
+type KeyboardScrollContentProps = {
+  children: ReactNode;
+  /** The content of a `BottomBar` below the scroll view. */
+  footer?: ReactNode;
+  /** Whether the footer moves up with the keyboard. */
+  isFooterSticky?: boolean;
+};
+
+/** Scrolling content that keeps the focused input and its hint above the keyboard and footer. */
+export function KeyboardScrollContent({
+  children,
+  footer,
+  isFooterSticky = true,
+}: KeyboardScrollContentProps) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        nestedScrollEnabled
+        style={styles.scrollView}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: spacing.xl + (footer ? 0 : insets.bottom) },
+        ]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {!!footer && (
+        <KeyboardStickyView
+          enabled={isFooterSticky}
+          offset={{ opened: Math.max(0, insets.bottom - spacing.sm) }}
+        >
+          <BottomBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </BottomBar>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,121 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View, type AccessibilityProps } from "react-native";
+
+import { AppPressable } from "@/components/ui/app-pressable";
+import { AppText } from "@/components/ui/app-text";
+import { Icon, type IconName } from "@/components/ui/icon";
+import { spacing, type ColorName, type TextVariant } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
+
+export type ListRowProps = Pick<AccessibilityProps, "role" | "aria-label" | "aria-checked"> & {
+  title: string;
+  /** Defaults to `body` beside a `value`, else `bodyStrong`. */
+  titleVariant?: TextVariant;
+  titleColor?: ColorName;
+  /** A string, or nested `AppText` elements. */
+  subtitle?: ReactNode;
+  subtitleLineCount?: number;
+  icon?: IconName;
+  leading?: ReactNode;
+  value?: string | null;
+  /** Defaults to muted `body` in a pressable row, else `bodyStrong`. */
+  valueVariant?: "body" | "bodyStrong" | "figure" | "secondary";
+  trailing?: ReactNode;
+  /** Defaults to true for a pressable row without `trailing` that is not destructive. */
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+};
+
+export function ListRow({
+  title,
+  titleVariant,
+  titleColor = "text",
+  subtitle,
+  subtitleLineCount,
+  icon,
+  leading,
+  value,
+  valueVariant,
+  trailing,
+  hasChevron,
+  isDestructive = false,
+  disabled,
+  onPress,
+  onLongPress,
+  ...accessibilityProps
+}: ListRowProps) {
+  const isLargeText = useIsLargeText();
+  const isChevronVisible = hasChevron ?? (!!onPress && !trailing && !isDestructive);
+  const resolvedValueVariant = valueVariant ?? (onPress ? "body" : "bodyStrong");
+
+  const valueText = !!value && (
+    <AppText
+      variant={resolvedValueVariant}
+      color={resolvedValueVariant === "body" ? "textSecondary" : undefined}
+      style={!isLargeText && styles.value}
+    >
+      {value}
+    </AppText>
+  );
+
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={isDestructive ? "danger" : "textSecondary"} />}
+      {leading}
+      <View style={styles.text}>
+        <AppText
+          variant={titleVariant ?? (value ? "body" : "bodyStrong")}
+          color={isDestructive ? "danger" : titleColor}
+        >
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="secondary" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </AppText>
+        )}
+        {isLargeText && valueText}
+      </View>
+      {!isLargeText && valueText}
+      {!!trailing && <View>{trailing}</View>}
+      {isChevronVisible && <Icon name="chevron-right" size={20} color="textSecondary" />}
+    </>
+  );
+
+  if (!onPress && !onLongPress) {
+    // A `trailing` element may be a control, which must stay focusable on its own.
+    return (
+      <View accessible={!trailing} style={styles.row} {...accessibilityProps}>
+        {content}
+      </View>
+    );
+  }
+
+  return (
+    <AppPressable
+      disabled={disabled}
+      onPress={() => onPress?.()}
+      onLongPress={onLongPress}
+      style={styles.row}
+      {...accessibilityProps}
+    >
+      {content}
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.rowInset,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+  value: { maxWidth: "55%", textAlign: "right" },
+});

@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { OfflineBanner } from "@/components/ui/offline-banner";
+import { sizes, spacing } from "@/constants/theme";
+
+type PageHeaderProps = { title: string; actions?: ReactNode };
+
+/** The header of a tab's root screen. Includes the offline banner. */
+export function PageHeader({ title, actions }: PageHeaderProps) {
+  return (
+    <>
+      <View style={styles.header}>
+        <AppText
+          role="heading"
+          variant="pageTitle"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {actions}
+      </View>
+      <OfflineBanner />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    marginHorizontal: spacing.gutter,
+    marginTop: spacing.sm,
+    marginBottom: spacing.md,
+  },
+  title: { flex: 1 },
+});

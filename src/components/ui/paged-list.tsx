@@ -1,0 +1,79 @@
+import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet } from "react-native";
+
+import { isNotFoundError } from "@/api/errors";
+import { ItemList, type ItemListProps } from "@/components/ui/item-list";
+import { Notice } from "@/components/ui/notice";
+import { QueryFallback } from "@/components/ui/query-fallback";
+import { SkeletonGrid } from "@/components/ui/skeleton-grid";
+import { SkeletonList } from "@/components/ui/skeleton-list";
+import { spacing } from "@/constants/theme";
+import { useTheme } from "@/hooks/use-theme";
+
+type PagedListProps<Item> = Omit<ItemListProps<Item>, "items" | "onEndReached"> & {
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }, unknown>, unknown>;
+  emptyState: ReactNode;
+  /** Defaults to a list or grid skeleton, by `columnCount`. */
+  skeleton?: ReactNode;
+};
+
+/** An `ItemList` of an infinite query, with all its states. `onRefresh` runs beside the refetch. */
+export function PagedList<Item extends object>({
+  query,
+  emptyState,
+  skeleton,
+  footer,
+  onRefresh,
+  ...listProps
+}: PagedListProps<Item>) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const pages = isNotFoundError(query.error) ? undefined : query.data?.pages;
+  const defaultSkeleton = (listProps.columnCount ?? 1) > 1 ? <SkeletonGrid /> : <SkeletonList />;
+  const hasNextPageFailed = query.isFetchNextPageError && !query.isFetching;
+
+  const loadNextPage = async () => {
+    if (!query.hasNextPage) return;
+    // Without `cancelRefetch`, a call during a refetch only waits for that refetch.
+    if (query.isRefetching) await query.fetchNextPage({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  };
+
+  return (
+    <ItemList
+      {...listProps}
+      items={pages?.flatMap((page) => page.items) ?? []}
+      emptyState={
+        pages ? emptyState : <QueryFallback query={query} skeleton={skeleton ?? defaultSkeleton} />
+      }
+      onRefresh={() => Promise.all([query.refetch(), onRefresh?.()])}
+      onEndReached={hasNextPageFailed ? undefined : loadNextPage}
+      footer={
+        <>
+          {query.isFetchingNextPage && (
+            <ActivityIndicator
+              aria-label={t("ui.loading")}
+              color={colors.textSecondary}
+              style={styles.spinner}
+            />
+          )}
+          {hasNextPageFailed && (
+            <Notice
+              tone="neutral"
+              icon="alert-circle-outline"
+              message={t("ui.error.nextPage")}
+              action={{ label: t("ui.retry"), onPress: loadNextPage }}
+            />
+          )}
+          {footer}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { padding: spacing.lg },
+});

@@ -1,0 +1,86 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { BottomBar } from "@/components/ui/bottom-bar";
+import type { ButtonAction } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { KeyboardScrollContent } from "@/components/ui/keyboard-scroll-content";
+import { TextButton } from "@/components/ui/text-button";
+import { radii, spacing } from "@/constants/theme";
+import { useGoBack } from "@/hooks/use-go-back";
+import { useTheme } from "@/hooks/use-theme";
+
+export type SheetProps = {
+  title: string;
+  subtitle?: string;
+  /** A text action beside the close button. */
+  headerAction?: ButtonAction;
+  /** Replaces the default back navigation of the close button. */
+  onClose?: () => void;
+  footer?: ReactNode;
+  /** Set to false when `children` bring their own list. They then get no gutter. */
+  isScrollable?: boolean;
+  children: ReactNode;
+};
+
+/** The content of a `formSheet` route with one fixed detent. */
+export function Sheet({
+  title,
+  subtitle,
+  headerAction,
+  onClose,
+  footer,
+  isScrollable = true,
+  children,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const goBack = useGoBack();
+
+  // On iOS, react-native-screens stretches a scroll view over the footer if it is a direct child of
+  // the sheet or on its chain of first subviews. The two non-collapsable views prevent both.
+  return (
+    <View collapsable={false} style={[styles.sheet, { backgroundColor: colors.background }]}>
+      <View collapsable={false} style={styles.header}>
+        <View style={[styles.grabber, { backgroundColor: colors.border }]} />
+        <View style={styles.titleRow}>
+          <View style={styles.titles}>
+            <AppText role="heading" variant="title" numberOfLines={2}>
+              {title}
+            </AppText>
+            {!!subtitle && <AppText color="textSecondary">{subtitle}</AppText>}
+          </View>
+          {headerAction && <TextButton {...headerAction} />}
+          <IconButton icon="close" label={t("ui.close")} onPress={onClose ?? goBack} />
+        </View>
+      </View>
+      {isScrollable ? (
+        // On Android the native sheet itself moves up with the keyboard.
+        <KeyboardScrollContent footer={footer} isFooterSticky={Platform.OS === "ios"}>
+          {children}
+        </KeyboardScrollContent>
+      ) : (
+        <>
+          <View style={styles.content}>{children}</View>
+          {!!footer && <BottomBar>{footer}</BottomBar>}
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { flex: 1 },
+  header: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  grabber: { alignSelf: "center", width: 36, height: 5, borderRadius: radii.pill },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  titles: { flex: 1 },
+  content: { flex: 1 },
+});

@@ -1,0 +1,16 @@
+import { lightFormat, parseISO } from "date-fns";
+
+/** Parses "YYYY-MM-DD" as local midnight. `new Date(text)` would read it as UTC. */
+export function parseCalendarDate(calendarDate: string): Date {
+  return parseISO(calendarDate);
+}
+
+/** Returns the local calendar date of `date` as "YYYY-MM-DD". */
+export function serializeCalendarDate(date: Date): string {
+  return lightFormat(date, "yyyy-MM-dd");
+}
+
+/** Returns the phone's current calendar date as "YYYY-MM-DD". */
+export function getToday(): string {
+  return serializeCalendarDate(new Date());
+}
