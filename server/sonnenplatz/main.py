@@ -9,6 +9,7 @@ from sonnenplatz.discovery import import_domain_modules
 from sonnenplatz.error_handlers import register_error_handlers
 from sonnenplatz.resources import close_resources, create_resources
 from sonnenplatz.routers import ROUTERS
+from sonnenplatz.web.rendering import static_files
 
 
 def create_app(settings: Settings) -> FastAPI:
@@ -20,6 +21,7 @@ def create_app(settings: Settings) -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", static_files)
     return app
 
 

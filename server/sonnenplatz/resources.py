@@ -16,9 +16,10 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 
+from sonnenplatz.clock import BERLIN
 from sonnenplatz.config import Settings
 
-REDIS_TIMEOUTS = {"socket_connect_timeout": 2, "socket_timeout": 2}
+REDIS_TIMEOUT_SECONDS = 2
 
 MediaStore = LocalStore | S3Store
 
@@ -38,7 +39,11 @@ class Resources:
 
 def create_resources(settings: Settings) -> Resources:
     engine = create_database_engine(settings)
-    redis = Redis.from_url(settings.redis_url, **REDIS_TIMEOUTS)
+    redis = Redis.from_url(
+        settings.redis_url,
+        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+    )
     return Resources(
         settings=settings,
         engine=engine,
@@ -98,11 +103,13 @@ def create_celery(settings: Settings) -> Celery:
             "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
             # Publishing fails at once during an outage instead of delaying the response.
             "max_retries": 0,
-            **REDIS_TIMEOUTS,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
         },
         broker_connection_max_retries=None,
         task_publish_retry=False,
         task_ignore_result=True,
+        timezone=BERLIN.key,
     )
     return celery
 

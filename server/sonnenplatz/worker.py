@@ -54,12 +54,11 @@ def create_worker(settings: Settings) -> Celery:
     import_domain_modules("models")
     import_domain_modules("tasks")
     celery = create_celery(settings)
-    celery.conf.timezone = "Europe/Berlin"
     for function, period in periods_by_task.items():
         name = get_task_name(function)
-        task = celery.task(name=name, shared=False)(wrap_async_task(function, settings))
+        celery.task(name=name, shared=False)(wrap_async_task(function, settings))
         if period:
-            celery.add_periodic_task(period, task.s(), name=name)
+            celery.conf.beat_schedule[name] = {"task": name, "schedule": period}
     return celery
 
 

@@ -13,12 +13,14 @@ from sqlalchemy import event
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from dev import databases
+from dev.mail_sink import MailSink
+from sonnenplatz.mail.tasks import send_due_mails
 from sonnenplatz.main import create_app
 from sonnenplatz.migrations import upgrade_database
 from sonnenplatz.product_data import load_product_data
 from sonnenplatz.resources import open_resources
 from tests.factories.accounts import create_auth_headers, create_user
-from tests.settings import BASE_SETTINGS
+from tests.settings import BASE_SETTINGS, override_settings
 
 
 @pytest.fixture(scope="session")
@@ -119,8 +121,25 @@ async def auth_headers(session, user):
 
 @pytest.fixture
 def release_rate_limits(app, resources):
-    settings = resources.settings.model_copy(update={"rate_limit_multiplier": 1})
-    app.state.resources = replace(resources, settings=settings)
+    app.state.resources = override_settings(resources, rate_limit_multiplier=1)
+
+
+@pytest.fixture
+def mail_sink(tmp_path):
+    return MailSink(tmp_path / "mails")
+
+
+@pytest.fixture
+async def deliver_mails(resources, mail_sink):
+    """`await deliver_mails()` sends the due mails over SMTP and returns all, newest first."""
+    async with await mail_sink.start_server(port=0) as server:
+        host, port = server.sockets[0].getsockname()
+
+        async def deliver_mails():
+            await send_due_mails(override_settings(resources, smtp_url=f"smtp://{host}:{port}"))
+            return mail_sink.list_mails()
+
+        yield deliver_mails
 
 
 @pytest.fixture

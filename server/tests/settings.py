@@ -1,4 +1,5 @@
 import os
+from dataclasses import replace
 
 from dev.databases import DEFAULT_DATABASE_URL, DEFAULT_REDIS_URL
 from sonnenplatz.config import Settings
@@ -15,3 +16,7 @@ BASE_SETTINGS = Settings(
     password_hash_rounds=4,
     rate_limit_multiplier=1000,
 )
+
+
+def override_settings(resources, **overrides):
+    return replace(resources, settings=resources.settings.model_copy(update=overrides))

@@ -39,7 +39,7 @@ class User(Entity):
     email: Mapped[str | None] = mapped_column(unique=True)
     password_hash: Mapped[str | None]
     display_name: Mapped[str]
-    postcode: Mapped[str | None]
+    postcode: Mapped[str | None] = mapped_column(ForeignKey("postcodes.code"))
     language: Mapped[Language] = mapped_column(default=Language.GERMAN)
     role: Mapped[Role] = mapped_column(default=Role.USER)
     tier: Mapped[Tier] = mapped_column(default=Tier.FREE)

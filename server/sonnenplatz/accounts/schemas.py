@@ -6,8 +6,9 @@ from pydantic import AfterValidator, EmailStr, StringConstraints
 
 from sonnenplatz.accounts.models import Role, SellerType
 from sonnenplatz.accounts.tiers import Tier, TierLimits
+from sonnenplatz.geo.schemas import PostcodeText
 from sonnenplatz.languages import Language
-from sonnenplatz.schemas import ApiModel, RequiredShortText, constrain_text
+from sonnenplatz.schemas import ApiModel, constrain_text
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 200
@@ -62,7 +63,7 @@ class RegisterRequest(ApiModel):
     email: EmailAddress
     password: NewPassword
     display_name: DisplayName
-    postcode: RequiredShortText
+    postcode: PostcodeText
     consent_accepted: Literal[True]
     language: Language = Language.GERMAN
 

@@ -41,3 +41,14 @@ async def create_auth_headers(session, user):
 
 def build_auth_headers(access_token):
     return {"Authorization": f"Bearer {access_token}"}
+
+
+def build_register_body(**overrides):
+    defaults = {
+        "email": "lena@example.com",
+        "password": PASSWORD,
+        "displayName": "Lena Hoffmann",
+        "postcode": "50667",
+        "consentAccepted": True,
+    }
+    return defaults | overrides

@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -9,6 +10,132 @@ down_revision = None
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.create_table(
+        "outgoing_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text_body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_mails")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_mails_next_attempt_at"),
+        "outgoing_mails",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
+        "postcodes",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_postcodes")),
+    )
+    op.create_index(op.f("ix_postcodes_lat_lng"), "postcodes", ["lat", "lng"], unique=False)
+    op.create_table(
+        "species",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scientific_name", sa.Text(), nullable=False),
+        sa.Column("german_name", sa.Text(), nullable=False),
+        sa.Column("english_name", sa.Text(), nullable=False),
+        sa.Column(
+            "group",
+            sa.Enum(
+                "snake",
+                "gecko",
+                "agama",
+                "chameleon",
+                "monitor",
+                "iguana",
+                "skink",
+                "other_lizard",
+                "tortoise",
+                "turtle",
+                "frog",
+                "salamander",
+                "spider",
+                "other_invertebrate",
+                name="speciesgroup",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("taxon_key", sa.Text(), nullable=False),
+        sa.Column("synonyms", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("trade_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("popularity_rank", sa.Integer(), nullable=False),
+        sa.Column(
+            "reproduction_mode",
+            sa.Enum(
+                "egg_laying",
+                "live_bearing",
+                name="reproductionmode",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("incub_min_days", sa.Integer(), nullable=True),
+        sa.Column("incub_max_days", sa.Integer(), nullable=True),
+        sa.Column(
+            "eu_annex",
+            sa.Enum(
+                "A",
+                "B",
+                "C",
+                "D",
+                name="euannex",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_nationally_protected", sa.Boolean(), nullable=False),
+        sa.Column("is_reporting_exempt", sa.Boolean(), nullable=False),
+        sa.Column(
+            "trade_prohibition_basis",
+            sa.Enum(
+                "eu_1143_2014",
+                "bartschv_section_3",
+                name="tradeprohibitionbasis",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_dangerous", sa.Boolean(), nullable=False),
+        sa.Column("legal_status_checked_on", sa.Date(), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("normalized_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "reproduction_mode = 'egg_laying' OR incub_min_days IS NULL",
+            name=op.f("ck_species_incubation_needs_eggs"),
+        ),
+        sa.CheckConstraint(
+            "(incub_min_days IS NULL) = (incub_max_days IS NULL) AND incub_min_days BETWEEN 1 AND incub_max_days",
+            name=op.f("ck_species_incubation_range"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_species")),
+        sa.UniqueConstraint("scientific_name", name=op.f("uq_species_scientific_name")),
+    )
+    op.create_index(
+        op.f("ix_species_popularity_rank_german_name_id"),
+        "species",
+        ["popularity_rank", "german_name", "id"],
+        unique=False,
+    )
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -79,10 +206,377 @@ def upgrade() -> None:
             "deleted_at IS NOT NULL OR num_nulls(email, password_hash, postcode) = 0",
             name=op.f("ck_users_complete_unless_deleted"),
         ),
+        sa.ForeignKeyConstraint(["postcode"], ["postcodes.code"], name=op.f("fk_users_postcode")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_index(op.f("ix_users_avatar_id"), "users", ["avatar_id"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_blocks")),
+        sa.UniqueConstraint(
+            "blocker_id", "blocked_id", name=op.f("uq_blocks_blocker_id_blocked_id")
+        ),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "listings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("seller_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "animal",
+                "accessory",
+                name="listingkind",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=True),
+        sa.Column("is_negotiable", sa.Boolean(), nullable=False),
+        sa.Column("postcode", sa.Text(), nullable=False),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "accessory_category",
+            sa.Enum(
+                "terrarium",
+                "lighting_heating",
+                "food",
+                "decoration",
+                "other",
+                name="accessorycategory",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("species_id", sa.Uuid(), nullable=True),
+        sa.Column("subspecies", sa.Text(), nullable=True),
+        sa.Column("morph", sa.Text(), nullable=True),
+        sa.Column(
+            "sex",
+            sa.Enum(
+                "male",
+                "female",
+                "unknown",
+                name="sex",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("birth_date", sa.Date(), nullable=True),
+        sa.Column(
+            "birth_date_precision",
+            sa.Enum(
+                "day",
+                "month",
+                "year",
+                name="dateprecision",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("certificate_number", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "active",
+                "paused",
+                "sold",
+                "removed",
+                name="listingstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "pause_reason",
+            sa.Enum(
+                "manual",
+                "vacation",
+                "quota",
+                name="pausereason",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_reserved", sa.Boolean(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("featured_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("buyer_id", sa.Uuid(), nullable=True),
+        sa.Column("sold_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column(
+            "species_group",
+            sa.Enum(
+                "snake",
+                "gecko",
+                "agama",
+                "chameleon",
+                "monitor",
+                "iguana",
+                "skink",
+                "other_lizard",
+                "tortoise",
+                "turtle",
+                "frog",
+                "salamander",
+                "spider",
+                "other_invertebrate",
+                name="speciesgroup",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "CASE kind WHEN 'animal' THEN accessory_category IS NULL ELSE num_nonnulls(species_id, subspecies, morph, sex, birth_date, certificate_number) = 0 END",
+            name=op.f("ck_listings_fields_match_kind"),
+        ),
+        sa.CheckConstraint(
+            "published_at IS NULL OR (title <> '' AND price_cents IS NOT NULL AND (accessory_category IS NOT NULL OR num_nulls(species_id, sex) = 0))",
+            name=op.f("ck_listings_complete_when_published"),
+        ),
+        sa.CheckConstraint(
+            "status = 'removed' OR (status = 'draft') = (published_at IS NULL)",
+            name=op.f("ck_listings_published_unless_draft"),
+        ),
+        sa.CheckConstraint(
+            "status = 'removed' OR (status = 'paused') = (pause_reason IS NOT NULL)",
+            name=op.f("ck_listings_paused_has_reason"),
+        ),
+        sa.CheckConstraint(
+            "status = 'removed' OR (status = 'sold') = (sold_at IS NOT NULL)",
+            name=op.f("ck_listings_sold_has_time"),
+        ),
+        sa.CheckConstraint(
+            "(birth_date IS NULL) = (birth_date_precision IS NULL)",
+            name=op.f("ck_listings_birth_date_has_precision"),
+        ),
+        sa.CheckConstraint(
+            "buyer_id IS NULL OR (sold_at IS NOT NULL AND buyer_id <> seller_id)",
+            name=op.f("ck_listings_buyer_needs_sale"),
+        ),
+        sa.CheckConstraint(
+            "price_cents BETWEEN 0 AND 100000000", name=op.f("ck_listings_price_range")
+        ),
+        sa.ForeignKeyConstraint(["buyer_id"], ["users.id"], name=op.f("fk_listings_buyer_id")),
+        sa.ForeignKeyConstraint(
+            ["postcode"], ["postcodes.code"], name=op.f("fk_listings_postcode")
+        ),
+        sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_listings_seller_id")),
+        sa.ForeignKeyConstraint(
+            ["species_id"], ["species.id"], name=op.f("fk_listings_species_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
+        sa.UniqueConstraint("seller_id", "client_id", name=op.f("uq_listings_seller_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_listings_buyer_id"),
+        "listings",
+        ["buyer_id"],
+        unique=False,
+        postgresql_where=sa.text("buyer_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_listings_feed_featured",
+        "listings",
+        ["featured_until", "id"],
+        unique=False,
+        postgresql_include=[
+            "seller_id",
+            "kind",
+            "species_group",
+            "accessory_category",
+            "sex",
+            "price_cents",
+            "lat",
+            "lng",
+            "published_at",
+        ],
+        postgresql_where=sa.text(
+            "status = 'active' AND deleted_at IS NULL AND featured_until IS NOT NULL"
+        ),
+    )
+    op.create_index(
+        "ix_listings_feed_group",
+        "listings",
+        ["species_group", "published_at", "id"],
+        unique=False,
+        postgresql_include=[
+            "seller_id",
+            "kind",
+            "accessory_category",
+            "sex",
+            "price_cents",
+            "lat",
+            "lng",
+            "featured_until",
+        ],
+        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_listings_feed_location",
+        "listings",
+        ["lat", "lng"],
+        unique=False,
+        postgresql_include=[
+            "id",
+            "seller_id",
+            "kind",
+            "species_group",
+            "accessory_category",
+            "sex",
+            "price_cents",
+            "published_at",
+            "featured_until",
+        ],
+        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_listings_feed_newest",
+        "listings",
+        ["published_at", "id"],
+        unique=False,
+        postgresql_include=[
+            "seller_id",
+            "kind",
+            "species_group",
+            "accessory_category",
+            "sex",
+            "price_cents",
+            "lat",
+            "lng",
+            "featured_until",
+        ],
+        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_listings_feed_postcode",
+        "listings",
+        ["postcode", "id"],
+        unique=False,
+        postgresql_include=[
+            "seller_id",
+            "kind",
+            "species_group",
+            "accessory_category",
+            "sex",
+            "price_cents",
+            "lat",
+            "lng",
+            "published_at",
+            "featured_until",
+        ],
+        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_listings_feed_price",
+        "listings",
+        ["price_cents", "id"],
+        unique=False,
+        postgresql_include=[
+            "seller_id",
+            "kind",
+            "species_group",
+            "accessory_category",
+            "sex",
+            "lat",
+            "lng",
+            "published_at",
+            "featured_until",
+        ],
+        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_listings_feed_search_text",
+        "listings",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_listings_feed_seller",
+        "listings",
+        ["seller_id", "published_at", "id"],
+        unique=False,
+        postgresql_include=[
+            "kind",
+            "species_group",
+            "accessory_category",
+            "sex",
+            "price_cents",
+            "lat",
+            "lng",
+            "featured_until",
+        ],
+        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_listings_feed_species",
+        "listings",
+        ["species_id", "published_at", "id"],
+        unique=False,
+        postgresql_include=[
+            "seller_id",
+            "kind",
+            "species_group",
+            "accessory_category",
+            "sex",
+            "price_cents",
+            "lat",
+            "lng",
+            "featured_until",
+        ],
+        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_listings_seller_id_created_at_id"),
+        "listings",
+        ["seller_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_listings_seller_id_status_created_at_id"),
+        "listings",
+        ["seller_id", "status", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "mail_tokens",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -112,6 +606,56 @@ def upgrade() -> None:
     op.create_index(op.f("ix_mail_tokens_expires_at"), "mail_tokens", ["expires_at"], unique=False)
     op.create_index(op.f("ix_mail_tokens_user_id"), "mail_tokens", ["user_id"], unique=False)
     op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "listing",
+                "animal",
+                "post",
+                "event",
+                "avatar",
+                "message",
+                "verification",
+                "proof",
+                "export",
+                name="mediapurpose",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("reference_count", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "reference_count >= 0", name=op.f("ck_media_reference_count_not_negative")
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+        sa.UniqueConstraint("owner_id", "client_id", name=op.f("uq_media_owner_id_client_id")),
+    )
+    op.create_index(
+        "ix_media_awaiting_erasure",
+        "media",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+    )
+    op.create_index(
+        "ix_media_unattached",
+        "media",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("reference_count = 0 AND deleted_at IS NULL"),
+    )
+    op.create_table(
         "sign_ins",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -125,3 +669,35 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sign_ins_expires_at"), "sign_ins", ["expires_at"], unique=False)
     op.create_index(op.f("ix_sign_ins_user_id"), "sign_ins", ["user_id"], unique=False)
+    op.create_table(
+        "boosts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("seller_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_boosts_listing_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["seller_id"], ["users.id"], name=op.f("fk_boosts_seller_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_boosts")),
+    )
+    op.create_index(op.f("ix_boosts_listing_id"), "boosts", ["listing_id"], unique=False)
+    op.create_index(
+        op.f("ix_boosts_seller_id_created_at"), "boosts", ["seller_id", "created_at"], unique=False
+    )
+    op.create_table(
+        "media_grants",
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_media_grants_media_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_media_grants_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("media_id", "user_id", name=op.f("pk_media_grants")),
+    )
+    op.create_index(op.f("ix_media_grants_user_id"), "media_grants", ["user_id"], unique=False)
+    pass

@@ -1,0 +1,53 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from email_validator import validate_email
+from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sonnenplatz.languages import Language
+from sonnenplatz.mail.models import OutgoingMail
+from sonnenplatz.mail.tasks import send_due_mails
+from sonnenplatz.worker import enqueue_task
+
+templates = Environment(
+    loader=PackageLoader("sonnenplatz.mail"),
+    autoescape=select_autoescape(["html"]),
+    undefined=StrictUndefined,
+    trim_blocks=True,
+    lstrip_blocks=True,
+)
+
+
+@dataclass(frozen=True, kw_only=True)
+class MailContent:
+    """The plain texts of a mail in one language. The HTML layout escapes them."""
+
+    subject: str
+    heading: str
+    paragraphs: Sequence[str]
+    button_label: str = ""
+    footnote: str = ""
+
+
+def queue_mail(
+    session: AsyncSession,
+    *,
+    recipient: str,
+    language: Language,
+    content: MailContent,
+    button_url: str | None = None,
+) -> None:
+    """Store a mail in the transaction of `session`. The worker sends it after the commit."""
+    context = {"language": language, "content": content, "button_url": button_url}
+    session.add(
+        OutgoingMail(
+            # Many SMTP servers accept a domain with umlauts only in its ASCII form.
+            recipient=validate_email(recipient, check_deliverability=False).ascii_email
+            or recipient,
+            subject=" ".join(content.subject.split()),
+            text_body=templates.get_template("layout.txt").render(context),
+            html_body=templates.get_template("layout.html").render(context),
+        )
+    )
+    enqueue_task(session, send_due_mails)

@@ -1,0 +1,5 @@
+{% extends "dialog.html" %}
+
+{% block title %}Adresse bestätigt{% endblock %}
+{% block message %}Schön, dass du dabei bist. In der App geht es weiter.{% endblock %}
+{% block english_message %}Your address is confirmed. Continue in the app.{% endblock %}

@@ -1,0 +1,20 @@
+<!doctype html>
+<html lang="de">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1">
+    <title>{% block title required %}{% endblock %} · Sonnenplatz</title>
+    <link rel="icon" href="/static/mark.svg" type="image/svg+xml">
+    <link rel="stylesheet" href="/static/base.css">
+    {% block head %}{% endblock %}
+  </head>
+  <body>
+    <header class="brand">
+      <img src="/static/mark.svg" alt="" width="96" height="72">
+      Sonnenplatz
+    </header>
+    <main>
+      {% block content required %}{% endblock %}
+    </main>
+  </body>
+</html>
