@@ -1,0 +1,63 @@
+"""Demo photos: photographs from DEMO_PHOTO_DIRECTORY, or else the drawings in dev/pictures."""
+
+import os
+from functools import cache
+from pathlib import Path
+
+from PIL import Image, ImageOps
+
+from dev.seed.context import SeedContext
+from sonnenplatz.accounts.models import User
+from sonnenplatz.media.images import decode_photo, encode_photo_sizes
+from sonnenplatz.media.models import PHOTO_CONTENT_TYPE, Media, MediaPurpose
+from sonnenplatz.media.service import create_attached_media
+from sonnenplatz.media.storage import MediaFiles
+
+PICTURE_DIRECTORY = Path(__file__).parents[3] / "dev" / "pictures"
+
+
+async def create_demo_photo(
+    context: SeedContext,
+    *,
+    owner: User,
+    purpose: MediaPurpose,
+    scientific_name: str | None,
+    illustration: str,
+    index: int,
+) -> Media:
+    """Store a 4:3 photo with one reference. `index` cycles through the matching files."""
+    paths = find_photographs(scientific_name) or find_drawings(illustration)
+    return await create_attached_media(
+        context.session,
+        context.resources,
+        owner_id=owner.id,
+        purpose=purpose,
+        content_type=PHOTO_CONTENT_TYPE,
+        files=render_source_file(paths[index % len(paths)]),
+    )
+
+
+def find_photographs(scientific_name: str | None) -> list[Path]:
+    """Return the files named `<genus>-<species>-<n>.jpg`. A subspecies uses its species' files."""
+    directory = os.environ.get("DEMO_PHOTO_DIRECTORY")
+    if not directory or not scientific_name:
+        return []
+    prefix = "-".join(scientific_name.lower().split()[:2])
+    return sorted(Path(directory).glob(f"{prefix}-[0-9]*.jpg"))
+
+
+def find_drawings(illustration: str) -> list[Path]:
+    paths = sorted(PICTURE_DIRECTORY.glob(f"{illustration}-[0-9]*.webp"))
+    if not paths:
+        raise FileNotFoundError(f"{PICTURE_DIRECTORY} holds no {illustration}-<n>.webp")
+    return paths
+
+
+@cache
+def render_source_file(path: Path) -> MediaFiles:
+    return encode_photo_sizes(crop_to_four_by_three(decode_photo(path.read_bytes())))
+
+
+def crop_to_four_by_three(image: Image.Image) -> Image.Image:
+    unit = min(image.width // 4, image.height // 3)
+    return ImageOps.fit(image, (4 * unit, 3 * unit))

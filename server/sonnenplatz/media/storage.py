@@ -1,0 +1,60 @@
+"""The files of media in the object store.
+
+Files are written before their row commits. Each write leaves a marker, by which
+`tasks.erase_orphaned_files` finds the files of a transaction that rolled back.
+"""
+
+from collections.abc import AsyncIterator
+from contextlib import suppress
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sonnenplatz.media.models import MediaSize
+from sonnenplatz.resources import MediaStore
+
+MediaFiles = dict[MediaSize, bytes]
+
+MARKER_PREFIX = "write-markers/"
+
+
+def build_file_key(media_id: UUID, size: MediaSize) -> str:
+    return f"files/{media_id.hex[:2]}/{media_id}-{size}"
+
+
+async def write_files(store: MediaStore, files: MediaFiles) -> UUID:
+    """Write `files` under a new media id and return that id."""
+    media_id = uuid4()
+    await store.put_async(f"{MARKER_PREFIX}{media_id}", b"")
+    for size, content in files.items():
+        await store.put_async(build_file_key(media_id, size), content)
+    return media_id
+
+
+async def read_file(store: MediaStore, media_id: UUID, size: MediaSize) -> bytes:
+    result = await store.get_async(build_file_key(media_id, size))
+    return bytes(await result.bytes_async())
+
+
+async def erase_files(store: MediaStore, media_id: UUID) -> None:
+    for size in MediaSize:
+        await erase_object(store, build_file_key(media_id, size))
+
+
+async def list_write_markers(store: MediaStore, *, before: datetime) -> AsyncIterator[list[UUID]]:
+    """Yield batches of the media ids whose marker was written earlier than `before`."""
+    async for markers in store.list_async(MARKER_PREFIX):
+        yield [
+            UUID(marker["path"].removeprefix(MARKER_PREFIX))
+            for marker in markers
+            if marker["last_modified"] < before
+        ]
+
+
+async def erase_write_marker(store: MediaStore, media_id: UUID) -> None:
+    await erase_object(store, f"{MARKER_PREFIX}{media_id}")
+
+
+async def erase_object(store: MediaStore, key: str) -> None:
+    # A directory store raises for a missing key; S3 does not.
+    with suppress(FileNotFoundError):
+        await store.delete_async(key)

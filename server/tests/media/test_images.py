@@ -1,0 +1,119 @@
+import struct
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image, ImageCms
+
+from sonnenplatz.media.errors import FileCorruptError, ImageTooLargeError, UnsupportedFileTypeError
+from sonnenplatz.media.images import render_photo_sizes
+from tests.factories.media import build_jpeg, encode_image
+
+
+def render_photo(content, size="large"):
+    return Image.open(BytesIO(render_photo_sizes(content)[size]))
+
+
+def declare_jpeg_size(width, height):
+    """Return a small JPEG whose frame header declares another size."""
+    content = build_jpeg()
+    offset = content.index(b"\xff\xc0") + 5
+    return content[:offset] + struct.pack(">HH", height, width) + content[offset + 4 :]
+
+
+@pytest.mark.parametrize(
+    ("size", "expected"),
+    [("small", (560, 420)), ("medium", (1280, 960)), ("large", (2048, 1536))],
+)
+def test_photo_is_scaled_to_each_size(size, expected):
+    assert render_photo(build_jpeg((2400, 1800)), size).size == expected
+
+
+def test_small_photo_is_not_scaled_up():
+    assert render_photo(build_jpeg((400, 300))).size == (400, 300)
+
+
+def test_narrow_photo_keeps_at_least_one_pixel():
+    assert render_photo(build_jpeg((9000, 1)), "small").size == (560, 1)
+
+
+def test_exif_orientation_is_applied():
+    image = Image.new("RGB", (80, 40), "white")
+    image.paste("black", (0, 0, 40, 40))
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+
+    photo = render_photo(encode_image(image, exif=exif)).convert("L")
+
+    assert photo.size == (40, 80)
+    assert photo.getpixel((20, 10)) < 10 < 245 < photo.getpixel((20, 70))
+
+
+@pytest.mark.parametrize("size", ["small", "medium", "large"])
+def test_metadata_is_removed(size):
+    exif = Image.Exif()
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (50.0, 56.0, 15.0)}
+    profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    content = build_jpeg((1400, 100), exif=exif, xmp=b"<x/>", comment="home", icc_profile=profile)
+
+    assert (
+        render_photo(content, size)
+        .info.keys()
+        .isdisjoint({"exif", "xmp", "comment", "icc_profile"})
+    )
+
+
+def test_colour_profile_is_applied():
+    srgb = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    red_blue_swapped = (
+        srgb.replace(b"rXYZ", b"####").replace(b"bXYZ", b"rXYZ").replace(b"####", b"bXYZ")
+    )
+    content = encode_image(Image.new("RGB", (16, 16), "red"), icc_profile=red_blue_swapped)
+
+    assert render_photo(content).getpixel((8, 8)) == pytest.approx((0, 0, 255), abs=8)
+
+
+@pytest.mark.parametrize("metadata", [{"icc_profile": b"invalid"}, {"exif": b"Exif\0\0invalid"}])
+def test_photo_with_invalid_metadata_is_accepted(metadata):
+    assert render_photo(build_jpeg((64, 48), **metadata)).size == (64, 48)
+
+
+@pytest.mark.parametrize(
+    ("mode", "colour", "image_format", "expected"),
+    [
+        ("RGBA", (0, 0, 0, 0), "PNG", (255, 255, 255)),
+        ("LA", (0, 0), "PNG", (255, 255, 255)),
+        ("P", (200, 40, 40), "PNG", (200, 40, 40)),
+        ("1", 1, "PNG", (255, 255, 255)),
+        ("I;16", 32768, "PNG", (128, 128, 128)),
+        ("L", 90, "JPEG", (90, 90, 90)),
+        ("CMYK", (0, 255, 255, 0), "JPEG", (255, 0, 0)),
+        ("RGB", (10, 120, 60), "WEBP", (10, 120, 60)),
+    ],
+)
+def test_pixel_mode_keeps_its_colour(mode, colour, image_format, expected):
+    content = encode_image(Image.new(mode, (16, 16), colour), image_format)
+
+    assert render_photo(content).getpixel((8, 8)) == pytest.approx(expected, abs=6)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_truncated_image_is_refused(image_format):
+    content = encode_image(Image.effect_noise((200, 150), 60), image_format)
+
+    with pytest.raises(FileCorruptError):
+        render_photo_sizes(content[: len(content) // 2])
+
+
+def test_200_megapixel_header_is_refused():
+    with pytest.raises(ImageTooLargeError):
+        render_photo_sizes(declare_jpeg_size(20_000, 10_000))
+
+
+@pytest.mark.parametrize(
+    "content",
+    [b"", b"<svg/>", encode_image(Image.new("RGB", (4, 4)), "TIFF")],
+    ids=["empty", "svg", "tiff"],
+)
+def test_other_file_types_are_refused(content):
+    with pytest.raises(UnsupportedFileTypeError):
+        render_photo_sizes(content)
