@@ -1,0 +1,29 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, exists, or_, select
+from sqlalchemy.orm import aliased
+
+from sonnenplatz.accounts.models import User
+from sonnenplatz.blocks.models import Block
+
+# The alias keeps the condition valid in a statement that selects from `users` itself.
+VisibleUser = aliased(User, name="visible_user")
+
+
+def build_visible_user_condition(
+    user_id: SQLColumnExpression[UUID], *, viewer_id: UUID | SQLColumnExpression[UUID]
+) -> ColumnElement[bool]:
+    """Match a user who is not suspended or deleted and has no block with the viewer, either way."""
+    is_active_account = exists().where(
+        VisibleUser.id == user_id,
+        VisibleUser.suspended_at.is_(None),
+        VisibleUser.deleted_at.is_(None),
+    )
+    blocked_user_ids = select(
+        case((Block.blocker_id == viewer_id, Block.blocked_id), else_=Block.blocker_id)
+    ).where(or_(Block.blocker_id == viewer_id, Block.blocked_id == viewer_id))
+    # PostgreSQL hashes a NOT IN subquery once; NOT EXISTS would probe `blocks` for every row.
+    return and_(
+        is_active_account.correlate_except(VisibleUser),
+        user_id.not_in(blocked_user_ids.correlate_except(Block)),
+    )
