@@ -1,0 +1,26 @@
+from datetime import date
+from enum import StrEnum
+
+from sonnenplatz.clock import get_current_berlin_date
+from sonnenplatz.errors import OutOfRangeError
+
+
+class DatePrecision(StrEnum):
+    DAY = "day"
+    MONTH = "month"
+    YEAR = "year"
+
+
+def normalize_birth_date(
+    birth_date: date | None, precision: DatePrecision | None
+) -> tuple[date | None, DatePrecision | None]:
+    """Return the first day of the period that `precision` names, and that precision."""
+    if birth_date is None:
+        return None, None
+    if precision == DatePrecision.YEAR:
+        birth_date = birth_date.replace(month=1, day=1)
+    elif precision == DatePrecision.MONTH:
+        birth_date = birth_date.replace(day=1)
+    if birth_date > get_current_berlin_date():
+        raise OutOfRangeError(f"birthDate {birth_date} is in the future", field="birthDate")
+    return birth_date, precision or DatePrecision.DAY

@@ -1,0 +1,67 @@
+"""What a listing and its seller must satisfy before other users see the listing."""
+
+from pydantic.alias_generators import to_camel
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sonnenplatz.accounts.models import User
+from sonnenplatz.listings.errors import (
+    AdultConfirmationRequiredError,
+    CertificateNumberRequiredError,
+    ListingIncompleteError,
+    SpeciesTradeProhibitedError,
+    VacationActiveError,
+)
+from sonnenplatz.listings.models import Listing, ListingKind
+from sonnenplatz.species.protection import Protection, derive_protection, resolve_legal_species
+
+REQUIRED_FIELDS_BY_KIND = {
+    ListingKind.ANIMAL: ["title", "species_id", "sex", "price_cents"],
+    ListingKind.ACCESSORY: ["title", "accessory_category", "price_cents"],
+}
+
+
+async def check_publishable(session: AsyncSession, *, listing: Listing) -> None:
+    check_complete(listing)
+    await check_species(session, listing=listing)
+    if listing.kind == ListingKind.ANIMAL and not listing.seller.is_adult_confirmed:
+        raise AdultConfirmationRequiredError("An animal's seller must confirm an age of 18 or more")
+
+
+def check_complete(listing: Listing) -> None:
+    missing_fields = [
+        to_camel(field)
+        for field in REQUIRED_FIELDS_BY_KIND[listing.kind]
+        if getattr(listing, field) in {None, ""}
+    ]
+    if missing_fields:
+        raise ListingIncompleteError(missing_fields)
+
+
+async def check_species(session: AsyncSession, *, listing: Listing) -> None:
+    protection = await find_protection(session, listing=listing)
+    if protection is None:
+        return
+    if protection.is_trade_prohibited:
+        raise SpeciesTradeProhibitedError(
+            f"{protection.trade_prohibition_basis} prohibits trade in species {listing.species_id}",
+            field="speciesId",
+        )
+    if protection.is_certificate_required and not listing.certificate_number:
+        raise CertificateNumberRequiredError(
+            "An Annex A species needs certificateNumber", field="certificateNumber"
+        )
+
+
+def check_not_on_vacation(seller: User) -> None:
+    if seller.vacation:
+        raise VacationActiveError("Vacation mode is on; PUT /account/vacation ends it")
+
+
+async def find_protection(session: AsyncSession, *, listing: Listing) -> Protection | None:
+    """Return the protection of the species, or of the typed subspecies if that is stricter."""
+    if listing.species is None:
+        return None
+    legal_species = await resolve_legal_species(
+        session, species=listing.species, subspecies=listing.subspecies
+    )
+    return derive_protection(legal_species)

@@ -1,0 +1,67 @@
+"""Writes what a seller entered to a listing's columns."""
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sonnenplatz.errors import InvalidValueError
+from sonnenplatz.geo.service import get_postcode
+from sonnenplatz.listings.birth_dates import normalize_birth_date
+from sonnenplatz.listings.models import AccessoryCategory, Listing, ListingKind
+from sonnenplatz.listings.schemas import ListingContent
+from sonnenplatz.species.models import Species
+from sonnenplatz.text_search import build_search_text
+
+UNUSED_FIELDS_BY_KIND = {
+    ListingKind.ANIMAL: ["accessory_category"],
+    ListingKind.ACCESSORY: [
+        "species_id",
+        "subspecies",
+        "morph",
+        "sex",
+        "birth_date",
+        "certificate_number",
+    ],
+}
+
+SEARCH_TERMS_BY_CATEGORY = {
+    AccessoryCategory.TERRARIUM: "Zubehör Terrarium Terrarien",
+    AccessoryCategory.LIGHTING_HEATING: "Zubehör Licht Beleuchtung Wärme Heizung",
+    AccessoryCategory.FOOD: "Zubehör Futter",
+    AccessoryCategory.DECORATION: "Zubehör Dekoration Einrichtung",
+    AccessoryCategory.OTHER: "Zubehör",
+}
+
+
+async def apply_content(
+    session: AsyncSession, *, listing: Listing, content: ListingContent
+) -> None:
+    """Set every field of `content` on `listing`. The caller updates the photos' references."""
+    values = content.model_dump(include=set(ListingContent.model_fields), by_alias=False)
+    values |= dict.fromkeys(UNUSED_FIELDS_BY_KIND[content.kind])
+    values["postcode"] = content.postcode or listing.seller.postcode
+    values["birth_date"], values["birth_date_precision"] = normalize_birth_date(
+        values["birth_date"], content.birth_date_precision
+    )
+    for field, value in values.items():
+        setattr(listing, field, value)
+    await update_derived_columns(session, listing=listing)
+
+
+async def update_derived_columns(session: AsyncSession, *, listing: Listing) -> None:
+    """Copy the data of the postcode and the species. Call it again when either row changes."""
+    # A flush would fail on the foreign keys before these lookups can name the field at fault.
+    with session.no_autoflush:
+        postcode = await get_postcode(session, code=listing.postcode)
+        species = await session.get(Species, listing.species_id) if listing.species_id else None
+    if listing.species_id and species is None:
+        raise InvalidValueError(f"speciesId {listing.species_id} is unknown", field="speciesId")
+
+    search_terms = [listing.title, listing.subspecies, listing.morph]
+    if species:
+        search_terms += [*species.common_names, *species.scientific_names]
+    if listing.accessory_category:
+        search_terms.append(SEARCH_TERMS_BY_CATEGORY[listing.accessory_category])
+
+    listing.city, listing.lat, listing.lng = postcode.city, postcode.lat, postcode.lng
+    listing.species = species
+    listing.species_group = species.group if species else None
+    listing.search_text = build_search_text(*search_terms)

@@ -1,0 +1,127 @@
+"""The market feed: one cached statement per page, read as rows instead of entities."""
+
+from datetime import datetime
+from typing import Any, Generic, TypeVar
+from uuid import UUID
+
+from pydantic import AwareDatetime, BaseModel, Field, FiniteFloat
+from sqlalchemy import Row
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sonnenplatz.accounts.models import User
+from sonnenplatz.clock import get_current_time
+from sonnenplatz.errors import InvalidValueError
+from sonnenplatz.geo.distance import Point
+from sonnenplatz.listings.feed_statements import (
+    FEATURED_SEGMENT,
+    REGULAR_SEGMENT,
+    build_count_statement,
+    build_page_statement,
+)
+from sonnenplatz.listings.filters import build_filter_parameters, get_filter_shape
+from sonnenplatz.listings.models import BOOST_DURATION
+from sonnenplatz.listings.origin import calculate_rounded_distance_km, get_origin
+from sonnenplatz.listings.schemas import (
+    FeedRequest,
+    ListingCard,
+    ListingCount,
+    ListingFilter,
+    ListingSort,
+    PriceCents,
+)
+from sonnenplatz.pagination import Page, decode_cursor, encode_cursor
+
+MAX_RESULT_COUNT = 1000
+
+SortKeyT = TypeVar("SortKeyT")
+
+
+class FeedCursor(BaseModel, Generic[SortKeyT]):
+    """The key of a page's last row. `first_page_at` fixes which listings count as featured."""
+
+    sort: ListingSort
+    first_page_at: AwareDatetime
+    segment: int = Field(ge=FEATURED_SEGMENT, le=REGULAR_SEGMENT)
+    sort_key: SortKeyT
+    id: UUID
+
+
+CURSOR_CLASSES_BY_SORT: dict[ListingSort, type[FeedCursor[Any]]] = {
+    ListingSort.NEWEST: FeedCursor[AwareDatetime],
+    ListingSort.PRICE_ASC: FeedCursor[PriceCents],
+    ListingSort.PRICE_DESC: FeedCursor[PriceCents],
+    ListingSort.DISTANCE: FeedCursor[FiniteFloat],
+}
+
+
+async def fetch_feed_page(
+    session: AsyncSession, *, viewer: User, request: FeedRequest
+) -> Page[ListingCard]:
+    cursor = _decode_feed_cursor(request)
+    now = get_current_time()
+    first_page_at = min(cursor.first_page_at, now) if cursor else now
+    statement = build_page_statement(
+        get_filter_shape(request), request.sort, cursor.segment if cursor else None
+    )
+    parameters = build_filter_parameters(request, viewer=viewer)
+    parameters |= _build_page_parameters(cursor, first_page_at=first_page_at, limit=request.limit)
+    # The connection skips the session's ORM result processing.
+    connection = await session.connection()
+    rows = (await connection.execute(statement, parameters)).all()
+
+    origin = get_origin(viewer, postcode=request.postcode)
+    cards = [_build_card(row, origin) for row in rows[: request.limit]]
+    if len(rows) <= request.limit:
+        return Page[ListingCard](items=cards, next_cursor=None)
+    last_row = rows[request.limit - 1]
+    next_cursor = CURSOR_CLASSES_BY_SORT[request.sort](
+        sort=request.sort,
+        first_page_at=first_page_at,
+        segment=last_row.segment,
+        sort_key=last_row.sort_key,
+        id=last_row.id,
+    )
+    return Page[ListingCard](items=cards, next_cursor=encode_cursor(next_cursor))
+
+
+async def count_matches(
+    session: AsyncSession, *, viewer: User, listing_filter: ListingFilter
+) -> ListingCount:
+    statement = build_count_statement(get_filter_shape(listing_filter))
+    parameters = build_filter_parameters(listing_filter, viewer=viewer)
+    parameters["row_limit"] = MAX_RESULT_COUNT + 1
+    count = (await session.scalars(statement, parameters)).one()
+    return ListingCount(count=min(count, MAX_RESULT_COUNT), is_capped=count > MAX_RESULT_COUNT)
+
+
+def _decode_feed_cursor(request: FeedRequest) -> FeedCursor[Any] | None:
+    if not request.cursor:
+        return None
+    cursor = decode_cursor(request.cursor, CURSOR_CLASSES_BY_SORT[request.sort])
+    if cursor.sort != request.sort:
+        raise InvalidValueError(
+            f"cursor belongs to sort {cursor.sort}, not {request.sort}", field="cursor"
+        )
+    return cursor
+
+
+def _build_page_parameters(
+    cursor: FeedCursor[Any] | None, *, first_page_at: datetime, limit: int
+) -> dict[str, object]:
+    parameters: dict[str, object] = {
+        # The extra row tells whether a next page exists.
+        "row_limit": limit + 1,
+        # A boost that starts or ends after the first page moves no listing between the segments.
+        "min_featured_until": first_page_at,
+        "max_featured_until": first_page_at + BOOST_DURATION,
+    }
+    if cursor:
+        parameters |= {"cursor_sort_key": cursor.sort_key, "cursor_id": cursor.id}
+    return parameters
+
+
+def _build_card(row: Row[*tuple[Any, ...]], origin: Point) -> ListingCard:
+    values = row._asdict()
+    values["distance_km"] = calculate_rounded_distance_km(origin, row)
+    values["species"] = {**values, "id": row.species_id} if row.species_id else None
+    return ListingCard.model_validate(values)

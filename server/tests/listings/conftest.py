@@ -1,0 +1,15 @@
+import pytest
+
+from tests.factories.accounts import create_user
+
+
+@pytest.fixture
+def client(client, auth_headers):
+    """A client that is signed in as `user`."""
+    client.headers.update(auth_headers)
+    return client
+
+
+@pytest.fixture
+async def other_user(session):
+    return await create_user(session, display_name="Rheinland Regius", postcode="53111")
