@@ -1,0 +1,116 @@
+import type { ExpoConfig } from "expo/config";
+
+const APP_ID = "app.sonnenplatz";
+const LIGHT_BACKGROUND = "#FAF5EA";
+const DARK_BACKGROUND = "#14100B";
+const CAMERA_PERMISSION_TEXT =
+  "Sonnenplatz nutzt die Kamera, um deine Tiere zu fotografieren und QR-Codes zu scannen.";
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+/** The API host also serves the `/share/` pages, whose links open the app. */
+const linkHosts = apiUrl ? [new URL(apiUrl).hostname] : [];
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
+const config: ExpoConfig = {
+  name: "Sonnenplatz",
+  slug: "sonnenplatz",
+  version: "0.1.0",
+  scheme: "sonnenplatz",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  locales: {
+    en: {
+      ios: {
+        NSCameraUsageDescription:
+          "Sonnenplatz uses the camera to photograph your animals and to scan QR codes.",
+        NSPhotoLibraryUsageDescription:
+          "Sonnenplatz uses the photos you pick for listings, animals, posts and chats.",
+        NSLocationWhenInUseUsageDescription:
+          "Sonnenplatz uses your approximate location to show what is near you.",
+      },
+    },
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDevelopmentRegion: "de" },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon-monochrome.png",
+      backgroundColor: LIGHT_BACKGROUND,
+    },
+    blockedPermissions: [
+      "android.permission.ACCESS_FINE_LOCATION",
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
+    intentFilters: linkHosts.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: [{ scheme: "https", host, pathPrefix: "/share/" }],
+    })),
+  },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    "expo-font",
+    "expo-image",
+    "@react-native-community/datetimepicker",
+    "@sentry/react-native/expo",
+    ["expo-localization", { supportedLocales: ["de", "en"] }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["react-native-maps", { androidGoogleMapsApiKey: googleMapsApiKey }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 180,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { image: "./assets/splash-icon.png", backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+    [
+      "expo-camera",
+      {
+        cameraPermission: CAMERA_PERMISSION_TEXT,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: CAMERA_PERMISSION_TEXT,
+        photosPermission:
+          "Sonnenplatz nutzt die Fotos, die du für Anzeigen, Tiere, Beiträge und Chats auswählst.",
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Sonnenplatz nutzt deinen ungefähren Standort, um Angebote in deiner Nähe zu zeigen.",
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      "expo-build-properties",
+      // notifee ships its Android core as a local Maven repository and has no config plugin.
+      { android: { extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"] } },
+    ],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+  extra: { hasGoogleMapsApiKey: Boolean(googleMapsApiKey) },
+};
+
+export default config;

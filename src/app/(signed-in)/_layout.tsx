@@ -1,0 +1,15 @@
+import type { ReactElement } from "react";
+
+import { AccountProvider } from "@/components/navigation/account-provider";
+import { SignedInStack } from "@/components/navigation/signed-in-stack";
+
+/** Keeps the tabs below a screen that a link opened, so that back has a target. */
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function SignedInLayout(): ReactElement {
+  return (
+    <AccountProvider>
+      <SignedInStack />
+    </AccountProvider>
+  );
+}
