@@ -14,3 +14,14 @@ export function serializeCalendarDate(date: Date): string {
 export function getToday(): string {
   return serializeCalendarDate(new Date());
 }
+
+/** Limits a "YYYY-MM-DD" date to a range. Such strings sort in date order. */
+export function clampCalendarDate(
+  date: string,
+  minimumDate?: string,
+  maximumDate?: string,
+): string {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  if (maximumDate && date > maximumDate) return maximumDate;
+  return date;
+}

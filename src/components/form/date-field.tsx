@@ -1,5 +1,3 @@
-import { clamp } from "date-fns";
-import { maxTime } from "date-fns/constants";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,7 +5,7 @@ import { FieldFrame, type FieldProps } from "@/components/form/field-frame";
 import { SelectBox } from "@/components/ui/select-box";
 import { useFormField } from "@/hooks/use-form-field";
 import { useServices } from "@/services/services-context";
-import { getToday, parseCalendarDate, serializeCalendarDate } from "@/utils/calendar-date";
+import { clampCalendarDate, getToday } from "@/utils/calendar-date";
 import { formatCalendarDate } from "@/utils/format-date";
 
 type DateFieldProps = FieldProps & {
@@ -35,10 +33,6 @@ export function DateField({
   const { value, error, setValue } = useFormField<string | null>(name);
   const [isOpen, setIsOpen] = useState(false);
 
-  const date = parseCalendarDate(value || getToday());
-  const minimum = minimumDate ? parseCalendarDate(minimumDate) : undefined;
-  const maximum = maximumDate ? parseCalendarDate(maximumDate) : undefined;
-
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <SelectBox
@@ -55,12 +49,12 @@ export function DateField({
       {isOpen && (
         <DatePicker
           label={label}
-          value={clamp(date, { start: minimum ?? date, end: maximum ?? maxTime })}
-          minimumDate={minimum}
-          maximumDate={maximum}
+          value={clampCalendarDate(value || getToday(), minimumDate, maximumDate)}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
           onConfirm={(selectedDate) => {
             setIsOpen(false);
-            setValue(serializeCalendarDate(selectedDate));
+            setValue(selectedDate);
           }}
           onCancel={() => setIsOpen(false)}
         />

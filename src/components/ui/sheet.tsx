@@ -12,6 +12,8 @@ import { radii, spacing } from "@/constants/theme";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useTheme } from "@/hooks/use-theme";
 
+const HAS_NATIVE_GRABBER = Platform.OS === "ios";
+
 export type SheetProps = {
   title: string;
   subtitle?: string;
@@ -44,7 +46,9 @@ export function Sheet({
   return (
     <View collapsable={false} style={[styles.sheet, { backgroundColor: colors.background }]}>
       <View collapsable={false} style={styles.header}>
-        <View style={[styles.grabber, { backgroundColor: colors.border }]} />
+        {!HAS_NATIVE_GRABBER && (
+          <View style={[styles.grabber, { backgroundColor: colors.border }]} />
+        )}
         <View style={styles.titleRow}>
           <View style={styles.titles}>
             <AppText role="heading" variant="title" numberOfLines={2}>
@@ -74,12 +78,18 @@ export function Sheet({
 const styles = StyleSheet.create({
   sheet: { flex: 1 },
   header: {
-    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
+    paddingTop: 20,
     paddingBottom: spacing.md,
   },
-  grabber: { alignSelf: "center", width: 36, height: 5, borderRadius: radii.pill },
+  grabber: {
+    position: "absolute",
+    top: spacing.sm,
+    alignSelf: "center",
+    width: 36,
+    height: 5,
+    borderRadius: radii.pill,
+  },
   titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   titles: { flex: 1 },
   content: { flex: 1 },
