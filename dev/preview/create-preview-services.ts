@@ -1,0 +1,30 @@
+import type { Services } from "@/services/services";
+
+import { getDevApiUrl } from "../api-url";
+import { PreviewDatePicker } from "./preview-date-picker";
+import { previewDialogs } from "./preview-dialogs";
+import { previewSheetPresenter } from "./preview-sheet-presenter";
+import { PreviewTabNavigator } from "./preview-tab-navigator";
+
+const CREDENTIALS_KEY = "credentials";
+
+export function createPreviewServices(): Services {
+  return {
+    // The end-to-end tests store the URL of their own server under `apiUrl`.
+    apiUrl: localStorage.getItem("apiUrl") ?? getDevApiUrl(window.location.host),
+    crashReporter: { setUserId: () => undefined, reportError: console.error },
+    createUploadPart: async ({ uri, name, mimeType }) => {
+      const response = await fetch(uri);
+      return new File([await response.blob()], name, { type: mimeType });
+    },
+    dialogs: previewDialogs,
+    sheetPresenter: previewSheetPresenter,
+    tokenStorage: {
+      read: () => localStorage.getItem(CREDENTIALS_KEY),
+      write: (value) => localStorage.setItem(CREDENTIALS_KEY, value),
+      clear: () => localStorage.removeItem(CREDENTIALS_KEY),
+    },
+    DatePicker: PreviewDatePicker,
+    TabNavigator: PreviewTabNavigator,
+  };
+}

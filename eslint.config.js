@@ -1,0 +1,48 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+
+module.exports = defineConfig([
+  globalIgnores(["server", "dist", "**/.expo", "src/api/generated", "expo-env.d.ts"]),
+  expoConfig,
+  {
+    rules: {
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          alphabetize: { order: "asc" },
+          "newlines-between": "always",
+        },
+      ],
+    },
+  },
+  {
+    files: ["**/*.config.js"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+  },
+  {
+    files: ["src/**"],
+    ignores: ["**/__tests__/**"],
+    rules: {
+      "no-restricted-globals": ["error", "window", "document", "localStorage", "navigator"],
+      "no-restricted-imports": [
+        "error",
+        {
+          paths: [
+            {
+              name: "@expo/vector-icons",
+              message: "The package root bundles every icon font. Use @/components/ui/icon.",
+            },
+          ],
+          patterns: [
+            {
+              group: ["**/dev/**", "@/testing/*"],
+              message: "Release code must not import dev/ or testing/. Add a service instead.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,9 @@
+import { registerApp } from "@/register-app";
+import { createNativeServices } from "@/services/native/create-native-services";
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error("EXPO_PUBLIC_API_URL must be set to the server's URL at build time.");
+}
+
+registerApp(createNativeServices(apiUrl));

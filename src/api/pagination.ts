@@ -1,0 +1,6 @@
+/** Spread these into a generated `…InfiniteOptions()` to page by `nextCursor`. */
+export const cursorPagination = {
+  // The generated query function merges an object into the request, and sends a string as `cursor`.
+  initialPageParam: {} as never,
+  getNextPageParam: (page: { nextCursor: string | null }): string | null => page.nextCursor,
+};

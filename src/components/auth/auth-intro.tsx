@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Illustration, type IllustrationName } from "@/components/illustrations/illustration";
+import { AppText } from "@/components/ui/app-text";
+import { spacing } from "@/constants/theme";
+
+type AuthIntroProps = { illustration: IllustrationName; title: string; message: string };
+
+export function AuthIntro({ illustration, title, message }: AuthIntroProps): ReactElement {
+  return (
+    <View style={styles.intro}>
+      <Illustration name={illustration} size={148} />
+      <AppText role="heading" variant="detailTitle" align="center">
+        {title}
+      </AppText>
+      <AppText color="textSecondary" align="center">
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: {
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
+  },
+});

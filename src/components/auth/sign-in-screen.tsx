@@ -1,0 +1,48 @@
+import { router } from "expo-router";
+import { useRef, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
+
+import { EmailField } from "@/components/form/email-field";
+import { FormScreen } from "@/components/form/form-screen";
+import { TextField } from "@/components/form/text-field";
+import { TextButton } from "@/components/ui/text-button";
+import { useSignInForm } from "@/hooks/auth/use-sign-in-form";
+
+import { AuthIntro } from "./auth-intro";
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const form = useSignInForm();
+  const passwordRef = useRef<TextInput>(null);
+
+  return (
+    <FormScreen form={form} submitLabel={t("auth.signIn.submit")} shouldConfirmDiscard={false}>
+      <AuthIntro
+        illustration="agama"
+        title={t("auth.signIn.title")}
+        message={t("auth.signIn.message")}
+      />
+      <EmailField
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordRef.current?.focus()}
+      />
+      <TextField
+        ref={passwordRef}
+        name="password"
+        label={t("common.password")}
+        isPassword
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={form.submitForm}
+      />
+      <TextButton
+        label={t("auth.passwordReset.title")}
+        onPress={() =>
+          router.push({ pathname: "/reset-password", params: { email: form.values.email } })
+        }
+      />
+    </FormScreen>
+  );
+}

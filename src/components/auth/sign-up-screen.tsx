@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CheckboxField } from "@/components/form/checkbox-field";
+import { EmailField } from "@/components/form/email-field";
+import { FormScreen } from "@/components/form/form-screen";
+import { PostcodeField } from "@/components/form/postcode-field";
+import { TextField } from "@/components/form/text-field";
+import { useSignUpForm } from "@/hooks/auth/use-sign-up-form";
+import { MIN_PASSWORD_LENGTH } from "@/utils/validation";
+
+import { AuthIntro } from "./auth-intro";
+
+export function SignUpScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { form, step } = useSignUpForm();
+  const isFirstStep = step === "credentials";
+
+  return (
+    <FormScreen
+      form={form}
+      title={t("auth.signUp.title")}
+      subtitle={t("auth.signUp.step", { number: isFirstStep ? 1 : 2 })}
+      submitLabel={isFirstStep ? t("common.next") : t("auth.signUp.title")}
+      shouldConfirmDiscard={false}
+    >
+      <AuthIntro
+        illustration={isFirstStep ? "egg" : "chameleon"}
+        title={t(`auth.signUp.${step}.title`)}
+        message={t(`auth.signUp.${step}.message`)}
+      />
+      {isFirstStep ? (
+        <>
+          <EmailField />
+          <TextField
+            name="password"
+            label={t("common.password")}
+            hint={t("auth.signUp.passwordHint", { length: MIN_PASSWORD_LENGTH })}
+            isPassword
+            autoComplete="new-password"
+            returnKeyType="next"
+            onSubmitEditing={form.submitForm}
+          />
+        </>
+      ) : (
+        <>
+          <TextField
+            name="displayName"
+            label={t("auth.signUp.displayName")}
+            hint={t("auth.signUp.displayNameHint")}
+            autoComplete="nickname"
+            autoCapitalize="words"
+          />
+          <PostcodeField hint={t("auth.signUp.postcodeHint")} />
+          <CheckboxField name="consentAccepted" label={t("auth.signUp.consent")} />
+        </>
+      )}
+    </FormScreen>
+  );
+}

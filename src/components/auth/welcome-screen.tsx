@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Illustration } from "@/components/illustrations/illustration";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { Screen } from "@/components/ui/screen";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { spacing } from "@/constants/theme";
+
+const FEATURES = [
+  { key: "market", illustration: "gecko" },
+  { key: "records", illustration: "snake" },
+  { key: "breeding", illustration: "egg" },
+] as const;
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Screen>
+      <ScrollContent gap={spacing.xl}>
+        <View style={styles.brand}>
+          <Illustration name="mark" size={220} />
+          <AppText role="heading" variant="pageTitle">
+            {t("common.appName")}
+          </AppText>
+          <AppText color="textSecondary" align="center">
+            {t("auth.welcome.tagline")}
+          </AppText>
+        </View>
+        <ListGroup>
+          {FEATURES.map(({ key, illustration }) => (
+            <ListRow
+              key={key}
+              leading={<Illustration name={illustration} size={64} />}
+              title={t(`auth.welcome.${key}.title`)}
+              subtitle={t(`auth.welcome.${key}.message`)}
+            />
+          ))}
+        </ListGroup>
+        <View style={styles.actions}>
+          <Button label={t("auth.signUp.title")} onPress={() => router.push("/sign-up")} />
+          <Button
+            label={t("auth.welcome.signIn")}
+            variant="secondary"
+            onPress={() => router.push("/sign-in")}
+          />
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.xl,
+  },
+  actions: { gap: spacing.sm },
+});

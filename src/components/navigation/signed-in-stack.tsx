@@ -1,0 +1,29 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+
+import { useServices } from "@/services/services-context";
+
+/** A route's top-level directory decides whether it is presented as a sheet. */
+const SHEET_HEIGHT_RATIOS: Record<string, number> = { sheets: 0.92, "half-sheets": 0.6 };
+
+function getSheetHeightRatio(routeName: string): number | undefined {
+  const [directory = ""] = routeName.split("/");
+  return SHEET_HEIGHT_RATIOS[directory];
+}
+
+export function SignedInStack(): ReactElement {
+  const { getScreenOptions, Frame } = useServices().sheetPresenter;
+
+  return (
+    <Stack
+      screenOptions={({ route }) => {
+        const heightRatio = getSheetHeightRatio(route.name);
+        return { headerShown: false, ...(heightRatio && getScreenOptions(heightRatio)) };
+      }}
+      screenLayout={({ route, children }) => {
+        const heightRatio = getSheetHeightRatio(route.name);
+        return heightRatio ? <Frame heightRatio={heightRatio}>{children}</Frame> : children;
+      }}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+
+import { useTheme } from "@/hooks/use-theme";
+
+/** Applies the app's colours to the navigators, the status bar and the native root view. */
+export function SystemThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const { colors, isDark } = useTheme();
+
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.background);
+  }, [colors.background]);
+
+  const navigationTheme = {
+    ...(isDark ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: colors.accentText,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style={isDark ? "light" : "dark"} />
+      {children}
+    </ThemeProvider>
+  );
+}

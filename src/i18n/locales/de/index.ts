@@ -1,0 +1,33 @@
+import account from "./account.json";
+import auth from "./auth.json";
+import common from "./common.json";
+import form from "./form.json";
+import listingEditor from "./listing-editor.json";
+import listings from "./listings.json";
+import market from "./market.json";
+import media from "./media.json";
+import species from "./species.json";
+import ui from "./ui.json";
+
+export const de = {
+  account,
+  auth,
+  common,
+  form,
+  listingEditor,
+  listings,
+  market,
+  media,
+  species,
+  ui,
+  errors: {
+    ...account.errors,
+    ...auth.errors,
+    ...common.errors,
+    ...listingEditor.errors,
+    ...listings.errors,
+    ...market.errors,
+    ...media.errors,
+    ...species.errors,
+  },
+};

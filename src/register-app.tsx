@@ -1,0 +1,18 @@
+import { registerRootComponent } from "expo";
+import * as SplashScreen from "expo-splash-screen";
+
+import { configureApiClient } from "@/api/client";
+import { connectQueryManagers } from "@/api/query-managers";
+import { AppRoot } from "@/app-root";
+import type { Services } from "@/services/services";
+import { restoreSession, session$ } from "@/state/session";
+
+/** Starts the app with the `services` of the calling entry point. */
+export function registerApp(services: Services): void {
+  void SplashScreen.preventAutoHideAsync();
+  configureApiClient(services.apiUrl);
+  connectQueryManagers();
+  session$.userId.onChange(({ value }) => services.crashReporter.setUserId(value));
+  restoreSession(services.tokenStorage);
+  registerRootComponent(() => <AppRoot services={services} />);
+}

@@ -1,0 +1,21 @@
+import type { Services } from "../services";
+import { NativeDatePicker } from "./native-date-picker";
+import { nativeDialogs } from "./native-dialogs";
+import { nativeSheetPresenter } from "./native-sheet-presenter";
+import { NativeTabNavigator } from "./native-tab-navigator";
+import { createNativeUploadPart } from "./native-upload-part";
+import { secureTokenStorage } from "./secure-token-storage";
+import { createSentryCrashReporter } from "./sentry-crash-reporter";
+
+export function createNativeServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    createUploadPart: createNativeUploadPart,
+    dialogs: nativeDialogs,
+    sheetPresenter: nativeSheetPresenter,
+    tokenStorage: secureTokenStorage,
+    DatePicker: NativeDatePicker,
+    TabNavigator: NativeTabNavigator,
+  };
+}

@@ -1,0 +1,21 @@
+import type { ComponentType } from "react";
+
+import type { CrashReporter } from "./crash-reporter";
+import type { DatePickerProps } from "./date-picker";
+import type { Dialogs } from "./dialogs";
+import type { SheetPresenter } from "./sheet-presenter";
+import type { TabNavigatorProps } from "./tab-navigator";
+import type { TokenStorage } from "./token-storage";
+import type { CreateUploadPart } from "./upload-part";
+
+/** Everything that differs between the release, the dev build, the preview and the tests. */
+export interface Services {
+  apiUrl: string;
+  crashReporter: CrashReporter;
+  createUploadPart: CreateUploadPart;
+  dialogs: Dialogs;
+  sheetPresenter: SheetPresenter;
+  tokenStorage: TokenStorage;
+  DatePicker: ComponentType<DatePickerProps>;
+  TabNavigator: ComponentType<TabNavigatorProps>;
+}

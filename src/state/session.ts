@@ -1,0 +1,50 @@
+import { observable } from "@legendapp/state";
+
+import type { TokenStorage } from "@/services/token-storage";
+
+export interface Credentials {
+  userId: string;
+  accessToken: string;
+  refreshToken: string;
+}
+
+type Session = { [Key in keyof Credentials]: string | null };
+
+function createEmptySession(): Session {
+  return { userId: null, accessToken: null, refreshToken: null };
+}
+
+/** All properties are `null` while signed out. */
+export const session$ = observable<Session>(createEmptySession());
+
+/** Loads the stored credentials and keeps `tokenStorage` in sync with later changes. */
+export function restoreSession(tokenStorage: TokenStorage): void {
+  const storedCredentials = tokenStorage.read();
+  if (storedCredentials) {
+    session$.set(JSON.parse(storedCredentials) as Credentials);
+  }
+  session$.onChange(({ value }) => {
+    if (value.userId) {
+      tokenStorage.write(JSON.stringify(value));
+    } else {
+      tokenStorage.clear();
+    }
+  });
+}
+
+export function startSession(credentials: Credentials): void {
+  session$.set({ ...credentials });
+}
+
+export function endSession(): void {
+  session$.set(createEmptySession());
+}
+
+/** Registers a `listener` that discards state belonging to the user who signed out. */
+export function onSessionEnd(listener: () => void): void {
+  session$.userId.onChange(({ getPrevious }) => {
+    if (getPrevious()) {
+      listener();
+    }
+  });
+}

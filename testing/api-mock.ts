@@ -1,0 +1,17 @@
+import AxiosMockAdapter from "axios-mock-adapter";
+
+import { configureApiClient } from "@/api/client";
+import { client } from "@/api/generated/client.gen";
+import { queryClient } from "@/api/query-client";
+import { connection$ } from "@/state/connection";
+
+configureApiClient("");
+
+/** Answers the app's requests: `apiMock.onGet("/account").reply(200, account)`. Others get a 404. */
+export const apiMock = new AxiosMockAdapter(client.instance);
+
+beforeEach(() => {
+  apiMock.reset();
+  queryClient.clear();
+  connection$.isServerReachable.set(true);
+});

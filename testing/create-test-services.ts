@@ -1,0 +1,20 @@
+import { NativeDatePicker } from "@/services/native/native-date-picker";
+import { nativeSheetPresenter } from "@/services/native/native-sheet-presenter";
+import { createNativeUploadPart } from "@/services/native/native-upload-part";
+import type { Services } from "@/services/services";
+
+import { PreviewTabNavigator } from "../dev/preview/preview-tab-navigator";
+
+export function createTestServices(overrides: Partial<Services> = {}): Services {
+  return {
+    apiUrl: "",
+    crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
+    createUploadPart: createNativeUploadPart,
+    dialogs: { confirm: jest.fn().mockResolvedValue(true), showMenu: jest.fn() },
+    sheetPresenter: nativeSheetPresenter,
+    tokenStorage: { read: () => null, write: jest.fn(), clear: jest.fn() },
+    DatePicker: NativeDatePicker,
+    TabNavigator: PreviewTabNavigator,
+    ...overrides,
+  };
+}

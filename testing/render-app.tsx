@@ -1,0 +1,36 @@
+import { act } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+
+import type { Account } from "@/api/generated";
+import type { Services } from "@/services/services";
+import { ServicesContext } from "@/services/services-context";
+import { endSession, startSession } from "@/state/session";
+
+import { apiMock } from "./api-mock";
+import { createTestServices } from "./create-test-services";
+import { createAccount } from "./factories/account";
+
+interface RenderAppOptions {
+  /** `null` starts signed out. */
+  account?: Account | null;
+  services?: Partial<Services>;
+}
+
+/** Renders the whole app at `initialUrl`. `renderRouter` switches Jest to fake timers. */
+export async function renderApp(
+  initialUrl: string,
+  { account = createAccount(), services: overrides }: RenderAppOptions = {},
+) {
+  const services = createTestServices(overrides);
+  endSession();
+  if (account) {
+    apiMock.onGet("/account").reply(200, account);
+    startSession({ userId: account.id, accessToken: "access", refreshToken: "refresh" });
+  }
+  renderRouter("src/app", {
+    initialUrl,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  return { services };
+}
