@@ -8,7 +8,7 @@ from fastapi import Depends, Request
 from limits.aio.storage import RedisStorage
 from limits.aio.strategies import MovingWindowRateLimiter, RateLimiter
 from obstore.store import LocalStore, S3Store
-from redis.asyncio import Redis
+from redis.asyncio import BlockingConnectionPool, Redis
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -39,11 +39,7 @@ class Resources:
 
 def create_resources(settings: Settings) -> Resources:
     engine = create_database_engine(settings)
-    redis = Redis.from_url(
-        settings.redis_url,
-        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
-        socket_timeout=REDIS_TIMEOUT_SECONDS,
-    )
+    redis = create_redis(settings)
     return Resources(
         settings=settings,
         engine=engine,
@@ -86,9 +82,19 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
     )
 
 
+def create_redis(settings: Settings) -> Redis:
+    # The default pool raises when it is full, which would let a burst skip the rate limits.
+    pool = BlockingConnectionPool.from_url(
+        settings.redis_url,
+        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+    )
+    return Redis.from_pool(pool)
+
+
 def create_rate_limiter(settings: Settings, redis: Redis) -> RateLimiter:
     storage = RedisStorage(
-        f"async+{settings.redis_url}",
+        "async+redis://",  # The address comes from `connection_pool`.
         implementation="redispy",
         key_prefix=f"{settings.redis_key_prefix}:rate-limits",
         connection_pool=redis.connection_pool,  # type: ignore[arg-type]

@@ -2,6 +2,7 @@ import pytest
 from pydantic import ValidationError
 
 from sonnenplatz.config import Settings
+from sonnenplatz.resources import open_resources
 from tests.settings import BASE_SETTINGS
 
 
@@ -29,6 +30,13 @@ def test_required_setting_has_no_default(name, monkeypatch):
 
     with pytest.raises(ValidationError, match=name):
         Settings(**BASE_SETTINGS.model_dump(exclude={name}))
+
+
+async def test_redis_url_needs_no_port(settings):
+    settings = settings.model_copy(update={"redis_url": "redis://redis.invalid"})
+
+    async with open_resources(settings) as resources:
+        assert resources.redis.get_connection_kwargs()["host"] == "redis.invalid"
 
 
 def test_short_secret_key_is_refused():

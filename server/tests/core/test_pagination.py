@@ -1,11 +1,12 @@
 from datetime import UTC, datetime
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.errors import InvalidValueError
-from sonnenplatz.pagination import PageRequest, fetch_page
+from sonnenplatz.pagination import PageRequest, TimestampCursor, encode_cursor, fetch_page
 from tests.factories.accounts import create_user
 
 
@@ -47,6 +48,13 @@ async def test_new_row_does_not_shift_the_next_page(session):
     await create_users(session, days=[4])
 
     assert await fetch_two_users(session, cursor) == ([oldest], None)
+
+
+@pytest.mark.parametrize("timestamp", ["0001-01-01T00:00+23:59", "9999-12-31T23:59-23:59"])
+async def test_extreme_cursor_timestamp_causes_no_database_error(session, timestamp):
+    cursor = encode_cursor(TimestampCursor(timestamp=timestamp, id=uuid4()))
+
+    assert await fetch_two_users(session, cursor) == ([], None)
 
 
 @pytest.mark.parametrize("cursor", ["x", "ä", "e30=", "____"])

@@ -1,3 +1,4 @@
+import asyncio
 from uuid import uuid4
 
 import pytest
@@ -18,6 +19,18 @@ async def test_refusal_says_when_to_retry(process_resources):
         await check_rate_limit(resources, action="post", rate="1/minute", key=key)
 
     assert 1 <= int(error.value.headers["Retry-After"]) <= 60
+
+
+async def test_burst_larger_than_the_redis_pool_is_limited(process_resources):
+    resources = override_settings(process_resources, rate_limit_multiplier=1)
+    key = uuid4().hex
+    checks = [
+        check_rate_limit(resources, action="post", rate="5/minute", key=key) for _ in range(300)
+    ]
+
+    results = await asyncio.gather(*checks, return_exceptions=True)
+
+    assert results.count(None) == 5
 
 
 async def test_counter_is_stored_under_the_key_prefix(resources, settings):
