@@ -1,7 +1,7 @@
 import logging
 from datetime import timedelta
 
-from aiosmtplib import SMTPException, SMTPRecipientsRefused
+from aiosmtplib import SMTPRecipientsRefused
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -42,7 +42,8 @@ async def attempt_delivery(session: AsyncSession, settings: Settings, mail: Outg
     mail.attempt_count += 1
     try:
         await send_mail(settings, mail)
-    except (SMTPException, OSError) as error:
+    except Exception as error:
+        # An uncaught error would keep this mail first in the queue and block all others.
         if mail.attempt_count < MAX_ATTEMPT_COUNT and not is_recipient_rejected(error):
             logger.warning("Mail %s is retried in %s: %r", mail.id, retry_delay, error)
             mail.next_attempt_at = get_current_time() + retry_delay

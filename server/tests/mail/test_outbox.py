@@ -46,6 +46,14 @@ async def test_parallel_workers_send_each_mail_once(session, mail_sink, deliver_
     assert sorted(mail.subject for mail in mail_sink.list_mails()) == ["a", "b", "c"]
 
 
+async def test_unsendable_mail_does_not_block_the_next(session, deliver_mails):
+    session.add(OutgoingMail(recipient="a\nb", subject="", text_body="", html_body=""))
+    await session.flush()
+    await create_mail(session)
+
+    assert [mail.to for mail in await deliver_mails()] == ["lena@example.com"]
+
+
 async def test_user_text_stays_text_in_both_bodies(session, deliver_mails):
     await create_mail(session, paragraph="Işık & Łąka <GbR>")
 
