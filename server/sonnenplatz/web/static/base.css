@@ -50,7 +50,7 @@ body {
   padding: 32px 16px 48px;
   background: var(--background);
   color: var(--text);
-  font-family: system-ui, Roboto, sans-serif;
+  font-family: -apple-system, "Segoe UI", Roboto, sans-serif;
   line-height: 1.4;
   overflow-wrap: anywhere;
 }
