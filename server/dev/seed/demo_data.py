@@ -1,9 +1,11 @@
 from dev.seed.accounts import seed_accounts
 from dev.seed.context import SeedContext
+from dev.seed.listings import seed_listings
 
 # Each function may use the rows of those before it.
 SEED_FUNCTIONS = [
     seed_accounts,
+    seed_listings,
 ]
 
 

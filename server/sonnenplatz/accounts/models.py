@@ -48,7 +48,9 @@ class User(Entity):
     rating_count: Mapped[int] = mapped_column(default=0)
     rating_sum: Mapped[int] = mapped_column(default=0)
 
-    avatar_id: Mapped[UUID | None] = mapped_column(index=True)
+    avatar_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("media.id", ondelete="SET NULL", use_alter=True), index=True
+    )
     bio: Mapped[str] = mapped_column(default="")
     seller_type: Mapped[SellerType] = mapped_column(default=SellerType.PRIVATE)
     imprint: Mapped[str] = mapped_column(default="")

@@ -700,4 +700,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("media_id", "user_id", name=op.f("pk_media_grants")),
     )
     op.create_index(op.f("ix_media_grants_user_id"), "media_grants", ["user_id"], unique=False)
-    pass
+    op.create_foreign_key(
+        op.f("fk_users_avatar_id"), "users", "media", ["avatar_id"], ["id"], ondelete="SET NULL"
+    )
