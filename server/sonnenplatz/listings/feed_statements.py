@@ -151,7 +151,10 @@ def _select_nearest_keys(shape: FilterShape, *, has_cursor: bool) -> KeySelect:
     if "radius_km" in shape.fields:
         nearest_postcodes = nearest_postcodes.where(build_origin_radius_condition(Postcode))
     if has_cursor:
-        nearest_postcodes = nearest_postcodes.where(distance_km >= bindparam("cursor_sort_key"))
+        # PostgreSQL reads `distance_km >= cursor` and the radius as one narrow range, expects
+        # hardly a row, and then visits every postcode. The subtraction prevents that estimate.
+        distance_past_cursor_km = distance_km - bindparam("cursor_sort_key")
+        nearest_postcodes = nearest_postcodes.where(distance_past_cursor_km >= 0)
     postcodes = nearest_postcodes.subquery()
 
     shape_without_radius = replace(shape, fields=shape.fields - {"radius_km"})
