@@ -43,14 +43,20 @@ def find_photographs(scientific_name: str | None) -> list[Path]:
     if not directory or not scientific_name:
         return []
     prefix = "-".join(scientific_name.lower().split()[:2])
-    return sorted(Path(directory).glob(f"{prefix}-[0-9]*.jpg"))
+    return list_numbered_files(Path(directory), prefix, "jpg")
 
 
 def find_drawings(illustration: str) -> list[Path]:
-    paths = sorted(PICTURE_DIRECTORY.glob(f"{illustration}-[0-9]*.webp"))
+    paths = list_numbered_files(PICTURE_DIRECTORY, illustration, "webp")
     if not paths:
         raise FileNotFoundError(f"{PICTURE_DIRECTORY} holds no {illustration}-<n>.webp")
     return paths
+
+
+def list_numbered_files(directory: Path, prefix: str, extension: str) -> list[Path]:
+    # Sorting by length first puts 10 after 9.
+    paths = directory.glob(f"{prefix}-[0-9]*.{extension}")
+    return sorted(paths, key=lambda path: (len(path.name), path.name))
 
 
 @cache

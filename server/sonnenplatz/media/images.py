@@ -1,6 +1,7 @@
 """Decodes an uploaded photo and renders its stored sizes. CPU-bound: call it in a thread."""
 
-from contextlib import suppress
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
 from io import BytesIO
 
 from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
@@ -43,30 +44,39 @@ def encode_photo_sizes(image: Image.Image) -> dict[MediaSize, bytes]:
 def decode_photo(content: bytes) -> Image.Image:
     """Return the upright sRGB image, scaled down to the large size."""
     max_edge = MAX_EDGE_PIXELS[MediaSize.LARGE]
-    try:
-        image = open_image(content)
+    image = open_image(content)
+    with translate_decoder_errors():
         # The JPEG decoder skips most of its work when it knows the target size.
         image.draft(None, limit_size(image.size, max_edge))
-        ImageOps.exif_transpose(image, in_place=True)
-        image = convert_to_scalable_mode(image)
-        image = scale_down(image, max_edge)
-    except UnidentifiedImageError as error:
-        raise UnsupportedFileTypeError(
-            f"file is none of the accepted image formats {ACCEPTED_FORMATS}"
-        ) from error
-    except (OSError, SyntaxError, ValueError) as error:
-        raise FileCorruptError(f"file cannot be decoded: {error}") from error
-    return convert_to_srgb(image)
+        image.load()
+        # Malformed EXIF data does not make the pixels unusable.
+        with suppress(Exception):
+            ImageOps.exif_transpose(image, in_place=True)
+        return convert_to_srgb(scale_down(convert_to_scalable_mode(image), max_edge))
 
 
 def open_image(content: bytes) -> Image.Image:
     """Read the header only, and refuse an image over MAX_PIXEL_COUNT."""
-    image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+    with translate_decoder_errors():
+        image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
     if image.width * image.height > MAX_PIXEL_COUNT:
         raise ImageTooLargeError(
             f"file has {image.width}x{image.height} pixels; the limit is {MAX_PIXEL_COUNT}"
         )
     return image
+
+
+@contextmanager
+def translate_decoder_errors() -> Iterator[None]:
+    try:
+        yield
+    except UnidentifiedImageError as error:
+        raise UnsupportedFileTypeError(
+            f"file is none of the accepted image formats {ACCEPTED_FORMATS}"
+        ) from error
+    except Exception as error:
+        # Pillow's parsers raise many built-in exception types for malformed input.
+        raise FileCorruptError(f"file cannot be decoded: {error}") from error
 
 
 def limit_size(size: tuple[int, int], max_edge: int) -> tuple[int, int]:

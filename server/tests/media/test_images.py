@@ -48,6 +48,17 @@ def test_exif_orientation_is_applied():
     assert photo.getpixel((20, 10)) < 10 < 245 < photo.getpixel((20, 70))
 
 
+def test_orientation_is_applied_despite_another_malformed_tag():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Phone"
+    text_as_resolution = exif.tobytes().replace(
+        struct.pack(">H", ExifTags.Base.Make), struct.pack(">H", ExifTags.Base.XResolution)
+    )
+
+    assert render_photo(build_jpeg((64, 48), exif=text_as_resolution)).size == (48, 64)
+
+
 @pytest.mark.parametrize("size", ["small", "medium", "large"])
 def test_metadata_is_removed(size):
     exif = Image.Exif()
