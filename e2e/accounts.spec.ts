@@ -46,6 +46,7 @@ test("a forgotten password is replaced through the mailed link", async ({ openAp
   const mail = await waitForMail(user.email, /Passwort/);
   await page.goto(mail.links[0]);
   await page.getByLabel("Neues Passwort").fill("ein-neues-passwort");
+  await page.getByLabel("Wiederholen").fill("ein-neues-passwort");
   await page.getByRole("button").click();
   await page.goto("/");
   await submitSignIn(page, user.email, "ein-neues-passwort");
