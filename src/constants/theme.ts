@@ -6,12 +6,12 @@ const sharedColors = {
   /** Text and icons on a photo, always over `scrim` or a dark gradient. */
   onPhoto: "#FFFFFF",
   scrim: "rgba(20, 16, 11, 0.66)",
-  backdrop: "rgba(20, 16, 11, 0.48)",
   transparent: "transparent",
 };
 
 const lightColors = {
   ...sharedColors,
+  backdrop: "rgba(20, 16, 11, 0.48)",
   background: "#FAF5EA",
   surface: "#FFFDF7",
   surfaceMuted: "#F1E6CF",
@@ -36,6 +36,7 @@ export type ColorName = keyof ThemeColors;
 
 const darkColors: ThemeColors = {
   ...sharedColors,
+  backdrop: "rgba(0, 0, 0, 0.72)",
   background: "#14100B",
   surface: "#221A12",
   surfaceMuted: "#30251A",

@@ -26,7 +26,7 @@ export function EmptyState({
 }: EmptyStateProps) {
   return (
     <View style={[styles.container, isCompact && styles.compact]}>
-      <Illustration name={illustration} size={isCompact ? 96 : 148} />
+      <Illustration name={illustration} size={isCompact ? 104 : 168} />
       <AppText role="heading" variant="title" align="center">
         {title}
       </AppText>

@@ -85,6 +85,7 @@ export function ItemList<Item extends object>({
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       nestedScrollEnabled
     />
   );

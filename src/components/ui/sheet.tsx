@@ -61,7 +61,7 @@ export function Sheet({
         </View>
       </View>
       {isScrollable ? (
-        // On Android the native sheet itself moves up with the keyboard.
+        // On Android the native sheet itself moves up with the keyboard, as far as it has room.
         <KeyboardScrollContent footer={footer} isFooterSticky={Platform.OS === "ios"}>
           {children}
         </KeyboardScrollContent>

@@ -7,7 +7,7 @@ import { FullWindowOverlay } from "react-native-screens";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon, type IconName } from "@/components/ui/icon";
-import { floatingShadow, radii, spacing } from "@/constants/theme";
+import { floatingShadow, radii, sizes, spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 import { dismissToast, toast$, type ToastTone } from "@/state/toast";
 
@@ -37,7 +37,7 @@ export function ToastHost() {
   if (!toast) return null;
 
   const content = (
-    <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.container, { top: insets.top + spacing.xs }]}>
       <Animated.View
         key={toast.id}
         entering={FadeInUp.duration(180)}
@@ -69,19 +69,18 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   container: {
     position: "absolute",
-    left: spacing.gutter,
-    right: spacing.gutter,
-    alignItems: "center",
+    left: spacing.md,
+    right: spacing.md,
     pointerEvents: "none",
   },
   toast: {
-    maxWidth: "100%",
+    minHeight: sizes.button,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radii.tile,
+    borderRadius: radii.panel,
     boxShadow: floatingShadow,
   },
   message: { flexShrink: 1 },
