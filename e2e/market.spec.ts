@@ -1,0 +1,70 @@
+import { API_URL } from "./support/environment";
+import { expect, test } from "./support/fixtures";
+import { publishListing } from "./support/listings";
+import { applyRadius, getListingCard, searchMarket } from "./support/market";
+import { createUniqueName, registerUser } from "./support/users";
+
+const BUYER_POSTCODE = "50667";
+const POSTCODE_30_KM_AWAY = "53175";
+
+test("a listing 30 km away is hidden at 20 km and opens at 50 km", async ({ openApp }) => {
+  const { title } = await publishListing(await registerUser({ postcode: POSTCODE_30_KM_AWAY }));
+  const page = await openApp(await registerUser({ postcode: BUYER_POSTCODE }));
+  await searchMarket(page, title);
+
+  await applyRadius(page, 20);
+  await expect(page.getByText("Keine Anzeigen gefunden")).toBeVisible();
+
+  await applyRadius(page, 50);
+  await getListingCard(page, title).click();
+  await expect(page.getByRole("heading", { name: title })).toBeVisible();
+  await expect(page.getByText(POSTCODE_30_KM_AWAY)).toContainText("30 km");
+});
+
+test("the search shows only matching listings", async ({ openApp }) => {
+  const seller = await registerUser();
+  const matchingListing = await publishListing(seller);
+  await publishListing(seller);
+  const page = await openApp(await registerUser());
+
+  await searchMarket(page, `Koenigspython ${matchingListing.title}`);
+
+  await expect(page.getByRole("button", { name: /€/ })).toHaveText([
+    new RegExp(matchingListing.title),
+  ]);
+});
+
+test("resetting an empty result restores the feed", async ({ openApp }) => {
+  await publishListing(await registerUser());
+  const page = await openApp(await registerUser());
+  await page.getByRole("button", { name: "Geckos", exact: true }).click();
+  await searchMarket(page, createUniqueName("Baumpython"));
+  await expect(page.getByText("Keine Anzeigen gefunden")).toBeVisible();
+
+  await page.getByRole("button", { name: "Filter zurücksetzen" }).click();
+
+  await expect(page.getByRole("searchbox")).toHaveValue("");
+  await expect(page.getByRole("button", { name: "Geckos entfernen" })).toBeHidden();
+  await expect(page.getByRole("button", { name: /€/ }).first()).toBeVisible();
+});
+
+test("the filtered feed is readable offline after a restart", async ({ openApp }) => {
+  const { title } = await publishListing(await registerUser());
+  const page = await openApp(await registerUser());
+  await searchMarket(page, title);
+  // The cache is written with a delay, and only for queries that have data.
+  await page.waitForFunction(
+    (query) =>
+      Object.entries(localStorage).some(
+        ([key, value]) => key.endsWith("query-cache") && value.includes(`"query":"${query}"`),
+      ),
+    title,
+  );
+
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.reload();
+
+  await expect(page.getByText("Du bist offline")).toBeVisible();
+  await expect(page.getByRole("searchbox")).toHaveValue(title);
+  await expect(getListingCard(page, title)).toBeVisible();
+});

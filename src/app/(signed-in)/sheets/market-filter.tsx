@@ -1,0 +1,1 @@
+export { MarketFilterSheet as default } from "@/components/market/market-filter-sheet";

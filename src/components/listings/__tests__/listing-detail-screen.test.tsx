@@ -1,0 +1,74 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import type { ListingDetail } from "@/api/generated";
+import { apiMock } from "@/testing/api-mock";
+import {
+  createListingCard,
+  createListingDetail,
+  createOwnerDetails,
+} from "@/testing/factories/listings";
+import { renderApp } from "@/testing/render-app";
+
+const LISTING_URL = "/listings/listing-1";
+
+async function renderListing(overrides: Partial<ListingDetail> = {}) {
+  apiMock.onGet(LISTING_URL).reply(200, createListingDetail(overrides));
+  await renderApp(LISTING_URL);
+  await screen.findByText("Beschreibung");
+}
+
+async function openListingFromFeed() {
+  apiMock
+    .onGet("/listings?sort=newest")
+    .reply(200, { items: [createListingCard()], nextCursor: null });
+  await renderApp("/");
+  fireEvent.press(await screen.findByRole("button", { name: /Pastel/ }));
+}
+
+test("the feed's card shows before the listing has loaded", async () => {
+  apiMock.onGet(LISTING_URL).reply(() => new Promise(() => {}));
+
+  await openListingFromFeed();
+
+  expect(await screen.findByText("53111 Bonn · 24 km")).toBeOnTheScreen();
+});
+
+test("a listing that left the market replaces its cached card with an explanation", async () => {
+  apiMock.onGet(LISTING_URL).reply(404, { code: "not_found" });
+
+  await openListingFromFeed();
+
+  expect(await screen.findByText("Anzeige nicht mehr verfügbar")).toBeOnTheScreen();
+});
+
+test("a birth month shows no day", async () => {
+  await renderListing({ birthDate: "2026-07-01", birthDatePrecision: "month" });
+
+  expect(screen.getByLabelText("Geboren, Juli 2026")).toBeOnTheScreen();
+});
+
+test("the owner can edit", async () => {
+  await renderListing({ isOwn: true, ownerDetails: createOwnerDetails() });
+
+  expect(screen.getByRole("button", { name: "Bearbeiten" })).toBeOnTheScreen();
+});
+
+test("another user cannot edit", async () => {
+  await renderListing();
+
+  expect(screen.queryByRole("button", { name: "Bearbeiten" })).toBeNull();
+});
+
+test.each<[string, Partial<ListingDetail>, RegExp]>([
+  ["reserved", { isReserved: true }, /schon jemandem zugesagt/],
+  ["sold", { status: "sold" }, /nicht mehr im Markt/],
+  [
+    "paused",
+    { status: "paused", ownerDetails: createOwnerDetails({ pauseReason: "vacation" }) },
+    /Urlaubsmodus/,
+  ],
+])("a %s listing explains its status", async (_, overrides, message) => {
+  await renderListing(overrides);
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});

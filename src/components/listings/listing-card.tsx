@@ -1,0 +1,94 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { ListingCard as ListingCardData } from "@/api/generated";
+import { Photo } from "@/components/media/photo";
+import { AppText } from "@/components/ui/app-text";
+import { Panel } from "@/components/ui/panel";
+import { Pill } from "@/components/ui/pill";
+import { SexIcon } from "@/components/ui/sex-icon";
+import { VerifiedSeal } from "@/components/ui/verified-seal";
+import { spacing } from "@/constants/theme";
+import { PHOTO_ASPECT_RATIO } from "@/utils/crop-geometry";
+import {
+  formatListingDistance,
+  formatListingPrice,
+  getListingIllustration,
+  getListingSubtitle,
+} from "@/utils/listing";
+
+export function ListingCard({ listing }: { listing: ListingCardData }) {
+  const { t } = useTranslation();
+  const subtitle = getListingSubtitle(listing);
+  const price = formatListingPrice(listing);
+  const distance = formatListingDistance(listing);
+  const labelParts = [
+    listing.title,
+    subtitle,
+    listing.sex && t(`common.sex.${listing.sex}`),
+    price,
+    listing.city,
+    distance,
+    listing.isSellerVerified && t("ui.verified"),
+    listing.isReserved && t("listings.reserved"),
+    listing.isFeatured && t("listings.featured"),
+  ];
+
+  return (
+    <Panel
+      aria-label={labelParts.filter(Boolean).join(", ")}
+      isPadded={false}
+      onPress={() => router.navigate({ pathname: "/listings/[id]", params: { id: listing.id } })}
+      style={styles.card}
+    >
+      <Photo
+        mediaId={listing.coverPhotoId}
+        illustration={getListingIllustration(listing)}
+        style={styles.photo}
+      />
+      <View style={styles.pills}>
+        {listing.isFeatured && <Pill tone="accentSolid" label={t("listings.featured")} />}
+        {listing.isReserved && <Pill tone="info" label={t("listings.reserved")} />}
+      </View>
+      <View style={styles.content}>
+        <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+          {listing.title}
+        </AppText>
+        <View style={styles.row}>
+          <SexIcon sex={listing.sex} />
+          <AppText variant="secondary" numberOfLines={1} style={styles.truncated}>
+            {subtitle}
+          </AppText>
+        </View>
+        <AppText variant="figure" style={styles.price}>
+          {price}
+        </AppText>
+        <View style={styles.row}>
+          <AppText variant="secondary" numberOfLines={1} style={styles.truncated}>
+            {listing.city}
+          </AppText>
+          {!!distance && (
+            <AppText variant="secondary" style={styles.distance}>
+              · {distance}
+            </AppText>
+          )}
+          {listing.isSellerVerified && <VerifiedSeal size={15} />}
+        </View>
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  photo: { aspectRatio: PHOTO_ASPECT_RATIO },
+  pills: { position: "absolute", top: spacing.sm, left: spacing.sm, gap: spacing.xs },
+  content: { flexGrow: 1, gap: 2, padding: 10 },
+  title: { lineHeight: 19 },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  truncated: { flexShrink: 1 },
+  distance: { flexShrink: 0 },
+  // Aligns the prices of a row whose titles have different line counts.
+  price: { marginTop: "auto", paddingTop: 2 },
+});

@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+
+import type { ListingDetail } from "@/api/generated";
+import { ListingAttributes } from "@/components/listings/listing-attributes";
+import { ListingStatusNotice } from "@/components/listings/listing-status-notice";
+import { ProtectionNotice } from "@/components/listings/protection-notice";
+import { SellerCard } from "@/components/listings/seller-card";
+import { AppText } from "@/components/ui/app-text";
+import { Columns } from "@/components/ui/columns";
+import { FactTile } from "@/components/ui/fact-tile";
+import { Section } from "@/components/ui/section";
+import { formatBirthDate } from "@/utils/format-date";
+import { formatSex } from "@/utils/sex";
+
+/** The part of the detail screen that a feed card has no data for. */
+export function ListingSections({ listing }: { listing: ListingDetail }) {
+  const { t } = useTranslation();
+  const { sex, birthDate, birthDatePrecision, protection, description } = listing;
+
+  return (
+    <>
+      <ListingStatusNotice listing={listing} />
+      {!!(sex || birthDate) && (
+        <Columns>
+          {!!sex && <FactTile label={t("listings.detail.sex")} value={formatSex(sex)} />}
+          {!!birthDate && (
+            <FactTile
+              label={t("listings.detail.birthDate")}
+              value={formatBirthDate(birthDate, birthDatePrecision)}
+            />
+          )}
+        </Columns>
+      )}
+      <SellerCard seller={listing.seller} />
+      {protection && <ProtectionNotice protection={protection} />}
+      {!!description && (
+        <Section title={t("listings.detail.description")}>
+          <AppText selectable>{description}</AppText>
+        </Section>
+      )}
+      <ListingAttributes listing={listing} />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+
+import type { ListingDetail } from "@/api/generated";
+import { Notice } from "@/components/ui/notice";
+
+const STATUS_APPEARANCES = {
+  draft: { tone: "neutral", icon: "pencil-outline" },
+  paused: { tone: "accent", icon: "pause-circle-outline" },
+  sold: { tone: "success", icon: "check-circle-outline" },
+  removed: { tone: "danger", icon: "cancel" },
+} as const;
+
+/** Renders nothing for an active listing that is not reserved. */
+export function ListingStatusNotice({ listing }: { listing: ListingDetail }) {
+  const { t } = useTranslation();
+  const { status, isReserved, ownerDetails } = listing;
+
+  if (status === "active") {
+    if (!isReserved) return null;
+    return (
+      <Notice
+        icon="bookmark-outline"
+        title={t("listings.reserved")}
+        message={t("listings.statusNotice.reserved")}
+      />
+    );
+  }
+
+  const message =
+    status === "paused"
+      ? t(`listings.statusNotice.paused.${ownerDetails?.pauseReason ?? "manual"}`)
+      : t(`listings.statusNotice.${status}`);
+  return (
+    <Notice
+      {...STATUS_APPEARANCES[status]}
+      title={t(`listings.statuses.${status}`)}
+      message={message}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from "react-native";
+
+import type { UserSummary } from "@/api/generated";
+import { Panel } from "@/components/ui/panel";
+import { UserAvatar } from "@/components/users/user-avatar";
+import { UserName } from "@/components/users/user-name";
+import { UserRatingLine } from "@/components/users/user-rating-line";
+import { spacing } from "@/constants/theme";
+
+export function SellerCard({ seller }: { seller: UserSummary }) {
+  return (
+    <Panel accessible isPadded={false} style={styles.card}>
+      <UserAvatar user={seller} />
+      <View style={styles.text}>
+        <UserName user={seller} />
+        {!seller.isDeleted && <UserRatingLine user={seller} />}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.rowInset,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,78 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { AccountButton } from "@/components/account/account-button";
+import { ListingGrid } from "@/components/listings/listing-grid";
+import { MarketChips } from "@/components/market/market-chips";
+import { MarketEmptyState } from "@/components/market/market-empty-state";
+import { FloatingActionButton } from "@/components/ui/floating-action-button";
+import { IconButton } from "@/components/ui/icon-button";
+import { PageHeader } from "@/components/ui/page-header";
+import { Screen } from "@/components/ui/screen";
+import { SearchField } from "@/components/ui/search-field";
+import { spacing } from "@/constants/theme";
+import { useMarketFeed } from "@/hooks/market/use-market-feed";
+import { updateMarketFilters } from "@/state/market-filters";
+
+function openFilterSheet(): void {
+  Keyboard.dismiss();
+  router.navigate("/sheets/market-filter");
+}
+
+export function MarketScreen() {
+  const { t } = useTranslation();
+  const { filters, feedQuery, listRef, hasActiveFilters, isEmpty } = useMarketFeed();
+  const createAction = {
+    label: t("market.createListing"),
+    onPress: () => router.navigate("/listings/new"),
+  };
+
+  return (
+    <Screen>
+      <PageHeader title={t("common.tabs.market")} actions={<AccountButton />} />
+      <View style={styles.controls}>
+        <View style={styles.searchRow}>
+          <SearchField
+            value={filters.query}
+            onChangeText={(query) => updateMarketFilters({ query })}
+            placeholder={t("market.searchPlaceholder")}
+            style={styles.fill}
+          />
+          <IconButton
+            icon="tune-variant"
+            label={t("market.filter.title")}
+            isActive={hasActiveFilters}
+            onPress={openFilterSheet}
+          />
+        </View>
+        <MarketChips filters={filters} onOpenFilters={openFilterSheet} />
+      </View>
+      <View
+        aria-busy={feedQuery.isPlaceholderData}
+        style={[styles.fill, feedQuery.isPlaceholderData && styles.stale]}
+      >
+        <ListingGrid
+          ref={listRef}
+          query={feedQuery}
+          hasFloatingButton
+          emptyState={
+            <MarketEmptyState
+              isFiltered={hasActiveFilters || filters.query !== ""}
+              hasRadius={filters.radiusKm !== null}
+              createAction={createAction}
+            />
+          }
+        />
+      </View>
+      {!isEmpty && <FloatingActionButton {...createAction} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  searchRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  fill: { flex: 1 },
+  stale: { opacity: 0.55 },
+});

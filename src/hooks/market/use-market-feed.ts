@@ -1,0 +1,49 @@
+import { useValue } from "@legendapp/state/react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { hashKey, useInfiniteQuery, type InfiniteData } from "@tanstack/react-query";
+import { useEffect, useRef } from "react";
+
+import type { ListingCard, PageListingCard } from "@/api/generated";
+import { listListingsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { cursorPagination } from "@/api/pagination";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
+import { marketFilters$ } from "@/state/market-filters";
+import { getActiveFilterChips } from "@/utils/listing-filter-chips";
+import { buildFilterParameters } from "@/utils/listing-filters";
+
+function isFeedEmpty(feed: InfiniteData<PageListingCard> | undefined): boolean {
+  return feed?.pages[0]?.items.length === 0;
+}
+
+export function useMarketFeed() {
+  const filters = useValue(marketFilters$);
+  const debouncedQuery = useDebouncedValue(filters.query);
+  // Only typing is debounced: clearing the search applies at once.
+  const query = filters.query === "" ? "" : debouncedQuery;
+
+  const feedOptions = listListingsInfiniteOptions({
+    query: { ...buildFilterParameters({ ...filters, query }), sort: filters.sort },
+  });
+  const feedQuery = useInfiniteQuery({
+    ...feedOptions,
+    ...cursorPagination,
+    // The generated options declare `select` with an unresolved type, which `data` would inherit.
+    select: undefined,
+    // The previous cards stay while other filters load. An empty result yields to the skeleton.
+    placeholderData: (previousFeed) => (isFeedEmpty(previousFeed) ? undefined : previousFeed),
+  });
+
+  const listRef = useRef<FlashListRef<ListingCard>>(null);
+  const queryHash = hashKey(feedOptions.queryKey);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [queryHash]);
+
+  return {
+    filters,
+    feedQuery,
+    listRef,
+    hasActiveFilters: filters.radiusKm !== null || getActiveFilterChips(filters).length > 0,
+    isEmpty: isFeedEmpty(feedQuery.data),
+  };
+}
