@@ -1,0 +1,1 @@
+export { CropPhotoScreen as default } from "@/components/media/crop-photo-screen";

@@ -1,0 +1,24 @@
+import { createRouteRequest } from "@/state/route-request";
+
+import type { CroppedPhoto } from "./crop-photo";
+
+export type SourcePhoto = { uri: string; width: number; height: number };
+
+/** "fixed" is 4:3. "optional" lets the user choose between 4:3 and the photo's own ratio. */
+export type CropAspect = "fixed" | "optional" | "square";
+
+export type CropInput = {
+  photos: SourcePhoto[];
+  aspect: CropAspect;
+  /** Called for each photo, so that closing the screen early keeps the finished ones. */
+  onPhotoCropped: (photo: CroppedPhoto) => void;
+};
+
+export type PhotoViewerInput = { mediaIds: string[]; initialIndex?: number; isPrivate?: boolean };
+
+export const cropRequest = createRouteRequest<CropInput, void>("/crop-photo");
+export const photoViewerRequest = createRouteRequest<PhotoViewerInput, void>("/photo-viewer");
+
+export function openPhotoViewer(input: PhotoViewerInput): void {
+  void photoViewerRequest.open(input);
+}
