@@ -31,6 +31,10 @@ module.exports = defineConfig([
         {
           paths: [
             {
+              name: "date-fns",
+              message: "The package root bundles every function. Import date-fns/<function>.",
+            },
+            {
               name: "@expo/vector-icons",
               message: "The package root bundles every icon font. Use @/components/ui/icon.",
             },

@@ -1,4 +1,5 @@
-import { lightFormat, parseISO } from "date-fns";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
 
 /** Parses "YYYY-MM-DD" as local midnight. `new Date(text)` would read it as UTC. */
 export function parseCalendarDate(calendarDate: string): Date {

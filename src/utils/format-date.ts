@@ -1,13 +1,11 @@
-import {
-  differenceInCalendarDays,
-  differenceInMinutes,
-  differenceInMonths,
-  format,
-  isSameYear,
-  parseISO,
-} from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { differenceInMonths } from "date-fns/differenceInMonths";
+import { format } from "date-fns/format";
+import { isSameYear } from "date-fns/isSameYear";
 import { de } from "date-fns/locale/de";
 import { enGB } from "date-fns/locale/en-GB";
+import { parseISO } from "date-fns/parseISO";
 
 import { i18n } from "@/i18n";
 

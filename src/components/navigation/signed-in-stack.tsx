@@ -5,6 +5,8 @@ import { useServices } from "@/services/services-context";
 
 /** A route's top-level directory decides whether it is presented as a sheet. */
 const SHEET_HEIGHT_RATIOS: Record<string, number> = { sheets: 0.92, "half-sheets": 0.6 };
+/** These can open on top of a sheet, where iOS would show a pushed screen behind it. */
+const MODAL_ROUTE_NAMES = ["crop-photo", "photo-viewer"];
 
 function getSheetHeightRatio(routeName: string): number | undefined {
   const [directory = ""] = routeName.split("/");
@@ -18,7 +20,12 @@ export function SignedInStack(): ReactElement {
     <Stack
       screenOptions={({ route }) => {
         const heightRatio = getSheetHeightRatio(route.name);
-        return { headerShown: false, ...(heightRatio && getScreenOptions(heightRatio)) };
+        const presentation = MODAL_ROUTE_NAMES.includes(route.name) ? "fullScreenModal" : "card";
+        return {
+          headerShown: false,
+          presentation,
+          ...(heightRatio && getScreenOptions(heightRatio)),
+        };
       }}
       screenLayout={({ route, children }) => {
         const heightRatio = getSheetHeightRatio(route.name);
