@@ -22,7 +22,9 @@ export function LocationChip({ filters, onOpenFilters }: LocationChipProps) {
   }
 
   const radius =
-    filters.radiusKm === null ? t("market.nationwide") : formatDistance(filters.radiusKm);
+    filters.radiusKm === null
+      ? t("market.filter.unlimitedRadius")
+      : formatDistance(filters.radiusKm);
   return (
     <Chip
       icon="map-marker"
