@@ -1,0 +1,1 @@
+export { SpeciesPickerSheet as default } from "@/components/species/species-picker-sheet";
