@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -42,6 +43,13 @@ export function AccountScreen(): ReactElement {
           />
         </ListGroup>
         <EmailConfirmationNotice />
+        <ListGroup>
+          <ListRow
+            icon="tag-multiple-outline"
+            title={t("myListings.title")}
+            onPress={() => router.push("/account/listings")}
+          />
+        </ListGroup>
         <ListGroup>
           <ListRow
             icon="logout"

@@ -1,33 +1,39 @@
 import account from "./account.json";
 import auth from "./auth.json";
+import billing from "./billing.json";
 import common from "./common.json";
 import form from "./form.json";
 import listingEditor from "./listing-editor.json";
 import listings from "./listings.json";
 import market from "./market.json";
 import media from "./media.json";
+import myListings from "./my-listings.json";
 import species from "./species.json";
 import ui from "./ui.json";
 
 export const en = {
   account,
   auth,
+  billing,
   common,
   form,
   listingEditor,
   listings,
   market,
   media,
+  myListings,
   species,
   ui,
   errors: {
     ...account.errors,
     ...auth.errors,
+    ...billing.errors,
     ...common.errors,
     ...listingEditor.errors,
     ...listings.errors,
     ...market.errors,
     ...media.errors,
+    ...myListings.errors,
     ...species.errors,
   },
 };

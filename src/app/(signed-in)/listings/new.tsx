@@ -1,0 +1,1 @@
+export { ListingForm as default } from "@/components/listing-editor/listing-form";

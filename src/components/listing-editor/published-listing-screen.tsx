@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { OwnListingOverview } from "@/components/my-listings/own-listing-overview";
+import { BottomBar } from "@/components/ui/bottom-bar";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Notice } from "@/components/ui/notice";
+import { Panel } from "@/components/ui/panel";
+import { QueryView } from "@/components/ui/query-view";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { usePublishedListing } from "@/hooks/listing-editor/use-published-listing";
+
+export function PublishedListingScreen({ listingId }: { listingId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { query, actions, openListing } = usePublishedListing(listingId);
+
+  return (
+    <Screen>
+      <ScreenHeader backIcon="close" />
+      <QueryView query={query}>
+        {(listing) => (
+          <>
+            <ScrollContent>
+              <EmptyState
+                illustration="mark"
+                title={t("listingEditor.published.title")}
+                message={t("listingEditor.published.message")}
+              />
+              <Panel isPadded={false}>
+                <OwnListingOverview listing={listing} onPress={openListing} />
+              </Panel>
+              <Notice
+                tone="accent"
+                title={t(`listingEditor.${listing.kind}.copyTitle`)}
+                message={t("listingEditor.published.copyMessage")}
+              />
+            </ScrollContent>
+            <BottomBar>
+              <Button label={t("listingEditor.published.view")} onPress={openListing} />
+              <Button
+                label={t("myListings.actions.copy")}
+                icon="content-copy"
+                variant="secondary"
+                isLoading={actions.getPendingAction(listing) === "copy"}
+                onPress={() => actions.runAction(listing, "copy")}
+              />
+            </BottomBar>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ListingStatus } from "@/api/generated";
+import type { IllustrationName } from "@/components/illustrations/illustration";
+import { EmptyState } from "@/components/ui/empty-state";
+import { FloatingActionButton } from "@/components/ui/floating-action-button";
+import { PagedList } from "@/components/ui/paged-list";
+import { QueryView } from "@/components/ui/query-view";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { useListingActions } from "@/hooks/my-listings/use-listing-actions";
+import { useMyListings } from "@/hooks/my-listings/use-my-listings";
+
+import { OwnListingCard } from "./own-listing-card";
+import { SellerSummary } from "./seller-summary";
+import { StatusTabs } from "./status-tabs";
+
+const EMPTY_ILLUSTRATIONS: Record<ListingStatus, IllustrationName> = {
+  active: "gecko",
+  paused: "tortoise",
+  draft: "egg",
+  sold: "terrarium",
+  removed: "sun",
+};
+
+export function MyListingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { status, setStatus, summaryQuery, listingsQuery } = useMyListings();
+  const actions = useListingActions();
+  const emptyReason = status === "active" && summaryQuery.data?.vacation ? "vacation" : status;
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("myListings.title")} />
+      <QueryView query={summaryQuery}>
+        {(summary) => (
+          <PagedList
+            query={listingsQuery}
+            hasFloatingButton
+            onRefresh={summaryQuery.refetch}
+            header={
+              <>
+                <SellerSummary summary={summary} />
+                <StatusTabs counts={summary.counts} value={status} onChange={setStatus} />
+              </>
+            }
+            renderItem={(listing) => (
+              <OwnListingCard listing={listing} summary={summary} actions={actions} />
+            )}
+            emptyState={
+              <EmptyState
+                isCompact
+                illustration={EMPTY_ILLUSTRATIONS[status]}
+                title={t(`myListings.empty.${emptyReason}.title`)}
+                message={t(`myListings.empty.${emptyReason}.message`)}
+              />
+            }
+          />
+        )}
+      </QueryView>
+      <FloatingActionButton
+        label={t("market.createListing")}
+        onPress={() => router.push("/listings/new")}
+      />
+    </Screen>
+  );
+}

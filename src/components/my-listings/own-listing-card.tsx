@@ -1,0 +1,102 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { ListingStatus, OwnListing, OwnListingsSummary } from "@/api/generated";
+import { Divider } from "@/components/ui/divider";
+import { IconButton } from "@/components/ui/icon-button";
+import { Panel } from "@/components/ui/panel";
+import { TextButton } from "@/components/ui/text-button";
+import { spacing } from "@/constants/theme";
+import {
+  getSupportedActions,
+  ICONS_BY_ACTION,
+  type SupportedAction,
+} from "@/hooks/my-listings/listing-actions";
+import type { ListingActions } from "@/hooks/my-listings/use-listing-actions";
+import { formatDayAndMonth } from "@/utils/format-date";
+import { getListingTitle } from "@/utils/listing";
+
+import { OwnListingOverview } from "./own-listing-overview";
+
+/** These actions get a button if the server permits them. The others go into the menu. */
+const PRIMARY_ACTIONS: Record<ListingStatus, SupportedAction[]> = {
+  active: ["edit", "boost"],
+  paused: ["edit", "resume"],
+  draft: ["edit", "publish"],
+  sold: ["copy"],
+  removed: ["delete"],
+};
+
+type OwnListingCardProps = {
+  listing: OwnListing;
+  summary: OwnListingsSummary;
+  actions: ListingActions;
+};
+
+export function OwnListingCard({ listing, summary, actions }: OwnListingCardProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const permittedActions = getSupportedActions(listing);
+  const buttonActions = permittedActions.filter((action) =>
+    PRIMARY_ACTIONS[listing.status].includes(action),
+  );
+  const menuActions = permittedActions.filter((action) => !buttonActions.includes(action));
+  const pendingAction = actions.getPendingAction(listing);
+  const areBoostsUsedUp = summary.boostsPerMonth > 0 && summary.boostsLeft === 0;
+  const pathname = listing.status === "draft" ? "/listings/[id]/edit" : "/listings/[id]";
+
+  return (
+    <Panel isPadded={false}>
+      <OwnListingOverview
+        listing={listing}
+        onPress={() => router.push({ pathname, params: { id: listing.id } })}
+      />
+      <Divider />
+      <View style={styles.footer}>
+        <View style={styles.buttons}>
+          {buttonActions.map((action) => {
+            const isDisabled = action === "boost" && areBoostsUsedUp;
+            return (
+              <TextButton
+                key={action}
+                icon={ICONS_BY_ACTION[action]}
+                label={
+                  isDisabled
+                    ? t("myListings.boosts.usedUp", {
+                        date: formatDayAndMonth(summary.boostsResetAt),
+                      })
+                    : t(`myListings.actions.${action}`)
+                }
+                color={isDisabled ? "text" : "accentText"}
+                disabled={isDisabled}
+                isLoading={action === pendingAction}
+                onPress={() => actions.runAction(listing, action)}
+              />
+            );
+          })}
+        </View>
+        {menuActions.length > 0 && (
+          <IconButton
+            icon="dots-horizontal"
+            variant="ghost"
+            label={t("myListings.moreActions", { title: getListingTitle(listing) })}
+            isLoading={pendingAction !== null && menuActions.includes(pendingAction)}
+            onPress={() => actions.showActionMenu(listing, menuActions)}
+          />
+        )}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: spacing.rowInset,
+    paddingRight: spacing.xs,
+  },
+  buttons: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: spacing.lg },
+});

@@ -1,0 +1,75 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { publishListing, type ListingDetail } from "@/api/generated";
+import { refreshListingQueries } from "@/hooks/my-listings/listing-cache";
+import { sendWithPrompts } from "@/hooks/my-listings/listing-prompts";
+import { useAccount } from "@/hooks/use-account";
+import { useForm } from "@/hooks/use-form";
+import { useGoBack } from "@/hooks/use-go-back";
+import { useServices } from "@/services/services-context";
+import { showToast } from "@/state/toast";
+import { validateValues } from "@/utils/validation";
+
+import {
+  convertToFormValues,
+  convertToRequestBody,
+  createEmptyFormValues,
+  LISTING_FIELD_ALIASES,
+  type ListingFormValues,
+} from "./listing-form-values";
+import { draftSchema, listingSchema } from "./listing-schemas";
+import { useListingProtection } from "./use-listing-protection";
+import { useSaveListing } from "./use-save-listing";
+
+/** Edits `listing`, or creates a listing if it is undefined. */
+export function useListingForm(listing: ListingDetail | undefined) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const account = useAccount();
+  const { dialogs } = useServices();
+  const { savedListing, saveListing } = useSaveListing(listing);
+  const isDraft = !listing || listing.status === "draft";
+
+  async function publishDraft(values: ListingFormValues): Promise<void> {
+    const { id } = await saveListing(convertToRequestBody(values));
+    const response = await sendWithPrompts(dialogs, () =>
+      publishListing({ path: { listing_id: id } }),
+    );
+    if (!response) {
+      showToast(t("listingEditor.keptAsDraft"), "info");
+      return;
+    }
+    void refreshListingQueries(response.data);
+    router.replace({ pathname: "/listings/[id]/published", params: { id } });
+  }
+
+  async function saveAndClose(values: ListingFormValues): Promise<boolean> {
+    const result = await sendWithPrompts(dialogs, () => saveListing(convertToRequestBody(values)));
+    if (!result) return false;
+    showToast(t(result.status === "draft" ? "listingEditor.draftSaved" : "listingEditor.saved"));
+    goBack();
+    return true;
+  }
+
+  const form = useForm({
+    initialValues: listing ? convertToFormValues(listing) : createEmptyFormValues(account.postcode),
+    schema: listingSchema,
+    fieldAliases: LISTING_FIELD_ALIASES,
+    onSubmit: isDraft ? publishDraft : saveAndClose,
+  });
+
+  async function validateAndSaveDraft(): Promise<boolean> {
+    const { values, errors } = validateValues(draftSchema, form.values);
+    const invalidFields = Object.keys(errors);
+    if (invalidFields.length === 0) return saveAndClose(values);
+    invalidFields.forEach((name) => void form.setFieldTouched(name));
+    showToast(t("form.checkFields"), "danger");
+    return false;
+  }
+
+  const protection = useListingProtection(form.values, savedListing);
+
+  return { form, isDraft, protection, saveDraft: () => form.runAction(validateAndSaveDraft) };
+}

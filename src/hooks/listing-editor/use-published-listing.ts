@@ -1,0 +1,20 @@
+import { useQuery } from "@tanstack/react-query";
+import { useRouter } from "expo-router";
+
+import { getListingOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { useListingActions } from "@/hooks/my-listings/use-listing-actions";
+
+/** Each exit replaces the route, so that listing a whole clutch leaves no screens in the history. */
+export function usePublishedListing(listingId: string) {
+  const router = useRouter();
+  const query = useQuery(getListingOptions({ path: { listing_id: listingId } }));
+  const actions = useListingActions({
+    onCopied: (id) => router.replace({ pathname: "/listings/[id]/edit", params: { id } }),
+  });
+
+  return {
+    query,
+    actions,
+    openListing: () => router.replace({ pathname: "/listings/[id]", params: { id: listingId } }),
+  };
+}
