@@ -1,4 +1,4 @@
-from sonnenplatz.accounts.pages import router as account_pages_router
+from sonnenplatz.accounts.pages import router as accounts_pages_router
 from sonnenplatz.accounts.router import router as accounts_router
 from sonnenplatz.geo.router import router as geo_router
 from sonnenplatz.health import router as health_router
@@ -7,11 +7,11 @@ from sonnenplatz.media.router import router as media_router
 from sonnenplatz.species.router import router as species_router
 
 ROUTERS = [
-    health_router,
+    accounts_pages_router,
     accounts_router,
-    account_pages_router,
     geo_router,
-    species_router,
-    media_router,
+    health_router,
     listings_router,
+    media_router,
+    species_router,
 ]

@@ -27,8 +27,6 @@ export function useMarketFeed() {
   const feedQuery = useInfiniteQuery({
     ...feedOptions,
     ...cursorPagination,
-    // The generated options declare `select` with an unresolved type, which `data` would inherit.
-    select: undefined,
     // The previous cards stay while other filters load. An empty result yields to the skeleton.
     placeholderData: (previousFeed) => (isFeedEmpty(previousFeed) ? undefined : previousFeed),
   });

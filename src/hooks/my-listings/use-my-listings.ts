@@ -14,8 +14,6 @@ export function useMyListings() {
   const listingsQuery = useInfiniteQuery({
     ...listOwnListingsInfiniteOptions({ query: { status } }),
     ...cursorPagination,
-    // The generated options declare `select` with an unresolved type, which `data` would inherit.
-    select: undefined,
   });
 
   return { status, setStatus, summaryQuery, listingsQuery };

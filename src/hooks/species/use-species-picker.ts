@@ -18,8 +18,6 @@ export function useSpeciesPicker() {
   const speciesQuery = useInfiniteQuery({
     ...listSpeciesInfiniteOptions({ query: { query, group } }),
     ...cursorPagination,
-    // The generated options declare `select` with an unresolved type, which `data` would inherit.
-    select: undefined,
     placeholderData: keepPreviousData,
   });
 
