@@ -11,6 +11,16 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
     createUploadPart: createNativeUploadPart,
     dialogs: { confirm: jest.fn().mockResolvedValue(true), showMenu: jest.fn() },
+    qrScanner: {
+      Camera: () => null,
+      hasPermission: jest.fn().mockResolvedValue(true),
+      requestPermission: jest.fn().mockResolvedValue(true),
+      decodeImage: jest.fn().mockResolvedValue([]),
+    },
+    sharing: {
+      shareLink: jest.fn().mockResolvedValue(undefined),
+      shareFile: jest.fn().mockResolvedValue(undefined),
+    },
     sheetPresenter: nativeSheetPresenter,
     tokenStorage: { read: () => null, write: jest.fn(), clear: jest.fn() },
     DatePicker: NativeDatePicker,

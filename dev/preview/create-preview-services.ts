@@ -3,6 +3,8 @@ import type { Services } from "@/services/services";
 import { getDevApiUrl } from "../api-url";
 import { PreviewDatePicker } from "./preview-date-picker";
 import { previewDialogs } from "./preview-dialogs";
+import { previewQrScanner } from "./preview-qr-scanner";
+import { previewSharing } from "./preview-sharing";
 import { previewSheetPresenter } from "./preview-sheet-presenter";
 import { PreviewTabNavigator } from "./preview-tab-navigator";
 
@@ -18,6 +20,8 @@ export function createPreviewServices(): Services {
       return new File([await response.blob()], name, { type: mimeType });
     },
     dialogs: previewDialogs,
+    qrScanner: previewQrScanner,
+    sharing: previewSharing,
     sheetPresenter: previewSheetPresenter,
     tokenStorage: {
       read: () => localStorage.getItem(CREDENTIALS_KEY),

@@ -3,6 +3,8 @@ import type { ComponentType } from "react";
 import type { CrashReporter } from "./crash-reporter";
 import type { DatePickerProps } from "./date-picker";
 import type { Dialogs } from "./dialogs";
+import type { QrScanner } from "./qr-scanner";
+import type { Sharing } from "./sharing";
 import type { SheetPresenter } from "./sheet-presenter";
 import type { TabNavigatorProps } from "./tab-navigator";
 import type { TokenStorage } from "./token-storage";
@@ -14,6 +16,8 @@ export interface Services {
   crashReporter: CrashReporter;
   createUploadPart: CreateUploadPart;
   dialogs: Dialogs;
+  qrScanner: QrScanner;
+  sharing: Sharing;
   sheetPresenter: SheetPresenter;
   tokenStorage: TokenStorage;
   DatePicker: ComponentType<DatePickerProps>;

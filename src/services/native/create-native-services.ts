@@ -1,6 +1,8 @@
 import type { Services } from "../services";
 import { NativeDatePicker } from "./native-date-picker";
 import { nativeDialogs } from "./native-dialogs";
+import { nativeQrScanner } from "./native-qr-scanner";
+import { nativeSharing } from "./native-sharing";
 import { nativeSheetPresenter } from "./native-sheet-presenter";
 import { NativeTabNavigator } from "./native-tab-navigator";
 import { createNativeUploadPart } from "./native-upload-part";
@@ -13,6 +15,8 @@ export function createNativeServices(apiUrl: string): Services {
     crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     createUploadPart: createNativeUploadPart,
     dialogs: nativeDialogs,
+    qrScanner: nativeQrScanner,
+    sharing: nativeSharing,
     sheetPresenter: nativeSheetPresenter,
     tokenStorage: secureTokenStorage,
     DatePicker: NativeDatePicker,

@@ -1,0 +1,19 @@
+export interface SharedLink {
+  url: string;
+  title: string;
+}
+
+export interface SharedFile {
+  /** The API path of the file, such as `/proofs/<id>/pdf`. The request carries the access token. */
+  path: string;
+  /** The file name that the recipient sees, with its extension. */
+  name: string;
+  mimeType: string;
+}
+
+/** Opens the system's share sheet. Dismissing the sheet is not an error. */
+export interface Sharing {
+  shareLink(link: SharedLink): Promise<void>;
+  /** Rejects with the request's error if the download fails. */
+  shareFile(file: SharedFile): Promise<void>;
+}
