@@ -11,6 +11,65 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
+        "channels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "group",
+            sa.Enum(
+                "snakes",
+                "geckos",
+                "lizards",
+                "turtles",
+                "amphibians",
+                "invertebrates",
+                "equipment",
+                "care",
+                "breeding",
+                "general",
+                name="channelgroup",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("german_name", sa.Text(), nullable=False),
+        sa.Column("english_name", sa.Text(), nullable=False),
+        sa.Column("german_description", sa.Text(), nullable=False),
+        sa.Column("english_description", sa.Text(), nullable=False),
+        sa.Column(
+            "illustration",
+            sa.Enum(
+                "snake",
+                "gecko",
+                "agama",
+                "chameleon",
+                "monitor",
+                "tortoise",
+                "frog",
+                "spider",
+                "egg",
+                "terrarium",
+                "lamp",
+                "feeder-insect",
+                name="channelillustration",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_channels")),
+        sa.UniqueConstraint("client_id", name=op.f("uq_channels_client_id")),
+        sa.UniqueConstraint("german_name", name=op.f("uq_channels_german_name")),
+    )
+    op.create_table(
         "outgoing_mails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("recipient", sa.Text(), nullable=False),
@@ -137,6 +196,38 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "photo_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("theme", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["channel_id"], ["channels.id"], name=op.f("fk_photo_events_channel_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photo_events")),
+        sa.UniqueConstraint("client_id", name=op.f("uq_photo_events_client_id")),
+    )
+    op.create_index(
+        op.f("ix_photo_events_channel_id_decided_at"),
+        "photo_events",
+        ["channel_id", "decided_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_photo_events_created_at_id"), "photo_events", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_photo_events_undecided",
+        "photo_events",
+        ["channel_id"],
+        unique=True,
+        postgresql_where=sa.text("decided_at IS NULL"),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
@@ -230,6 +321,22 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "channel_follows",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("read_until", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["channel_id"],
+            ["channels.id"],
+            name=op.f("fk_channel_follows_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_channel_follows_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "channel_id", name=op.f("pk_channel_follows")),
+    )
     op.create_table(
         "listings",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -656,6 +763,49 @@ def upgrade() -> None:
         postgresql_where=sa.text("reference_count = 0 AND deleted_at IS NULL"),
     )
     op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("quoted_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(deleted_at IS NOT NULL) = (text = '' AND cardinality(photo_ids) = 0)",
+            name=op.f("ck_posts_empty_when_deleted"),
+        ),
+        sa.CheckConstraint("cardinality(photo_ids) <= 4", name=op.f("ck_posts_photo_count")),
+        sa.CheckConstraint(
+            "quoted_id IS NULL OR parent_id IS NOT NULL", name=op.f("ck_posts_quote_needs_parent")
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_posts_author_id")),
+        sa.ForeignKeyConstraint(["channel_id"], ["channels.id"], name=op.f("fk_posts_channel_id")),
+        sa.ForeignKeyConstraint(["parent_id"], ["posts.id"], name=op.f("fk_posts_parent_id")),
+        sa.ForeignKeyConstraint(["quoted_id"], ["posts.id"], name=op.f("fk_posts_quoted_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+        sa.UniqueConstraint("author_id", "client_id", name=op.f("uq_posts_author_id_client_id")),
+    )
+    op.create_index(
+        "ix_posts_replies",
+        "posts",
+        ["parent_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("parent_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_posts_threads",
+        "posts",
+        ["channel_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("parent_id IS NULL"),
+    )
+    op.create_table(
         "sign_ins",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -686,6 +836,36 @@ def upgrade() -> None:
     op.create_index(op.f("ix_boosts_listing_id"), "boosts", ["listing_id"], unique=False)
     op.create_index(
         op.f("ix_boosts_seller_id_created_at"), "boosts", ["seller_id", "created_at"], unique=False
+    )
+    op.create_table(
+        "event_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=False),
+        sa.Column("winner", sa.Boolean(), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["photo_events.id"], name=op.f("fk_event_entries_event_id")
+        ),
+        sa.ForeignKeyConstraint(["photo_id"], ["media.id"], name=op.f("fk_event_entries_photo_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_event_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_event_entries")),
+        sa.UniqueConstraint("user_id", "event_id", name=op.f("uq_event_entries_user_id_event_id")),
+    )
+    op.create_index(
+        op.f("ix_event_entries_event_id_created_at_id"),
+        "event_entries",
+        ["event_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_event_entries_winner",
+        "event_entries",
+        ["event_id"],
+        unique=True,
+        postgresql_where=sa.text("winner"),
     )
     op.create_table(
         "media_grants",
