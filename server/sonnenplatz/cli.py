@@ -1,12 +1,16 @@
 import asyncio
 import json
+from datetime import datetime
 from pathlib import Path
 from typing import Annotated, Any
 
 import typer
 import uvicorn
 
+from sonnenplatz.accounts.tiers import Tier
+from sonnenplatz.billing.grants import grant_tier
 from sonnenplatz.config import Settings
+from sonnenplatz.errors import ApiError
 from sonnenplatz.migrations import upgrade_database
 from sonnenplatz.openapi import build_openapi_document
 from sonnenplatz.product_data import load_product_data
@@ -33,6 +37,23 @@ def run_migrations() -> None:
 def run_product_data_load() -> None:
     """Load the bundled postcodes and species. Safe to repeat."""
     asyncio.run(load_product_data(Settings()))
+
+
+@cli.command("grant-tier")
+def run_tier_grant(
+    email: str,
+    tier: Tier,
+    until: Annotated[datetime, typer.Option(formats=["%Y-%m-%d"], help="The last valid day.")],
+) -> None:
+    """Grant a tier to an account. It replaces an earlier grant, so `free` withdraws one."""
+    try:
+        entitlement = asyncio.run(
+            grant_tier(Settings(), email=email, tier=tier, until=until.date())
+        )
+    except ApiError as error:
+        raise typer.BadParameter(str(error)) from error
+    expiry = f" until {entitlement.valid_until}" if entitlement.valid_until else ""
+    typer.echo(f"{email} has the tier {entitlement.tier}{expiry}.")
 
 
 @cli.command("export-openapi")

@@ -1,8 +1,14 @@
+from enum import StrEnum
 from typing import Annotated
 
 from pydantic import AfterValidator, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
+
+
+class BillingPeriod(StrEnum):
+    MONTH = "month"
+    YEAR = "year"
 
 
 def use_psycopg_driver(url: str) -> str:
@@ -31,3 +37,6 @@ class Settings(BaseSettings):
     media_store_url: str = Field(pattern=r"^(file:///|s3://)")
     password_hash_rounds: int = Field(default=12, ge=4)
     rate_limit_multiplier: int = Field(default=1, ge=1)
+    plus_price_cents: int = Field(default=299, ge=1)
+    pro_price_cents: int = Field(default=699, ge=1)
+    billing_period: BillingPeriod = BillingPeriod.MONTH

@@ -1,5 +1,6 @@
 from sonnenplatz.accounts.pages import router as accounts_pages_router
 from sonnenplatz.accounts.router import router as accounts_router
+from sonnenplatz.billing.router import router as billing_router
 from sonnenplatz.geo.router import router as geo_router
 from sonnenplatz.health import router as health_router
 from sonnenplatz.listings.router import router as listings_router
@@ -9,6 +10,7 @@ from sonnenplatz.species.router import router as species_router
 ROUTERS = [
     accounts_pages_router,
     accounts_router,
+    billing_router,
     geo_router,
     health_router,
     listings_router,

@@ -1,10 +1,12 @@
 from dev.seed.accounts import seed_accounts
+from dev.seed.billing import seed_billing
 from dev.seed.context import SeedContext
 from dev.seed.listings import seed_listings
 
 # Each function may use the rows of those before it.
 SEED_FUNCTIONS = [
     seed_accounts,
+    seed_billing,
     seed_listings,
 ]
 
