@@ -40,3 +40,7 @@ class Settings(BaseSettings):
     plus_price_cents: int = Field(default=299, ge=1)
     pro_price_cents: int = Field(default=699, ge=1)
     billing_period: BillingPeriod = BillingPeriod.MONTH
+    apple_team_id: str | None = Field(default=None, pattern=r"^[A-Z0-9]{10}$")
+    android_certificate_fingerprints: list[
+        Annotated[str, Field(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
+    ] = []

@@ -5,6 +5,7 @@ from sonnenplatz.geo.router import router as geo_router
 from sonnenplatz.health import router as health_router
 from sonnenplatz.listings.router import router as listings_router
 from sonnenplatz.media.router import router as media_router
+from sonnenplatz.sharing.app_links import router as sharing_app_links_router
 from sonnenplatz.species.router import router as species_router
 
 ROUTERS = [
@@ -15,5 +16,6 @@ ROUTERS = [
     health_router,
     listings_router,
     media_router,
+    sharing_app_links_router,
     species_router,
 ]

@@ -33,6 +33,12 @@ def build_search_conditions(
     ]
 
 
+def build_search_patterns(query: str) -> list[str]:
+    """Return `build_search_conditions` as regular expressions, for a query that a row stores."""
+    tokens = dict.fromkeys(split_search_tokens(query))
+    return ["|".join(map(re.escape, _list_spellings(token))) for token in tokens]
+
+
 def split_search_tokens(text: str) -> list[str]:
     """Split `text` into case-folded, composed tokens at whitespace and punctuation."""
     folded_text = unicodedata.normalize("NFKC", text).casefold()
