@@ -1,6 +1,7 @@
 from sonnenplatz.accounts.pages import router as accounts_pages_router
 from sonnenplatz.accounts.router import router as accounts_router
 from sonnenplatz.billing.router import router as billing_router
+from sonnenplatz.blocks.router import router as blocks_router
 from sonnenplatz.geo.router import router as geo_router
 from sonnenplatz.health import router as health_router
 from sonnenplatz.listings.router import router as listings_router
@@ -12,6 +13,7 @@ ROUTERS = [
     accounts_pages_router,
     accounts_router,
     billing_router,
+    blocks_router,
     geo_router,
     health_router,
     listings_router,

@@ -1,8 +1,9 @@
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from sonnenplatz.accounts.models import User
 from sonnenplatz.database import Entity
 
 
@@ -17,3 +18,5 @@ class Block(Entity):
 
     blocker_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     blocked_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+
+    blocked_user: Mapped[User] = relationship(foreign_keys=blocked_id, lazy="raise")

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, case, exists, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, case, exists, or_, select
 from sqlalchemy.orm import aliased
 
 from sonnenplatz.accounts.models import User
@@ -8,6 +8,13 @@ from sonnenplatz.blocks.models import Block
 
 # The alias keeps the condition valid in a statement that selects from `users` itself.
 VisibleUser = aliased(User, name="visible_user")
+
+
+def select_blocked_user_ids(*, viewer_id: UUID | SQLColumnExpression[UUID]) -> Select[UUID]:
+    """Select the users who have a block with the viewer, either way."""
+    return select(
+        case((Block.blocker_id == viewer_id, Block.blocked_id), else_=Block.blocker_id)
+    ).where(or_(Block.blocker_id == viewer_id, Block.blocked_id == viewer_id))
 
 
 def build_visible_user_condition(
@@ -19,9 +26,7 @@ def build_visible_user_condition(
         VisibleUser.suspended_at.is_(None),
         VisibleUser.deleted_at.is_(None),
     )
-    blocked_user_ids = select(
-        case((Block.blocker_id == viewer_id, Block.blocked_id), else_=Block.blocker_id)
-    ).where(or_(Block.blocker_id == viewer_id, Block.blocked_id == viewer_id))
+    blocked_user_ids = select_blocked_user_ids(viewer_id=viewer_id)
     # PostgreSQL hashes a NOT IN subquery once; NOT EXISTS would probe `blocks` for every row.
     return and_(
         is_active_account.correlate_except(VisibleUser),

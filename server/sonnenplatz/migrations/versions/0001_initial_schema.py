@@ -876,6 +876,34 @@ def upgrade() -> None:
         op.f("ix_boosts_seller_id_created_at"), "boosts", ["seller_id", "created_at"], unique=False
     )
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column("seller_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("buyer_id <> seller_id", name=op.f("ck_conversations_distinct_users")),
+        sa.ForeignKeyConstraint(["buyer_id"], ["users.id"], name=op.f("fk_conversations_buyer_id")),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_conversations_listing_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["seller_id"], ["users.id"], name=op.f("fk_conversations_seller_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "listing_id", "buyer_id", name=op.f("uq_conversations_listing_id_buyer_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_conversations_listing_id_last_message_at_id"),
+        "conversations",
+        ["listing_id", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "event_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -918,6 +946,97 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("media_id", "user_id", name=op.f("pk_media_grants")),
     )
     op.create_index(op.f("ix_media_grants_user_id"), "media_grants", ["user_id"], unique=False)
+    op.create_table(
+        "conversation_members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.Column("mail_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "unread_count >= 0", name=op.f("ck_conversation_members_unread_count_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_conversation_members_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["partner_id"], ["users.id"], name=op.f("fk_conversation_members_partner_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_conversation_members_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversation_members")),
+        sa.UniqueConstraint(
+            "conversation_id",
+            "user_id",
+            name=op.f("uq_conversation_members_conversation_id_user_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_conversation_members_mail_due_at"),
+        "conversation_members",
+        ["mail_due_at"],
+        unique=False,
+        postgresql_where=sa.text("mail_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_conversation_members_unread",
+        "conversation_members",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.create_index(
+        op.f("ix_conversation_members_user_id_last_message_at_id"),
+        "conversation_members",
+        ["user_id", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_conversation_members_user_id_partner_id"),
+        "conversation_members",
+        ["user_id", "partner_id"],
+        unique=False,
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["image_id"], ["media.id"], name=op.f("fk_messages_image_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")
+        ),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+    )
+    op.create_index(
+        "ix_messages_unread",
+        "messages",
+        ["conversation_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
     op.create_foreign_key(
         op.f("fk_users_avatar_id"), "users", "media", ["avatar_id"], ["id"], ondelete="SET NULL"
     )

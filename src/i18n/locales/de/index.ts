@@ -1,6 +1,7 @@
 import account from "./account.json";
 import auth from "./auth.json";
 import billing from "./billing.json";
+import blocks from "./blocks.json";
 import common from "./common.json";
 import form from "./form.json";
 import listingEditor from "./listing-editor.json";
@@ -15,6 +16,7 @@ export const de = {
   account,
   auth,
   billing,
+  blocks,
   common,
   form,
   listingEditor,
@@ -28,6 +30,7 @@ export const de = {
     ...account.errors,
     ...auth.errors,
     ...billing.errors,
+    ...blocks.errors,
     ...common.errors,
     ...listingEditor.errors,
     ...listings.errors,

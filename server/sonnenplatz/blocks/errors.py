@@ -1,0 +1,6 @@
+from sonnenplatz.errors import ApiError
+
+
+class BlockedError(ApiError):
+    code = "blocked"
+    status_code = 403
