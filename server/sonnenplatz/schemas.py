@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from pydantic import BaseModel, ConfigDict, StringConstraints
+from pydantic import AfterValidator, BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 
 
@@ -28,6 +28,7 @@ def constrain_text(*, max_length: int, min_length: int = 0) -> StringConstraints
 
 
 ShortText = Annotated[str, constrain_text(max_length=100)]
+OptionalShortText = Annotated[ShortText | None, AfterValidator(lambda text: text or None)]
 RequiredShortText = Annotated[str, constrain_text(min_length=1, max_length=100)]
 LongText = Annotated[str, constrain_text(max_length=5000)]
 RequiredLongText = Annotated[str, constrain_text(min_length=1, max_length=5000)]

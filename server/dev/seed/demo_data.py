@@ -1,4 +1,5 @@
 from dev.seed.accounts import seed_accounts
+from dev.seed.animals import seed_animals
 from dev.seed.billing import seed_billing
 from dev.seed.context import SeedContext
 from dev.seed.listings import seed_listings
@@ -8,6 +9,7 @@ SEED_FUNCTIONS = [
     seed_accounts,
     seed_billing,
     seed_listings,
+    seed_animals,
 ]
 
 

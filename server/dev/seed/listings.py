@@ -10,8 +10,8 @@ from sqlalchemy import select
 
 from dev.seed.context import SeedContext
 from dev.seed.photos import create_demo_photo
+from sonnenplatz.birth_dates import DatePrecision
 from sonnenplatz.clock import get_current_berlin_date, get_current_time
-from sonnenplatz.listings.birth_dates import DatePrecision
 from sonnenplatz.listings.boosts import boost_listing
 from sonnenplatz.listings.lifecycle import (
     mark_listing_sold,
@@ -19,10 +19,11 @@ from sonnenplatz.listings.lifecycle import (
     publish_listing,
     reserve_listing,
 )
-from sonnenplatz.listings.models import AccessoryCategory, Listing, ListingKind, ListingStatus, Sex
+from sonnenplatz.listings.models import AccessoryCategory, Listing, ListingKind, ListingStatus
 from sonnenplatz.listings.schemas import ListingContent
 from sonnenplatz.listings.service import insert_draft
 from sonnenplatz.media.models import MediaPurpose
+from sonnenplatz.sex import Sex
 from sonnenplatz.species.models import EuAnnex, Species
 
 LISTINGS_FILE = Path(__file__).with_name("listings.csv")

@@ -2,9 +2,9 @@
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sonnenplatz.birth_dates import normalize_birth_date
 from sonnenplatz.errors import InvalidValueError
 from sonnenplatz.geo.service import get_postcode
-from sonnenplatz.listings.birth_dates import normalize_birth_date
 from sonnenplatz.listings.models import AccessoryCategory, Listing, ListingKind
 from sonnenplatz.listings.schemas import ListingContent
 from sonnenplatz.species.models import Species

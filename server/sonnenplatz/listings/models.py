@@ -7,9 +7,10 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sonnenplatz.accounts.models import User
+from sonnenplatz.birth_dates import DatePrecision
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.database import Entity
-from sonnenplatz.listings.birth_dates import DatePrecision
+from sonnenplatz.sex import Sex
 from sonnenplatz.species.models import Species, SpeciesGroup
 
 MAX_PRICE_CENTS = 100_000_000
@@ -42,12 +43,6 @@ class AccessoryCategory(StrEnum):
     FOOD = "food"
     DECORATION = "decoration"
     OTHER = "other"
-
-
-class Sex(StrEnum):
-    MALE = "male"
-    FEMALE = "female"
-    UNKNOWN = "unknown"
 
 
 class ListingStatus(StrEnum):

@@ -3,34 +3,32 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, ValidationInfo, field_validator
+from pydantic import Field, ValidationInfo, field_validator
 
 from sonnenplatz.accounts.schemas import UserSummary
+from sonnenplatz.birth_dates import MIN_BIRTH_DATE, DatePrecision
 from sonnenplatz.geo.schemas import PostcodeText
 from sonnenplatz.listings.actions import ListingAction
-from sonnenplatz.listings.birth_dates import DatePrecision
 from sonnenplatz.listings.models import (
     MAX_PRICE_CENTS,
     AccessoryCategory,
     ListingKind,
     ListingStatus,
     PauseReason,
-    Sex,
 )
 from sonnenplatz.pagination import DEFAULT_PAGE_SIZE, MAX_CURSOR_LENGTH, MAX_PAGE_SIZE
-from sonnenplatz.schemas import ApiModel, LongText, ShortText
+from sonnenplatz.schemas import ApiModel, LongText, OptionalShortText, ShortText
+from sonnenplatz.sex import Sex
 from sonnenplatz.species.models import SpeciesGroup
 from sonnenplatz.species.protection import Protection
 from sonnenplatz.species.schemas import SpeciesSummary
 
 # Above every tier's photo limit, so that exceeding that limit gets its own error.
 MAX_PHOTO_IDS = 50
-MIN_BIRTH_DATE = date(1900, 1, 1)
 MIN_RADIUS_KM = 10
 MAX_RADIUS_KM = 500
 
 PriceCents = Annotated[int, Field(ge=0, le=MAX_PRICE_CENTS)]
-OptionalShortText = Annotated[ShortText | None, AfterValidator(lambda text: text or None)]
 
 
 class ListingContent(ApiModel):

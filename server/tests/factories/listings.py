@@ -9,8 +9,8 @@ from sonnenplatz.listings.models import (
     ListingKind,
     ListingStatus,
     PauseReason,
-    Sex,
 )
+from sonnenplatz.sex import Sex
 from tests.factories.species import get_species_by_name
 
 

@@ -303,6 +303,115 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_avatar_id"), "users", ["avatar_id"], unique=False)
     op.create_table(
+        "animals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("species_id", sa.Uuid(), nullable=True),
+        sa.Column("custom_species_name", sa.Text(), nullable=True),
+        sa.Column("subspecies", sa.Text(), nullable=True),
+        sa.Column("morph", sa.Text(), nullable=True),
+        sa.Column(
+            "sex",
+            sa.Enum(
+                "male",
+                "female",
+                "unknown",
+                name="sex",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("birth_date", sa.Date(), nullable=True),
+        sa.Column(
+            "birth_date_precision",
+            sa.Enum(
+                "day",
+                "month",
+                "year",
+                name="dateprecision",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("enclosure", sa.Text(), nullable=True),
+        sa.Column("feeding_interval_days", sa.Integer(), nullable=True),
+        sa.Column("is_brumating", sa.Boolean(), nullable=False),
+        sa.Column("brumation_ended_on", sa.Date(), nullable=True),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column(
+            "origin",
+            sa.Enum(
+                "own_breeding",
+                "acquired",
+                "imported",
+                name="animalorigin",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("acquisition_date", sa.Date(), nullable=True),
+        sa.Column("marking", sa.Text(), nullable=True),
+        sa.Column("certificate_number", sa.Text(), nullable=True),
+        sa.Column("father_id", sa.Uuid(), nullable=True),
+        sa.Column("mother_id", sa.Uuid(), nullable=True),
+        sa.Column("external_father", sa.Text(), nullable=True),
+        sa.Column("external_mother", sa.Text(), nullable=True),
+        sa.Column("share_token", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(birth_date IS NULL) = (birth_date_precision IS NULL)",
+            name=op.f("ck_animals_birth_date_has_precision"),
+        ),
+        sa.CheckConstraint(
+            "feeding_interval_days BETWEEN 1 AND 365",
+            name=op.f("ck_animals_feeding_interval_range"),
+        ),
+        sa.CheckConstraint(
+            "num_nonnulls(father_id, external_father) <= 1", name=op.f("ck_animals_one_father")
+        ),
+        sa.CheckConstraint(
+            "num_nonnulls(mother_id, external_mother) <= 1", name=op.f("ck_animals_one_mother")
+        ),
+        sa.CheckConstraint(
+            "num_nonnulls(species_id, custom_species_name) = 1", name=op.f("ck_animals_one_species")
+        ),
+        sa.ForeignKeyConstraint(["father_id"], ["animals.id"], name=op.f("fk_animals_father_id")),
+        sa.ForeignKeyConstraint(["mother_id"], ["animals.id"], name=op.f("fk_animals_mother_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_animals_owner_id")),
+        sa.ForeignKeyConstraint(["species_id"], ["species.id"], name=op.f("fk_animals_species_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_animals")),
+        sa.UniqueConstraint("owner_id", "client_id", name=op.f("uq_animals_owner_id_client_id")),
+        sa.UniqueConstraint("share_token", name=op.f("uq_animals_share_token")),
+    )
+    op.create_index(
+        op.f("ix_animals_custom_species_name"),
+        "animals",
+        ["custom_species_name"],
+        unique=False,
+        postgresql_where=sa.text("species_id IS NULL"),
+    )
+    op.create_index(op.f("ix_animals_father_id"), "animals", ["father_id"], unique=False)
+    op.create_index(op.f("ix_animals_mother_id"), "animals", ["mother_id"], unique=False)
+    op.create_index(
+        op.f("ix_animals_owner_id_archived_created_at_id"),
+        "animals",
+        ["owner_id", "archived", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_animals_owner_id_revision"), "animals", ["owner_id", "revision"], unique=False
+    )
+    op.create_table(
         "blocks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("blocker_id", sa.Uuid(), nullable=False),

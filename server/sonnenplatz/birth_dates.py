@@ -4,6 +4,8 @@ from enum import StrEnum
 from sonnenplatz.clock import get_current_berlin_date
 from sonnenplatz.errors import OutOfRangeError
 
+MIN_BIRTH_DATE = date(1900, 1, 1)
+
 
 class DatePrecision(StrEnum):
     DAY = "day"

@@ -1,0 +1,89 @@
+from datetime import date, datetime, timedelta
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+
+from sonnenplatz.animals.models import MAX_FEEDING_INTERVAL_DAYS, AnimalOrigin
+from sonnenplatz.birth_dates import MIN_BIRTH_DATE, DatePrecision
+from sonnenplatz.clock import get_current_berlin_date
+from sonnenplatz.schemas import ApiModel, OptionalShortText, RequiredShortText
+from sonnenplatz.sex import Sex
+from sonnenplatz.species.schemas import SpeciesSummary
+
+MAX_ANIMAL_PHOTOS = 10
+
+
+def check_not_future(value: date) -> date:
+    # The calendar date on a phone east of Berlin can be one day ahead.
+    if value > get_current_berlin_date() + timedelta(days=1):
+        raise ValueError(f"{value} is in the future")
+    return value
+
+
+PastDate = Annotated[date, Field(ge=MIN_BIRTH_DATE), AfterValidator(check_not_future)]
+
+
+class AnimalContent(ApiModel):
+    """Needs `speciesId` or `customSpeciesName`. An id takes precedence over its typed name."""
+
+    name: RequiredShortText
+    species_id: UUID | None = None
+    custom_species_name: OptionalShortText = None
+    subspecies: OptionalShortText = None
+    morph: OptionalShortText = None
+    sex: Sex = Sex.UNKNOWN
+    birth_date: Annotated[date, Field(ge=MIN_BIRTH_DATE)] | None = None
+    birth_date_precision: DatePrecision | None = None
+    photo_ids: list[UUID] = Field(default=[], max_length=MAX_ANIMAL_PHOTOS)
+    enclosure: OptionalShortText = None
+    feeding_interval_days: Annotated[int, Field(ge=1, le=MAX_FEEDING_INTERVAL_DAYS)] | None = None
+    is_brumating: bool = False
+    origin: AnimalOrigin | None = None
+    acquisition_date: PastDate | None = None
+    marking: OptionalShortText = None
+    certificate_number: OptionalShortText = None
+    father_id: UUID | None = None
+    mother_id: UUID | None = None
+    external_father: OptionalShortText = None
+    external_mother: OptionalShortText = None
+
+
+class CreateAnimalRequest(AnimalContent):
+    client_id: UUID
+
+
+class UpdateAnimalRequest(AnimalContent):
+    """Omitted fields keep their value, except that a typed name replaces the stored id."""
+
+    name: RequiredShortText = ""
+
+
+class AnimalProfile(ApiModel):
+    """What only the owner reads."""
+
+    id: UUID
+    name: str
+    species_id: UUID | None
+    species: SpeciesSummary | None
+    custom_species_name: str | None
+    subspecies: str | None
+    morph: str | None
+    sex: Sex
+    birth_date: date | None
+    birth_date_precision: DatePrecision | None
+    photo_ids: list[UUID]
+    enclosure: str | None
+    feeding_interval_days: int | None
+    is_brumating: bool
+    brumation_ended_on: date | None
+    archived: bool
+    origin: AnimalOrigin | None
+    acquisition_date: date | None
+    marking: str | None
+    certificate_number: str | None
+    father_id: UUID | None
+    mother_id: UUID | None
+    external_father: str | None
+    external_mother: str | None
+    created_at: datetime
