@@ -5,6 +5,8 @@ import { configureApiClient } from "@/api/client";
 import { connectQueryManagers } from "@/api/query-managers";
 import { AppRoot } from "@/app-root";
 import type { Services } from "@/services/services";
+import { startOutbox } from "@/state/outbox";
+import { WRITE_KINDS } from "@/state/outbox-kinds";
 import { restoreSession, session$ } from "@/state/session";
 
 /** Starts the app with the `services` of the calling entry point. */
@@ -14,5 +16,6 @@ export function registerApp(services: Services): void {
   connectQueryManagers();
   session$.userId.onChange(({ value }) => services.crashReporter.setUserId(value));
   restoreSession(services.tokenStorage);
+  startOutbox(WRITE_KINDS, services);
   registerRootComponent(() => <AppRoot services={services} />);
 }

@@ -5,7 +5,18 @@ import { showToast } from "@/state/toast";
 
 import type { ErrorCode, ErrorResponse } from "./generated";
 
+/** A socket event that the server refused or, without `response`, did not acknowledge. */
+export class SocketEventError extends Error {
+  constructor(
+    message: string,
+    readonly response?: { status: number; data: ErrorResponse },
+  ) {
+    super(message);
+  }
+}
+
 function getErrorResponse(error: unknown): Partial<ErrorResponse> | undefined {
+  if (error instanceof SocketEventError) return error.response?.data;
   return isAxiosError<Partial<ErrorResponse>>(error) ? error.response?.data : undefined;
 }
 
@@ -17,6 +28,7 @@ function isTimeoutError(error: unknown): boolean {
 }
 
 export function getErrorStatus(error: unknown): number | undefined {
+  if (error instanceof SocketEventError) return error.response?.status;
   return isAxiosError(error) ? error.response?.status : undefined;
 }
 
@@ -26,6 +38,7 @@ export function getErrorCode(error: unknown): ErrorCode | undefined {
 
 /** Whether the request got no response, which includes a timeout. */
 export function isNetworkError(error: unknown): boolean {
+  if (error instanceof SocketEventError) return !error.response;
   return isAxiosError(error) && !error.response && !isCancel(error);
 }
 

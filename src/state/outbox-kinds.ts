@@ -1,0 +1,4 @@
+import type { WriteKind } from "./outbox";
+
+/** Every kind of write, so that stored entries are sent before their screen has been opened. */
+export const WRITE_KINDS: WriteKind[] = [];
