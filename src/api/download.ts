@@ -1,3 +1,4 @@
+import { getApiUrl } from "./api-url";
 import { client } from "./generated/client.gen";
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
@@ -7,6 +8,7 @@ export async function downloadFile(path: string): Promise<Uint8Array<ArrayBuffer
   const response = await client.instance.get<ArrayBuffer>(path, {
     // The access token must not be sent to another host.
     allowAbsoluteUrls: false,
+    baseURL: getApiUrl(),
     responseType: "arraybuffer",
     timeout: DOWNLOAD_TIMEOUT_MS,
   });
