@@ -6,7 +6,5 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = ["src", "assets", "node_modules"].map((directory) =>
   path.join(__dirname, "..", directory),
 );
-// The QR decoder of the preview is a WebAssembly file.
-config.resolver.assetExts.push("wasm");
 
 module.exports = config;

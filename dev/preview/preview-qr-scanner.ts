@@ -1,16 +1,25 @@
+import { getApiUrl } from "@/api/api-url";
 import type { QrScanner } from "@/services/qr-scanner";
-import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
+import decodeQrCode from "jsqr";
 
-// On the web, Metro resolves an asset that is not an image to its URL.
-const decoderUrl: string = require("zxing-wasm/reader/zxing_reader.wasm");
+async function readPixels(uri: string): Promise<ImageData> {
+  const response = await fetch(uri);
+  const bitmap = await createImageBitmap(await response.blob());
+  const context = new OffscreenCanvas(bitmap.width, bitmap.height).getContext("2d")!;
+  context.drawImage(bitmap, 0, 0);
+  return context.getImageData(0, 0, bitmap.width, bitmap.height);
+}
 
-// By default the decoder loads its WebAssembly file from a CDN.
-prepareZXingModule({ overrides: { locateFile: () => decoderUrl } });
+/** The dev server writes its LAN address into links, but the browser reaches it as localhost. */
+function replaceLanOrigin(text: string): string {
+  const apiUrl = getApiUrl();
+  return text.replace(new RegExp(`^http://[\\d.]+:${new URL(apiUrl).port}/`), `${apiUrl}/`);
+}
 
 async function decodeImage(uri: string): Promise<string[]> {
-  const response = await fetch(uri);
-  const barcodes = await readBarcodes(await response.blob(), { formats: ["QRCode"] });
-  return barcodes.map(({ text }) => text);
+  const { data, width, height } = await readPixels(uri);
+  const code = decodeQrCode(data, width, height);
+  return code ? [replaceLanOrigin(code.data)] : [];
 }
 
 /** Behaves like a phone whose camera permission is denied, so codes are read from pictures. */
