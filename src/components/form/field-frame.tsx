@@ -1,9 +1,10 @@
-import type { ReactNode } from "react";
+import { use, useEffect, useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { spacing } from "@/constants/theme";
+import { InvalidFieldsContext } from "@/hooks/use-invalid-fields";
 
 /** The props that every field bound to a form takes. */
 export type FieldProps = { name: string; label: string; hint?: string; disabled?: boolean };
@@ -14,15 +15,24 @@ type FieldFrameProps = {
   /** Replaces `hint`. */
   error?: string;
   counter?: string;
+  /** Called after a failed submit if this is the first invalid field. */
+  focusInput?: () => void;
   children: ReactNode;
 };
 
 /** The label above a control and the hint or error below it. */
-export function FieldFrame({ label, hint, error, counter, children }: FieldFrameProps) {
+export function FieldFrame({ label, hint, error, counter, focusInput, children }: FieldFrameProps) {
+  const invalidFields = use(InvalidFieldsContext);
+  const frameRef = useRef<View>(null);
   const message = error ?? hint;
 
+  useEffect(() => {
+    if (!error || !frameRef.current) return undefined;
+    return invalidFields?.registerField({ view: frameRef.current, focusInput });
+  }, [error, focusInput, invalidFields]);
+
   return (
-    <View style={styles.frame}>
+    <View ref={frameRef} collapsable={false} style={styles.frame}>
       {!!label && <AppText variant="caption">{label}</AppText>}
       {children}
       {!!(message || counter) && (

@@ -1,15 +1,17 @@
 import { getIn, useFormikContext, type FormikValues } from "formik";
-import { useEffect } from "react";
+import { use, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 
 import { Notice } from "@/components/ui/notice";
 import type { SubmitFailure } from "@/hooks/use-form";
+import { InvalidFieldsContext } from "@/hooks/use-invalid-fields";
 
-/** Says why the last submit failed: invalid fields, or an error that belongs to no field. */
+/** Says why the last submit failed, and scrolls to the first invalid field. */
 export function FormError() {
   const { t } = useTranslation();
-  const { status, values, isValid, submitCount } = useFormikContext<FormikValues>();
+  const { status, values, isValid, isSubmitting, submitCount } = useFormikContext<FormikValues>();
+  const invalidFields = use(InvalidFieldsContext);
   const failure = status as SubmitFailure | undefined;
 
   const hasRejectedField = Object.keys(failure?.fieldErrors ?? {}).some(
@@ -22,6 +24,11 @@ export function FormError() {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
+
+  const revealFirstField = useEffectEvent(() => invalidFields?.revealFirstField());
+  useEffect(() => {
+    if (!isSubmitting) void revealFirstField();
+  }, [isSubmitting, submitCount, failure]);
 
   return message ? <Notice tone="danger" message={message} /> : null;
 }

@@ -1,5 +1,4 @@
-import { useFormikContext } from "formik";
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
+import { useImperativeHandle, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 
@@ -34,18 +33,9 @@ export function TextField({
 }: TextFieldProps) {
   const { t } = useTranslation();
   const { value, error, setValue, markTouched } = useFormField<string>(name);
-  const { errors, isSubmitting, submitCount } = useFormikContext();
   const [isRevealed, setIsRevealed] = useState(false);
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
-
-  // Focus scrolls the first invalid field into view after a rejected submit.
-  const focusIfFirstInvalid = useEffectEvent(() => {
-    if (Object.keys(errors)[0] === name) inputRef.current?.focus();
-  });
-  useEffect(() => {
-    if (submitCount > 0 && !isSubmitting) focusIfFirstInvalid();
-  }, [submitCount, isSubmitting]);
 
   const counter =
     boxProps.multiline && maxLength
@@ -53,7 +43,13 @@ export function TextField({
       : undefined;
 
   return (
-    <FieldFrame label={label} hint={hint} error={error} counter={counter}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      error={error}
+      counter={counter}
+      focusInput={() => inputRef.current?.focus()}
+    >
       <TextBox
         ref={inputRef}
         aria-label={label}

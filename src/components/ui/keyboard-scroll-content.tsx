@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { spacing } from "@/constants/theme";
+import { InvalidFieldsContext, useInvalidFields } from "@/hooks/use-invalid-fields";
 
 type KeyboardScrollContentProps = {
   children: ReactNode;
@@ -22,20 +23,24 @@ export function KeyboardScrollContent({
 }: KeyboardScrollContentProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { scrollViewRef, contentRef, invalidFields } = useInvalidFields();
 
   return (
-    <>
+    <InvalidFieldsContext value={invalidFields}>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         nestedScrollEnabled
         style={styles.scrollView}
         contentContainerStyle={[
-          styles.content,
+          styles.container,
           { paddingBottom: spacing.xl + (footer ? 0 : insets.bottom) },
         ]}
       >
-        {children}
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {children}
+        </View>
       </KeyboardAwareScrollView>
       {!!footer && (
         <KeyboardStickyView
@@ -47,11 +52,12 @@ export function KeyboardScrollContent({
           </BottomBar>
         </KeyboardStickyView>
       )}
-    </>
+    </InvalidFieldsContext>
   );
 }
 
 const styles = StyleSheet.create({
   scrollView: { flex: 1 },
+  container: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.gutter },
 });

@@ -19,7 +19,6 @@ function restrictToKind(kind: ListingKind, schema: Joi.Schema): Joi.Schema {
   return Joi.alternatives().conditional("kind", { is: kind, then: schema, otherwise: Joi.any() });
 }
 
-/** The keys are in screen order, because the first invalid field gets the focus. */
 export const listingSchema = Joi.object({
   photos: photosSchema,
   title: createRequiredTextSchema(MAX_SHORT_TEXT_LENGTH),
