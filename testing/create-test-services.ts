@@ -15,6 +15,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       Camera: () => null,
       hasPermission: jest.fn().mockResolvedValue(true),
       requestPermission: jest.fn().mockResolvedValue(true),
+      openPermissionSettings: jest.fn(),
       decodeImage: jest.fn().mockResolvedValue([]),
     },
     sharing: {

@@ -1,14 +1,14 @@
 import { getApiUrl } from "@/api/api-url";
 import type { QrScanner } from "@/services/qr-scanner";
-import decodeQrCode from "jsqr";
+import { showToast } from "@/state/toast";
+import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
 
-async function readPixels(uri: string): Promise<ImageData> {
-  const response = await fetch(uri);
-  const bitmap = await createImageBitmap(await response.blob());
-  const context = new OffscreenCanvas(bitmap.width, bitmap.height).getContext("2d")!;
-  context.drawImage(bitmap, 0, 0);
-  return context.getImageData(0, 0, bitmap.width, bitmap.height);
-}
+// On the web, Metro resolves an asset that is not an image to its URL.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const decoderUrl: string = require("zxing-wasm/reader/zxing_reader.wasm");
+
+// By default the decoder loads its WebAssembly file from a CDN.
+prepareZXingModule({ overrides: { locateFile: () => decoderUrl } });
 
 /** The dev server writes its LAN address into links, but the browser reaches it as localhost. */
 function replaceLanOrigin(text: string): string {
@@ -17,9 +17,9 @@ function replaceLanOrigin(text: string): string {
 }
 
 async function decodeImage(uri: string): Promise<string[]> {
-  const { data, width, height } = await readPixels(uri);
-  const code = decodeQrCode(data, width, height);
-  return code ? [replaceLanOrigin(code.data)] : [];
+  const response = await fetch(uri);
+  const barcodes = await readBarcodes(await response.blob(), { formats: ["QRCode"] });
+  return barcodes.map(({ text }) => replaceLanOrigin(text));
 }
 
 /** Behaves like a phone whose camera permission is denied, so codes are read from pictures. */
@@ -27,5 +27,6 @@ export const previewQrScanner: QrScanner = {
   Camera: () => null,
   hasPermission: async () => false,
   requestPermission: async () => false,
+  openPermissionSettings: () => showToast("Die Vorschau hat keine Kamera.", "info"),
   decodeImage,
 };

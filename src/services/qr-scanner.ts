@@ -13,6 +13,7 @@ export interface QrScanner {
   hasPermission(): Promise<boolean>;
   /** Shows the system prompt if the system still allows one. */
   requestPermission(): Promise<boolean>;
+  openPermissionSettings(): void;
   /** Resolves to the text of every QR code in the local image at `uri`. */
   decodeImage(uri: string): Promise<string[]>;
 }

@@ -1,5 +1,5 @@
 import { Camera, CameraView, scanFromURLAsync } from "expo-camera";
-import { StyleSheet } from "react-native";
+import { Linking, StyleSheet } from "react-native";
 
 import type { QrCameraProps, QrScanner } from "../qr-scanner";
 
@@ -19,5 +19,6 @@ export const nativeQrScanner: QrScanner = {
   Camera: NativeQrCamera,
   hasPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+  openPermissionSettings: () => void Linking.openSettings(),
   decodeImage: async (uri) => (await scanFromURLAsync(uri, ["qr"])).map(({ data }) => data),
 };

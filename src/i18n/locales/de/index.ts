@@ -9,6 +9,7 @@ import listings from "./listings.json";
 import market from "./market.json";
 import media from "./media.json";
 import myListings from "./my-listings.json";
+import scanner from "./scanner.json";
 import species from "./species.json";
 import ui from "./ui.json";
 
@@ -24,6 +25,7 @@ export const de = {
   market,
   media,
   myListings,
+  scanner,
   species,
   ui,
   errors: {
@@ -37,6 +39,7 @@ export const de = {
     ...market.errors,
     ...media.errors,
     ...myListings.errors,
+    ...scanner.errors,
     ...species.errors,
   },
 };
