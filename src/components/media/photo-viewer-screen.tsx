@@ -19,7 +19,7 @@ export function PhotoViewerScreen() {
   const [isZoomed, setIsZoomed] = useState(false);
   if (!request) return <Redirect href="/" />;
 
-  const { mediaIds, initialIndex, isPrivate } = request.input;
+  const { mediaIds, initialIndex, isPrivate, cachePolicy } = request.input;
   const closeViewer = () => request.complete();
 
   return (
@@ -36,6 +36,7 @@ export function PhotoViewerScreen() {
           <ZoomablePhoto
             page={page}
             isPrivate={isPrivate}
+            cachePolicy={cachePolicy}
             isZoomed={isZoomed}
             onZoomChange={setIsZoomed}
             onDismiss={closeViewer}

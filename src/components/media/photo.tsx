@@ -15,7 +15,10 @@ import { getContainedSize, PHOTO_ASPECT_RATIO } from "@/utils/crop-geometry";
 const ILLUSTRATION_SCALE = 0.8;
 const FADE_DURATION_MS = 150;
 
-type RemotePhotoProps = Pick<ImageProps, "contentFit" | "allowDownscaling" | "onLoad"> & {
+type RemotePhotoProps = Pick<
+  ImageProps,
+  "contentFit" | "allowDownscaling" | "cachePolicy" | "onLoad"
+> & {
   mediaId: string;
   size?: MediaSize;
   /** Sends the access token, as chat images and verification documents require. */
@@ -73,6 +76,7 @@ function RemotePhoto({
   isPrivate = false,
   contentFit = "cover",
   allowDownscaling,
+  cachePolicy = "memory-disk",
   onLoad,
 }: RemotePhotoProps) {
   const source = usePhotoSource(mediaId, size, isPrivate);
@@ -101,7 +105,7 @@ function RemotePhoto({
         contentFit={contentFit}
         placeholderContentFit={contentFit}
         allowDownscaling={allowDownscaling}
-        cachePolicy="memory-disk"
+        cachePolicy={cachePolicy}
         recyclingKey={mediaId}
         transition={FADE_DURATION_MS}
         onError={handleError}

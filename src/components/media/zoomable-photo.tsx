@@ -1,3 +1,4 @@
+import type { ImageProps } from "expo-image";
 import { useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -23,6 +24,7 @@ const DISMISS_DISTANCE = 110;
 type ZoomablePhotoProps = {
   page: PhotoPage;
   isPrivate?: boolean;
+  cachePolicy?: ImageProps["cachePolicy"];
   isZoomed: boolean;
   onZoomChange: (isZoomed: boolean) => void;
   /** Called after a vertical swipe on the unzoomed photo. */
@@ -32,6 +34,7 @@ type ZoomablePhotoProps = {
 export function ZoomablePhoto({
   page,
   isPrivate,
+  cachePolicy,
   isZoomed,
   onZoomChange,
   onDismiss,
@@ -96,6 +99,7 @@ export function ZoomablePhoto({
             mediaId={mediaId}
             size="large"
             isPrivate={isPrivate}
+            cachePolicy={cachePolicy}
             label={label}
             contentFit="contain"
             allowDownscaling={false}

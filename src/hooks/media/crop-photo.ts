@@ -1,4 +1,4 @@
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from "expo-image-manipulator";
 
 import type { LocalFile } from "@/services/upload-part";
 import { limitSize, type CropRectangle, type Size } from "@/utils/crop-geometry";
@@ -20,6 +20,15 @@ export async function cropPhoto(
     .crop(rectangle)
     .resize(limitSize(rectangle, MAX_EDGE_PIXELS))
     .rotate(rotationDegrees);
+  return saveJpeg(context);
+}
+
+/** Re-encodes an image of any format that the phone can decode, such as HEIC, at its full size. */
+export async function convertToJpeg(uri: string): Promise<LocalFile> {
+  return saveJpeg(ImageManipulator.manipulate(uri));
+}
+
+async function saveJpeg(context: ImageManipulatorContext): Promise<CroppedPhoto> {
   const image = await context.renderAsync().finally(() => context.release());
   const file = await image
     .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })

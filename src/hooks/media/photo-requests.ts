@@ -1,3 +1,5 @@
+import type { ImageProps } from "expo-image";
+
 import { createRouteRequest } from "@/state/route-request";
 
 import type { CroppedPhoto } from "./crop-photo";
@@ -14,7 +16,12 @@ export type CropInput = {
   onPhotoCropped: (photo: CroppedPhoto) => void;
 };
 
-export type PhotoViewerInput = { mediaIds: string[]; initialIndex?: number; isPrivate?: boolean };
+export type PhotoViewerInput = {
+  mediaIds: string[];
+  initialIndex?: number;
+  isPrivate?: boolean;
+  cachePolicy?: ImageProps["cachePolicy"];
+};
 
 export const cropRequest = createRouteRequest<CropInput, void>("/crop-photo");
 export const photoViewerRequest = createRouteRequest<PhotoViewerInput, void>("/photo-viewer");

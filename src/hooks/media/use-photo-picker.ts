@@ -18,6 +18,8 @@ type PickOptions = { aspect: CropAspect; limit?: number };
 type PhotoPicker = {
   /** Resolves to at most `limit` cropped photos, and to none if the user cancels. */
   pickPhotos: (options: PickOptions) => Promise<CroppedPhoto[]>;
+  /** For documents only. The photos keep their original format, which can be HEIC. */
+  pickUncroppedPhotos: (limit: number) => Promise<SourcePhoto[]>;
 };
 
 function selectSource(dialogs: Dialogs): Promise<"camera" | "gallery" | null> {
@@ -87,12 +89,13 @@ export function usePhotoPicker(): PhotoPicker {
     return [];
   };
 
-  const pickPhotos = async ({ aspect, limit = 1 }: PickOptions) => {
+  const pickUncroppedPhotos = (limit: number) => {
     Keyboard.dismiss();
-    const photos = await selectSourcePhotos(dialogs, limit).then(
-      removeUnreadablePhotos,
-      reportPickerError,
-    );
+    return selectSourcePhotos(dialogs, limit).then(removeUnreadablePhotos, reportPickerError);
+  };
+
+  const pickPhotos = async ({ aspect, limit = 1 }: PickOptions) => {
+    const photos = await pickUncroppedPhotos(limit);
     const croppedPhotos: CroppedPhoto[] = [];
     if (photos.length > 0) {
       await cropRequest.open({
@@ -104,5 +107,5 @@ export function usePhotoPicker(): PhotoPicker {
     return croppedPhotos;
   };
 
-  return { pickPhotos };
+  return { pickPhotos, pickUncroppedPhotos };
 }
