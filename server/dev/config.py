@@ -41,6 +41,11 @@ def create_dev_settings(options: DevOptions) -> Settings:
         "public_url": f"http://{choose_lan_address(list_interface_addresses())}:{options.api_port}",
         "media_store_url": (options.dev_data_directory / "media").resolve().as_uri(),
         "rate_limit_multiplier": 100,
+        "operator_name": "Sonnenplatz Beispiel GmbH",
+        "operator_address": "Musterstraße 1, 50667 Köln",
+        "operator_email": "hallo@sonnenplatz.example",
+        "operator_phone": "0221 4710000",
+        "operator_details": "Vertreten durch Erika Mustermann; Amtsgericht Köln, HRB 00000",
     }
     return Settings.model_validate(
         {name: os.environ.get(name.upper(), default) for name, default in defaults.items()}

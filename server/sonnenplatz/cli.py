@@ -7,10 +7,12 @@ from typing import Annotated, Any
 import typer
 import uvicorn
 
+from sonnenplatz.accounts.models import Role
+from sonnenplatz.accounts.roles import grant_role
 from sonnenplatz.accounts.tiers import Tier
 from sonnenplatz.billing.grants import grant_tier
 from sonnenplatz.config import Settings
-from sonnenplatz.errors import ApiError
+from sonnenplatz.errors import ApiError, NotFoundError
 from sonnenplatz.migrations import upgrade_database
 from sonnenplatz.openapi import build_openapi_document
 from sonnenplatz.product_data import load_product_data
@@ -54,6 +56,16 @@ def run_tier_grant(
         raise typer.BadParameter(str(error)) from error
     expiry = f" until {entitlement.valid_until}" if entitlement.valid_until else ""
     typer.echo(f"{email} has the tier {entitlement.tier}{expiry}.")
+
+
+@cli.command("grant-role")
+def run_role_grant(email: str, role: Role) -> None:
+    """Set the role of the account with EMAIL. The role "user" withdraws moderation rights."""
+    try:
+        asyncio.run(grant_role(Settings(), email=email, role=role))
+    except NotFoundError as error:
+        raise typer.BadParameter(str(error), param_hint="EMAIL") from error
+    typer.echo(f"{email} has the role {role}.")
 
 
 @cli.command("export-openapi")

@@ -1,7 +1,7 @@
 from enum import StrEnum
 from typing import Annotated
 
-from pydantic import AfterValidator, Field, SecretStr
+from pydantic import AfterValidator, EmailStr, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -44,3 +44,8 @@ class Settings(BaseSettings):
     android_certificate_fingerprints: list[
         Annotated[str, Field(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
     ] = []
+    operator_name: str = Field(min_length=1)
+    operator_address: str = Field(min_length=1)
+    operator_email: EmailStr
+    operator_phone: str = Field(min_length=1)
+    operator_details: str = ""

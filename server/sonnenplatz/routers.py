@@ -1,5 +1,6 @@
 from sonnenplatz.accounts.pages import router as accounts_pages_router
 from sonnenplatz.accounts.router import router as accounts_router
+from sonnenplatz.accounts.settings_router import router as accounts_settings_router
 from sonnenplatz.billing.router import router as billing_router
 from sonnenplatz.blocks.router import router as blocks_router
 from sonnenplatz.geo.router import router as geo_router
@@ -12,6 +13,7 @@ from sonnenplatz.species.router import router as species_router
 ROUTERS = [
     accounts_pages_router,
     accounts_router,
+    accounts_settings_router,
     billing_router,
     blocks_router,
     geo_router,

@@ -15,6 +15,10 @@ BASE_SETTINGS = Settings(
     media_store_url="file:///unused",
     password_hash_rounds=4,
     rate_limit_multiplier=1000,
+    operator_name="Sonnenplatz Beispiel GmbH",
+    operator_address="Musterstraße 1, 50667 Köln",
+    operator_email="hallo@sonnenplatz.example",
+    operator_phone="0221 4710000",
 )
 
 

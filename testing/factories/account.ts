@@ -19,6 +19,7 @@ export function createAccount(overrides: Partial<Account> = {}): Account {
   return {
     ...createUserSummary({ id: "own-user", displayName: "Lena" }),
     email: "lena@example.com",
+    pendingEmail: null,
     postcode: "50667",
     language: "de",
     role: "user",

@@ -1,6 +1,12 @@
+from sqlalchemy import and_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sonnenplatz.accounts.errors import AccountSuspendedError, InvalidCredentialsError
+from sonnenplatz.accounts.change_mails import queue_password_changed_mail
+from sonnenplatz.accounts.errors import (
+    AccountSuspendedError,
+    IncorrectPasswordError,
+    InvalidCredentialsError,
+)
 from sonnenplatz.accounts.mail_tokens import consume_mail_token, revoke_mail_tokens
 from sonnenplatz.accounts.mails import queue_password_reset_mail
 from sonnenplatz.accounts.models import MailTokenPurpose, SignIn, User
@@ -28,6 +34,27 @@ async def verify_credentials(
     return user
 
 
+async def reauthenticate_user(
+    session: AsyncSession, settings: Settings, *, user: User, password: str
+) -> None:
+    """Lock the signed-in `user` and raise unless `password` is theirs."""
+    await lock_user(session, user_id=user.id)
+    if not await verify_password(settings, password, user.password_hash):
+        raise IncorrectPasswordError("password is incorrect", field="password")
+
+
+async def change_password(
+    session: AsyncSession, settings: Settings, *, sign_in: SignIn, password: str, new_password: str
+) -> None:
+    """Set `new_password` and revoke all mail tokens and every sign-in except `sign_in`."""
+    user = sign_in.user
+    await reauthenticate_user(session, settings, user=user, password=password)
+    user.password_hash = await hash_password(settings, new_password)
+    await revoke_sign_ins(session, and_(SignIn.user_id == user.id, SignIn.id != sign_in.id))
+    await revoke_mail_tokens(session, user=user)
+    queue_password_changed_mail(session, settings, user=user)
+
+
 async def request_password_reset(session: AsyncSession, settings: Settings, *, email: str) -> None:
     if user := await find_user_by_email(session, email=email):
         queue_password_reset_mail(session, settings, user=user, email=email)
@@ -44,5 +71,5 @@ async def reset_password(
     # The reset link proves access to the mailbox, as a confirmation link would.
     user.email_confirmed_at = user.email_confirmed_at or get_current_time()
     await revoke_sign_ins(session, SignIn.user_id == user.id)
-    await revoke_mail_tokens(session, user_id=user.id)
+    await revoke_mail_tokens(session, user=user)
     return True

@@ -14,3 +14,15 @@ class InvalidCredentialsError(ApiError):
 class AccountSuspendedError(ApiError):
     code = "account_suspended"
     status_code = 403
+
+
+class IncorrectPasswordError(ApiError):
+    """Not a 401, which the app would answer with a token refresh."""
+
+    code = "incorrect_password"
+    status_code = 422
+
+
+class EmailUnchangedError(ApiError):
+    code = "email_unchanged"
+    status_code = 422

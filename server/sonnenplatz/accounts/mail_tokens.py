@@ -14,6 +14,7 @@ from sonnenplatz.clock import get_current_time
 
 MAIL_TOKEN_LIFETIMES = {
     MailTokenPurpose.EMAIL_CONFIRMATION: timedelta(hours=24),
+    MailTokenPurpose.EMAIL_CHANGE: timedelta(hours=24),
     MailTokenPurpose.PASSWORD_RESET: timedelta(hours=1),
 }
 
@@ -58,11 +59,15 @@ async def consume_mail_token(
     deleted_id = await session.scalar(
         delete(MailToken).where(MailToken.id == mail_token.id).returning(MailToken.id)
     )
-    return user if deleted_id else None
+    # A link requested while the address changed was not revoked with the others.
+    is_address_current = mail_token.email in (user.email, user.pending_email)
+    return user if deleted_id and is_address_current else None
 
 
-async def revoke_mail_tokens(session: AsyncSession, *, user_id: UUID) -> None:
-    await session.execute(delete(MailToken).where(MailToken.user_id == user_id))
+async def revoke_mail_tokens(session: AsyncSession, *, user: User) -> None:
+    """Invalidate all open links of `user`, which also cancels a pending address change."""
+    user.pending_email = None
+    await session.execute(delete(MailToken).where(MailToken.user_id == user.id))
 
 
 def hash_token(token: str) -> str:

@@ -22,6 +22,7 @@ class SellerType(StrEnum):
 
 class MailTokenPurpose(StrEnum):
     EMAIL_CONFIRMATION = "email_confirmation"
+    EMAIL_CHANGE = "email_change"
     PASSWORD_RESET = "password_reset"  # noqa: S105
 
 
@@ -37,6 +38,8 @@ class User(Entity):
     )
 
     email: Mapped[str | None] = mapped_column(unique=True)
+    # Replaces `email` once its link is confirmed.
+    pending_email: Mapped[str | None]
     password_hash: Mapped[str | None]
     display_name: Mapped[str]
     postcode: Mapped[str | None] = mapped_column(ForeignKey("postcodes.code"))

@@ -7,6 +7,8 @@ from fastapi.responses import HTMLResponse
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.credentials import reset_password
+from sonnenplatz.accounts.email_change import confirm_email_change
+from sonnenplatz.accounts.errors import EmailTakenError
 from sonnenplatz.accounts.mail_tokens import find_mail_token
 from sonnenplatz.accounts.models import MailTokenPurpose
 from sonnenplatz.accounts.registration import confirm_email
@@ -20,12 +22,9 @@ router = APIRouter(include_in_schema=False)
 
 @router.get("/confirm-email/{token}")
 async def show_confirmation_form(token: str, session: SessionDependency) -> HTMLResponse:
-    mail_token = await find_mail_token(
+    return await render_confirmation_form(
         session, token=token, purpose=MailTokenPurpose.EMAIL_CONFIRMATION
     )
-    if mail_token is None:
-        return render_invalid_link_page()
-    return render_page("accounts/confirm_email.html", email=mail_token.email)
 
 
 @router.post("/confirm-email/{token}")
@@ -33,6 +32,24 @@ async def submit_confirmation_form(token: str, session: SessionDependency) -> HT
     if not await confirm_email(session, token=token):
         return render_invalid_link_page()
     return render_page("accounts/email_confirmed.html")
+
+
+@router.get("/change-email/{token}")
+async def show_email_change_form(token: str, session: SessionDependency) -> HTMLResponse:
+    return await render_confirmation_form(
+        session, token=token, purpose=MailTokenPurpose.EMAIL_CHANGE
+    )
+
+
+@router.post("/change-email/{token}")
+async def submit_email_change_form(token: str, session: SessionDependency) -> HTMLResponse:
+    try:
+        is_token_valid = await confirm_email_change(session, token=token)
+    except EmailTakenError:
+        return render_page("accounts/email_taken.html", status_code=409)
+    if not is_token_valid:
+        return render_invalid_link_page()
+    return render_page("accounts/email_changed.html")
 
 
 @router.get("/reset-password/{token}")
@@ -55,6 +72,15 @@ async def submit_reset_form(
     if not await reset_password(session, resources.settings, token=token, password=password):
         return render_invalid_link_page()
     return render_page("accounts/password_changed.html")
+
+
+async def render_confirmation_form(
+    session: AsyncSession, *, token: str, purpose: MailTokenPurpose
+) -> HTMLResponse:
+    mail_token = await find_mail_token(session, token=token, purpose=purpose)
+    if mail_token is None:
+        return render_invalid_link_page()
+    return render_page("accounts/confirm_email.html", email=mail_token.email)
 
 
 async def render_reset_form(

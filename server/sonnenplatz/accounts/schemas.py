@@ -37,6 +37,7 @@ class Account(UserSummary):
     """What users see of themselves."""
 
     email: str
+    pending_email: str | None
     postcode: str
     language: Language
     role: Role
@@ -79,3 +80,26 @@ class RefreshTokenRequest(ApiModel):
 
 class PasswordResetRequest(ApiModel):
     email: EmailAddress
+
+
+class ProfileUpdate(ApiModel):
+    display_name: DisplayName
+    postcode: PostcodeText
+    avatar_id: UUID | None
+    bio: Annotated[str, constrain_text(max_length=500)]
+    seller_type: SellerType
+    imprint: Annotated[str, constrain_text(max_length=2000)]
+
+
+class LanguageUpdate(ApiModel):
+    language: Language
+
+
+class EmailChangeRequest(ApiModel):
+    email: EmailAddress
+    password: Password
+
+
+class PasswordChangeRequest(ApiModel):
+    password: Password
+    new_password: NewPassword

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sonnenplatz.accounts.models import User
 from sonnenplatz.clock import get_current_time
 
-# Change it together with the consent text in the app.
+# The version that the terms and the privacy policy show. Change it whenever either changes.
 CONSENT_VERSION = "2027-01"
 
 

@@ -23,6 +23,10 @@ def test_database_url_gets_the_psycopg_driver(scheme):
         "mail_from",
         "public_url",
         "media_store_url",
+        "operator_name",
+        "operator_address",
+        "operator_email",
+        "operator_phone",
     ],
 )
 def test_required_setting_has_no_default(name, monkeypatch):

@@ -231,6 +231,7 @@ def upgrade() -> None:
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("pending_email", sa.Text(), nullable=True),
         sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("postcode", sa.Text(), nullable=True),
@@ -801,6 +802,7 @@ def upgrade() -> None:
             "purpose",
             sa.Enum(
                 "email_confirmation",
+                "email_change",
                 "password_reset",
                 name="mailtokenpurpose",
                 native_enum=False,

@@ -94,6 +94,20 @@ a {
   margin-bottom: 24px;
 }
 
+.site-footer {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  column-gap: 16px;
+  margin-top: 24px;
+  font-size: 0.8125rem;
+}
+
+.site-footer a {
+  padding-block: 13px;
+  color: var(--text-secondary);
+}
+
 .panel {
   padding: 24px;
   border: 1px solid var(--border);
@@ -124,7 +138,9 @@ label {
   font-weight: 600;
 }
 
-input {
+input,
+select,
+textarea {
   width: 100%;
   min-height: 52px;
   padding: 0 16px;
@@ -135,7 +151,7 @@ input {
   font: inherit;
 }
 
-input[aria-invalid="true"] {
+[aria-invalid="true"] {
   border-color: var(--danger);
 }
 

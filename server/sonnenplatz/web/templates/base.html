@@ -10,11 +10,18 @@
   </head>
   <body>
     <header class="brand">
-      <img src="/static/mark.svg" alt="" width="96" height="72">
+      <img src="/static/mark.svg" alt="" width="88" height="88">
       Sonnenplatz
     </header>
     <main>
       {% block content required %}{% endblock %}
     </main>
+    <footer class="site-footer">
+      <a href="/legal/imprint">Impressum</a>
+      <a href="/legal/privacy">Datenschutz</a>
+      <a href="/legal/terms">Nutzungsbedingungen</a>
+      <a href="/legal/ranking">Ranking und Bewertungen</a>
+      <a href="/report">Inhalt melden</a>
+    </footer>
   </body>
 </html>

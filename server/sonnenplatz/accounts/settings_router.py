@@ -1,0 +1,72 @@
+from fastapi import APIRouter
+
+from sonnenplatz.accounts import credentials, email_change, profile
+from sonnenplatz.accounts.dependencies import CurrentSignIn, CurrentUser
+from sonnenplatz.accounts.schemas import (
+    Account,
+    EmailChangeRequest,
+    LanguageUpdate,
+    PasswordChangeRequest,
+    ProfileUpdate,
+)
+from sonnenplatz.database import SessionDependency
+from sonnenplatz.rate_limits import limit_by_user
+from sonnenplatz.resources import ResourcesDependency
+
+# Shared by all routes that check the password of a signed-in user.
+REAUTHENTICATION_LIMIT = limit_by_user("reauthentication", "10/15 minutes")
+
+router = APIRouter(prefix="/account", tags=["accounts"])
+
+
+@router.put("/profile")
+async def update_profile(
+    body: ProfileUpdate, user: CurrentUser, session: SessionDependency
+) -> Account:
+    await profile.update_profile(session, user=user, update=body)
+    return Account.model_validate(user)
+
+
+@router.put("/language")
+async def update_language(body: LanguageUpdate, user: CurrentUser) -> Account:
+    """Set the language of mails."""
+    user.language = body.language
+    return Account.model_validate(user)
+
+
+@router.post("/email", dependencies=[REAUTHENTICATION_LIMIT])
+async def request_email_change(
+    body: EmailChangeRequest,
+    user: CurrentUser,
+    session: SessionDependency,
+    resources: ResourcesDependency,
+) -> Account:
+    """The current address stays valid until the link mailed to the new one is confirmed."""
+    await email_change.request_email_change(
+        session, resources.settings, user=user, email=body.email, password=body.password
+    )
+    return Account.model_validate(user)
+
+
+@router.delete("/pending-email")
+async def cancel_email_change(user: CurrentUser, session: SessionDependency) -> Account:
+    await email_change.cancel_email_change(session, user=user)
+    return Account.model_validate(user)
+
+
+@router.post("/password", dependencies=[REAUTHENTICATION_LIMIT])
+async def change_password(
+    body: PasswordChangeRequest,
+    sign_in: CurrentSignIn,
+    session: SessionDependency,
+    resources: ResourcesDependency,
+) -> Account:
+    """End all other sign-ins and cancel a pending address change."""
+    await credentials.change_password(
+        session,
+        resources.settings,
+        sign_in=sign_in,
+        password=body.password,
+        new_password=body.new_password,
+    )
+    return Account.model_validate(sign_in.user)

@@ -1,0 +1,5 @@
+{% extends "dialog.html" %}
+
+{% block title %}Adresse geändert{% endblock %}
+{% block message %}Ab jetzt meldest du dich mit deiner neuen E-Mail-Adresse an.{% endblock %}
+{% block english_message %}From now on, sign in with your new e-mail address.{% endblock %}
