@@ -16,12 +16,14 @@ from sonnenplatz.errors import ApiError, NotFoundError
 from sonnenplatz.migrations import upgrade_database
 from sonnenplatz.openapi import build_openapi_document
 from sonnenplatz.product_data import load_product_data
+from sonnenplatz.resources import MAX_SOCKET_MESSAGE_BYTES
 from sonnenplatz.worker import create_worker
 
 UVICORN_OPTIONS: dict[str, Any] = {
     # These two cut the memory of an open socket from 145 KB to about 40 KB.
     "ws": "websockets-sansio",
     "ws_per_message_deflate": False,
+    "ws_max_size": MAX_SOCKET_MESSAGE_BYTES,
     # The URLs of mail links and shared pages contain tokens.
     "access_log": False,
 }

@@ -1,12 +1,15 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import socketio
 from fastapi import FastAPI
 
 from sonnenplatz.body_limits import BodyLimitMiddleware
 from sonnenplatz.config import Settings
 from sonnenplatz.discovery import import_domain_modules
 from sonnenplatz.error_handlers import register_error_handlers
+from sonnenplatz.realtime.gateway import SocketGateway
 from sonnenplatz.resources import close_resources, create_resources
 from sonnenplatz.routers import ROUTERS
 from sonnenplatz.web.rendering import static_files
@@ -15,13 +18,15 @@ from sonnenplatz.web.rendering import static_files
 def create_app(settings: Settings) -> FastAPI:
     import_domain_modules("models")
     # The API is documented by the exported openapi.json, not by the running server.
-    app = FastAPI(openapi_url=None, lifespan=close_resources_on_shutdown)
+    app = FastAPI(openapi_url=None, lifespan=run_lifespan)
     app.state.resources = create_resources(settings)
+    app.state.socket_gateway = SocketGateway(app.state.resources)
     app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
     app.mount("/static", static_files)
+    app.mount("/socket.io", socketio.ASGIApp(app.state.resources.socket_server))
     return app
 
 
@@ -30,6 +35,8 @@ def create_app_from_environment() -> FastAPI:
 
 
 @asynccontextmanager
-async def close_resources_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    revocation_checks = asyncio.create_task(app.state.socket_gateway.run_revocation_checks())
     yield
+    revocation_checks.cancel()
     await close_resources(app.state.resources)

@@ -5,10 +5,8 @@ from pydantic import BaseModel
 from pydantic.json_schema import models_json_schema
 
 from sonnenplatz.errors import ApiError, ErrorResponse
+from sonnenplatz.realtime.schemas import build_socket_models
 from sonnenplatz.routers import ROUTERS
-
-# Models that the app needs as types although no route uses them, such as socket events.
-EXTRA_MODELS: list[type[BaseModel]] = []
 
 
 def build_openapi_document() -> dict[str, Any]:
@@ -20,7 +18,7 @@ def build_openapi_document() -> dict[str, Any]:
     for router in ROUTERS:
         app.include_router(router)
     document = app.openapi()
-    schemas = build_model_schemas(EXTRA_MODELS) | document["components"]["schemas"]
+    schemas = build_model_schemas(build_socket_models()) | document["components"]["schemas"]
     schemas["ErrorCode"]["enum"] = sorted(ApiError.classes_by_code)
     document["components"]["schemas"] = dict(sorted(schemas.items()))
     return document

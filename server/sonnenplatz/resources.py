@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from typing import Annotated
 
+import socketio
 from celery import Celery
 from fastapi import Depends, Request
 from limits.aio.storage import RedisStorage
@@ -20,6 +21,8 @@ from sonnenplatz.clock import BERLIN
 from sonnenplatz.config import Settings
 
 REDIS_TIMEOUT_SECONDS = 2
+# Holds a message of 5,000 characters even if JSON escapes each one as a surrogate pair.
+MAX_SOCKET_MESSAGE_BYTES = 128 * 1024
 
 MediaStore = LocalStore | S3Store
 
@@ -35,6 +38,7 @@ class Resources:
     rate_limiter: RateLimiter
     celery: Celery
     media_store: MediaStore
+    socket_server: socketio.AsyncServer
 
 
 def create_resources(settings: Settings) -> Resources:
@@ -48,6 +52,7 @@ def create_resources(settings: Settings) -> Resources:
         rate_limiter=create_rate_limiter(settings, redis),
         celery=create_celery(settings),
         media_store=create_media_store(settings),
+        socket_server=create_socket_server(settings),
     )
 
 
@@ -124,6 +129,31 @@ def create_media_store(settings: Settings) -> MediaStore:
     if settings.media_store_url.startswith("file://"):
         return LocalStore.from_url(settings.media_store_url, mkdir=True, automatic_cleanup=True)
     return S3Store.from_url(settings.media_store_url)
+
+
+def create_socket_server(settings: Settings) -> socketio.AsyncServer:
+    """The server subscribes to Redis on its first connection, so a worker only publishes."""
+    manager = socketio.AsyncRedisManager(
+        settings.redis_url,
+        channel=f"{settings.redis_key_prefix}:socket-events",
+        redis_options={
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_keepalive": True,
+        },
+    )
+    return socketio.AsyncServer(
+        async_mode="asgi",
+        client_manager=manager,
+        transports=["websocket"],
+        max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
+        # Concurrent handlers would store a socket's messages out of order.
+        async_handlers=False,
+        # React Native sends the public URL as its Origin, which the default check refuses behind
+        # a proxy. The check protects cookies, and the handshake uses a token instead.
+        cors_allowed_origins="*",
+        cors_credentials=False,
+    )
 
 
 async def get_resources(request: Request) -> Resources:

@@ -7,6 +7,7 @@ from sonnenplatz.geo.router import router as geo_router
 from sonnenplatz.health import router as health_router
 from sonnenplatz.listings.router import router as listings_router
 from sonnenplatz.media.router import router as media_router
+from sonnenplatz.notifications.router import router as notifications_router
 from sonnenplatz.sharing.app_links import router as sharing_app_links_router
 from sonnenplatz.species.router import router as species_router
 
@@ -20,6 +21,7 @@ ROUTERS = [
     health_router,
     listings_router,
     media_router,
+    notifications_router,
     sharing_app_links_router,
     species_router,
 ]

@@ -1,3 +1,4 @@
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, delete, select
@@ -9,7 +10,9 @@ from sonnenplatz.accounts.schemas import TokenPair
 from sonnenplatz.accounts.tokens import TOKEN_LIFETIMES, TokenKind, decode_token, encode_token_pair
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.config import Settings
+from sonnenplatz.database import register_after_commit_callback
 from sonnenplatz.errors import UnauthorizedError
+from sonnenplatz.sockets import disconnect_sign_ins
 
 SIGN_IN_LIFETIME = TOKEN_LIFETIMES[TokenKind.REFRESH]
 
@@ -60,8 +63,11 @@ async def end_sign_in(session: AsyncSession, settings: Settings, *, refresh_toke
 
 
 async def revoke_sign_ins(session: AsyncSession, condition: ColumnElement[bool]) -> None:
-    """End the sign-ins that match `condition`. No other function deletes a sign-in."""
-    await session.execute(delete(SignIn).where(condition))
+    """End the sign-ins that match `condition`, and their sockets. No other code deletes them."""
+    sign_in_ids = await session.scalars(delete(SignIn).where(condition).returning(SignIn.id))
+    register_after_commit_callback(
+        session, partial(disconnect_sign_ins, sign_in_ids=sign_in_ids.all())
+    )
 
 
 def select_valid_sign_in(sign_in_id: UUID) -> Select[SignIn]:

@@ -5,9 +5,7 @@ import pytest
 from typer.testing import CliRunner
 
 from sonnenplatz import openapi
-from sonnenplatz.accounts.schemas import UserSummary
 from sonnenplatz.cli import cli
-from sonnenplatz.schemas import ApiModel
 
 
 @pytest.fixture(scope="module")
@@ -43,15 +41,10 @@ def test_response_field_with_a_default_is_required(document):
     assert document["components"]["schemas"]["Health"]["required"] == ["status"]
 
 
-def test_extra_model_is_published_with_its_references(monkeypatch):
-    class ExampleEvent(ApiModel):
-        sent_by: UserSummary
+def test_server_event_is_published_under_its_name(document):
+    events = document["components"]["schemas"]["ServerEvents"]["properties"]
 
-    monkeypatch.setattr(openapi, "EXTRA_MODELS", [ExampleEvent])
-
-    schema = openapi.build_openapi_document()["components"]["schemas"]["ExampleEvent"]
-
-    assert schema["properties"] == {"sentBy": {"$ref": "#/components/schemas/UserSummary"}}
+    assert events["notification:new"] == {"$ref": "#/components/schemas/NotificationNewEvent"}
 
 
 def test_export_needs_no_settings(document, tmp_path):

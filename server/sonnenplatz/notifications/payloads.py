@@ -1,0 +1,122 @@
+"""What a notification is about. The app derives its text and its target screen from the payload."""
+
+from enum import StrEnum
+from typing import Annotated, ClassVar, Literal
+from uuid import UUID
+
+from pydantic import Field
+from typing_extensions import TypeAliasType
+
+from sonnenplatz.schemas import ApiModel
+
+
+class NotificationCategory(StrEnum):
+    CHAT = "chat"
+    RATINGS = "ratings"
+    SAVED_SEARCHES = "saved_searches"
+    COMMUNITY = "community"
+    SUBSCRIPTION = "subscription"
+    MODERATION = "moderation"
+
+
+class BasePayload(ApiModel):
+    """A user has one notification per distinct payload; a repeat replaces the earlier one."""
+
+    category: ClassVar[NotificationCategory]
+
+
+class ChatPayload(BasePayload):
+    """The excerpt is the message's text, and empty for an image."""
+
+    category = NotificationCategory.CHAT
+
+    type: Literal["chat"] = "chat"
+    conversation_id: UUID
+
+
+class RatingRequestPayload(BasePayload):
+    """The actor is the seller, and the excerpt is the listing's title."""
+
+    category = NotificationCategory.RATINGS
+
+    type: Literal["rating_request"] = "rating_request"
+    listing_id: UUID
+
+
+class RatingReceivedPayload(BasePayload):
+    """The actor is the buyer, and the excerpt is the listing's title."""
+
+    category = NotificationCategory.RATINGS
+
+    type: Literal["rating_received"] = "rating_received"
+    seller_id: UUID
+    listing_id: UUID
+    stars: int
+
+
+class SavedSearchMatchPayload(BasePayload):
+    """The actor is the seller, and the excerpt is the listing's title."""
+
+    category = NotificationCategory.SAVED_SEARCHES
+
+    type: Literal["saved_search_match"] = "saved_search_match"
+    listing_id: UUID
+
+
+class PostReplyPayload(BasePayload):
+    """The excerpt is the reply's text."""
+
+    category = NotificationCategory.COMMUNITY
+
+    type: Literal["post_reply"] = "post_reply"
+    post_id: UUID
+    reply_id: UUID
+
+
+class PhotoEventWinPayload(BasePayload):
+    """The excerpt is the event's theme."""
+
+    category = NotificationCategory.COMMUNITY
+
+    type: Literal["photo_event_win"] = "photo_event_win"
+    channel_id: UUID
+    event_id: UUID
+
+
+class SubscriptionEndedPayload(BasePayload):
+    category = NotificationCategory.SUBSCRIPTION
+
+    type: Literal["subscription_ended"] = "subscription_ended"
+
+
+class VerificationDecisionPayload(BasePayload):
+    """The excerpt is the moderator's note."""
+
+    category = NotificationCategory.MODERATION
+
+    type: Literal["verification_decision"] = "verification_decision"
+    status: Literal["approved", "rejected", "withdrawn"]
+
+
+class ReportReceiptPayload(BasePayload):
+    category = NotificationCategory.MODERATION
+
+    type: Literal["report_receipt"] = "report_receipt"
+    report_id: UUID
+
+
+NotificationPayload = TypeAliasType(
+    "NotificationPayload",
+    Annotated[
+        ChatPayload
+        | RatingRequestPayload
+        | RatingReceivedPayload
+        | SavedSearchMatchPayload
+        | PostReplyPayload
+        | PhotoEventWinPayload
+        | SubscriptionEndedPayload
+        | VerificationDecisionPayload
+        | ReportReceiptPayload,
+        Field(discriminator="type"),
+    ],
+)
