@@ -3,9 +3,10 @@ import * as SplashScreen from "expo-splash-screen";
 
 import { configureApiClient } from "@/api/client";
 import { connectQueryManagers } from "@/api/query-managers";
+import { onSocketConnect, startSocket } from "@/api/socket";
 import { AppRoot } from "@/app-root";
 import type { Services } from "@/services/services";
-import { startOutbox } from "@/state/outbox";
+import { flushOutbox, startOutbox } from "@/state/outbox";
 import { WRITE_KINDS } from "@/state/outbox-kinds";
 import { restoreSession, session$ } from "@/state/session";
 
@@ -17,5 +18,7 @@ export function registerApp(services: Services): void {
   session$.userId.onChange(({ value }) => services.crashReporter.setUserId(value));
   restoreSession(services.tokenStorage);
   startOutbox(WRITE_KINDS, services);
+  onSocketConnect(() => void flushOutbox());
+  startSocket();
   registerRootComponent(() => <AppRoot services={services} />);
 }

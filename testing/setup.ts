@@ -28,3 +28,5 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: "DateTimePicker",
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+// `socketMock` supplies the implementation.
+jest.mock("socket.io-client", () => ({ io: jest.fn() }));
