@@ -8,6 +8,8 @@ from sonnenplatz.health import router as health_router
 from sonnenplatz.listings.router import router as listings_router
 from sonnenplatz.media.router import router as media_router
 from sonnenplatz.notifications.router import router as notifications_router
+from sonnenplatz.pedigrees.pages import router as pedigrees_pages_router
+from sonnenplatz.pedigrees.router import router as pedigrees_router
 from sonnenplatz.sharing.app_links import router as sharing_app_links_router
 from sonnenplatz.species.router import router as species_router
 
@@ -22,6 +24,8 @@ ROUTERS = [
     listings_router,
     media_router,
     notifications_router,
+    pedigrees_pages_router,
+    pedigrees_router,
     sharing_app_links_router,
     species_router,
 ]

@@ -54,6 +54,7 @@ export function createOwnerDetails(
     certificateNumber: null,
     pauseReason: null,
     buyerId: null,
+    sourceAnimalId: null,
     ...overrides,
   };
 }
@@ -72,12 +73,15 @@ export function createListingDetail(overrides: Partial<ListingDetail> = {}): Lis
     morph: null,
     birthDate: null,
     birthDatePrecision: null,
+    animalId: null,
     lat: 50.74,
     lng: 7.1,
     featuredUntil: null,
     soldAt: null,
     createdAt: LISTING_SUMMARY.publishedAt,
     protection: createProtection(),
+    reproductionMode: null,
+    pedigree: null,
     isOwn: false,
     ownerDetails: null,
     ...overrides,

@@ -3,6 +3,7 @@ from dev.seed.animals import seed_animals
 from dev.seed.billing import seed_billing
 from dev.seed.context import SeedContext
 from dev.seed.listings import seed_listings
+from dev.seed.pedigrees import seed_pedigrees
 
 # Each function may use the rows of those before it.
 SEED_FUNCTIONS = [
@@ -10,6 +11,7 @@ SEED_FUNCTIONS = [
     seed_billing,
     seed_listings,
     seed_animals,
+    seed_pedigrees,
 ]
 
 

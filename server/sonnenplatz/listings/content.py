@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sonnenplatz.birth_dates import normalize_birth_date
 from sonnenplatz.errors import InvalidValueError
 from sonnenplatz.geo.service import get_postcode
+from sonnenplatz.listings.animal_links import check_linkable
 from sonnenplatz.listings.models import AccessoryCategory, Listing, ListingKind
 from sonnenplatz.listings.schemas import ListingContent
 from sonnenplatz.species.models import Species
@@ -19,6 +20,7 @@ UNUSED_FIELDS_BY_KIND = {
         "sex",
         "birth_date",
         "certificate_number",
+        "animal_id",
     ],
 }
 
@@ -41,6 +43,8 @@ async def apply_content(
     values["birth_date"], values["birth_date_precision"] = normalize_birth_date(
         values["birth_date"], content.birth_date_precision
     )
+    if values["animal_id"] not in {None, listing.animal_id}:
+        await check_linkable(session, seller_id=listing.seller.id, animal_id=values["animal_id"])
     for field, value in values.items():
         setattr(listing, field, value)
     await update_derived_columns(session, listing=listing)

@@ -53,3 +53,8 @@ class BoostLimitReachedError(ApiError):
 class ListingAlreadyFeaturedError(ApiError):
     code = "listing_already_featured"
     status_code = 409
+
+
+class AnimalAlreadyListedError(ApiError):
+    code = "animal_already_listed"
+    status_code = 409

@@ -17,6 +17,8 @@ MAX_PRICE_CENTS = 100_000_000
 BOOST_DURATION = timedelta(hours=72)
 
 ACTIVE_ROWS = "status = 'active' AND deleted_at IS NULL"
+# A removed listing counts as open, so that undoing the removal cannot list an animal twice.
+OPEN_LINKED_ROWS = "animal_id IS NOT NULL AND sold_at IS NULL AND deleted_at IS NULL"
 FILTER_COLUMNS = (
     "id",
     "seller_id",
@@ -80,7 +82,7 @@ class Listing(Entity):
         CheckConstraint(f"price_cents BETWEEN 0 AND {MAX_PRICE_CENTS}", name="price_range"),
         CheckConstraint(
             "CASE kind WHEN 'animal' THEN accessory_category IS NULL ELSE num_nonnulls("
-            "species_id, subspecies, morph, sex, birth_date, certificate_number) = 0 END",
+            "species_id, subspecies, morph, sex, birth_date, certificate_number, animal_id) = 0 END",
             name="fields_match_kind",
         ),
         CheckConstraint(
@@ -110,6 +112,15 @@ class Listing(Entity):
         Index(None, "seller_id", "created_at", "id"),
         Index(None, "seller_id", "status", "created_at", "id"),
         Index(None, "buyer_id", postgresql_where=text("buyer_id IS NOT NULL")),
+        Index(None, "animal_id", postgresql_where=text("animal_id IS NOT NULL")),
+        Index(None, "source_animal_id", postgresql_where=text("source_animal_id IS NOT NULL")),
+        Index(
+            "ix_listings_one_open_per_animal",
+            "seller_id",
+            "animal_id",
+            unique=True,
+            postgresql_where=text(OPEN_LINKED_ROWS),
+        ),
         build_feed_index("newest", "published_at", "id"),
         build_feed_index("species", "species_id", "published_at", "id"),
         build_feed_index("group", "species_group", "published_at", "id"),
@@ -154,6 +165,11 @@ class Listing(Entity):
     birth_date_precision: Mapped[DatePrecision | None]
     # Only the seller may read it.
     certificate_number: Mapped[str | None]
+    animal_id: Mapped[UUID | None] = mapped_column(ForeignKey("animals.id", ondelete="SET NULL"))
+    # The animal of the listing that this one copies, until the first edit.
+    source_animal_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("animals.id", ondelete="SET NULL")
+    )
 
     status: Mapped[ListingStatus] = mapped_column(default=ListingStatus.DRAFT)
     pause_reason: Mapped[PauseReason | None]

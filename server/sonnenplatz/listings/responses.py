@@ -6,6 +6,7 @@ from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.schemas import UserSummary
 from sonnenplatz.listings.access import select_own_listings
 from sonnenplatz.listings.actions import list_permitted_actions
+from sonnenplatz.listings.animal_links import find_linked_pedigree
 from sonnenplatz.listings.boosts import count_boosts_left, get_boost_reset_date
 from sonnenplatz.listings.checks import find_protection
 from sonnenplatz.listings.models import Listing, ListingStatus
@@ -29,6 +30,8 @@ async def build_listing_detail(
         **dict(ListingAttributes.model_validate(listing)),
         seller=UserSummary.model_validate(listing.seller),
         protection=await find_protection(session, listing=listing),
+        reproduction_mode=listing.species.reproduction_mode if listing.species else None,
+        pedigree=await find_linked_pedigree(session, listing=listing),
         distance_km=calculate_rounded_distance_km(get_origin(viewer, postcode=postcode), listing),
         is_own=is_own,
         owner_details=_build_owner_details(listing) if is_own else None,
@@ -77,4 +80,5 @@ def _build_owner_details(listing: Listing) -> ListingOwnerDetails:
         certificate_number=listing.certificate_number,
         pause_reason=listing.pause_reason,
         buyer_id=listing.buyer_id,
+        source_animal_id=listing.source_animal_id,
     )

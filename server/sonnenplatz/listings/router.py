@@ -8,13 +8,14 @@ from sonnenplatz.accounts.dependencies import CurrentUser
 from sonnenplatz.accounts.schemas import Account
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.geo.schemas import PostcodeText
-from sonnenplatz.listings import boosts, feed, lifecycle, responses, service
+from sonnenplatz.listings import animal_links, boosts, feed, lifecycle, responses, service
 from sonnenplatz.listings.dependencies import LockedOwnListing, VisibleListing
 from sonnenplatz.listings.models import ListingStatus
 from sonnenplatz.listings.schemas import (
     CopyListingRequest,
     CreateListingRequest,
     FeedRequest,
+    ListedAnimal,
     ListingCard,
     ListingCount,
     ListingDetail,
@@ -143,3 +144,9 @@ async def set_vacation(
 ) -> Account:
     await lifecycle.set_vacation(session, user=user, enabled=body.enabled)
     return Account.model_validate(user)
+
+
+@router.get("/account/listed-animals")
+async def list_listed_animals(session: SessionDependency, user: CurrentUser) -> list[ListedAnimal]:
+    """Return the ids of the user's animals that have an open listing."""
+    return await animal_links.list_listed_animals(session, seller_id=user.id)

@@ -17,9 +17,10 @@ from sonnenplatz.listings.models import (
     PauseReason,
 )
 from sonnenplatz.pagination import DEFAULT_PAGE_SIZE, MAX_CURSOR_LENGTH, MAX_PAGE_SIZE
+from sonnenplatz.pedigrees.schemas import PedigreeAnimal
 from sonnenplatz.schemas import ApiModel, LongText, OptionalShortText, ShortText
 from sonnenplatz.sex import Sex
-from sonnenplatz.species.models import SpeciesGroup
+from sonnenplatz.species.models import ReproductionMode, SpeciesGroup
 from sonnenplatz.species.protection import Protection
 from sonnenplatz.species.schemas import SpeciesSummary
 
@@ -49,6 +50,7 @@ class ListingContent(ApiModel):
     birth_date: Annotated[date, Field(ge=MIN_BIRTH_DATE)] | None = None
     birth_date_precision: DatePrecision | None = None
     certificate_number: OptionalShortText = None
+    animal_id: UUID | None = None
 
 
 class CreateListingRequest(ListingContent):
@@ -152,6 +154,7 @@ class ListingAttributes(ListingSummary):
     morph: str | None
     birth_date: date | None
     birth_date_precision: DatePrecision | None
+    animal_id: UUID | None
     lat: float
     lng: float
     featured_until: datetime | None
@@ -166,6 +169,7 @@ class ListingOwnerDetails(ApiModel):
     certificate_number: str | None
     pause_reason: PauseReason | None
     buyer_id: UUID | None
+    source_animal_id: UUID | None
 
 
 class OwnListing(ListingAttributes):
@@ -175,9 +179,17 @@ class OwnListing(ListingAttributes):
 class ListingDetail(ListingAttributes):
     seller: UserSummary
     protection: Protection | None
+    reproduction_mode: ReproductionMode | None
+    pedigree: PedigreeAnimal | None
     distance_km: float
     is_own: bool
     owner_details: ListingOwnerDetails | None
+
+
+class ListedAnimal(ApiModel):
+    animal_id: UUID
+    listing_id: UUID
+    status: ListingStatus
 
 
 class ListingStatusCounts(ApiModel):

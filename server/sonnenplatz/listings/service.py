@@ -36,10 +36,13 @@ async def copy_listing(session: AsyncSession, *, listing: Listing, client_id: UU
         return replayed_listing
     check_action(listing, ListingAction.COPY)
     content = ListingContent.model_validate(listing)
-    # A certificate belongs to one animal.
+    # The copy offers another animal.
     content.certificate_number = None
+    content.animal_id = None
     await retain_media(session, media_ids=content.photo_ids)
-    return await insert_draft(session, seller=listing.seller, client_id=client_id, content=content)
+    copy = await insert_draft(session, seller=listing.seller, client_id=client_id, content=content)
+    copy.source_animal_id = listing.animal_id or listing.source_animal_id
+    return copy
 
 
 async def update_listing(
@@ -52,6 +55,7 @@ async def update_listing(
         session, listing.seller, previous_ids=listing.photo_ids, photo_ids=content.photo_ids
     )
     await apply_content(session, listing=listing, content=content)
+    listing.source_animal_id = None
     if listing.status == ListingStatus.ACTIVE:
         await check_publishable(session, listing=listing)
     elif listing.status == ListingStatus.PAUSED:

@@ -8,6 +8,7 @@ from sonnenplatz.pagination import Page, PageDependency
 from sonnenplatz.schemas import ShortText
 from sonnenplatz.species import service
 from sonnenplatz.species.models import SpeciesGroup
+from sonnenplatz.species.protection import Protection, derive_protection, resolve_legal_species
 from sonnenplatz.species.schemas import SpeciesDetail, SpeciesSummary
 
 router = APIRouter(prefix="/species", tags=["species"], dependencies=[Depends(get_current_user)])
@@ -31,3 +32,13 @@ async def list_species(
 @router.get("/{species_id}")
 async def get_species(session: SessionDependency, species_id: UUID) -> SpeciesDetail:
     return SpeciesDetail.from_species(await service.get_species(session, species_id=species_id))
+
+
+@router.get("/{species_id}/protection")
+async def get_species_protection(
+    session: SessionDependency, species_id: UUID, subspecies: ShortText = ""
+) -> Protection:
+    """Return the protection of the species, or of the typed `subspecies` if that is stricter."""
+    species = await service.get_species(session, species_id=species_id)
+    legal_species = await resolve_legal_species(session, species=species, subspecies=subspecies)
+    return derive_protection(legal_species)

@@ -448,353 +448,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "channel_id", name=op.f("pk_channel_follows")),
     )
     op.create_table(
-        "listings",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("seller_id", sa.Uuid(), nullable=False),
-        sa.Column("client_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "animal",
-                "accessory",
-                name="listingkind",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("description", sa.Text(), nullable=False),
-        sa.Column("price_cents", sa.Integer(), nullable=True),
-        sa.Column("is_negotiable", sa.Boolean(), nullable=False),
-        sa.Column("postcode", sa.Text(), nullable=False),
-        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
-        sa.Column(
-            "accessory_category",
-            sa.Enum(
-                "terrarium",
-                "lighting_heating",
-                "food",
-                "decoration",
-                "other",
-                name="accessorycategory",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
-            nullable=True,
-        ),
-        sa.Column("species_id", sa.Uuid(), nullable=True),
-        sa.Column("subspecies", sa.Text(), nullable=True),
-        sa.Column("morph", sa.Text(), nullable=True),
-        sa.Column(
-            "sex",
-            sa.Enum(
-                "male",
-                "female",
-                "unknown",
-                name="sex",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
-            nullable=True,
-        ),
-        sa.Column("birth_date", sa.Date(), nullable=True),
-        sa.Column(
-            "birth_date_precision",
-            sa.Enum(
-                "day",
-                "month",
-                "year",
-                name="dateprecision",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
-            nullable=True,
-        ),
-        sa.Column("certificate_number", sa.Text(), nullable=True),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "draft",
-                "active",
-                "paused",
-                "sold",
-                "removed",
-                name="listingstatus",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "pause_reason",
-            sa.Enum(
-                "manual",
-                "vacation",
-                "quota",
-                name="pausereason",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
-            nullable=True,
-        ),
-        sa.Column("is_reserved", sa.Boolean(), nullable=False),
-        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("featured_until", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("buyer_id", sa.Uuid(), nullable=True),
-        sa.Column("sold_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("city", sa.Text(), nullable=False),
-        sa.Column("lat", sa.Double(), nullable=False),
-        sa.Column("lng", sa.Double(), nullable=False),
-        sa.Column(
-            "species_group",
-            sa.Enum(
-                "snake",
-                "gecko",
-                "agama",
-                "chameleon",
-                "monitor",
-                "iguana",
-                "skink",
-                "other_lizard",
-                "tortoise",
-                "turtle",
-                "frog",
-                "salamander",
-                "spider",
-                "other_invertebrate",
-                name="speciesgroup",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
-            nullable=True,
-        ),
-        sa.Column("search_text", sa.Text(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint(
-            "CASE kind WHEN 'animal' THEN accessory_category IS NULL ELSE num_nonnulls(species_id, subspecies, morph, sex, birth_date, certificate_number) = 0 END",
-            name=op.f("ck_listings_fields_match_kind"),
-        ),
-        sa.CheckConstraint(
-            "published_at IS NULL OR (title <> '' AND price_cents IS NOT NULL AND (accessory_category IS NOT NULL OR num_nulls(species_id, sex) = 0))",
-            name=op.f("ck_listings_complete_when_published"),
-        ),
-        sa.CheckConstraint(
-            "status = 'removed' OR (status = 'draft') = (published_at IS NULL)",
-            name=op.f("ck_listings_published_unless_draft"),
-        ),
-        sa.CheckConstraint(
-            "status = 'removed' OR (status = 'paused') = (pause_reason IS NOT NULL)",
-            name=op.f("ck_listings_paused_has_reason"),
-        ),
-        sa.CheckConstraint(
-            "status = 'removed' OR (status = 'sold') = (sold_at IS NOT NULL)",
-            name=op.f("ck_listings_sold_has_time"),
-        ),
-        sa.CheckConstraint(
-            "(birth_date IS NULL) = (birth_date_precision IS NULL)",
-            name=op.f("ck_listings_birth_date_has_precision"),
-        ),
-        sa.CheckConstraint(
-            "buyer_id IS NULL OR (sold_at IS NOT NULL AND buyer_id <> seller_id)",
-            name=op.f("ck_listings_buyer_needs_sale"),
-        ),
-        sa.CheckConstraint(
-            "price_cents BETWEEN 0 AND 100000000", name=op.f("ck_listings_price_range")
-        ),
-        sa.ForeignKeyConstraint(["buyer_id"], ["users.id"], name=op.f("fk_listings_buyer_id")),
-        sa.ForeignKeyConstraint(
-            ["postcode"], ["postcodes.code"], name=op.f("fk_listings_postcode")
-        ),
-        sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_listings_seller_id")),
-        sa.ForeignKeyConstraint(
-            ["species_id"], ["species.id"], name=op.f("fk_listings_species_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
-        sa.UniqueConstraint("seller_id", "client_id", name=op.f("uq_listings_seller_id_client_id")),
-    )
-    op.create_index(
-        op.f("ix_listings_buyer_id"),
-        "listings",
-        ["buyer_id"],
-        unique=False,
-        postgresql_where=sa.text("buyer_id IS NOT NULL"),
-    )
-    op.create_index(
-        "ix_listings_feed_featured",
-        "listings",
-        ["featured_until", "id"],
-        unique=False,
-        postgresql_include=[
-            "seller_id",
-            "kind",
-            "species_group",
-            "accessory_category",
-            "sex",
-            "price_cents",
-            "lat",
-            "lng",
-            "published_at",
-        ],
-        postgresql_where=sa.text(
-            "status = 'active' AND deleted_at IS NULL AND featured_until IS NOT NULL"
-        ),
-    )
-    op.create_index(
-        "ix_listings_feed_group",
-        "listings",
-        ["species_group", "published_at", "id"],
-        unique=False,
-        postgresql_include=[
-            "seller_id",
-            "kind",
-            "accessory_category",
-            "sex",
-            "price_cents",
-            "lat",
-            "lng",
-            "featured_until",
-        ],
-        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
-    )
-    op.create_index(
-        "ix_listings_feed_location",
-        "listings",
-        ["lat", "lng"],
-        unique=False,
-        postgresql_include=[
-            "id",
-            "seller_id",
-            "kind",
-            "species_group",
-            "accessory_category",
-            "sex",
-            "price_cents",
-            "published_at",
-            "featured_until",
-        ],
-        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
-    )
-    op.create_index(
-        "ix_listings_feed_newest",
-        "listings",
-        ["published_at", "id"],
-        unique=False,
-        postgresql_include=[
-            "seller_id",
-            "kind",
-            "species_group",
-            "accessory_category",
-            "sex",
-            "price_cents",
-            "lat",
-            "lng",
-            "featured_until",
-        ],
-        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
-    )
-    op.create_index(
-        "ix_listings_feed_postcode",
-        "listings",
-        ["postcode", "id"],
-        unique=False,
-        postgresql_include=[
-            "seller_id",
-            "kind",
-            "species_group",
-            "accessory_category",
-            "sex",
-            "price_cents",
-            "lat",
-            "lng",
-            "published_at",
-            "featured_until",
-        ],
-        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
-    )
-    op.create_index(
-        "ix_listings_feed_price",
-        "listings",
-        ["price_cents", "id"],
-        unique=False,
-        postgresql_include=[
-            "seller_id",
-            "kind",
-            "species_group",
-            "accessory_category",
-            "sex",
-            "lat",
-            "lng",
-            "published_at",
-            "featured_until",
-        ],
-        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
-    )
-    op.create_index(
-        "ix_listings_feed_search_text",
-        "listings",
-        ["search_text"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
-        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
-    )
-    op.create_index(
-        "ix_listings_feed_seller",
-        "listings",
-        ["seller_id", "published_at", "id"],
-        unique=False,
-        postgresql_include=[
-            "kind",
-            "species_group",
-            "accessory_category",
-            "sex",
-            "price_cents",
-            "lat",
-            "lng",
-            "featured_until",
-        ],
-        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
-    )
-    op.create_index(
-        "ix_listings_feed_species",
-        "listings",
-        ["species_id", "published_at", "id"],
-        unique=False,
-        postgresql_include=[
-            "seller_id",
-            "kind",
-            "species_group",
-            "accessory_category",
-            "sex",
-            "price_cents",
-            "lat",
-            "lng",
-            "featured_until",
-        ],
-        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
-    )
-    op.create_index(
-        op.f("ix_listings_seller_id_created_at_id"),
-        "listings",
-        ["seller_id", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_listings_seller_id_status_created_at_id"),
-        "listings",
-        ["seller_id", "status", "created_at", "id"],
-        unique=False,
-    )
-    op.create_table(
         "mail_tokens",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1040,6 +693,430 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "source", name=op.f("uq_subscriptions_user_id_source")),
     )
     op.create_table(
+        "event_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=False),
+        sa.Column("winner", sa.Boolean(), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["photo_events.id"], name=op.f("fk_event_entries_event_id")
+        ),
+        sa.ForeignKeyConstraint(["photo_id"], ["media.id"], name=op.f("fk_event_entries_photo_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_event_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_event_entries")),
+        sa.UniqueConstraint("user_id", "event_id", name=op.f("uq_event_entries_user_id_event_id")),
+    )
+    op.create_index(
+        op.f("ix_event_entries_event_id_created_at_id"),
+        "event_entries",
+        ["event_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_event_entries_winner",
+        "event_entries",
+        ["event_id"],
+        unique=True,
+        postgresql_where=sa.text("winner"),
+    )
+    op.create_table(
+        "listings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("seller_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "animal",
+                "accessory",
+                name="listingkind",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=True),
+        sa.Column("is_negotiable", sa.Boolean(), nullable=False),
+        sa.Column("postcode", sa.Text(), nullable=False),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "accessory_category",
+            sa.Enum(
+                "terrarium",
+                "lighting_heating",
+                "food",
+                "decoration",
+                "other",
+                name="accessorycategory",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("species_id", sa.Uuid(), nullable=True),
+        sa.Column("subspecies", sa.Text(), nullable=True),
+        sa.Column("morph", sa.Text(), nullable=True),
+        sa.Column(
+            "sex",
+            sa.Enum(
+                "male",
+                "female",
+                "unknown",
+                name="sex",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("birth_date", sa.Date(), nullable=True),
+        sa.Column(
+            "birth_date_precision",
+            sa.Enum(
+                "day",
+                "month",
+                "year",
+                name="dateprecision",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("certificate_number", sa.Text(), nullable=True),
+        sa.Column("animal_id", sa.Uuid(), nullable=True),
+        sa.Column("source_animal_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "active",
+                "paused",
+                "sold",
+                "removed",
+                name="listingstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "pause_reason",
+            sa.Enum(
+                "manual",
+                "vacation",
+                "quota",
+                name="pausereason",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_reserved", sa.Boolean(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("featured_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("buyer_id", sa.Uuid(), nullable=True),
+        sa.Column("sold_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column(
+            "species_group",
+            sa.Enum(
+                "snake",
+                "gecko",
+                "agama",
+                "chameleon",
+                "monitor",
+                "iguana",
+                "skink",
+                "other_lizard",
+                "tortoise",
+                "turtle",
+                "frog",
+                "salamander",
+                "spider",
+                "other_invertebrate",
+                name="speciesgroup",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "CASE kind WHEN 'animal' THEN accessory_category IS NULL ELSE num_nonnulls(species_id, subspecies, morph, sex, birth_date, certificate_number, animal_id) = 0 END",
+            name=op.f("ck_listings_fields_match_kind"),
+        ),
+        sa.CheckConstraint(
+            "published_at IS NULL OR (title <> '' AND price_cents IS NOT NULL AND (accessory_category IS NOT NULL OR num_nulls(species_id, sex) = 0))",
+            name=op.f("ck_listings_complete_when_published"),
+        ),
+        sa.CheckConstraint(
+            "status = 'removed' OR (status = 'draft') = (published_at IS NULL)",
+            name=op.f("ck_listings_published_unless_draft"),
+        ),
+        sa.CheckConstraint(
+            "status = 'removed' OR (status = 'paused') = (pause_reason IS NOT NULL)",
+            name=op.f("ck_listings_paused_has_reason"),
+        ),
+        sa.CheckConstraint(
+            "status = 'removed' OR (status = 'sold') = (sold_at IS NOT NULL)",
+            name=op.f("ck_listings_sold_has_time"),
+        ),
+        sa.CheckConstraint(
+            "(birth_date IS NULL) = (birth_date_precision IS NULL)",
+            name=op.f("ck_listings_birth_date_has_precision"),
+        ),
+        sa.CheckConstraint(
+            "buyer_id IS NULL OR (sold_at IS NOT NULL AND buyer_id <> seller_id)",
+            name=op.f("ck_listings_buyer_needs_sale"),
+        ),
+        sa.CheckConstraint(
+            "price_cents BETWEEN 0 AND 100000000", name=op.f("ck_listings_price_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["animal_id"], ["animals.id"], name=op.f("fk_listings_animal_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["buyer_id"], ["users.id"], name=op.f("fk_listings_buyer_id")),
+        sa.ForeignKeyConstraint(
+            ["postcode"], ["postcodes.code"], name=op.f("fk_listings_postcode")
+        ),
+        sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_listings_seller_id")),
+        sa.ForeignKeyConstraint(
+            ["source_animal_id"],
+            ["animals.id"],
+            name=op.f("fk_listings_source_animal_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["species_id"], ["species.id"], name=op.f("fk_listings_species_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
+        sa.UniqueConstraint("seller_id", "client_id", name=op.f("uq_listings_seller_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_listings_animal_id"),
+        "listings",
+        ["animal_id"],
+        unique=False,
+        postgresql_where=sa.text("animal_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_listings_buyer_id"),
+        "listings",
+        ["buyer_id"],
+        unique=False,
+        postgresql_where=sa.text("buyer_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_listings_feed_featured",
+        "listings",
+        ["featured_until", "id"],
+        unique=False,
+        postgresql_include=[
+            "seller_id",
+            "kind",
+            "species_group",
+            "accessory_category",
+            "sex",
+            "price_cents",
+            "lat",
+            "lng",
+            "published_at",
+        ],
+        postgresql_where=sa.text(
+            "status = 'active' AND deleted_at IS NULL AND featured_until IS NOT NULL"
+        ),
+    )
+    op.create_index(
+        "ix_listings_feed_group",
+        "listings",
+        ["species_group", "published_at", "id"],
+        unique=False,
+        postgresql_include=[
+            "seller_id",
+            "kind",
+            "accessory_category",
+            "sex",
+            "price_cents",
+            "lat",
+            "lng",
+            "featured_until",
+        ],
+        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_listings_feed_location",
+        "listings",
+        ["lat", "lng"],
+        unique=False,
+        postgresql_include=[
+            "id",
+            "seller_id",
+            "kind",
+            "species_group",
+            "accessory_category",
+            "sex",
+            "price_cents",
+            "published_at",
+            "featured_until",
+        ],
+        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_listings_feed_newest",
+        "listings",
+        ["published_at", "id"],
+        unique=False,
+        postgresql_include=[
+            "seller_id",
+            "kind",
+            "species_group",
+            "accessory_category",
+            "sex",
+            "price_cents",
+            "lat",
+            "lng",
+            "featured_until",
+        ],
+        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_listings_feed_postcode",
+        "listings",
+        ["postcode", "id"],
+        unique=False,
+        postgresql_include=[
+            "seller_id",
+            "kind",
+            "species_group",
+            "accessory_category",
+            "sex",
+            "price_cents",
+            "lat",
+            "lng",
+            "published_at",
+            "featured_until",
+        ],
+        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_listings_feed_price",
+        "listings",
+        ["price_cents", "id"],
+        unique=False,
+        postgresql_include=[
+            "seller_id",
+            "kind",
+            "species_group",
+            "accessory_category",
+            "sex",
+            "lat",
+            "lng",
+            "published_at",
+            "featured_until",
+        ],
+        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_listings_feed_search_text",
+        "listings",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_listings_feed_seller",
+        "listings",
+        ["seller_id", "published_at", "id"],
+        unique=False,
+        postgresql_include=[
+            "kind",
+            "species_group",
+            "accessory_category",
+            "sex",
+            "price_cents",
+            "lat",
+            "lng",
+            "featured_until",
+        ],
+        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_listings_feed_species",
+        "listings",
+        ["species_id", "published_at", "id"],
+        unique=False,
+        postgresql_include=[
+            "seller_id",
+            "kind",
+            "species_group",
+            "accessory_category",
+            "sex",
+            "price_cents",
+            "lat",
+            "lng",
+            "featured_until",
+        ],
+        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_listings_one_open_per_animal",
+        "listings",
+        ["seller_id", "animal_id"],
+        unique=True,
+        postgresql_where=sa.text(
+            "animal_id IS NOT NULL AND sold_at IS NULL AND deleted_at IS NULL"
+        ),
+    )
+    op.create_index(
+        op.f("ix_listings_seller_id_created_at_id"),
+        "listings",
+        ["seller_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_listings_seller_id_status_created_at_id"),
+        "listings",
+        ["seller_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_listings_source_animal_id"),
+        "listings",
+        ["source_animal_id"],
+        unique=False,
+        postgresql_where=sa.text("source_animal_id IS NOT NULL"),
+    )
+    op.create_table(
+        "media_grants",
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_media_grants_media_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_media_grants_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("media_id", "user_id", name=op.f("pk_media_grants")),
+    )
+    op.create_index(op.f("ix_media_grants_user_id"), "media_grants", ["user_id"], unique=False)
+    op.create_table(
         "boosts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("seller_id", sa.Uuid(), nullable=False),
@@ -1085,49 +1162,6 @@ def upgrade() -> None:
         ["listing_id", "last_message_at", "id"],
         unique=False,
     )
-    op.create_table(
-        "event_entries",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("event_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("photo_id", sa.Uuid(), nullable=False),
-        sa.Column("winner", sa.Boolean(), nullable=False),
-        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["event_id"], ["photo_events.id"], name=op.f("fk_event_entries_event_id")
-        ),
-        sa.ForeignKeyConstraint(["photo_id"], ["media.id"], name=op.f("fk_event_entries_photo_id")),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_event_entries_user_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_event_entries")),
-        sa.UniqueConstraint("user_id", "event_id", name=op.f("uq_event_entries_user_id_event_id")),
-    )
-    op.create_index(
-        op.f("ix_event_entries_event_id_created_at_id"),
-        "event_entries",
-        ["event_id", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        "ix_event_entries_winner",
-        "event_entries",
-        ["event_id"],
-        unique=True,
-        postgresql_where=sa.text("winner"),
-    )
-    op.create_table(
-        "media_grants",
-        sa.Column("media_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["media_id"], ["media.id"], name=op.f("fk_media_grants_media_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_media_grants_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("media_id", "user_id", name=op.f("pk_media_grants")),
-    )
-    op.create_index(op.f("ix_media_grants_user_id"), "media_grants", ["user_id"], unique=False)
     op.create_table(
         "conversation_members",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -9,6 +9,7 @@ import listings from "./listings.json";
 import market from "./market.json";
 import media from "./media.json";
 import myListings from "./my-listings.json";
+import pedigree from "./pedigree.json";
 import scanner from "./scanner.json";
 import species from "./species.json";
 import ui from "./ui.json";
@@ -25,6 +26,7 @@ export const de = {
   market,
   media,
   myListings,
+  pedigree,
   scanner,
   species,
   ui,
@@ -39,6 +41,7 @@ export const de = {
     ...market.errors,
     ...media.errors,
     ...myListings.errors,
+    ...pedigree.errors,
     ...scanner.errors,
     ...species.errors,
   },
