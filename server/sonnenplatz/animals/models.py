@@ -10,6 +10,7 @@ from sqlalchemy import (
     Index,
     UniqueConstraint,
     Uuid,
+    literal_column,
     text,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -24,7 +25,7 @@ from sonnenplatz.species.models import Species
 MAX_FEEDING_INTERVAL_DAYS = 365
 
 # Assigning DEFAULT to an identity column draws its next value.
-NEXT_REVISION = text("DEFAULT")
+NEXT_REVISION = literal_column("DEFAULT", BigInteger)
 
 
 class AnimalOrigin(StrEnum):

@@ -1,0 +1,92 @@
+"""A keeper's changes to their animals. `animal` comes from `lock_own_animal`."""
+
+from uuid import UUID
+
+from sqlalchemy import update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sonnenplatz.accounts.service import lock_user
+from sonnenplatz.animals.models import Animal
+from sonnenplatz.animals.parentage import check_parentage
+from sonnenplatz.animals.schemas import AnimalContent, CreateAnimalRequest, UpdateAnimalRequest
+from sonnenplatz.animals.service import (
+    NAME_FIELDS_BY_ID_FIELD,
+    apply_content,
+    check_animal_limit,
+    check_writable,
+    select_own_animals,
+)
+from sonnenplatz.clock import get_current_berlin_date
+from sonnenplatz.idempotency import find_replayed_row
+from sonnenplatz.media.models import MediaPurpose
+from sonnenplatz.media.service import detach_media, replace_attached_media
+
+
+async def create_animal(
+    session: AsyncSession, *, owner_id: UUID, request: CreateAnimalRequest
+) -> Animal:
+    own_animals = select_own_animals(owner_id=owner_id)
+    if replayed_animal := await find_replayed_row(
+        session, own_animals, client_id=request.client_id
+    ):
+        return replayed_animal
+    owner = await lock_user(session, user_id=owner_id)
+    await check_animal_limit(session, owner=owner)
+    animal = Animal(owner_id=owner.id, owner=owner, client_id=request.client_id, photo_ids=[])
+    await _save_content(session, animal, request)
+    return animal
+
+
+async def update_animal(
+    session: AsyncSession, *, animal: Animal, request: UpdateAnimalRequest
+) -> None:
+    await check_writable(session, animal=animal)
+    changes = request.model_dump(exclude_unset=True, by_alias=False)
+    for id_field, name_field in NAME_FIELDS_BY_ID_FIELD.items():
+        if changes.get(name_field):
+            changes.setdefault(id_field, None)
+    content = AnimalContent.model_validate(animal).model_copy(update=changes)
+    if animal.is_brumating and not content.is_brumating:
+        animal.brumation_ended_on = get_current_berlin_date()
+    await _save_content(session, animal, content)
+
+
+def archive_animal(animal: Animal) -> None:
+    animal.archived = True
+
+
+async def restore_animal(session: AsyncSession, *, animal: Animal) -> None:
+    if animal.archived:
+        await check_animal_limit(session, owner=animal.owner)
+        animal.archived = False
+
+
+async def delete_animal(session: AsyncSession, *, animal: Animal) -> None:
+    """Delete `animal` with its records. Its offspring keep its name as an external parent."""
+    await session.execute(
+        update(Animal)
+        .where(Animal.father_id == animal.id)
+        .values(father_id=None, external_father=animal.name)
+    )
+    await session.execute(
+        update(Animal)
+        .where(Animal.mother_id == animal.id)
+        .values(mother_id=None, external_mother=animal.name)
+    )
+    await detach_media(session, media_ids=animal.photo_ids)
+    await session.delete(animal)
+
+
+async def _save_content(session: AsyncSession, animal: Animal, content: AnimalContent) -> None:
+    await replace_attached_media(
+        session,
+        owner_id=animal.owner_id,
+        previous_ids=animal.photo_ids,
+        media_ids=content.photo_ids,
+        purposes={MediaPurpose.ANIMAL},
+    )
+    await apply_content(session, animal=animal, content=content)
+    with session.no_autoflush:
+        await check_parentage(session, animal=animal)
+    session.add(animal)
+    await session.flush()
