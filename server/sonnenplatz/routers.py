@@ -1,6 +1,7 @@
 from sonnenplatz.accounts.pages import router as accounts_pages_router
 from sonnenplatz.accounts.router import router as accounts_router
 from sonnenplatz.accounts.settings_router import router as accounts_settings_router
+from sonnenplatz.animals.router import router as animals_router
 from sonnenplatz.billing.router import router as billing_router
 from sonnenplatz.blocks.router import router as blocks_router
 from sonnenplatz.geo.router import router as geo_router
@@ -10,6 +11,7 @@ from sonnenplatz.media.router import router as media_router
 from sonnenplatz.notifications.router import router as notifications_router
 from sonnenplatz.pedigrees.pages import router as pedigrees_pages_router
 from sonnenplatz.pedigrees.router import router as pedigrees_router
+from sonnenplatz.records.router import router as records_router
 from sonnenplatz.sharing.app_links import router as sharing_app_links_router
 from sonnenplatz.species.router import router as species_router
 
@@ -17,6 +19,7 @@ ROUTERS = [
     accounts_pages_router,
     accounts_router,
     accounts_settings_router,
+    animals_router,
     billing_router,
     blocks_router,
     geo_router,
@@ -26,6 +29,7 @@ ROUTERS = [
     notifications_router,
     pedigrees_pages_router,
     pedigrees_router,
+    records_router,
     sharing_app_links_router,
     species_router,
 ]

@@ -4,6 +4,7 @@ from dev.seed.billing import seed_billing
 from dev.seed.context import SeedContext
 from dev.seed.listings import seed_listings
 from dev.seed.pedigrees import seed_pedigrees
+from dev.seed.records import seed_records
 
 # Each function may use the rows of those before it.
 SEED_FUNCTIONS = [
@@ -12,6 +13,7 @@ SEED_FUNCTIONS = [
     seed_listings,
     seed_animals,
     seed_pedigrees,
+    seed_records,
 ]
 
 

@@ -1117,6 +1117,49 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_grants_user_id"), "media_grants", ["user_id"], unique=False)
     op.create_table(
+        "records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("animal_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "feeding",
+                "weight",
+                "shedding",
+                "diary",
+                name="recordkind",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("food", sa.Text(), nullable=True),
+        sa.Column("count", sa.Integer(), nullable=True),
+        sa.Column("refused", sa.Boolean(), nullable=True),
+        sa.Column("grams", sa.Double(), nullable=True),
+        sa.Column("complete", sa.Boolean(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(food, count, refused) = CASE kind WHEN 'feeding' THEN 3 ELSE 0 END AND (kind = 'weight') = (grams IS NOT NULL) AND (kind = 'shedding') = (complete IS NOT NULL) AND (kind = 'diary') = (text IS NOT NULL)",
+            name=op.f("ck_records_fields_match_kind"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["animal_id"], ["animals.id"], name=op.f("fk_records_animal_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_records")),
+        sa.UniqueConstraint("animal_id", "client_id", name=op.f("uq_records_animal_id_client_id")),
+    )
+    op.create_index(
+        op.f("ix_records_animal_id_kind_date_created_at_id"),
+        "records",
+        ["animal_id", "kind", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "boosts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("seller_id", sa.Uuid(), nullable=False),

@@ -1,4 +1,5 @@
 import account from "./account.json";
+import animals from "./animals.json";
 import auth from "./auth.json";
 import billing from "./billing.json";
 import blocks from "./blocks.json";
@@ -10,12 +11,14 @@ import market from "./market.json";
 import media from "./media.json";
 import myListings from "./my-listings.json";
 import pedigree from "./pedigree.json";
+import records from "./records.json";
 import scanner from "./scanner.json";
 import species from "./species.json";
 import ui from "./ui.json";
 
 export const de = {
   account,
+  animals,
   auth,
   billing,
   blocks,
@@ -27,11 +30,13 @@ export const de = {
   media,
   myListings,
   pedigree,
+  records,
   scanner,
   species,
   ui,
   errors: {
     ...account.errors,
+    ...animals.errors,
     ...auth.errors,
     ...billing.errors,
     ...blocks.errors,
@@ -42,6 +47,7 @@ export const de = {
     ...media.errors,
     ...myListings.errors,
     ...pedigree.errors,
+    ...records.errors,
     ...scanner.errors,
     ...species.errors,
   },

@@ -1,0 +1,1 @@
+export { AnimalPickerSheet as default } from "@/components/animals/animal-picker-sheet";

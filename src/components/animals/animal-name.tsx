@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { AnimalProfile } from "@/api/generated";
+import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
+import { spacing, typography, type ColorName, type TextVariant } from "@/constants/theme";
+
+const ICON_SCALE = 0.9;
+
+type AnimalNameProps = {
+  animal: Pick<AnimalProfile, "name" | "sex">;
+  variant?: TextVariant;
+  color?: ColorName;
+  lineCount?: number;
+};
+
+export function AnimalName({
+  animal,
+  variant = "bodyStrong",
+  color,
+  lineCount = 1,
+}: AnimalNameProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <AppText variant={variant} color={color} numberOfLines={lineCount} style={styles.name}>
+        {animal.name}
+      </AppText>
+      {animal.sex !== "unknown" && (
+        <Icon
+          name={`gender-${animal.sex}`}
+          size={Math.round(typography[variant].fontSize * ICON_SCALE)}
+          color={color ?? "textSecondary"}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  name: { flexShrink: 1 },
+});

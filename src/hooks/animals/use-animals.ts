@@ -1,0 +1,27 @@
+import { useValue } from "@legendapp/state/react";
+import { useQuery } from "@tanstack/react-query";
+
+import type { QueryStatus } from "@/components/ui/query-fallback";
+import { animalSnapshots$ } from "@/state/animal-snapshots";
+import type { OwnAnimal } from "@/utils/animal";
+
+import { animalSyncOptions } from "./animal-sync";
+
+/** All own animals by name, archived ones included. `animals` is undefined before the first sync. */
+export function useAnimals(): { animals: OwnAnimal[] | undefined; query: QueryStatus } {
+  const query = useQuery(animalSyncOptions);
+  const snapshots = useValue(animalSnapshots$);
+  const writableIds = query.data?.writableIds;
+  const animals = snapshots.map((snapshot) => ({
+    ...snapshot,
+    isReadOnly: !!writableIds && !writableIds.includes(snapshot.id),
+  }));
+
+  return { animals: query.data && animals, query };
+}
+
+export function useAnimal(animalId: string): { animal: OwnAnimal | undefined; query: QueryStatus } {
+  const { animals, query } = useAnimals();
+
+  return { animal: animals?.find(({ id }) => id === animalId), query };
+}

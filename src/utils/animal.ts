@@ -1,0 +1,41 @@
+import type { AnimalProfile, AnimalSnapshot } from "@/api/generated";
+import type { IllustrationName } from "@/components/illustrations/illustration";
+
+import { getGroupIllustration, getSpeciesName } from "./species";
+import { matchesQuery, sortByText } from "./text-search";
+
+export type OwnAnimal = AnimalSnapshot & { isReadOnly: boolean };
+
+type AnimalSpecies = Pick<AnimalProfile, "species" | "customSpeciesName">;
+
+export function getAnimalSpeciesName({ species, customSpeciesName }: AnimalSpecies): string {
+  return species ? getSpeciesName(species) : (customSpeciesName ?? "");
+}
+
+export function getAnimalIllustration({
+  species,
+}: Pick<AnimalProfile, "species">): IllustrationName {
+  return species ? getGroupIllustration(species.group) : "terrarium";
+}
+
+/** Joins the parts that have a value: "Königspython · Pastel". */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
+export function searchAnimals<Animal extends AnimalProfile>(
+  animals: Animal[],
+  query: string,
+): Animal[] {
+  if (query.trim() === "") return animals;
+  return animals.filter((animal) => {
+    const { name, species, subspecies, morph, enclosure, marking } = animal;
+    const speciesNames = [getAnimalSpeciesName(animal), species?.scientificName, subspecies];
+    return matchesQuery([name, ...speciesNames, morph, enclosure, marking].join(" "), query);
+  });
+}
+
+export function listEnclosures(animals: AnimalProfile[]): string[] {
+  const enclosures = new Set(animals.flatMap((animal) => animal.enclosure ?? []));
+  return sortByText([...enclosures], (enclosure) => enclosure);
+}

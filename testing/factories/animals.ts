@@ -1,0 +1,56 @@
+import { randomUUID } from "expo-crypto";
+
+import type { AnimalChanges, AnimalSnapshot } from "@/api/generated";
+
+import { apiMock } from "../api-mock";
+
+export function createAnimal(overrides: Partial<AnimalSnapshot> = {}): AnimalSnapshot {
+  return {
+    id: randomUUID(),
+    name: "Nala",
+    speciesId: "python-regius",
+    species: {
+      id: "python-regius",
+      germanName: "Königspython",
+      englishName: "Ball python",
+      scientificName: "Python regius",
+      group: "snake",
+    },
+    customSpeciesName: null,
+    subspecies: null,
+    morph: null,
+    sex: "female",
+    birthDate: null,
+    birthDatePrecision: null,
+    photoIds: [],
+    enclosure: null,
+    feedingIntervalDays: null,
+    isBrumating: false,
+    brumationEndedOn: null,
+    archived: false,
+    origin: null,
+    acquisitionDate: null,
+    marking: null,
+    certificateNumber: null,
+    fatherId: null,
+    motherId: null,
+    externalFather: null,
+    externalMother: null,
+    createdAt: "2026-03-01T10:00:00Z",
+    revision: 1,
+    lastFedOn: null,
+    recentRecords: [],
+    ...overrides,
+  };
+}
+
+/** Answers the animal sync with `animals`. */
+export function mockAnimals(animals: AnimalSnapshot[], writableIds: string[] | null = null): void {
+  const changes: AnimalChanges = {
+    items: animals,
+    hasMore: false,
+    totalCount: animals.length,
+    writableIds,
+  };
+  apiMock.onGet(/^\/animals(\?|$)/).reply(200, changes);
+}
