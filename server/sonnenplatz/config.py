@@ -41,9 +41,9 @@ class Settings(BaseSettings):
     pro_price_cents: int = Field(default=699, ge=1)
     billing_period: BillingPeriod = BillingPeriod.MONTH
     apple_team_id: str | None = Field(default=None, pattern=r"^[A-Z0-9]{10}$")
-    android_certificate_fingerprints: list[
-        Annotated[str, Field(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
-    ] = []
+    android_certificate_fingerprints: tuple[
+        Annotated[str, Field(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2}$")], ...
+    ] = ()
     operator_name: str = Field(min_length=1)
     operator_address: str = Field(min_length=1)
     operator_email: EmailStr

@@ -17,7 +17,7 @@ async def test_apple_file_lets_the_team_app_open_share_links(app, client, resour
 
 async def test_android_file_names_the_signing_certificate(app, client, resources):
     app.state.resources = override_settings(
-        resources, android_certificate_fingerprints=[FINGERPRINT]
+        resources, android_certificate_fingerprints=(FINGERPRINT,)
     )
 
     response = await client.get("/.well-known/assetlinks.json")
