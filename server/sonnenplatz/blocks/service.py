@@ -1,6 +1,8 @@
+from collections.abc import Collection
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, select, tuple_
+from sqlalchemy import and_, delete, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
@@ -11,6 +13,11 @@ from sonnenplatz.blocks.models import Block
 from sonnenplatz.blocks.schemas import BlockedUser
 from sonnenplatz.errors import InvalidValueError, NotFoundError
 from sonnenplatz.pagination import Page, PageRequest, fetch_page
+
+
+class BlockPair(NamedTuple):
+    blocker_id: UUID
+    blocked_id: UUID
 
 
 async def block_user(session: AsyncSession, *, blocker_id: UUID, blocked_id: UUID) -> None:
@@ -31,13 +38,19 @@ async def unblock_user(session: AsyncSession, *, blocker_id: UUID, blocked_id: U
     )
 
 
-async def find_blocker_ids(
-    session: AsyncSession, *, user_id: UUID, other_user_id: UUID
-) -> set[UUID]:
-    """Return those of the two users who block the other one."""
-    pairs = [(user_id, other_user_id), (other_user_id, user_id)]
-    is_between_users = tuple_(Block.blocker_id, Block.blocked_id).in_(pairs)
-    return set(await session.scalars(select(Block.blocker_id).where(is_between_users)))
+async def find_block_pairs(
+    session: AsyncSession, *, user_id: UUID, other_user_ids: Collection[UUID]
+) -> set[BlockPair]:
+    """Return the blocks between `user_id` and `other_user_ids`, in both directions."""
+    rows = await session.execute(
+        select(Block.blocker_id, Block.blocked_id).where(
+            or_(
+                and_(Block.blocker_id == user_id, Block.blocked_id.in_(other_user_ids)),
+                and_(Block.blocked_id == user_id, Block.blocker_id.in_(other_user_ids)),
+            )
+        )
+    )
+    return {BlockPair(*row) for row in rows}
 
 
 async def fetch_blocked_users_page(

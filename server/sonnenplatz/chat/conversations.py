@@ -1,0 +1,113 @@
+"""Reads a user's conversations. Those of other users answer 404."""
+
+from uuid import UUID
+
+from pydantic import BaseModel, Field
+from sqlalchemy import Select, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from sonnenplatz.blocks.visibility import select_blocked_user_ids
+from sonnenplatz.chat.models import Conversation, ConversationMember, Message
+from sonnenplatz.chat.responses import build_conversations, build_message
+from sonnenplatz.chat.schemas import MAX_SEQUENCE, ChatConversation, ChatMessage, ChatSummary
+from sonnenplatz.errors import NotFoundError
+from sonnenplatz.listings.models import Listing
+from sonnenplatz.pagination import Page, PageRequest, fetch_page
+
+MAX_COUNTED_CONVERSATIONS = 100
+
+
+async def fetch_conversations_page(
+    session: AsyncSession, *, user_id: UUID, is_blocked: bool, page: PageRequest
+) -> Page[ChatConversation]:
+    has_block = ConversationMember.partner_id.in_(select_blocked_user_ids(viewer_id=user_id))
+    members, next_cursor = await fetch_page(
+        session,
+        _select_members(user_id).where(has_block if is_blocked else ~has_block),
+        timestamp_column=ConversationMember.last_message_at,
+        id_column=ConversationMember.id,
+        page=page,
+    )
+    items = await build_conversations(session, viewer_id=user_id, members=members)
+    return Page[ChatConversation](items=items, next_cursor=next_cursor)
+
+
+async def get_conversation(
+    session: AsyncSession, *, user_id: UUID, conversation_id: UUID
+) -> ChatConversation:
+    member = await get_member(session, user_id=user_id, conversation_id=conversation_id)
+    [conversation] = await build_conversations(session, viewer_id=user_id, members=[member])
+    return conversation
+
+
+async def find_listing_conversation(
+    session: AsyncSession, *, buyer_id: UUID, listing_id: UUID
+) -> ChatConversation | None:
+    conversation_id = await session.scalar(
+        select(Conversation.id).filter_by(listing_id=listing_id, buyer_id=buyer_id)
+    )
+    if conversation_id is None:
+        return None
+    return await get_conversation(session, user_id=buyer_id, conversation_id=conversation_id)
+
+
+async def get_member(
+    session: AsyncSession, *, user_id: UUID, conversation_id: UUID
+) -> ConversationMember:
+    member = await session.scalar(
+        _select_members(user_id).where(ConversationMember.conversation_id == conversation_id)
+    )
+    if member is None:
+        raise NotFoundError(f"Conversation {conversation_id} does not exist")
+    return member
+
+
+async def build_chat_summary(session: AsyncSession, *, user_id: UUID) -> ChatSummary:
+    is_own = ConversationMember.user_id == user_id
+    has_block = ConversationMember.partner_id.in_(select_blocked_user_ids(viewer_id=user_id))
+    unread_counts = await session.scalars(
+        select(ConversationMember.unread_count)
+        .where(is_own, ~has_block, ConversationMember.unread_count > 0)
+        .limit(MAX_COUNTED_CONVERSATIONS)
+    )
+    blocked_counts = await session.scalars(select(func.count()).where(is_own, has_block))
+    return ChatSummary(
+        unread_count=sum(unread_counts), blocked_conversation_count=blocked_counts.one()
+    )
+
+
+class SequenceCursor(BaseModel):
+    sequence: int = Field(ge=1, le=MAX_SEQUENCE)
+
+
+async def fetch_messages_page(
+    session: AsyncSession, *, user_id: UUID, conversation_id: UUID, page: PageRequest
+) -> Page[ChatMessage]:
+    """Return messages by descending `sequence`, which no clock difference can reorder."""
+    await get_member(session, user_id=user_id, conversation_id=conversation_id)
+    statement = select(Message).where(Message.conversation_id == conversation_id)
+    if page.cursor:
+        cursor = decode_cursor(page.cursor, SequenceCursor)
+        statement = statement.where(Message.sequence < cursor.sequence)
+    messages = await session.scalars(statement.order_by(Message.sequence.desc()).limit(page.limit))
+    items = [build_message(message, viewer_id=user_id) for message in messages]
+    oldest_sequence = items[-1].sequence if items else 1
+    has_older_messages = oldest_sequence > 1
+    next_cursor = encode_cursor(SequenceCursor(sequence=oldest_sequence))
+    return Page[ChatMessage](items=items, next_cursor=next_cursor if has_older_messages else None)
+
+
+def _select_members(user_id: UUID) -> Select[ConversationMember]:
+    return (
+        select(ConversationMember)
+        .where(ConversationMember.user_id == user_id)
+        .options(
+            joinedload(ConversationMember.partner, innerjoin=True),
+            joinedload(ConversationMember.conversation, innerjoin=True).options(
+                joinedload(Conversation.listing, innerjoin=True).joinedload(Listing.species),
+                joinedload(Conversation.last_message),
+            ),
+        )
+        .execution_options(populate_existing=True)
+    )

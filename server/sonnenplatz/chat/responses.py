@@ -1,0 +1,83 @@
+"""Builds conversations and messages as one of the two members may see them."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sonnenplatz.accounts.schemas import UserSummary
+from sonnenplatz.blocks.service import find_block_pairs
+from sonnenplatz.chat.models import ConversationMember, Message
+from sonnenplatz.chat.restrictions import find_restriction
+from sonnenplatz.chat.safety import find_safety_note
+from sonnenplatz.chat.schemas import ChatConversation, ChatMessage, ConversationListing
+from sonnenplatz.listings.access import select_visible_listings
+from sonnenplatz.listings.actions import list_permitted_actions
+from sonnenplatz.listings.models import Listing, ListingStatus
+from sonnenplatz.listings.schemas import ListingSummary
+
+
+def build_message(message: Message, *, viewer_id: UUID) -> ChatMessage:
+    is_removed = message.removed_at is not None
+    text = "" if is_removed else message.text
+    return ChatMessage(
+        id=message.id,
+        client_id=message.client_id,
+        conversation_id=message.conversation_id,
+        sequence=message.sequence,
+        sender_id=message.sender_id,
+        text=text,
+        image_id=None if is_removed else message.image_id,
+        sent_at=message.created_at,
+        read_at=message.read_at,
+        is_removed=is_removed,
+        safety_note=None if message.sender_id == viewer_id else find_safety_note(text),
+    )
+
+
+async def build_conversations(
+    session: AsyncSession, *, viewer_id: UUID, members: Sequence[ConversationMember]
+) -> list[ChatConversation]:
+    """`members` are rows of `viewer_id`, with their partner and conversation loaded."""
+    block_pairs = await find_block_pairs(
+        session, user_id=viewer_id, other_user_ids={member.partner_id for member in members}
+    )
+    viewable_listing_ids = set(
+        await session.scalars(
+            select_visible_listings(viewer_id=viewer_id)
+            .with_only_columns(Listing.id)
+            .where(Listing.id.in_({member.conversation.listing_id for member in members}))
+        )
+    )
+    return [
+        ChatConversation(
+            id=member.conversation_id,
+            buyer_id=member.conversation.buyer_id,
+            listing=_build_listing(
+                member.conversation.listing,
+                viewer_id=viewer_id,
+                is_viewable=member.conversation.listing_id in viewable_listing_ids,
+            ),
+            partner=UserSummary.model_validate(member.partner),
+            is_partner_on_vacation=member.partner.vacation,
+            restriction=find_restriction(
+                viewer_id=viewer_id, partner=member.partner, block_pairs=block_pairs
+            ),
+            last_message=build_message(member.conversation.last_message, viewer_id=viewer_id),
+            unread_count=member.unread_count,
+        )
+        for member in members
+    ]
+
+
+def _build_listing(listing: Listing, *, viewer_id: UUID, is_viewable: bool) -> ConversationListing:
+    has_cover_photo = bool(listing.photo_ids) and listing.status != ListingStatus.REMOVED
+    has_actions = is_viewable and listing.seller_id == viewer_id
+    return ConversationListing(
+        **dict(ListingSummary.model_validate(listing)),
+        status=listing.status,
+        cover_photo_id=listing.photo_ids[0] if has_cover_photo else None,
+        is_deleted=listing.deleted_at is not None,
+        is_viewable=is_viewable,
+        actions=list_permitted_actions(listing) if has_actions else [],
+    )
