@@ -11,6 +11,11 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
     createUploadPart: createNativeUploadPart,
     dialogs: { confirm: jest.fn().mockResolvedValue(true), showMenu: jest.fn() },
+    outboxFiles: {
+      saveFile: jest.fn().mockResolvedValue(undefined),
+      getFileUri: (fileName) => `file:///outbox/${fileName}`,
+      deleteFile: jest.fn(),
+    },
     qrScanner: {
       Camera: () => null,
       hasPermission: jest.fn().mockResolvedValue(true),

@@ -3,6 +3,7 @@ import type { Services } from "@/services/services";
 import { getDevApiUrl } from "../api-url";
 import { PreviewDatePicker } from "./preview-date-picker";
 import { previewDialogs } from "./preview-dialogs";
+import { previewOutboxFiles } from "./preview-outbox-files";
 import { previewQrScanner } from "./preview-qr-scanner";
 import { previewSharing } from "./preview-sharing";
 import { previewSheetPresenter } from "./preview-sheet-presenter";
@@ -20,6 +21,7 @@ export function createPreviewServices(): Services {
       return new File([await response.blob()], name, { type: mimeType });
     },
     dialogs: previewDialogs,
+    outboxFiles: previewOutboxFiles,
     qrScanner: previewQrScanner,
     sharing: previewSharing,
     sheetPresenter: previewSheetPresenter,

@@ -3,6 +3,7 @@ import type { ComponentType } from "react";
 import type { CrashReporter } from "./crash-reporter";
 import type { DatePickerProps } from "./date-picker";
 import type { Dialogs } from "./dialogs";
+import type { OutboxFiles } from "./outbox-files";
 import type { QrScanner } from "./qr-scanner";
 import type { Sharing } from "./sharing";
 import type { SheetPresenter } from "./sheet-presenter";
@@ -16,6 +17,7 @@ export interface Services {
   crashReporter: CrashReporter;
   createUploadPart: CreateUploadPart;
   dialogs: Dialogs;
+  outboxFiles: OutboxFiles;
   qrScanner: QrScanner;
   sharing: Sharing;
   sheetPresenter: SheetPresenter;

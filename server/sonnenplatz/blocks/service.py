@@ -10,9 +10,10 @@ from sqlalchemy.orm import joinedload
 from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.schemas import UserSummary
 from sonnenplatz.blocks.models import Block
-from sonnenplatz.blocks.schemas import BlockedUser
+from sonnenplatz.blocks.schemas import BlockChangedEvent, BlockedUser
 from sonnenplatz.errors import InvalidValueError, NotFoundError
 from sonnenplatz.pagination import Page, PageRequest, fetch_page
+from sonnenplatz.realtime.server import emit_to_user
 
 
 class BlockPair(NamedTuple):
@@ -26,16 +27,23 @@ async def block_user(session: AsyncSession, *, blocker_id: UUID, blocked_id: UUI
         raise InvalidValueError("userId is the caller's own id", field="userId")
     if await session.get(User, blocked_id) is None:
         raise NotFoundError(f"User {blocked_id} does not exist")
-    await session.execute(
-        insert(Block).values(blocker_id=blocker_id, blocked_id=blocked_id).on_conflict_do_nothing()
+    inserted_id = await session.scalar(
+        insert(Block)
+        .values(blocker_id=blocker_id, blocked_id=blocked_id)
+        .on_conflict_do_nothing()
+        .returning(Block.id)
     )
+    if inserted_id:
+        emit_to_user(session, user_id=blocked_id, event=BlockChangedEvent())
 
 
 async def unblock_user(session: AsyncSession, *, blocker_id: UUID, blocked_id: UUID) -> None:
     """Delete the block of `blocker_id`, if any. A block in the other direction stays."""
-    await session.execute(
-        delete(Block).where(Block.blocker_id == blocker_id, Block.blocked_id == blocked_id)
+    deleted_id = await session.scalar(
+        delete(Block).filter_by(blocker_id=blocker_id, blocked_id=blocked_id).returning(Block.id)
     )
+    if deleted_id:
+        emit_to_user(session, user_id=blocked_id, event=BlockChangedEvent())
 
 
 async def find_block_pairs(

@@ -13,9 +13,13 @@ from sonnenplatz.chat.responses import build_conversations, build_message
 from sonnenplatz.chat.schemas import MAX_SEQUENCE, ChatConversation, ChatMessage, ChatSummary
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.listings.models import Listing
-from sonnenplatz.pagination import Page, PageRequest, fetch_page
+from sonnenplatz.pagination import Page, PageRequest, decode_cursor, encode_cursor, fetch_page
 
 MAX_COUNTED_CONVERSATIONS = 100
+
+
+class SequenceCursor(BaseModel):
+    sequence: int = Field(ge=1, le=MAX_SEQUENCE)
 
 
 async def fetch_conversations_page(
@@ -36,7 +40,11 @@ async def fetch_conversations_page(
 async def get_conversation(
     session: AsyncSession, *, user_id: UUID, conversation_id: UUID
 ) -> ChatConversation:
-    member = await get_member(session, user_id=user_id, conversation_id=conversation_id)
+    member = await session.scalar(
+        _select_members(user_id).where(ConversationMember.conversation_id == conversation_id)
+    )
+    if member is None:
+        raise NotFoundError(f"Conversation {conversation_id} does not exist")
     [conversation] = await build_conversations(session, viewer_id=user_id, members=[member])
     return conversation
 
@@ -52,15 +60,16 @@ async def find_listing_conversation(
     return await get_conversation(session, user_id=buyer_id, conversation_id=conversation_id)
 
 
-async def get_member(
-    session: AsyncSession, *, user_id: UUID, conversation_id: UUID
-) -> ConversationMember:
-    member = await session.scalar(
-        _select_members(user_id).where(ConversationMember.conversation_id == conversation_id)
+async def get_partner_id(session: AsyncSession, *, user_id: UUID, conversation_id: UUID) -> UUID:
+    """Return the other member, and raise unless `user_id` is a member."""
+    partner_id = await session.scalar(
+        select(ConversationMember.partner_id).filter_by(
+            conversation_id=conversation_id, user_id=user_id
+        )
     )
-    if member is None:
+    if partner_id is None:
         raise NotFoundError(f"Conversation {conversation_id} does not exist")
-    return member
+    return partner_id
 
 
 async def build_chat_summary(session: AsyncSession, *, user_id: UUID) -> ChatSummary:
@@ -77,15 +86,11 @@ async def build_chat_summary(session: AsyncSession, *, user_id: UUID) -> ChatSum
     )
 
 
-class SequenceCursor(BaseModel):
-    sequence: int = Field(ge=1, le=MAX_SEQUENCE)
-
-
 async def fetch_messages_page(
     session: AsyncSession, *, user_id: UUID, conversation_id: UUID, page: PageRequest
 ) -> Page[ChatMessage]:
     """Return messages by descending `sequence`, which no clock difference can reorder."""
-    await get_member(session, user_id=user_id, conversation_id=conversation_id)
+    await get_partner_id(session, user_id=user_id, conversation_id=conversation_id)
     statement = select(Message).where(Message.conversation_id == conversation_id)
     if page.cursor:
         cursor = decode_cursor(page.cursor, SequenceCursor)

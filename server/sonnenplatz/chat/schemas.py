@@ -10,6 +10,7 @@ from sonnenplatz.chat.safety import SafetyNote
 from sonnenplatz.listings.actions import ListingAction
 from sonnenplatz.listings.models import ListingStatus
 from sonnenplatz.listings.schemas import ListingSummary
+from sonnenplatz.realtime.server import ServerEvent
 from sonnenplatz.schemas import ApiModel, LongText
 
 MAX_SEQUENCE = 2**31 - 1
@@ -85,6 +86,8 @@ class SendMessageRequest(ApiModel):
 
     @model_validator(mode="after")
     def check_completeness(self) -> Self:
+        if (self.conversation_id is None) == (self.listing_id is None):
+            raise ValueError("A message needs either conversationId or listingId")
         if not self.text and not self.image_id:
             raise ValueError("A message needs text or imageId")
         return self
@@ -95,7 +98,7 @@ class SentMessage(ApiModel):
     conversation: ChatConversation
 
 
-class TypingEvent(ApiModel):
+class TypingRequest(ApiModel):
     conversation_id: UUID
 
 
@@ -106,6 +109,22 @@ class ReadRequest(ApiModel):
     sequence: int = Field(ge=1, le=MAX_SEQUENCE)
 
 
-class ReadReceipt(ReadRequest):
+class MessageNewEvent(ServerEvent):
+    event_name = "message:new"
+
+    message: ChatMessage
+
+
+class TypingEvent(ServerEvent):
+    event_name = "typing"
+
+    conversation_id: UUID
+
+
+class ReadEvent(ServerEvent):
+    event_name = "read"
+
+    conversation_id: UUID
+    sequence: int
     reader_id: UUID
     read_at: datetime

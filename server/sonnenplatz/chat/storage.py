@@ -86,8 +86,8 @@ async def mark_messages_read(
     reader_id: UUID,
     sequence: int,
     read_at: datetime,
-) -> int:
-    """Mark the messages that `reader_id` received up to `sequence`, and return how many changed.
+) -> None:
+    """Mark the messages that `reader_id` received up to `sequence` as read.
 
     `conversation` must be locked.
     """
@@ -113,4 +113,3 @@ async def mark_messages_read(
                 mail_due_at=case((remaining_count > 0, read_at + UNREAD_MAIL_DELAY)),
             )
         )
-    return read_count

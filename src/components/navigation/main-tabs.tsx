@@ -1,12 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useChatSummary } from "@/hooks/chat/use-chat-summary";
+import { useChatUpdates } from "@/hooks/chat/use-chat-updates";
 import { useServices } from "@/services/services-context";
 import type { TabDefinition } from "@/services/tab-navigator";
 
 export function MainTabs(): ReactElement {
   const { t } = useTranslation();
   const { TabNavigator } = useServices();
+  const { unreadCount } = useChatSummary();
+  useChatUpdates();
 
   const tabs: TabDefinition[] = [
     {
@@ -33,6 +37,7 @@ export function MainTabs(): ReactElement {
       label: t("common.tabs.chats"),
       icon: "chat-outline",
       selectedIcon: "chat",
+      badgeCount: unreadCount,
     },
   ];
 

@@ -1,6 +1,7 @@
 import type { Services } from "../services";
 import { NativeDatePicker } from "./native-date-picker";
 import { nativeDialogs } from "./native-dialogs";
+import { nativeOutboxFiles } from "./native-outbox-files";
 import { nativeQrScanner } from "./native-qr-scanner";
 import { nativeSharing } from "./native-sharing";
 import { nativeSheetPresenter } from "./native-sheet-presenter";
@@ -15,6 +16,7 @@ export function createNativeServices(apiUrl: string): Services {
     crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     createUploadPart: createNativeUploadPart,
     dialogs: nativeDialogs,
+    outboxFiles: nativeOutboxFiles,
     qrScanner: nativeQrScanner,
     sharing: nativeSharing,
     sheetPresenter: nativeSheetPresenter,

@@ -1,0 +1,1 @@
+export { BlockedChatsScreen as default } from "@/components/chat/blocked-chats-screen";

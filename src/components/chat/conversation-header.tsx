@@ -1,0 +1,51 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppPressable } from "@/components/ui/app-pressable";
+import { AppText } from "@/components/ui/app-text";
+import { IconButton } from "@/components/ui/icon-button";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { UserName } from "@/components/users/user-name";
+import { UserRatingLine } from "@/components/users/user-rating-line";
+import { sizes } from "@/constants/theme";
+import type { Thread } from "@/hooks/chat/thread";
+import { openPartnerProfile, useConversationMenu } from "@/hooks/chat/use-conversation-menu";
+import { useIsPartnerTyping } from "@/hooks/chat/use-typing";
+
+export function ConversationHeader({ thread }: { thread: Thread }) {
+  const { t } = useTranslation();
+  const showMenu = useConversationMenu(thread);
+  const isTyping = useIsPartnerTyping(thread);
+  const { partner, restriction } = thread;
+
+  return (
+    <ScreenHeader
+      actions={
+        !partner.isDeleted && (
+          <IconButton icon="dots-horizontal" label={t("common.more")} onPress={showMenu} />
+        )
+      }
+    >
+      {restriction ? (
+        <View style={styles.partner}>
+          <UserName user={partner} variant="headline" />
+        </View>
+      ) : (
+        <AppPressable onPress={() => openPartnerProfile(thread)} style={styles.partner}>
+          <UserName user={partner} variant="headline" />
+          {isTyping ? (
+            <AppText variant="secondary" color="success" aria-live="polite">
+              {t("chat.typing")}
+            </AppText>
+          ) : (
+            <UserRatingLine user={partner} />
+          )}
+        </AppPressable>
+      )}
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  partner: { minHeight: sizes.touchTarget, justifyContent: "center" },
+});

@@ -1,0 +1,80 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { isNotFoundError } from "@/api/errors";
+import { Composer } from "@/components/chat/composer";
+import { ConversationHeader } from "@/components/chat/conversation-header";
+import { MessageList, MessageSkeleton } from "@/components/chat/message-list";
+import { PinnedListing } from "@/components/chat/pinned-listing";
+import { NotFoundState } from "@/components/ui/not-found-state";
+import { Notice } from "@/components/ui/notice";
+import { QueryFallback } from "@/components/ui/query-fallback";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { spacing } from "@/constants/theme";
+import { getThreadKey, type Thread } from "@/hooks/chat/thread";
+import { useActiveConversation } from "@/hooks/chat/use-active-conversation";
+import { useThread, type ThreadParams } from "@/hooks/chat/use-thread";
+
+export function ConversationScreen(params: ThreadParams) {
+  const { t } = useTranslation();
+  const query = useThread(params);
+
+  if (query.data && !isNotFoundError(query.error)) {
+    return <Conversation key={getThreadKey(query.data)} thread={query.data} />;
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader />
+      <ScrollContent>
+        <QueryFallback
+          query={query}
+          skeleton={<MessageSkeleton />}
+          notFound={
+            <NotFoundState title={t("chat.notFound.title")} message={t("chat.notFound.message")} />
+          }
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function Conversation({ thread }: { thread: Thread }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  useActiveConversation(thread.id);
+  // The keyboard covers the home indicator, so it may also cover the composer's padding for it.
+  const keyboardOffset = -Math.max(0, insets.bottom - spacing.sm);
+
+  return (
+    <Screen>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={keyboardOffset}
+        style={styles.fill}
+      >
+        <ConversationHeader thread={thread} />
+        <View style={styles.pinned}>
+          <PinnedListing listing={thread.listing} />
+          {thread.isPartnerOnVacation && !thread.restriction && (
+            <Notice
+              icon="palm-tree"
+              message={t("chat.vacation", { name: thread.partner.displayName })}
+            />
+          )}
+        </View>
+        <MessageList thread={thread} />
+        <Composer thread={thread} />
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  pinned: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+});

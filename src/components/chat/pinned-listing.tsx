@@ -1,0 +1,55 @@
+import { router } from "expo-router";
+import { StyleSheet, View } from "react-native";
+
+import type { ConversationListing } from "@/api/generated";
+import { getListingStatusBadge } from "@/components/chat/listing-status";
+import { ListingThumbnail } from "@/components/chat/listing-thumbnail";
+import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
+import { Panel } from "@/components/ui/panel";
+import { Pill } from "@/components/ui/pill";
+import { spacing } from "@/constants/theme";
+import { formatListingPrice } from "@/utils/listing";
+
+export function PinnedListing({ listing }: { listing: ConversationListing }) {
+  const price = formatListingPrice(listing);
+  const badge = getListingStatusBadge(listing);
+  const openListing = () =>
+    router.navigate({ pathname: "/listings/[id]", params: { id: listing.id } });
+
+  return (
+    <Panel
+      accessible
+      aria-label={[listing.title, price, badge?.label].filter(Boolean).join(", ")}
+      isPadded={false}
+      onPress={listing.isViewable ? openListing : undefined}
+      style={styles.panel}
+    >
+      <ListingThumbnail listing={listing} size={48} />
+      <View style={styles.content}>
+        <AppText variant="bodyStrong" numberOfLines={1}>
+          {listing.title}
+        </AppText>
+        <View style={styles.details}>
+          <AppText variant="figureSmall" color="text">
+            {price}
+          </AppText>
+          {badge && <Pill {...badge} />}
+        </View>
+      </View>
+      {listing.isViewable && <Icon name="chevron-right" size={20} color="textSecondary" />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    padding: spacing.sm,
+    paddingRight: spacing.md,
+  },
+  content: { flex: 1 },
+  details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+});

@@ -1,0 +1,34 @@
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Chip } from "@/components/ui/chip";
+import { ChipRow } from "@/components/ui/chip-row";
+import { enqueueMessage } from "@/hooks/chat/message-write";
+import type { Thread } from "@/hooks/chat/thread";
+
+const INQUIRIES = ["available", "negotiable", "pickup"] as const;
+const DOUBLE_TAP_INTERVAL_MS = 1_000;
+
+type QuickInquiryChipsProps = { thread: Thread; onSent?: () => void };
+
+export function QuickInquiryChips({ thread, onSent }: QuickInquiryChipsProps) {
+  const { t } = useTranslation();
+  const isLockedRef = useRef(false);
+
+  function sendInquiry(text: string): void {
+    if (isLockedRef.current) return;
+    isLockedRef.current = true;
+    setTimeout(() => (isLockedRef.current = false), DOUBLE_TAP_INTERVAL_MS);
+    enqueueMessage(thread, text);
+    onSent?.();
+  }
+
+  return (
+    <ChipRow>
+      {INQUIRIES.map((inquiry) => {
+        const text = t(`chat.inquiries.${inquiry}`);
+        return <Chip key={inquiry} label={text} onPress={() => sendInquiry(text)} />;
+      })}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,87 @@
+import { isToday } from "date-fns/isToday";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { ChatConversation } from "@/api/generated";
+import { DeliveryIcon } from "@/components/chat/delivery-icon";
+import { getListingStatusBadge } from "@/components/chat/listing-status";
+import { ListingThumbnail } from "@/components/chat/listing-thumbnail";
+import { getMessagePreview } from "@/components/chat/message-preview";
+import { AppPressable } from "@/components/ui/app-pressable";
+import { AppText } from "@/components/ui/app-text";
+import { CountBadge } from "@/components/ui/count-badge";
+import { UserName } from "@/components/users/user-name";
+import { spacing } from "@/constants/theme";
+import { getLatestRow } from "@/hooks/chat/message-rows";
+import { messageWrite } from "@/hooks/chat/message-write";
+import { getThreadKey } from "@/hooks/chat/thread";
+import { useAccount } from "@/hooks/use-account";
+import { usePendingWrites } from "@/state/outbox";
+import { formatDayLabel, formatTime } from "@/utils/format-date";
+import { getUserName } from "@/utils/user-name";
+
+export function ThreadRow({ conversation }: { conversation: ChatConversation }) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const pendingMessages = usePendingWrites(messageWrite, getThreadKey(conversation));
+  const { id, listing, partner, lastMessage, unreadCount } = conversation;
+
+  const latestRow = getLatestRow(lastMessage, pendingMessages, account.id);
+  const { status, sentAt } = latestRow;
+  const isUnread = unreadCount > 0;
+  const time = isToday(sentAt) ? formatTime(sentAt) : formatDayLabel(sentAt);
+  const subject = [getListingStatusBadge(listing)?.label, listing.title]
+    .filter(Boolean)
+    .join(" · ");
+  const preview = getMessagePreview(latestRow);
+  const labelParts = [
+    getUserName(partner),
+    subject,
+    preview,
+    status && t(`chat.status.${status}`),
+    time,
+    isUnread && t("chat.unread", { unreadCount }),
+  ];
+
+  return (
+    <AppPressable
+      aria-label={labelParts.filter(Boolean).join(", ")}
+      onPress={() => router.navigate({ pathname: "/chats/[id]", params: { id } })}
+      style={styles.row}
+    >
+      <ListingThumbnail listing={listing} size={60} />
+      <View style={styles.fill}>
+        <View style={styles.line}>
+          <View style={styles.fill}>
+            <UserName user={partner} />
+          </View>
+          <AppText variant="secondary" color={isUnread ? "accentText" : "textSecondary"}>
+            {time}
+          </AppText>
+        </View>
+        <AppText variant="secondary" color="text" numberOfLines={1}>
+          {subject}
+        </AppText>
+        <View style={styles.line}>
+          {status && <DeliveryIcon status={status} />}
+          <AppText
+            variant={isUnread ? "secondaryStrong" : "secondary"}
+            color={isUnread ? "text" : "textSecondary"}
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {preview}
+          </AppText>
+          <CountBadge count={unreadCount} />
+        </View>
+      </View>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
+  line: { minHeight: 22, flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,12 @@
+import { useSocketConnect, useSocketEvent } from "@/api/socket";
+import { refreshAfterBlockChange } from "@/hooks/blocks/use-block-user";
+
+import { cacheMessage, cacheReadReceipt, refreshChatQueries } from "./chat-cache";
+
+/** Applies socket events to the cache, and fetches what was missed after each connect. */
+export function useChatUpdates(): void {
+  useSocketEvent("message:new", ({ message }) => void cacheMessage(message));
+  useSocketEvent("read", cacheReadReceipt);
+  useSocketEvent("block:changed", () => void refreshAfterBlockChange());
+  useSocketConnect(refreshChatQueries);
+}

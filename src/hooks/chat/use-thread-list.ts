@@ -1,0 +1,32 @@
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from "@tanstack/react-query";
+
+import type { ListConversationsResponse } from "@/api/generated";
+import { listConversationsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { cursorPagination } from "@/api/pagination";
+import { usePendingWrites } from "@/state/outbox";
+
+import { messageWrite, type PendingMessage } from "./message-write";
+import { getThreadKey } from "./thread";
+
+type ThreadList = {
+  query: UseInfiniteQueryResult<InfiniteData<ListConversationsResponse>, unknown>;
+  /** Pending and failed messages whose conversation does not exist yet. */
+  unsentInquiries: PendingMessage[];
+};
+
+export function useThreadList({ isBlocked }: { isBlocked: boolean }): ThreadList {
+  const query = useInfiniteQuery({
+    ...listConversationsInfiniteOptions({ query: { isBlocked } }),
+    ...cursorPagination,
+  });
+  const listedKeys = new Set(query.data?.pages.flatMap((page) => page.items.map(getThreadKey)));
+  const unsentInquiries = usePendingWrites(messageWrite).filter(
+    ({ payload }) => !payload.conversationId && !listedKeys.has(payload.threadKey),
+  );
+
+  return { query, unsentInquiries };
+}
