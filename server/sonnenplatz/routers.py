@@ -4,6 +4,7 @@ from sonnenplatz.accounts.settings_router import router as accounts_settings_rou
 from sonnenplatz.animals.router import router as animals_router
 from sonnenplatz.billing.router import router as billing_router
 from sonnenplatz.blocks.router import router as blocks_router
+from sonnenplatz.chat.router import router as chat_router
 from sonnenplatz.geo.router import router as geo_router
 from sonnenplatz.health import router as health_router
 from sonnenplatz.listings.router import router as listings_router
@@ -22,6 +23,7 @@ ROUTERS = [
     animals_router,
     billing_router,
     blocks_router,
+    chat_router,
     geo_router,
     health_router,
     listings_router,

@@ -1,6 +1,7 @@
 from dev.seed.accounts import seed_accounts
 from dev.seed.animals import seed_animals
 from dev.seed.billing import seed_billing
+from dev.seed.chat import seed_chat
 from dev.seed.context import SeedContext
 from dev.seed.listings import seed_listings
 from dev.seed.pedigrees import seed_pedigrees
@@ -13,6 +14,7 @@ SEED_FUNCTIONS = [
     seed_listings,
     seed_animals,
     seed_pedigrees,
+    seed_chat,
     seed_records,
 ]
 

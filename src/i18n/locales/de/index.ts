@@ -3,6 +3,7 @@ import animals from "./animals.json";
 import auth from "./auth.json";
 import billing from "./billing.json";
 import blocks from "./blocks.json";
+import chat from "./chat.json";
 import common from "./common.json";
 import form from "./form.json";
 import listingEditor from "./listing-editor.json";
@@ -22,6 +23,7 @@ export const de = {
   auth,
   billing,
   blocks,
+  chat,
   common,
   form,
   listingEditor,
@@ -40,6 +42,7 @@ export const de = {
     ...auth.errors,
     ...billing.errors,
     ...blocks.errors,
+    ...chat.errors,
     ...common.errors,
     ...listingEditor.errors,
     ...listings.errors,
