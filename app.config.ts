@@ -60,6 +60,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     ["expo-router", { sitemap: false }],
+    "./plugins/with-notification-icon",
     "expo-font",
     "expo-image",
     "@react-native-community/datetimepicker",

@@ -8,7 +8,7 @@ import { AppRoot } from "@/app-root";
 import type { Services } from "@/services/services";
 import { flushOutbox, startOutbox } from "@/state/outbox";
 import { WRITE_KINDS } from "@/state/outbox-kinds";
-import { restoreSession, session$ } from "@/state/session";
+import { onSessionEnd, restoreSession, session$ } from "@/state/session";
 
 /** Starts the app with the `services` of the calling entry point. */
 export function registerApp(services: Services): void {
@@ -16,6 +16,10 @@ export function registerApp(services: Services): void {
   configureApiClient(services.apiUrl);
   connectQueryManagers();
   session$.userId.onChange(({ value }) => services.crashReporter.setUserId(value));
+  onSessionEnd(() => {
+    void services.push.dismiss();
+    void services.push.cancelReminders();
+  });
   restoreSession(services.tokenStorage);
   startOutbox(WRITE_KINDS, services);
   onSocketConnect(() => void flushOutbox());

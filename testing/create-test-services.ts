@@ -16,6 +16,15 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       getFileUri: (fileName) => `file:///outbox/${fileName}`,
       deleteFile: jest.fn(),
     },
+    push: {
+      register: jest.fn().mockResolvedValue(true),
+      hasPermission: jest.fn().mockResolvedValue(true),
+      onOpen: jest.fn(() => jest.fn()),
+      display: jest.fn().mockResolvedValue(undefined),
+      dismiss: jest.fn().mockResolvedValue(undefined),
+      scheduleReminder: jest.fn().mockResolvedValue(undefined),
+      cancelReminders: jest.fn().mockResolvedValue(undefined),
+    },
     qrScanner: {
       Camera: () => null,
       hasPermission: jest.fn().mockResolvedValue(true),

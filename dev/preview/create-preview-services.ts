@@ -4,6 +4,7 @@ import { getDevApiUrl } from "../api-url";
 import { PreviewDatePicker } from "./preview-date-picker";
 import { previewDialogs } from "./preview-dialogs";
 import { previewOutboxFiles } from "./preview-outbox-files";
+import { createPreviewPushService } from "./preview-push-service";
 import { previewQrScanner } from "./preview-qr-scanner";
 import { previewSharing } from "./preview-sharing";
 import { previewSheetPresenter } from "./preview-sheet-presenter";
@@ -22,6 +23,7 @@ export function createPreviewServices(): Services {
     },
     dialogs: previewDialogs,
     outboxFiles: previewOutboxFiles,
+    push: createPreviewPushService(),
     qrScanner: previewQrScanner,
     sharing: previewSharing,
     sheetPresenter: previewSheetPresenter,

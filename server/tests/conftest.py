@@ -5,7 +5,8 @@ separate connections and can race, so it calls `await session.commit()` after ar
 """
 
 from dataclasses import replace
-from uuid import uuid4
+from types import SimpleNamespace
+from uuid import UUID, uuid4
 
 import pytest
 from httpx import ASGITransport, AsyncClient
@@ -122,6 +123,18 @@ async def auth_headers(session, user):
 @pytest.fixture
 def release_rate_limits(app, resources):
     app.state.resources = override_settings(resources, rate_limit_multiplier=1)
+
+
+@pytest.fixture
+def emitted_events(resources, monkeypatch):
+    """The socket events emitted after a commit so far, each with `name`, `user_id` and `data`."""
+    events = []
+
+    async def record_event(name, data, *, to):
+        events.append(SimpleNamespace(name=name, user_id=UUID(to.removeprefix("user:")), data=data))
+
+    monkeypatch.setattr(resources.socket_server, "emit", record_event)
+    return events
 
 
 @pytest.fixture

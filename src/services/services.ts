@@ -4,6 +4,7 @@ import type { CrashReporter } from "./crash-reporter";
 import type { DatePickerProps } from "./date-picker";
 import type { Dialogs } from "./dialogs";
 import type { OutboxFiles } from "./outbox-files";
+import type { PushService } from "./push";
 import type { QrScanner } from "./qr-scanner";
 import type { Sharing } from "./sharing";
 import type { SheetPresenter } from "./sheet-presenter";
@@ -18,6 +19,7 @@ export interface Services {
   createUploadPart: CreateUploadPart;
   dialogs: Dialogs;
   outboxFiles: OutboxFiles;
+  push: PushService;
   qrScanner: QrScanner;
   sharing: Sharing;
   sheetPresenter: SheetPresenter;

@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -98,6 +98,17 @@ async def mark_payload_read(
     """Mark the notification about `payload` as read, because its target was read."""
     has_payload = Notification.payload == payload.model_dump(mode="json")
     await mark_notifications_read(session, has_payload, user_id=user_id)
+
+
+async def update_notification_excerpt(
+    session: AsyncSession, *, payload: NotificationPayload, excerpt: str
+) -> None:
+    """Replace the excerpt of every notification about `payload`, without notifying again."""
+    await session.execute(
+        update(Notification)
+        .where(Notification.payload == payload.model_dump(mode="json"))
+        .values(excerpt=shorten_excerpt(excerpt))
+    )
 
 
 async def withdraw_notifications(session: AsyncSession, *, payload: NotificationPayload) -> None:

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { AccountProvider } from "@/components/navigation/account-provider";
 import { SignedInStack } from "@/components/navigation/signed-in-stack";
+import { NotificationListener } from "@/components/notifications/notification-listener";
 
 /** Keeps the tabs below a screen that a link opened, so that back has a target. */
 export const unstable_settings = { anchor: "(tabs)" };
@@ -10,6 +11,7 @@ export default function SignedInLayout(): ReactElement {
   return (
     <AccountProvider>
       <SignedInStack />
+      <NotificationListener />
     </AccountProvider>
   );
 }

@@ -2,11 +2,13 @@ import { useValue } from "@legendapp/state/react";
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
+import { usePushTaps } from "@/hooks/notifications/use-push-taps";
 import { session$ } from "@/state/session";
 
 /** Routes outside both groups are reachable with and without a session. */
 export function RootStack(): ReactElement {
   const isSignedIn = useValue(session$.userId) !== null;
+  usePushTaps();
 
   return (
     <Stack screenOptions={{ headerShown: false }}>

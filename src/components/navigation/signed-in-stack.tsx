@@ -13,6 +13,10 @@ function getSheetHeightRatio(routeName: string): number | undefined {
   return SHEET_HEIGHT_RATIOS[directory];
 }
 
+export function isModalRoute(routeName: string): boolean {
+  return MODAL_ROUTE_NAMES.includes(routeName) || getSheetHeightRatio(routeName) !== undefined;
+}
+
 export function SignedInStack(): ReactElement {
   const { getScreenOptions, Frame } = useServices().sheetPresenter;
 

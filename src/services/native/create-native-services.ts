@@ -7,6 +7,7 @@ import { nativeSharing } from "./native-sharing";
 import { nativeSheetPresenter } from "./native-sheet-presenter";
 import { NativeTabNavigator } from "./native-tab-navigator";
 import { createNativeUploadPart } from "./native-upload-part";
+import { createNotifeePushService } from "./notifee-push-service";
 import { secureTokenStorage } from "./secure-token-storage";
 import { createSentryCrashReporter } from "./sentry-crash-reporter";
 
@@ -17,6 +18,7 @@ export function createNativeServices(apiUrl: string): Services {
     createUploadPart: createNativeUploadPart,
     dialogs: nativeDialogs,
     outboxFiles: nativeOutboxFiles,
+    push: createNotifeePushService(),
     qrScanner: nativeQrScanner,
     sharing: nativeSharing,
     sheetPresenter: nativeSheetPresenter,

@@ -11,6 +11,7 @@ import listings from "./listings.json";
 import market from "./market.json";
 import media from "./media.json";
 import myListings from "./my-listings.json";
+import notifications from "./notifications.json";
 import pedigree from "./pedigree.json";
 import records from "./records.json";
 import scanner from "./scanner.json";
@@ -31,6 +32,7 @@ export const en = {
   market,
   media,
   myListings,
+  notifications,
   pedigree,
   records,
   scanner,

@@ -1,0 +1,1 @@
+export { NotificationInboxScreen as default } from "@/components/notifications/notification-inbox-screen";

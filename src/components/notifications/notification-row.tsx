@@ -1,0 +1,68 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { NotificationItem } from "@/api/generated";
+import { AppPressable } from "@/components/ui/app-pressable";
+import { AppText } from "@/components/ui/app-text";
+import { IconDisc } from "@/components/ui/icon-disc";
+import { UserAvatar } from "@/components/users/user-avatar";
+import { radii, spacing } from "@/constants/theme";
+import { useTheme } from "@/hooks/use-theme";
+import { formatRelativeTime } from "@/utils/format-date";
+import { getNotificationContent } from "@/utils/notification-content";
+
+const PICTURE_SIZE = 44;
+
+type NotificationRowProps = { notification: NotificationItem; onPress: () => void };
+
+export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { title, body, icon, tone } = getNotificationContent(notification);
+  const time = formatRelativeTime(notification.createdAt);
+  const isUnread = notification.readAt === null;
+  const labelParts = [isUnread && t("notifications.unread"), title, body, time];
+
+  return (
+    <AppPressable
+      aria-label={labelParts.filter(Boolean).join(", ")}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {notification.actor ? (
+        <View>
+          <UserAvatar user={notification.actor} size={PICTURE_SIZE} />
+          <View style={[styles.typeBadge, { backgroundColor: colors.surface }]}>
+            <IconDisc icon={icon} tone={tone} size={22} />
+          </View>
+        </View>
+      ) : (
+        <IconDisc icon={icon} tone={tone} size={PICTURE_SIZE} />
+      )}
+      <View style={styles.text}>
+        <AppText variant={isUnread ? "bodyStrong" : "body"}>{title}</AppText>
+        <AppText variant="secondary" numberOfLines={3}>
+          {body}
+        </AppText>
+        <AppText variant="small" color={isUnread ? "accentText" : "textSecondary"}>
+          {time}
+        </AppText>
+      </View>
+      <View style={[styles.unreadDot, isUnread && { backgroundColor: colors.accent }]} />
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: spacing.md,
+    paddingHorizontal: spacing.rowInset,
+    paddingVertical: spacing.md,
+  },
+  typeBadge: { position: "absolute", right: -6, bottom: -6, padding: 2, borderRadius: radii.pill },
+  text: { flex: 1, gap: 2, marginLeft: 2 },
+  unreadDot: { width: 10, height: 10, marginTop: 6, borderRadius: radii.pill },
+});

@@ -1,0 +1,91 @@
+import type { NotificationItem } from "@/api/generated";
+import type { IconName } from "@/components/ui/icon";
+import type { Tone } from "@/constants/theme";
+import { i18n } from "@/i18n";
+
+export interface NotificationContent {
+  title: string;
+  body: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+/** Returns what the inbox and the push message show of a notification. */
+export function getNotificationContent({
+  payload,
+  actor,
+  excerpt,
+}: NotificationItem): NotificationContent {
+  const t = i18n.getFixedT(null, null, "notifications.types");
+  const name = actor?.displayName ?? t("unknownActor");
+
+  switch (payload.type) {
+    case "chat":
+      return {
+        title: t("chat.title", { name }),
+        body: excerpt || t("photo"),
+        icon: "chat",
+        tone: "info",
+      };
+    case "rating_request":
+      return {
+        title: t("ratingRequest.title", { name }),
+        body: t("ratingRequest.body", { title: excerpt }),
+        icon: "star-outline",
+        tone: "accent",
+      };
+    case "rating_received":
+      return {
+        title: t("ratingReceived.title", { name }),
+        body: t("ratingReceived.body", { count: payload.stars, title: excerpt }),
+        icon: "star",
+        tone: "accent",
+      };
+    case "saved_search_match":
+      return { title: t("savedSearchMatch.title"), body: excerpt, icon: "magnify", tone: "accent" };
+    case "post_reply":
+      return {
+        title: t("postReply.title", { name }),
+        body: excerpt || t("photo"),
+        icon: "reply",
+        tone: "success",
+      };
+    case "photo_event_win":
+      return {
+        title: t("photoEventWin.title"),
+        body: t("photoEventWin.body", { theme: excerpt }),
+        icon: "trophy-outline",
+        tone: "accent",
+      };
+    case "subscription_ended":
+      return {
+        title: t("subscriptionEnded.title"),
+        body: t("subscriptionEnded.body"),
+        icon: "calendar-remove-outline",
+        tone: "neutral",
+      };
+    case "verification_decision":
+      return {
+        title: t(`verification.${payload.status}.title`),
+        body: excerpt || t(`verification.${payload.status}.body`),
+        icon: payload.status === "approved" ? "check-decagram" : "alert-decagram-outline",
+        tone: payload.status === "approved" ? "success" : "neutral",
+      };
+    case "report_receipt":
+      return {
+        title: t("reportReceipt.title"),
+        body: t("reportReceipt.body"),
+        icon: "flag-outline",
+        tone: "info",
+      };
+    default:
+      // A newer server can send a type that this version of the app does not know.
+      payload satisfies never;
+      return {
+        title: t("unknown.title"),
+        body: t("unknown.body"),
+        icon: "bell-outline",
+        tone: "neutral",
+      };
+  }
+}

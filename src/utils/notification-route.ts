@@ -1,0 +1,58 @@
+import type { PushPayload } from "@/services/push";
+import type { RouteTarget } from "@/state/pending-route";
+
+import { isUuid } from "./uuid";
+
+function requireIds(ids: unknown[], target: RouteTarget): RouteTarget | null {
+  return ids.every(isUuid) ? target : null;
+}
+
+/** Returns the screen of a notification, or `null` if `value` is not a known, valid payload. */
+export function getNotificationRoute(value: unknown): RouteTarget | null {
+  if (typeof value !== "object" || value === null) return null;
+  const payload = value as PushPayload;
+
+  switch (payload.type) {
+    case "chat":
+      return requireIds([payload.conversationId], {
+        tab: "/chats",
+        screen: `/chats/${payload.conversationId}`,
+      });
+    case "rating_request":
+      return requireIds([payload.listingId], {
+        tab: "/",
+        screen: `/sheets/rate-purchase?listingId=${payload.listingId}`,
+      });
+    case "rating_received":
+      return requireIds([payload.sellerId], {
+        tab: "/",
+        screen: `/users/${payload.sellerId}?tab=ratings`,
+      });
+    case "saved_search_match":
+      return requireIds([payload.listingId], {
+        tab: "/",
+        screen: `/listings/${payload.listingId}`,
+      });
+    case "post_reply":
+      return requireIds([payload.postId, payload.replyId], {
+        tab: "/community",
+        screen: `/community/posts/${payload.postId}?replyId=${payload.replyId}`,
+      });
+    case "photo_event_win":
+      return requireIds([payload.eventId], {
+        tab: "/community",
+        screen: `/community/events/${payload.eventId}`,
+      });
+    case "subscription_ended":
+      return { tab: "/", screen: "/account/subscription" };
+    case "verification_decision":
+      return { tab: "/", screen: "/account/verification" };
+    case "report_receipt":
+      return { tab: "/", screen: "/notifications" };
+    case "feeding_reminder":
+      return { tab: "/animals?segment=due" };
+    default:
+      payload satisfies never;
+      return null;
+  }
+}
