@@ -1,0 +1,30 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from sonnenplatz.accounts.dependencies import CurrentUser
+from sonnenplatz.database import SessionDependency
+from sonnenplatz.map.clustering import cluster_locations, limit_zoom
+from sonnenplatz.map.locations import fetch_locations
+from sonnenplatz.map.pins import fetch_pin_page
+from sonnenplatz.map.schemas import ClusterRequest, MapCluster, MapPin, PinRequest
+from sonnenplatz.pagination import Page
+
+router = APIRouter(prefix="/map", tags=["map"])
+
+
+@router.get("/clusters")
+async def list_map_clusters(
+    session: SessionDependency, user: CurrentUser, request: Annotated[ClusterRequest, Query()]
+) -> list[MapCluster]:
+    """Return the markers of a viewport. A `zoom` that is too high for its size is lowered."""
+    locations = await fetch_locations(session, viewer_id=user.id, map_filter=request)
+    return cluster_locations(locations, zoom=limit_zoom(request.zoom, viewport=request))
+
+
+@router.get("/pins")
+async def list_map_pins(
+    session: SessionDependency, user: CurrentUser, request: Annotated[PinRequest, Query()]
+) -> Page[MapPin]:
+    """Return the expos, then the breeders, then the listings inside the bounds."""
+    return await fetch_pin_page(session, viewer=user, request=request)
