@@ -5,9 +5,12 @@ from sonnenplatz.animals.router import router as animals_router
 from sonnenplatz.billing.router import router as billing_router
 from sonnenplatz.blocks.router import router as blocks_router
 from sonnenplatz.chat.router import router as chat_router
+from sonnenplatz.expos.moderation_router import router as expos_moderation_router
+from sonnenplatz.expos.router import router as expos_router
 from sonnenplatz.geo.router import router as geo_router
 from sonnenplatz.health import router as health_router
 from sonnenplatz.listings.router import router as listings_router
+from sonnenplatz.map.router import router as map_router
 from sonnenplatz.media.router import router as media_router
 from sonnenplatz.notifications.router import router as notifications_router
 from sonnenplatz.pedigrees.pages import router as pedigrees_pages_router
@@ -24,9 +27,12 @@ ROUTERS = [
     billing_router,
     blocks_router,
     chat_router,
+    expos_moderation_router,
+    expos_router,
     geo_router,
     health_router,
     listings_router,
+    map_router,
     media_router,
     notifications_router,
     pedigrees_pages_router,

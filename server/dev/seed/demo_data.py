@@ -3,6 +3,7 @@ from dev.seed.animals import seed_animals
 from dev.seed.billing import seed_billing
 from dev.seed.chat import seed_chat
 from dev.seed.context import SeedContext
+from dev.seed.expos import seed_expos
 from dev.seed.listings import seed_listings
 from dev.seed.pedigrees import seed_pedigrees
 from dev.seed.records import seed_records
@@ -15,6 +16,7 @@ SEED_FUNCTIONS = [
     seed_animals,
     seed_pedigrees,
     seed_chat,
+    seed_expos,
     seed_records,
 ]
 

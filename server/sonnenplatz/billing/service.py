@@ -4,12 +4,16 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.service import lock_user
 from sonnenplatz.accounts.tiers import Tier
+from sonnenplatz.billing.mails import SUBSCRIPTION_ENDED_MAILS
 from sonnenplatz.billing.models import Subscription, SubscriptionSource
 from sonnenplatz.billing.schemas import Entitlement
 from sonnenplatz.clock import convert_to_berlin_date, get_current_time
 from sonnenplatz.listings.lifecycle import apply_listing_limit
+from sonnenplatz.notifications.payloads import SubscriptionEndedPayload
+from sonnenplatz.notifications.service import notify_user, send_notification_mail
 
 RANKS_BY_TIER = {tier: rank for rank, tier in enumerate(Tier)}
 
@@ -41,7 +45,7 @@ async def update_tier(session: AsyncSession, *, user_id: UUID) -> Entitlement:
     entitlement = await derive_entitlement(session, user_id=user_id)
     user.tier = entitlement.tier
     if RANKS_BY_TIER[user.tier] < RANKS_BY_TIER[previous_tier]:
-        await apply_listing_limit(session, user=user)
+        await _apply_downgrade(session, user)
     return entitlement
 
 
@@ -59,3 +63,11 @@ async def replace_subscription(
     if tier != Tier.FREE:
         session.add(Subscription(user_id=user_id, source=source, tier=tier, expires_at=expires_at))
     return await update_tier(session, user_id=user_id)
+
+
+async def _apply_downgrade(session: AsyncSession, user: User) -> None:
+    await apply_listing_limit(session, user=user)
+    payload = SubscriptionEndedPayload()
+    await notify_user(session, user_id=user.id, payload=payload)
+    content = SUBSCRIPTION_ENDED_MAILS[user.language]
+    await send_notification_mail(session, user=user, category=payload.category, content=content)

@@ -70,6 +70,20 @@ def upgrade() -> None:
         sa.UniqueConstraint("german_name", name=op.f("uq_channels_german_name")),
     )
     op.create_table(
+        "listing_count_deltas",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("delta", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listing_count_deltas")),
+    )
+    op.create_index(
+        op.f("ix_listing_count_deltas_lat_lng"),
+        "listing_count_deltas",
+        ["lat", "lng"],
+        unique=False,
+    )
+    op.create_table(
         "outgoing_mails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("recipient", sa.Text(), nullable=False),
@@ -196,6 +210,32 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "expos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("website_url", sa.Text(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("opens_at", sa.Time(), nullable=False),
+        sa.Column("closes_at", sa.Time(), nullable=False),
+        sa.Column("venue", sa.Text(), nullable=False),
+        sa.Column("street", sa.Text(), nullable=False),
+        sa.Column("postcode", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("closes_at > opens_at", name=op.f("ck_expos_time_order")),
+        sa.CheckConstraint("end_date >= date", name=op.f("ck_expos_date_order")),
+        sa.ForeignKeyConstraint(["postcode"], ["postcodes.code"], name=op.f("fk_expos_postcode")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_expos")),
+        sa.UniqueConstraint("client_id", name=op.f("uq_expos_client_id")),
+    )
+    op.create_index(op.f("ix_expos_date_id"), "expos", ["date", "id"], unique=False)
+    op.create_index(op.f("ix_expos_end_date"), "expos", ["end_date"], unique=False)
+    op.create_table(
         "photo_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("channel_id", sa.Uuid(), nullable=False),
@@ -303,6 +343,20 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_index(op.f("ix_users_avatar_id"), "users", ["avatar_id"], unique=False)
+    op.create_index(
+        "ix_users_on_map",
+        "users",
+        ["postcode"],
+        unique=False,
+        postgresql_where=sa.text("verified AND is_shown_on_map"),
+    )
+    op.create_index(
+        "ix_users_suspended",
+        "users",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
     op.create_table(
         "animals",
         sa.Column("id", sa.Uuid(), nullable=False),
