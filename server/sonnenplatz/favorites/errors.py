@@ -1,0 +1,6 @@
+from sonnenplatz.errors import ApiError
+
+
+class FavoriteLimitReachedError(ApiError):
+    code = "favorite_limit_reached"
+    status_code = 409

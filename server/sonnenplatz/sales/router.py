@@ -1,0 +1,28 @@
+# The listing dependency reads `listing_id`, which ruff cannot see across modules.
+# ruff: noqa: FAST003
+from fastapi import APIRouter
+
+from sonnenplatz.database import SessionDependency
+from sonnenplatz.listings.dependencies import LockedOwnListing
+from sonnenplatz.listings.responses import build_own_listing_detail
+from sonnenplatz.listings.schemas import ListingDetail
+from sonnenplatz.pagination import Page, PageDependency
+from sonnenplatz.sales import service
+from sonnenplatz.sales.schemas import BuyerCandidate, SellListingRequest
+
+router = APIRouter(tags=["sales"])
+
+
+@router.get("/listings/{listing_id}/buyer-candidates")
+async def list_buyer_candidates(
+    listing: LockedOwnListing, session: SessionDependency, page: PageDependency
+) -> Page[BuyerCandidate]:
+    return await service.fetch_buyer_candidates_page(session, listing=listing, page=page)
+
+
+@router.post("/listings/{listing_id}/sell")
+async def sell_listing(
+    listing: LockedOwnListing, body: SellListingRequest, session: SessionDependency
+) -> ListingDetail:
+    await service.sell_listing(session, listing=listing, buyer_id=body.buyer_id)
+    return await build_own_listing_detail(session, listing=listing)

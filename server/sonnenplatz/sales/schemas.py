@@ -1,0 +1,16 @@
+from datetime import datetime
+from uuid import UUID
+
+from sonnenplatz.accounts.schemas import UserSummary
+from sonnenplatz.schemas import ApiModel
+
+
+class SellListingRequest(ApiModel):
+    """A null `buyerId` is a sale outside the app, which cannot be rated."""
+
+    buyer_id: UUID | None
+
+
+class BuyerCandidate(ApiModel):
+    buyer: UserSummary
+    last_message_at: datetime
