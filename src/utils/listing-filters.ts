@@ -70,6 +70,12 @@ function isSpeciesOutsideCategory(
   return !!species && !!category && !GROUPS_BY_CATEGORY[category].includes(species.group);
 }
 
+export function findAnimalCategory(groups: SpeciesGroup[]): AnimalCategory | null {
+  const containsGroups = (category: AnimalCategory) =>
+    groups.some((group) => GROUPS_BY_CATEGORY[category].includes(group));
+  return ANIMAL_CATEGORIES.find(containsGroups) ?? null;
+}
+
 export function selectKind<Filters extends KindFilters>(
   filters: Filters,
   kind: ListingKind | null,
@@ -103,7 +109,7 @@ export function selectSpecies<Filters extends KindFilters>(
 /** Builds the query parameters that the feed and its count share. Unset filters are omitted. */
 export function buildFilterParameters(
   filters: ListingFilters,
-): NonNullable<CountListingsData["query"]> {
+): Omit<NonNullable<CountListingsData["query"]>, "sellerId"> {
   return {
     query: filters.query.trim() || undefined,
     kind: filters.kind ?? undefined,

@@ -1,24 +1,52 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import type { ListingDetail } from "@/api/generated";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { sizes, spacing } from "@/constants/theme";
+import { getSupportedActions, ICONS_BY_ACTION } from "@/hooks/my-listings/listing-actions";
+import { useListingActions } from "@/hooks/my-listings/use-listing-actions";
+import { useGoBack } from "@/hooks/use-go-back";
 
-/** The viewer's main action on `listing`, if there is one. */
+/** The seller's first permitted action on `listing`, and a menu of the others. */
 export function ListingActionBar({ listing }: { listing: ListingDetail }) {
   const { t } = useTranslation();
-  if (!listing.ownerDetails?.actions.includes("edit")) return null;
+  const goBack = useGoBack();
+  const { runAction, showActionMenu, getPendingAction } = useListingActions({ onDeleted: goBack });
+  const [mainAction, ...menuActions] = getSupportedActions(listing);
+  const pendingAction = getPendingAction(listing);
+  if (!mainAction) return null;
 
   return (
     <BottomBar>
-      <Button
-        icon="pencil-outline"
-        label={t("common.edit")}
-        onPress={() =>
-          router.navigate({ pathname: "/listings/[id]/edit", params: { id: listing.id } })
-        }
-      />
+      <View style={styles.row}>
+        <View style={styles.mainAction}>
+          <Button
+            icon={ICONS_BY_ACTION[mainAction]}
+            label={t(`myListings.actions.${mainAction}`)}
+            variant={mainAction === "delete" ? "danger" : "accent"}
+            isLoading={pendingAction === mainAction}
+            onPress={() => runAction(listing, mainAction)}
+          />
+        </View>
+        {menuActions.length > 0 && (
+          <IconButton
+            icon="dots-horizontal"
+            label={t("common.more")}
+            isLoading={pendingAction !== null && pendingAction !== mainAction}
+            onPress={() => showActionMenu(listing, menuActions)}
+            style={styles.menuButton}
+          />
+        )}
+      </View>
     </BottomBar>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  mainAction: { flex: 1 },
+  menuButton: { width: sizes.button, height: sizes.button },
+});

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { ListingCard as ListingCardData } from "@/api/generated";
+import { FavoriteButton } from "@/components/favorites/favorite-button";
 import { Photo } from "@/components/media/photo";
 import { AppText } from "@/components/ui/app-text";
 import { Panel } from "@/components/ui/panel";
@@ -36,47 +37,51 @@ export function ListingCard({ listing }: { listing: ListingCardData }) {
   ];
 
   return (
-    <Panel
-      aria-label={labelParts.filter(Boolean).join(", ")}
-      isPadded={false}
-      onPress={() => router.navigate({ pathname: "/listings/[id]", params: { id: listing.id } })}
-      style={styles.card}
-    >
-      <Photo
-        mediaId={listing.coverPhotoId}
-        illustration={getListingIllustration(listing)}
-        style={styles.photo}
-      />
-      <View style={styles.pills}>
-        {listing.isFeatured && <Pill tone="accentSolid" label={t("listings.featured")} />}
-        {listing.isReserved && <Pill tone="info" label={t("listings.reserved")} />}
-      </View>
-      <View style={styles.content}>
-        <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
-          {listing.title}
-        </AppText>
-        <View style={styles.row}>
-          <SexIcon sex={listing.sex} />
-          <AppText variant="secondary" numberOfLines={1} style={styles.truncated}>
-            {subtitle}
-          </AppText>
+    <View style={styles.card}>
+      <Panel
+        aria-label={labelParts.filter(Boolean).join(", ")}
+        isPadded={false}
+        onPress={() => router.push({ pathname: "/listings/[id]", params: { id: listing.id } })}
+        style={styles.card}
+      >
+        <Photo
+          mediaId={listing.coverPhotoId}
+          illustration={getListingIllustration(listing)}
+          style={styles.photo}
+        />
+        <View style={styles.pills}>
+          {listing.isFeatured && <Pill tone="accentSolid" label={t("listings.featured")} />}
+          {listing.isReserved && <Pill tone="info" label={t("listings.reserved")} />}
         </View>
-        <AppText variant="figure" style={styles.price}>
-          {price}
-        </AppText>
-        <View style={styles.row}>
-          <AppText variant="secondary" numberOfLines={1} style={styles.truncated}>
-            {listing.city}
+        <View style={styles.content}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+            {listing.title}
           </AppText>
-          {!!distance && (
-            <AppText variant="secondary" style={styles.distance}>
-              · {distance}
+          <View style={styles.row}>
+            <SexIcon sex={listing.sex} />
+            <AppText variant="secondary" numberOfLines={1} style={styles.truncated}>
+              {subtitle}
             </AppText>
-          )}
-          {listing.isSellerVerified && <VerifiedSeal size={15} />}
+          </View>
+          <AppText variant="figure" style={styles.price}>
+            {price}
+          </AppText>
+          <View style={styles.row}>
+            <AppText variant="secondary" numberOfLines={1} style={styles.truncated}>
+              {listing.city}
+            </AppText>
+            {!!distance && (
+              <AppText variant="secondary" style={styles.distance}>
+                · {distance}
+              </AppText>
+            )}
+            {listing.isSellerVerified && <VerifiedSeal size={15} />}
+          </View>
         </View>
-      </View>
-    </Panel>
+      </Panel>
+      {/* Inside the pressable panel, screen readers could not focus it. */}
+      <FavoriteButton listingId={listing.id} variant="onPhoto" style={styles.favorite} />
+    </View>
   );
 }
 
@@ -84,6 +89,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   photo: { aspectRatio: PHOTO_ASPECT_RATIO },
   pills: { position: "absolute", top: spacing.sm, left: spacing.sm, gap: spacing.xs },
+  favorite: { position: "absolute", top: 2, right: 2 },
   content: { flexGrow: 1, gap: 2, padding: 10 },
   title: { lineHeight: 19 },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },

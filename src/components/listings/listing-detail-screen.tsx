@@ -1,10 +1,14 @@
 import { useTranslation } from "react-i18next";
 
+import { ListingContactBar } from "@/components/chat/listing-contact-bar";
+import { FavoriteButton } from "@/components/favorites/favorite-button";
 import { ListingActionBar } from "@/components/listings/listing-action-bar";
 import { ListingDetailSkeleton } from "@/components/listings/listing-detail-skeleton";
 import { ListingHeadline } from "@/components/listings/listing-headline";
+import { ListingSafetyActions } from "@/components/listings/listing-safety-actions";
 import { ListingSections } from "@/components/listings/listing-sections";
 import { PhotoHeaderLayout } from "@/components/listings/photo-header-layout";
+import { ShareListingButton } from "@/components/listings/share-listing-button";
 import { NotFoundState } from "@/components/ui/not-found-state";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { Screen } from "@/components/ui/screen";
@@ -37,12 +41,23 @@ export function ListingDetailScreen({ listingId }: { listingId: string }) {
     );
   }
 
+  // A feed card is always an active listing.
+  const isActive = !listing || listing.status === "active";
+
   return (
     <Screen edges={[]}>
       <PhotoHeaderLayout
         title={getListingTitle(summary)}
         mediaIds={photoIds}
         illustration={getListingIllustration(summary)}
+        actions={
+          isActive && (
+            <>
+              <ShareListingButton listing={summary} />
+              {!listing?.isOwn && <FavoriteButton listingId={listingId} />}
+            </>
+          )
+        }
         onRefresh={listingQuery.refetch}
       >
         <ListingHeadline listing={summary} />
@@ -51,8 +66,10 @@ export function ListingDetailScreen({ listingId }: { listingId: string }) {
         ) : (
           <QueryFallback query={listingQuery} skeleton={<ListingDetailSkeleton />} />
         )}
+        {listing && !listing.isOwn && <ListingSafetyActions listing={listing} />}
       </PhotoHeaderLayout>
-      {listing && <ListingActionBar listing={listing} />}
+      {listing?.isOwn && <ListingActionBar listing={listing} />}
+      {listing && !listing.isOwn && <ListingContactBar listing={listing} />}
     </Screen>
   );
 }

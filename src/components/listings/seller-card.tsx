@@ -1,6 +1,8 @@
+import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
 import type { UserSummary } from "@/api/generated";
+import { Icon } from "@/components/ui/icon";
 import { Panel } from "@/components/ui/panel";
 import { UserAvatar } from "@/components/users/user-avatar";
 import { UserName } from "@/components/users/user-name";
@@ -9,12 +11,17 @@ import { spacing } from "@/constants/theme";
 
 export function SellerCard({ seller }: { seller: UserSummary }) {
   return (
-    <Panel accessible isPadded={false} style={styles.card}>
+    <Panel
+      isPadded={false}
+      onPress={() => router.push({ pathname: "/users/[id]", params: { id: seller.id } })}
+      style={styles.card}
+    >
       <UserAvatar user={seller} />
       <View style={styles.text}>
         <UserName user={seller} />
         {!seller.isDeleted && <UserRatingLine user={seller} />}
       </View>
+      <Icon name="chevron-right" size={20} color="textSecondary" />
     </Panel>
   );
 }

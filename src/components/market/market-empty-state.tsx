@@ -8,9 +8,15 @@ type MarketEmptyStateProps = {
   isFiltered: boolean;
   hasRadius: boolean;
   createAction: ButtonAction;
+  saveSearchAction?: ButtonAction;
 };
 
-export function MarketEmptyState({ isFiltered, hasRadius, createAction }: MarketEmptyStateProps) {
+export function MarketEmptyState({
+  isFiltered,
+  hasRadius,
+  createAction,
+  saveSearchAction,
+}: MarketEmptyStateProps) {
   const { t } = useTranslation();
 
   if (!isFiltered) {
@@ -28,6 +34,7 @@ export function MarketEmptyState({ isFiltered, hasRadius, createAction }: Market
       title={t("market.empty.title")}
       message={hasRadius ? t("market.empty.radiusMessage") : t("market.empty.filterMessage")}
       action={{ label: t("market.empty.reset"), onPress: resetMarketFilters }}
+      secondaryAction={saveSearchAction}
     />
   );
 }

@@ -6,13 +6,17 @@ import { AccountButton } from "@/components/account/account-button";
 import { ListingGrid } from "@/components/listings/listing-grid";
 import { MarketChips } from "@/components/market/market-chips";
 import { MarketEmptyState } from "@/components/market/market-empty-state";
+import { NotificationBell } from "@/components/notifications/notification-bell";
 import { FloatingActionButton } from "@/components/ui/floating-action-button";
 import { IconButton } from "@/components/ui/icon-button";
 import { PageHeader } from "@/components/ui/page-header";
 import { Screen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
+import { Section } from "@/components/ui/section";
 import { spacing } from "@/constants/theme";
+import { usePendingSharedListing } from "@/hooks/listings/shared-listing";
 import { useMarketFeed } from "@/hooks/market/use-market-feed";
+import { useSaveSearchAction } from "@/hooks/saved-searches/use-save-search-action";
 import { updateMarketFilters } from "@/state/market-filters";
 
 function openFilterSheet(): void {
@@ -23,6 +27,8 @@ function openFilterSheet(): void {
 export function MarketScreen() {
   const { t } = useTranslation();
   const { filters, feedQuery, listRef, hasActiveFilters, isEmpty } = useMarketFeed();
+  const saveSearchAction = useSaveSearchAction(filters);
+  usePendingSharedListing();
   const createAction = {
     label: t("market.createListing"),
     onPress: () => router.navigate("/listings/new"),
@@ -30,7 +36,15 @@ export function MarketScreen() {
 
   return (
     <Screen>
-      <PageHeader title={t("common.tabs.market")} actions={<AccountButton />} />
+      <PageHeader
+        title={t("common.tabs.market")}
+        actions={
+          <>
+            <NotificationBell />
+            <AccountButton />
+          </>
+        }
+      />
       <View style={styles.controls}>
         <View style={styles.searchRow}>
           <SearchField
@@ -56,11 +70,16 @@ export function MarketScreen() {
           ref={listRef}
           query={feedQuery}
           hasFloatingButton
+          header={
+            saveSearchAction &&
+            !isEmpty && <Section caption={t("market.results")} action={saveSearchAction} />
+          }
           emptyState={
             <MarketEmptyState
               isFiltered={hasActiveFilters || filters.query !== ""}
               hasRadius={filters.radiusKm !== null}
               createAction={createAction}
+              saveSearchAction={saveSearchAction}
             />
           }
         />

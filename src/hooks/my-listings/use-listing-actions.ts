@@ -57,6 +57,10 @@ function openEditor(id: string): void {
   router.push({ pathname: "/listings/[id]/edit", params: { id } });
 }
 
+function openSellSheet(listingId: string): void {
+  router.push({ pathname: "/sheets/sell-listing", params: { listingId } });
+}
+
 /** The seller's actions on their own listings, for any screen that shows one. */
 export function useListingActions({
   onCopied = openEditor,
@@ -103,6 +107,7 @@ export function useListingActions({
 
   async function executeAction({ listing, action }: ActionRequest): Promise<void> {
     if (action === "edit") return openEditor(listing.id);
+    if (action === "sell") return openSellSheet(listing.id);
     if (action === "copy") return createCopy(listing);
     if (action === "delete") return confirmAndDelete(listing);
     return changeState(listing, action);

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { SellerScreen } from "@/components/sellers/seller-screen";
+
+export default function SellerRoute() {
+  const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
+
+  return <SellerScreen userId={id} initialTab={tab === "ratings" ? "ratings" : "listings"} />;
+}

@@ -1,0 +1,36 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { listFavoritesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { cursorPagination } from "@/api/pagination";
+import { invalidateOperations } from "@/api/query-client";
+import { FavoriteCard } from "@/components/favorites/favorite-card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { PagedList } from "@/components/ui/paged-list";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+
+export function FavoritesScreen() {
+  const { t } = useTranslation();
+  const query = useInfiniteQuery({ ...listFavoritesInfiniteOptions(), ...cursorPagination });
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("favorites.title")} />
+      <PagedList
+        query={query}
+        onRefresh={() => invalidateOperations("listFavoriteListingIds")}
+        renderItem={(listing) => <FavoriteCard listing={listing} />}
+        emptyState={
+          <EmptyState
+            illustration="gecko"
+            title={t("favorites.empty.title")}
+            message={t("favorites.empty.message")}
+            action={{ label: t("market.browse"), onPress: () => router.dismissTo("/") }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import type { Purchase } from "@/api/generated";
+import { ListingRow } from "@/components/listings/listing-row";
+import { RatingOutcome } from "@/components/ratings/rating-outcome";
+import { Button } from "@/components/ui/button";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { UserAvatar } from "@/components/users/user-avatar";
+import { formatCalendarDate, formatDayAndMonth } from "@/utils/format-date";
+import { getUserName } from "@/utils/user-name";
+
+export function PurchaseCard({ purchase }: { purchase: Purchase }) {
+  const { t } = useTranslation();
+  const { listing, seller } = purchase;
+  const openListing = () => router.push({ pathname: "/listings/[id]", params: { id: listing.id } });
+  const openSeller = () => router.push({ pathname: "/users/[id]", params: { id: seller.id } });
+  const openRatingSheet = () =>
+    router.push({ pathname: "/sheets/rate-purchase", params: { listingId: listing.id } });
+
+  return (
+    <ListGroup>
+      <ListingRow
+        listing={listing}
+        photoId={listing.coverPhotoId}
+        subtitle={t("ratings.purchases.boughtOn", { date: formatCalendarDate(purchase.soldAt) })}
+        onPress={listing.availability === "deleted" ? undefined : openListing}
+      />
+      <ListRow
+        leading={<UserAvatar user={seller} size={28} />}
+        title={getUserName(seller)}
+        titleVariant="body"
+        onPress={seller.isDeleted ? undefined : openSeller}
+      />
+      {purchase.canRate ? (
+        <ListRow
+          title={t("ratings.purchases.open")}
+          subtitle={t("ratings.purchases.deadline", {
+            date: formatDayAndMonth(purchase.ratingDeadline),
+          })}
+          trailing={
+            <Button isCompact label={t("ratings.purchases.rate")} onPress={openRatingSheet} />
+          }
+        />
+      ) : (
+        <RatingOutcome rating={purchase.rating} />
+      )}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,35 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { listPurchasesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { cursorPagination } from "@/api/pagination";
+import { PurchaseCard } from "@/components/ratings/purchase-card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { PagedList } from "@/components/ui/paged-list";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+
+export function PurchasesScreen() {
+  const { t } = useTranslation();
+  const query = useInfiniteQuery({ ...listPurchasesInfiniteOptions(), ...cursorPagination });
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("ratings.purchases.title")} />
+      <PagedList
+        query={query}
+        getItemKey={(purchase) => purchase.listing.id}
+        renderItem={(purchase) => <PurchaseCard purchase={purchase} />}
+        emptyState={
+          <EmptyState
+            illustration="terrarium"
+            title={t("ratings.purchases.empty.title")}
+            message={t("ratings.purchases.empty.message")}
+            action={{ label: t("market.browse"), onPress: () => router.dismissTo("/") }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { useTranslation } from "react-i18next";
+
+import type { SellerProfile } from "@/api/generated";
+import { ListingGrid } from "@/components/listings/listing-grid";
+import { RatingCard } from "@/components/ratings/rating-card";
+import { RatingDistribution } from "@/components/ratings/rating-distribution";
+import { SellerMenuButton } from "@/components/sellers/seller-menu-button";
+import { SellerOverview } from "@/components/sellers/seller-overview";
+import { EmptyState } from "@/components/ui/empty-state";
+import { NotFoundState } from "@/components/ui/not-found-state";
+import { PagedList } from "@/components/ui/paged-list";
+import { QueryView } from "@/components/ui/query-view";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { useSellerPage, type SellerTab } from "@/hooks/sellers/use-seller-page";
+import { useAccount } from "@/hooks/use-account";
+import { formatDecimal } from "@/utils/format-number";
+
+export function SellerScreen({ userId, initialTab }: { userId: string; initialTab: SellerTab }) {
+  const { t } = useTranslation();
+  const isOwnPage = useAccount().id === userId;
+  const { tab, setTab, profileQuery, listingsQuery, ratingsQuery } = useSellerPage(
+    userId,
+    initialTab,
+  );
+
+  const createTabOption = (value: SellerTab, count: number) => ({
+    value,
+    label: `${t(`sellers.tabs.${value}`)} · ${formatDecimal(count)}`,
+  });
+  const renderHeader = (seller: SellerProfile) => (
+    <>
+      <SellerOverview seller={seller} />
+      <SegmentedControl
+        options={[
+          createTabOption("listings", seller.activeListingCount),
+          createTabOption("ratings", seller.ratingCount),
+        ]}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === "ratings" && <RatingDistribution seller={seller} />}
+    </>
+  );
+  const emptyState = (
+    <EmptyState
+      isCompact
+      illustration={tab === "listings" ? "terrarium" : "egg"}
+      title={t(`sellers.empty.${tab}.title`)}
+      message={t(`sellers.empty.${tab}.message`)}
+    />
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={isOwnPage ? t("sellers.ownTitle") : t("sellers.title")}
+        actions={profileQuery.data && !isOwnPage && <SellerMenuButton seller={profileQuery.data} />}
+      />
+      <QueryView
+        query={profileQuery}
+        notFound={
+          <NotFoundState
+            title={t("sellers.notFound.title")}
+            message={t("sellers.notFound.message")}
+          />
+        }
+      >
+        {(seller) =>
+          tab === "listings" ? (
+            <ListingGrid
+              query={listingsQuery}
+              header={renderHeader(seller)}
+              emptyState={emptyState}
+              onRefresh={profileQuery.refetch}
+            />
+          ) : (
+            <PagedList
+              query={ratingsQuery}
+              header={renderHeader(seller)}
+              emptyState={emptyState}
+              onRefresh={profileQuery.refetch}
+              renderItem={(rating) => <RatingCard rating={rating} />}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+
+import {
+  listBuyerCandidatesInfiniteOptions,
+  sellListingMutation,
+} from "@/api/generated/@tanstack/react-query.gen";
+import { cursorPagination } from "@/api/pagination";
+import { refreshListingQueries } from "@/hooks/my-listings/listing-cache";
+
+export function useSaleForm(listingId: string, initialBuyerId: string | undefined) {
+  const path = { listing_id: listingId };
+  // Null is a sale outside the app, and undefined is no choice yet.
+  const [buyerId, setBuyerId] = useState<string | null | undefined>(initialBuyerId);
+  const candidatesQuery = useInfiniteQuery({
+    ...listBuyerCandidatesInfiniteOptions({ path }),
+    ...cursorPagination,
+    staleTime: 0,
+  });
+  const { mutate, isPending, error } = useMutation({
+    ...sellListingMutation(),
+    onSuccess: (listing) => refreshListingQueries(listing),
+    // Only the response may have been lost.
+    onError: () => void refreshListingQueries(),
+  });
+
+  function submitSale(): void {
+    if (buyerId !== undefined) mutate({ path, body: { buyerId } });
+  }
+
+  return { candidatesQuery, buyerId, setBuyerId, submitSale, isSubmitting: isPending, error };
+}

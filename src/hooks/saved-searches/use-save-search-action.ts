@@ -1,0 +1,46 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import {
+  listSavedSearchesOptions,
+  saveSearchMutation,
+} from "@/api/generated/@tanstack/react-query.gen";
+import { invalidateOperations } from "@/api/query-client";
+import type { ButtonAction } from "@/components/ui/button";
+import { useAccount } from "@/hooks/use-account";
+import { showToast } from "@/state/toast";
+import { buildFilterParameters, type ListingFilters } from "@/utils/listing-filters";
+import { isSameSearch } from "@/utils/saved-search";
+
+/** Returns the button that saves `filters`, or undefined if they match every listing. */
+export function useSaveSearchAction(filters: ListingFilters): ButtonAction | undefined {
+  const { t } = useTranslation();
+  const account = useAccount();
+  // A postcode without a radius excludes nothing.
+  const criteria = Object.values(buildFilterParameters({ ...filters, postcode: null }));
+  const hasCriteria = criteria.some((value) => value !== undefined);
+  const { data: searches } = useQuery({ ...listSavedSearchesOptions(), enabled: hasCriteria });
+  const { mutate, isPending } = useMutation({
+    ...saveSearchMutation(),
+    onSuccess: async () => {
+      await invalidateOperations("listSavedSearches");
+      showToast(t("savedSearches.savedMessage"));
+    },
+  });
+
+  if (!hasCriteria) return undefined;
+  if (searches?.items.some((search) => isSameSearch(search, filters, account.postcode))) {
+    return {
+      icon: "bell-check",
+      label: t("savedSearches.saved"),
+      onPress: () => router.push("/account/saved-searches"),
+    };
+  }
+  return {
+    icon: "bell-plus-outline",
+    label: t("savedSearches.save"),
+    isLoading: isPending,
+    onPress: () => mutate({ body: buildFilterParameters(filters) }),
+  };
+}

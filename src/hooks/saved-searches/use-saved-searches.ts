@@ -1,0 +1,45 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import type { SavedSearchDetail } from "@/api/generated";
+import {
+  deleteSavedSearchMutation,
+  listSavedSearchesOptions,
+} from "@/api/generated/@tanstack/react-query.gen";
+import { invalidateOperations } from "@/api/query-client";
+import { useServices } from "@/services/services-context";
+import { updateMarketFilters } from "@/state/market-filters";
+import { convertToListingFilters, formatSearchCriteria } from "@/utils/saved-search";
+
+function openSearch(search: SavedSearchDetail): void {
+  updateMarketFilters(convertToListingFilters(search));
+  router.dismissTo("/");
+}
+
+export function useSavedSearches() {
+  const { t } = useTranslation();
+  const { dialogs } = useServices();
+  const searchesQuery = useQuery(listSavedSearchesOptions());
+  const deletion = useMutation({
+    ...deleteSavedSearchMutation(),
+    onSettled: () => invalidateOperations("listSavedSearches"),
+  });
+
+  async function deleteSearch(search: SavedSearchDetail): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: t("savedSearches.delete.title"),
+      message: t("savedSearches.delete.message", { criteria: formatSearchCriteria(search) }),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate({ path: { search_id: search.id } });
+  }
+
+  return {
+    searchesQuery,
+    openSearch,
+    deleteSearch,
+    deletingSearchId: deletion.isPending ? deletion.variables.path.search_id : null,
+  };
+}
