@@ -9,8 +9,8 @@ from sonnenplatz.accounts.service import lock_user
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.idempotency import find_replayed_row
-from sonnenplatz.notifications.payloads import RatingReceivedPayload
-from sonnenplatz.notifications.service import notify_user
+from sonnenplatz.notifications.payloads import RatingReceivedPayload, RatingRequestPayload
+from sonnenplatz.notifications.service import mark_payload_read, notify_user
 from sonnenplatz.pagination import Page, PageRequest, fetch_page
 from sonnenplatz.ratings.errors import PurchaseAlreadyRatedError, RatingPeriodExpiredError
 from sonnenplatz.ratings.models import MAX_STARS, MIN_STARS, Rating
@@ -38,7 +38,13 @@ async def rate_purchase(
     )
     session.add(rating)
     await update_rating_counters(session, seller_id=seller.id)
-    NOTIFY_SELLER
+    await mark_payload_read(
+        session, user_id=buyer.id, payload=RatingRequestPayload(listing_id=listing_id)
+    )
+    payload = RatingReceivedPayload(seller_id=seller.id, listing_id=listing_id, stars=rating.stars)
+    await notify_user(
+        session, user_id=seller.id, payload=payload, actor=buyer, excerpt=purchase.listing.title
+    )
     return rating
 
 

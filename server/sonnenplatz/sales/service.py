@@ -6,9 +6,8 @@ from sonnenplatz.chat.models import Conversation
 from sonnenplatz.chat.partners import is_chat_partner, select_listing_conversations
 from sonnenplatz.listings.lifecycle import mark_listing_sold
 from sonnenplatz.listings.models import Listing, ListingStatus
-from sonnenplatz.notifications.payloads import RatingRequestPayload
-from sonnenplatz.notifications.service import notify_user
 from sonnenplatz.pagination import Page, PageRequest, fetch_page
+from sonnenplatz.ratings.requests import request_rating
 from sonnenplatz.sales.errors import BuyerNotChatPartnerError
 from sonnenplatz.sales.schemas import BuyerCandidate
 
@@ -24,7 +23,7 @@ async def sell_listing(session: AsyncSession, *, listing: Listing, buyer_id: UUI
         )
     mark_listing_sold(listing, buyer_id=buyer_id)
     if buyer_id:
-        NOTIFY_BUYER
+        await request_rating(session, listing=listing, buyer_id=buyer_id)
 
 
 async def fetch_buyer_candidates_page(

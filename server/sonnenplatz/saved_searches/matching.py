@@ -11,6 +11,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, all_, and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import selectinload
 from sqlalchemy.sql.expression import BindParameter
 from sqlalchemy.sql.visitors import replacement_traverse
 
@@ -31,6 +32,7 @@ async def find_matches(
         .join(SavedSearch, _build_match_condition())
         .where(Listing.id.in_(listing_ids))
         .group_by(Listing.id)
+        .options(selectinload(Listing.seller))
     )
     return {listing: list(user_ids) for listing, user_ids in rows}
 

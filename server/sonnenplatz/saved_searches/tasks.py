@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.database import open_transaction
 from sonnenplatz.listings.models import Listing, ListingStatus
-from sonnenplatz.notifications.payloads import SavedSearchPayload
+from sonnenplatz.notifications.payloads import SavedSearchMatchPayload
 from sonnenplatz.notifications.service import notify_users
 from sonnenplatz.resources import Resources
 from sonnenplatz.saved_searches.matching import find_matches
@@ -29,7 +29,13 @@ async def notify_saved_search_matches(resources: Resources) -> None:
                 return
             matches = await find_matches(session, listing_ids=listing_ids)
             for listing, user_ids in matches.items():
-                NOTIFY_USERS
+                await notify_users(
+                    session,
+                    user_ids=user_ids,
+                    payload=SavedSearchMatchPayload(listing_id=listing.id),
+                    actor=listing.seller,
+                    excerpt=listing.title,
+                )
 
 
 @register_task(period=timedelta(hours=6))

@@ -1,0 +1,84 @@
+"""The page that a shared listing link opens without the app."""
+
+import textwrap
+from uuid import UUID
+
+from babel.dates import format_date
+from babel.numbers import format_decimal
+from fastapi import APIRouter
+from fastapi.responses import HTMLResponse
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from sonnenplatz.birth_dates import DatePrecision
+from sonnenplatz.database import SessionDependency
+from sonnenplatz.listings.access import build_market_condition
+from sonnenplatz.listings.checks import find_protection
+from sonnenplatz.listings.models import Listing
+from sonnenplatz.media.models import MediaSize
+from sonnenplatz.media.service import build_media_url
+from sonnenplatz.resources import ResourcesDependency
+from sonnenplatz.web.rendering import render_page
+
+# No block involves this id, so only the seller's account state hides a listing from it.
+ANONYMOUS_VIEWER_ID = UUID(int=0)
+PREVIEW_DESCRIPTION_LENGTH = 160
+DATE_PATTERNS = {
+    DatePrecision.DAY: "d. MMMM y",
+    DatePrecision.MONTH: "MMMM y",
+    DatePrecision.YEAR: "y",
+}
+
+router = APIRouter(include_in_schema=False)
+
+
+@router.get("/share/listing/{listing_id}")
+async def show_listing_page(
+    listing_id: str, session: SessionDependency, resources: ResourcesDependency
+) -> HTMLResponse:
+    listing = await find_public_listing(session, listing_id=listing_id)
+    if listing is None:
+        return render_page("listings/not_found.html", status_code=404)
+    settings = resources.settings
+    return render_page(
+        "listings/listing.html",
+        listing=listing,
+        price=format_price(listing),
+        birth_date=format_birth_date(listing),
+        protection=await find_protection(session, listing=listing),
+        page_url=f"{settings.public_url}/share/listing/{listing.id}",
+        preview_description=textwrap.shorten(
+            listing.description, PREVIEW_DESCRIPTION_LENGTH, placeholder=" …"
+        ),
+        preview_image_url=listing.photo_ids
+        and build_media_url(settings, media_id=listing.photo_ids[0], size=MediaSize.MEDIUM),
+    )
+
+
+async def find_public_listing(session: AsyncSession, *, listing_id: str) -> Listing | None:
+    """`listing_id` is unparsed, so that a truncated link gets a page instead of a JSON error."""
+    try:
+        parsed_id = UUID(listing_id)
+    except ValueError:
+        return None
+    listings = await session.scalars(
+        select(Listing)
+        .where(Listing.id == parsed_id, build_market_condition(viewer_id=ANONYMOUS_VIEWER_ID))
+        .options(joinedload(Listing.seller, innerjoin=True), joinedload(Listing.species))
+    )
+    return listings.one_or_none()
+
+
+def format_price(listing: Listing) -> str:
+    if not listing.price_cents:
+        return "VB" if listing.is_negotiable else "Kostenlos"
+    pattern = "#,##0.00" if listing.price_cents % 100 else "#,##0"
+    amount = format_decimal(listing.price_cents / 100, pattern, locale="de")
+    return f"{amount} € VB" if listing.is_negotiable else f"{amount} €"
+
+
+def format_birth_date(listing: Listing) -> str | None:
+    if not listing.birth_date or not listing.birth_date_precision:
+        return None
+    return format_date(listing.birth_date, DATE_PATTERNS[listing.birth_date_precision], locale="de")
