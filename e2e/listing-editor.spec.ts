@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { getListing, getOwnListingsSummary, listOwnListings } from "@/api/generated";
 
+import { grantTier } from "./support/billing";
 import { expect, test } from "./support/fixtures";
 import { publishListing } from "./support/listings";
 import { applyRadius, getListingCard, searchMarket } from "./support/market";
@@ -10,7 +11,6 @@ import {
   createUniqueEmail,
   createUniqueName,
   registerUser,
-  signInDemoUser,
   type TestUser,
 } from "./support/users";
 
@@ -90,7 +90,8 @@ test("a free account's 21st listing shows the upgrade prompt and stays a draft",
 });
 
 test("a Plus account's 11th photo is refused", async ({ openApp }) => {
-  const seller = await signInDemoUser("plus");
+  const seller = await registerUser();
+  await grantTier(seller, "plus");
   const photoIds = await Promise.all(
     Array.from({ length: 9 }, () => uploadPhoto(seller, "listing")),
   );

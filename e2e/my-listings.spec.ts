@@ -1,10 +1,11 @@
 import type { Page } from "@playwright/test";
 
-import { boostListing, getOwnListingsSummary, pauseListing } from "@/api/generated";
+import { boostListing, pauseListing } from "@/api/generated";
 
+import { grantTier } from "./support/billing";
 import { expect, test } from "./support/fixtures";
 import { publishListing } from "./support/listings";
-import { registerUser, signInDemoUser } from "./support/users";
+import { registerUser } from "./support/users";
 
 async function selectMenuAction(page: Page, title: string, action: string) {
   await page.getByRole("button", { name: `Weitere Aktionen für ${title}` }).click();
@@ -29,10 +30,10 @@ test("ending a vacation restores 3 active listings and leaves 1 paused", async (
 });
 
 test("a Plus account's third boost disables the button until the 1st", async ({ openApp }) => {
-  const seller = await signInDemoUser("plus");
+  const seller = await registerUser();
+  await grantTier(seller, "plus");
   const { client } = seller;
-  const { data: summary } = await getOwnListingsSummary({ client });
-  for (let boostsLeft = summary.boostsLeft; boostsLeft > 1; boostsLeft -= 1) {
+  for (let boostCount = 0; boostCount < 2; boostCount += 1) {
     await boostListing({ client, path: { listing_id: (await publishListing(seller)).id } });
   }
   await publishListing(seller);
