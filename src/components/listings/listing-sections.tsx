@@ -16,6 +16,7 @@ import { formatSex } from "@/utils/sex";
 export function ListingSections({ listing }: { listing: ListingDetail }) {
   const { t } = useTranslation();
   const { sex, birthDate, birthDatePrecision, protection, description } = listing;
+  const isHatched = listing.reproductionMode === "egg_laying";
 
   return (
     <>
@@ -25,7 +26,7 @@ export function ListingSections({ listing }: { listing: ListingDetail }) {
           {!!sex && <FactTile label={t("listings.detail.sex")} value={formatSex(sex)} />}
           {!!birthDate && (
             <FactTile
-              label={t("listings.detail.birthDate")}
+              label={isHatched ? t("listings.detail.hatchDate") : t("listings.detail.birthDate")}
               value={formatBirthDate(birthDate, birthDatePrecision)}
             />
           )}

@@ -13,8 +13,9 @@ const LISTING_URL = "/listings/listing-1";
 
 async function renderListing(overrides: Partial<ListingDetail> = {}) {
   apiMock.onGet(LISTING_URL).reply(200, createListingDetail(overrides));
-  await renderApp(LISTING_URL);
+  const { services } = await renderApp(LISTING_URL);
   await screen.findByText("Beschreibung");
+  return services;
 }
 
 async function openListingFromFeed() {
@@ -44,7 +45,30 @@ test("a listing that left the market replaces its cached card with an explanatio
 test("a birth month shows no day", async () => {
   await renderListing({ birthDate: "2026-07-01", birthDatePrecision: "month" });
 
-  expect(screen.getByLabelText("Geboren, Juli 2026")).toBeOnTheScreen();
+  expect(screen.getByText("Juli 2026")).toBeOnTheScreen();
+});
+
+test.each([
+  ["egg_laying", "Geschlüpft"],
+  ["live_bearing", "Geboren"],
+] as const)("a birth date with reproductionMode %s is labelled %s", async (reproductionMode, label) => {
+  await renderListing({ birthDate: "2026-07-01", birthDatePrecision: "day", reproductionMode });
+
+  expect(screen.getByText(label)).toBeOnTheScreen();
+});
+
+test("sharing sends the link to the public page", async () => {
+  const { sharing } = await renderListing();
+
+  fireEvent.press(screen.getByRole("button", { name: "Teilen" }));
+
+  expect(sharing.shareLink).toHaveBeenCalledWith({ url: "/share/listing/listing-1", title: "Pastel het. Clown" });
+});
+
+test("a paused listing cannot be shared", async () => {
+  await renderListing({ status: "paused" });
+
+  expect(screen.queryByRole("button", { name: "Teilen" })).toBeNull();
 });
 
 test("the owner can edit", async () => {
