@@ -14,7 +14,6 @@ import { Screen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
 import { Section } from "@/components/ui/section";
 import { spacing } from "@/constants/theme";
-import { usePendingSharedListing } from "@/hooks/listings/shared-listing";
 import { useMarketFeed } from "@/hooks/market/use-market-feed";
 import { useSaveSearchAction } from "@/hooks/saved-searches/use-save-search-action";
 import { updateMarketFilters } from "@/state/market-filters";
@@ -28,7 +27,6 @@ export function MarketScreen() {
   const { t } = useTranslation();
   const { filters, feedQuery, listRef, hasActiveFilters, isEmpty } = useMarketFeed();
   const saveSearchAction = useSaveSearchAction(filters);
-  usePendingSharedListing();
   const createAction = {
     label: t("market.createListing"),
     onPress: () => router.navigate("/listings/new"),

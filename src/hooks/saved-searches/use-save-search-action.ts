@@ -8,6 +8,7 @@ import {
 } from "@/api/generated/@tanstack/react-query.gen";
 import { invalidateOperations } from "@/api/query-client";
 import type { ButtonAction } from "@/components/ui/button";
+import { usePushPermissionPrompt } from "@/hooks/notifications/use-push-permission-prompt";
 import { useAccount } from "@/hooks/use-account";
 import { showToast } from "@/state/toast";
 import { buildFilterParameters, type ListingFilters } from "@/utils/listing-filters";
@@ -17,6 +18,7 @@ import { isSameSearch } from "@/utils/saved-search";
 export function useSaveSearchAction(filters: ListingFilters): ButtonAction | undefined {
   const { t } = useTranslation();
   const account = useAccount();
+  const promptForPush = usePushPermissionPrompt();
   // A postcode without a radius excludes nothing.
   const criteria = Object.values(buildFilterParameters({ ...filters, postcode: null }));
   const hasCriteria = criteria.some((value) => value !== undefined);
@@ -26,6 +28,7 @@ export function useSaveSearchAction(filters: ListingFilters): ButtonAction | und
     onSuccess: async () => {
       await invalidateOperations("listSavedSearches");
       showToast(t("savedSearches.savedMessage"));
+      void promptForPush("savedSearch");
     },
   });
 

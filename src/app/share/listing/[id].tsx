@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { useSharedListingLink } from "@/hooks/listings/shared-listing";
+import { useSharedListingLink } from "@/hooks/listings/use-shared-listing-link";
 
 export default function SharedListingRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
