@@ -7,12 +7,7 @@ import { expect, test } from "./support/fixtures";
 import { publishListing } from "./support/listings";
 import { applyRadius, getListingCard, searchMarket } from "./support/market";
 import { pickAndCropPhoto, uploadPhoto } from "./support/photos";
-import {
-  createUniqueEmail,
-  createUniqueName,
-  registerUser,
-  type TestUser,
-} from "./support/users";
+import { createUniqueEmail, createUniqueName, registerUser, type TestUser } from "./support/users";
 
 const BUYER_POSTCODE = "50667";
 const POSTCODE_30_KM_AWAY = "53175";

@@ -11,7 +11,12 @@ export async function refreshListingQueries(changedListing?: ListingDetail): Pro
     const { queryKey } = getListingOptions({ path: { listing_id: changedListing.id } });
     queryClient.setQueryData(queryKey, changedListing);
   }
-  void invalidateOperations("listListings", "countListings", "getConversation", "listConversations");
+  void invalidateOperations(
+    "listListings",
+    "countListings",
+    "getConversation",
+    "listConversations",
+  );
   await Promise.all([
     invalidateOperations("getListing", "getOwnListingsSummary"),
     // Includes the hidden status tabs, which would otherwise open with outdated rows.

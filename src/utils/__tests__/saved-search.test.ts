@@ -19,7 +19,13 @@ const search: SavedSearchDetail = {
   createdAt: "2027-01-05T10:00:00Z",
 };
 
-const filters: ListingFilters = { ...DEFAULT_FILTERS, query: "Nachzucht", animalCategory: "turtles", postcode: "50667", radiusKm: 50 };
+const filters: ListingFilters = {
+  ...DEFAULT_FILTERS,
+  query: "Nachzucht",
+  animalCategory: "turtles",
+  postcode: "50667",
+  radiusKm: 50,
+};
 
 test("a saved search restores its filters", () => {
   expect(convertToListingFilters(search)).toEqual(filters);

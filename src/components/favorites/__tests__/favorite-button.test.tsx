@@ -9,7 +9,9 @@ const REMOVE_BUTTON = { name: "Aus Favoriten entfernen" };
 
 async function renderFeed(favoriteIds: string[] = []) {
   apiMock.onGet("/favorites/listing-ids").replyOnce(200, favoriteIds);
-  apiMock.onGet("/listings?sort=newest").reply(200, { items: [createListingCard()], nextCursor: null });
+  apiMock
+    .onGet("/listings?sort=newest")
+    .reply(200, { items: [createListingCard()], nextCursor: null });
   await renderApp("/");
 }
 

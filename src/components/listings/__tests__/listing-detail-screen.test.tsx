@@ -51,18 +51,24 @@ test("a birth month shows no day", async () => {
 test.each([
   ["egg_laying", "Geschlüpft"],
   ["live_bearing", "Geboren"],
-] as const)("a birth date with reproductionMode %s is labelled %s", async (reproductionMode, label) => {
-  await renderListing({ birthDate: "2026-07-01", birthDatePrecision: "day", reproductionMode });
+] as const)(
+  "a birth date with reproductionMode %s is labelled %s",
+  async (reproductionMode, label) => {
+    await renderListing({ birthDate: "2026-07-01", birthDatePrecision: "day", reproductionMode });
 
-  expect(screen.getByText(label)).toBeOnTheScreen();
-});
+    expect(screen.getByText(label)).toBeOnTheScreen();
+  },
+);
 
 test("sharing sends the link to the public page", async () => {
   const { sharing } = await renderListing();
 
   fireEvent.press(screen.getByRole("button", { name: "Teilen" }));
 
-  expect(sharing.shareLink).toHaveBeenCalledWith({ url: "/share/listing/listing-1", title: "Pastel het. Clown" });
+  expect(sharing.shareLink).toHaveBeenCalledWith({
+    url: "/share/listing/listing-1",
+    title: "Pastel het. Clown",
+  });
 });
 
 test("a paused listing cannot be shared", async () => {

@@ -6,7 +6,10 @@ import { createListingDetail, createOwnerDetails } from "@/testing/factories/lis
 import { renderApp } from "@/testing/render-app";
 
 const SHEET_URL = "/sheets/sell-listing?listingId=listing-1";
-const listing = createListingDetail({ isOwn: true, ownerDetails: createOwnerDetails({ actions: ["sell"] }) });
+const listing = createListingDetail({
+  isOwn: true,
+  ownerDetails: createOwnerDetails({ actions: ["sell"] }),
+});
 
 beforeEach(() => {
   const buyer = createUserSummary({ id: "buyer-1", displayName: "Mara" });

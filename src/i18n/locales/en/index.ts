@@ -5,6 +5,7 @@ import billing from "./billing.json";
 import blocks from "./blocks.json";
 import chat from "./chat.json";
 import common from "./common.json";
+import favorites from "./favorites.json";
 import form from "./form.json";
 import listingEditor from "./listing-editor.json";
 import listings from "./listings.json";
@@ -13,8 +14,12 @@ import media from "./media.json";
 import myListings from "./my-listings.json";
 import notifications from "./notifications.json";
 import pedigree from "./pedigree.json";
+import ratings from "./ratings.json";
 import records from "./records.json";
+import sales from "./sales.json";
+import savedSearches from "./saved-searches.json";
 import scanner from "./scanner.json";
+import sellers from "./sellers.json";
 import species from "./species.json";
 import ui from "./ui.json";
 
@@ -26,6 +31,7 @@ export const en = {
   blocks,
   chat,
   common,
+  favorites,
   form,
   listingEditor,
   listings,
@@ -34,8 +40,12 @@ export const en = {
   myListings,
   notifications,
   pedigree,
+  ratings,
   records,
+  sales,
+  savedSearches,
   scanner,
+  sellers,
   species,
   ui,
   errors: {
@@ -46,14 +56,19 @@ export const en = {
     ...blocks.errors,
     ...chat.errors,
     ...common.errors,
+    ...favorites.errors,
     ...listingEditor.errors,
     ...listings.errors,
     ...market.errors,
     ...media.errors,
     ...myListings.errors,
     ...pedigree.errors,
+    ...ratings.errors,
     ...records.errors,
+    ...sales.errors,
+    ...savedSearches.errors,
     ...scanner.errors,
+    ...sellers.errors,
     ...species.errors,
   },
 };
