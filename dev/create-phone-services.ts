@@ -4,6 +4,7 @@ import Constants from "expo-constants";
 import { registerDevMenuItems } from "expo-dev-client";
 
 import { getDevApiUrl } from "./api-url";
+import { fakeBilling } from "./fake-billing";
 import { emitFakeChatPush } from "./fake-push";
 
 export function createPhoneServices(): Services {
@@ -11,5 +12,5 @@ export function createPhoneServices(): Services {
   void registerDevMenuItems([
     { name: "Emit a chat push", callback: () => void emitFakeChatPush(services.push) },
   ]);
-  return services;
+  return { ...services, billing: fakeBilling };
 }

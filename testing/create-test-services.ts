@@ -3,11 +3,13 @@ import { nativeSheetPresenter } from "@/services/native/native-sheet-presenter";
 import { createNativeUploadPart } from "@/services/native/native-upload-part";
 import type { Services } from "@/services/services";
 
+import { fakeBilling } from "../dev/fake-billing";
 import { PreviewTabNavigator } from "../dev/preview/preview-tab-navigator";
 
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
     apiUrl: "",
+    billing: fakeBilling,
     crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
     createUploadPart: createNativeUploadPart,
     dialogs: { confirm: jest.fn().mockResolvedValue(true), showMenu: jest.fn() },
@@ -39,6 +41,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     sheetPresenter: nativeSheetPresenter,
     tokenStorage: { read: () => null, write: jest.fn(), clear: jest.fn() },
     DatePicker: NativeDatePicker,
+    MapView: () => null,
     TabNavigator: PreviewTabNavigator,
     ...overrides,
   };

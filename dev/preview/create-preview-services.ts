@@ -1,8 +1,10 @@
 import type { Services } from "@/services/services";
 
 import { getDevApiUrl } from "../api-url";
+import { fakeBilling } from "../fake-billing";
 import { PreviewDatePicker } from "./preview-date-picker";
 import { previewDialogs } from "./preview-dialogs";
+import { PreviewMapView } from "./preview-map-view";
 import { previewOutboxFiles } from "./preview-outbox-files";
 import { createPreviewPushService } from "./preview-push-service";
 import { previewQrScanner } from "./preview-qr-scanner";
@@ -16,6 +18,7 @@ export function createPreviewServices(): Services {
   return {
     // The end-to-end tests store the URL of their own server under `apiUrl`.
     apiUrl: localStorage.getItem("apiUrl") ?? getDevApiUrl(window.location.host),
+    billing: fakeBilling,
     crashReporter: { setUserId: () => undefined, reportError: console.error },
     createUploadPart: async ({ uri, name, mimeType }) => {
       const response = await fetch(uri);
@@ -33,6 +36,7 @@ export function createPreviewServices(): Services {
       clear: () => localStorage.removeItem(CREDENTIALS_KEY),
     },
     DatePicker: PreviewDatePicker,
+    MapView: PreviewMapView,
     TabNavigator: PreviewTabNavigator,
   };
 }

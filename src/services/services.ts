@@ -1,8 +1,10 @@
 import type { ComponentType } from "react";
 
+import type { BillingService } from "./billing";
 import type { CrashReporter } from "./crash-reporter";
 import type { DatePickerProps } from "./date-picker";
 import type { Dialogs } from "./dialogs";
+import type { MapViewProps } from "./map-view";
 import type { OutboxFiles } from "./outbox-files";
 import type { PushService } from "./push";
 import type { QrScanner } from "./qr-scanner";
@@ -15,6 +17,7 @@ import type { CreateUploadPart } from "./upload-part";
 /** Everything that differs between the release, the dev build, the preview and the tests. */
 export interface Services {
   apiUrl: string;
+  billing: BillingService;
   crashReporter: CrashReporter;
   createUploadPart: CreateUploadPart;
   dialogs: Dialogs;
@@ -25,5 +28,7 @@ export interface Services {
   sheetPresenter: SheetPresenter;
   tokenStorage: TokenStorage;
   DatePicker: ComponentType<DatePickerProps>;
+  /** `null` in a build that cannot show a map. */
+  MapView: ComponentType<MapViewProps> | null;
   TabNavigator: ComponentType<TabNavigatorProps>;
 }

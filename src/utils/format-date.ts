@@ -17,6 +17,7 @@ const GERMAN_PATTERNS = {
   date: "d. MMM yyyy",
   longDate: "d. MMMM yyyy",
   dayAndMonth: "d. MMMM",
+  shortDayAndMonth: "d. MMM",
   shortMonth: "MMM",
   monthAndYear: "MMMM yyyy",
   year: "yyyy",
@@ -29,6 +30,7 @@ const ENGLISH_PATTERNS = {
   date: "d MMM yyyy",
   longDate: "d MMMM yyyy",
   dayAndMonth: "d MMMM",
+  shortDayAndMonth: "d MMM",
 };
 
 function parseDateInput(value: DateInput): Date {
@@ -54,6 +56,21 @@ export function formatLongDate(value: DateInput): string {
 /** "26. Juli" */
 export function formatDayAndMonth(value: DateInput): string {
   return formatWithPattern(value, "dayAndMonth");
+}
+
+/** "26. Okt." */
+export function formatShortDayAndMonth(value: DateInput): string {
+  return formatWithPattern(value, "shortDayAndMonth");
+}
+
+/** "Oktober 2027" */
+export function formatMonthAndYear(value: DateInput): string {
+  return formatWithPattern(value, "monthAndYear");
+}
+
+/** "Samstag" */
+export function formatWeekday(value: DateInput): string {
+  return formatWithPattern(value, "weekday");
 }
 
 /** "Okt." */

@@ -1,49 +1,39 @@
-import type { Tier, TierLimits } from "@/api/generated";
+import type { Plan, TierLimits } from "@/api/generated";
 import { useAccount } from "@/hooks/use-account";
+import { i18n } from "@/i18n";
+import { getAllowance, getPlansAbove } from "@/utils/plans";
 
 import { upgradePromptRequest, type TierLimit } from "./upgrade-prompt";
-
-const TIER_RANKS: Record<Tier, number> = { free: 0, plus: 1, pro: 2 };
-
-/** The tiers that raise each limit. The limits' values are defined only on the server. */
-const OFFERS_BY_LIMIT = {
-  listings: [
-    { tier: "plus", benefit: "moreListings" },
-    { tier: "pro", benefit: "unlimitedListings" },
-  ],
-  animals: [
-    { tier: "plus", benefit: "moreAnimals" },
-    { tier: "pro", benefit: "unlimitedAnimals" },
-  ],
-  boosts: [
-    { tier: "plus", benefit: "monthlyBoosts" },
-    { tier: "pro", benefit: "mostBoosts" },
-  ],
-  photos: [{ tier: "plus", benefit: "morePhotos" }],
-  breeding: [{ tier: "pro", benefit: "breeding" }],
-} as const;
+import { usePlans } from "./use-plans";
 
 const { useRequest } = upgradePromptRequest;
 
-function getAllowance(limit: TierLimit, limits: TierLimits): number | null {
-  return {
-    listings: limits.listings,
-    animals: limits.animals,
-    boosts: limits.boostsPerMonth,
-    photos: limits.photosPerListing,
-    breeding: null,
-  }[limit];
+function raisesLimit(plan: Plan, limit: TierLimit, currentLimits: TierLimits): boolean {
+  if (limit === "breeding") return plan.hasBreeding;
+  const allowance = getAllowance(plan.limits, limit) ?? Infinity;
+  return allowance > (getAllowance(currentLimits, limit) ?? Infinity);
+}
+
+function describeBenefit(plan: Plan, limit: TierLimit): string {
+  if (limit === "breeding") return i18n.t("billing.benefits.breeding");
+  const allowance = getAllowance(plan.limits, limit) ?? i18n.t("billing.benefits.unlimited");
+  return i18n.t(`billing.benefits.${limit}`, { allowance });
 }
 
 /** Returns `null` when the route was opened by a link. */
 export function useUpgradePrompt() {
   const request = useRequest();
   const { tier, limits } = useAccount();
+  const plansQuery = usePlans();
   if (!request) return null;
 
   const limit = request.input;
-  const offers = OFFERS_BY_LIMIT[limit].filter(
-    (offer) => TIER_RANKS[offer.tier] > TIER_RANKS[tier],
-  );
-  return { limit, allowance: getAllowance(limit, limits), offers };
+  return {
+    limit,
+    allowance: limit === "breeding" ? null : getAllowance(limits, limit),
+    isLoading: plansQuery.isPending,
+    offers: getPlansAbove(plansQuery.data ?? [], tier)
+      .filter((plan) => raisesLimit(plan, limit, limits))
+      .map((plan) => ({ plan, benefit: describeBenefit(plan, limit) })),
+  };
 }

@@ -1,6 +1,7 @@
 import type { Services } from "../services";
 import { NativeDatePicker } from "./native-date-picker";
 import { nativeDialogs } from "./native-dialogs";
+import { isNativeMapAvailable, NativeMapView } from "./native-map-view";
 import { nativeOutboxFiles } from "./native-outbox-files";
 import { nativeQrScanner } from "./native-qr-scanner";
 import { nativeSharing } from "./native-sharing";
@@ -10,10 +11,12 @@ import { createNativeUploadPart } from "./native-upload-part";
 import { createNotifeePushService } from "./notifee-push-service";
 import { secureTokenStorage } from "./secure-token-storage";
 import { createSentryCrashReporter } from "./sentry-crash-reporter";
+import { serverBilling } from "./server-billing";
 
 export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
+    billing: serverBilling,
     crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     createUploadPart: createNativeUploadPart,
     dialogs: nativeDialogs,
@@ -24,6 +27,7 @@ export function createNativeServices(apiUrl: string): Services {
     sheetPresenter: nativeSheetPresenter,
     tokenStorage: secureTokenStorage,
     DatePicker: NativeDatePicker,
+    MapView: isNativeMapAvailable() ? NativeMapView : null,
     TabNavigator: NativeTabNavigator,
   };
 }

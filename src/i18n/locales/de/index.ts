@@ -5,12 +5,15 @@ import billing from "./billing.json";
 import blocks from "./blocks.json";
 import chat from "./chat.json";
 import common from "./common.json";
+import expos from "./expos.json";
 import favorites from "./favorites.json";
 import form from "./form.json";
 import listingEditor from "./listing-editor.json";
 import listings from "./listings.json";
+import map from "./map.json";
 import market from "./market.json";
 import media from "./media.json";
+import moderation from "./moderation.json";
 import myListings from "./my-listings.json";
 import notifications from "./notifications.json";
 import pedigree from "./pedigree.json";
@@ -31,12 +34,15 @@ export const de = {
   blocks,
   chat,
   common,
+  expos,
   favorites,
   form,
   listingEditor,
   listings,
+  map,
   market,
   media,
+  moderation,
   myListings,
   notifications,
   pedigree,
@@ -56,11 +62,14 @@ export const de = {
     ...blocks.errors,
     ...chat.errors,
     ...common.errors,
+    ...expos.errors,
     ...favorites.errors,
     ...listingEditor.errors,
     ...listings.errors,
+    ...map.errors,
     ...market.errors,
     ...media.errors,
+    ...moderation.errors,
     ...myListings.errors,
     ...pedigree.errors,
     ...ratings.errors,

@@ -1,0 +1,1 @@
+export { ExpoListScreen as default } from "@/components/expos/expo-list-screen";

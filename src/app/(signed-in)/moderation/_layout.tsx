@@ -1,0 +1,1 @@
+export { ModerationStack as default } from "@/components/moderation/moderation-stack";

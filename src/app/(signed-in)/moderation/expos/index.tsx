@@ -1,0 +1,1 @@
+export { ManageExposScreen as default } from "@/components/expos/manage-expos-screen";

@@ -1,0 +1,1 @@
+export { ExpoForm as default } from "@/components/expos/expo-form";

@@ -1,0 +1,104 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { ExpoDetail } from "@/api/generated";
+import { Illustration } from "@/components/illustrations/illustration";
+import { AppText } from "@/components/ui/app-text";
+import { BottomBar } from "@/components/ui/bottom-bar";
+import { Button } from "@/components/ui/button";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { NotFoundState } from "@/components/ui/not-found-state";
+import { QueryView } from "@/components/ui/query-view";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { Section } from "@/components/ui/section";
+import { radii, spacing } from "@/constants/theme";
+import { useExpoDetail } from "@/hooks/expos/use-expo-detail";
+import { useTheme } from "@/hooks/use-theme";
+import { buildDirectionsUrl } from "@/utils/directions";
+
+import { ExpoFacts } from "./expo-facts";
+import { ExpoHeadline } from "./expo-headline";
+
+type ExpoSectionsProps = { expo: ExpoDetail; onOpenUrl: (url: string) => void };
+
+function ExpoSections({ expo, onOpenUrl }: ExpoSectionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { websiteUrl, description } = expo;
+
+  return (
+    <>
+      <View style={[styles.banner, { backgroundColor: colors.infoBackground }]}>
+        <Illustration name="gecko" size={96} />
+        <Illustration name="terrarium" size={148} />
+        <Illustration name="tortoise" size={96} />
+      </View>
+      <ExpoHeadline expo={expo} />
+      <ExpoFacts expo={expo} />
+      {websiteUrl && (
+        <ListGroup>
+          <ListRow
+            role="link"
+            icon="web"
+            title={t("expos.detail.website")}
+            subtitle={new URL(websiteUrl).hostname}
+            onPress={() => onOpenUrl(websiteUrl)}
+          />
+        </ListGroup>
+      )}
+      {!!description && (
+        <Section title={t("expos.detail.description")}>
+          <AppText selectable>{description}</AppText>
+        </Section>
+      )}
+      <AppText variant="secondary">{t("expos.detail.disclaimer")}</AppText>
+    </>
+  );
+}
+
+export function ExpoDetailScreen({ expoId }: { expoId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { query, openExternalUrl } = useExpoDetail(expoId);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("expos.detail.title")} />
+      <QueryView
+        query={query}
+        notFound={
+          <NotFoundState title={t("expos.notFound.title")} message={t("expos.notFound.message")} />
+        }
+      >
+        {(expo) => (
+          <>
+            <ScrollContent gap={spacing.lg} onRefresh={query.refetch}>
+              <ExpoSections expo={expo} onOpenUrl={openExternalUrl} />
+            </ScrollContent>
+            <BottomBar>
+              <Button
+                icon="directions"
+                label={t("expos.detail.directions")}
+                onPress={() => openExternalUrl(buildDirectionsUrl(expo))}
+              />
+            </BottomBar>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    justifyContent: "center",
+    paddingVertical: spacing.md,
+    borderRadius: radii.tile,
+    overflow: "hidden",
+  },
+});

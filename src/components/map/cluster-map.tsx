@@ -1,0 +1,107 @@
+import type { ReactElement, ComponentType } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { Notice } from "@/components/ui/notice";
+import { floatingShadow, radii, sizes, spacing } from "@/constants/theme";
+import { useMapCamera } from "@/hooks/map/use-map-camera";
+import { useMapClusters } from "@/hooks/map/use-map-clusters";
+import { useMapOrigin } from "@/hooks/map/use-map-origin";
+import { useLayoutSize } from "@/hooks/media/use-layout-size";
+import type { MapMarker, MapViewProps } from "@/services/map-view";
+import type { Size } from "@/utils/crop-geometry";
+import { describeCluster } from "@/utils/map-layers";
+
+import { ClusterMarker } from "./cluster-marker";
+import { LayerChips } from "./layer-chips";
+import { MapStatus } from "./map-status";
+import { NextExpoCard } from "./next-expo-card";
+
+type ClusterMapProps = { MapView: ComponentType<MapViewProps>; size: Size };
+
+export function ClusterMap({ MapView, size }: ClusterMapProps): ReactElement {
+  const { t } = useTranslation();
+  const safeArea = useSafeAreaInsets();
+  const { size: cardSize, onLayout: onCardLayout } = useLayoutSize();
+  const { origin, locateDevice, isLocating, fallbackNote, dismissFallbackNote } = useMapOrigin();
+  const { camera, targetCamera, onCameraChange, moveCamera, showOrigin, showCountry } =
+    useMapCamera(origin, size.width);
+  const { query, hasLayers, clusters, openCluster } = useMapClusters(camera, size, moveCamera);
+  const top = safeArea.top + spacing.sm;
+  const bottom = safeArea.bottom + spacing.md;
+
+  const markers = clusters.map((cluster): MapMarker => {
+    const { lat, lng, firstExpoDate } = cluster;
+    const label = describeCluster(cluster);
+    return {
+      id: [lat, lng, label, firstExpoDate].join(),
+      lat,
+      lng,
+      label,
+      content: <ClusterMarker cluster={cluster} />,
+      onPress: () => openCluster(cluster),
+    };
+  });
+
+  return (
+    <>
+      <MapView
+        size={size}
+        targetCamera={targetCamera}
+        insets={{ top: top + sizes.touchTarget, bottom: bottom + (cardSize?.height ?? 0) }}
+        markers={markers}
+        onCameraChange={onCameraChange}
+      />
+      <View style={[styles.overlay, { top }]}>
+        <LayerChips />
+        <MapStatus query={query} hasLayers={hasLayers} />
+        {fallbackNote && (
+          <Notice
+            tone="info"
+            message={fallbackNote}
+            action={{ label: t("ui.close"), onPress: dismissFallbackNote }}
+          />
+        )}
+      </View>
+      <View style={[styles.overlay, { bottom }]}>
+        <View style={styles.buttons}>
+          <IconButton
+            icon="arrow-expand-all"
+            label={t("map.showCountry")}
+            onPress={showCountry}
+            style={styles.button}
+          />
+          <IconButton
+            icon="crosshairs-gps"
+            label={t("map.locate")}
+            isLoading={isLocating}
+            onPress={() => {
+              showOrigin();
+              locateDevice();
+            }}
+            style={styles.button}
+          />
+        </View>
+        <View onLayout={onCardLayout}>
+          <NextExpoCard style={styles.card} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    pointerEvents: "box-none",
+  },
+  buttons: { alignSelf: "flex-end", gap: spacing.sm },
+  button: { borderRadius: radii.pill, boxShadow: floatingShadow },
+  card: { boxShadow: floatingShadow },
+});

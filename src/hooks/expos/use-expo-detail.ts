@@ -1,0 +1,17 @@
+import { useQuery } from "@tanstack/react-query";
+import { openURL } from "expo-linking";
+import { useTranslation } from "react-i18next";
+
+import { getExpoOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { showToast } from "@/state/toast";
+
+export function useExpoDetail(expoId: string) {
+  const { t } = useTranslation();
+  const query = useQuery(getExpoOptions({ path: { expo_id: expoId } }));
+
+  const openExternalUrl = (url: string) => {
+    openURL(url).catch(() => showToast(t("expos.detail.noApp"), "danger"));
+  };
+
+  return { query, openExternalUrl };
+}

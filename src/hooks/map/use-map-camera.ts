@@ -1,0 +1,42 @@
+import { useState } from "react";
+
+import { convertLngSpanToZoom, type Coordinates, type MapCamera } from "@/utils/map-geometry";
+
+/** Shows about 200 km from west to east on a phone. */
+const ORIGIN_ZOOM = 7.5;
+const GERMANY_CENTER = { lat: 50.9, lng: 10.45 };
+const GERMANY_LNG_SPAN = 10.6;
+
+/** Follows `origin`, and shows all of Germany while it is unknown. */
+export function useMapCamera(origin: Coordinates | undefined, width: number) {
+  const createCountryCamera = (): MapCamera => ({
+    ...GERMANY_CENTER,
+    zoom: convertLngSpanToZoom(GERMANY_LNG_SPAN, width),
+  });
+  const createOriginCamera = (): MapCamera =>
+    origin ? { lat: origin.lat, lng: origin.lng, zoom: ORIGIN_ZOOM } : createCountryCamera();
+
+  const [targetCamera, setTargetCamera] = useState(createOriginCamera);
+  const [camera, setCamera] = useState(targetCamera);
+  const [previousOrigin, setPreviousOrigin] = useState(origin);
+
+  const moveCamera = (newCamera: MapCamera) => {
+    setTargetCamera(newCamera);
+    // The markers load during the animation.
+    setCamera(newCamera);
+  };
+
+  if (origin !== previousOrigin) {
+    setPreviousOrigin(origin);
+    moveCamera(createOriginCamera());
+  }
+
+  return {
+    camera,
+    targetCamera,
+    onCameraChange: setCamera,
+    moveCamera,
+    showOrigin: () => moveCamera(createOriginCamera()),
+    showCountry: () => moveCamera(createCountryCamera()),
+  };
+}

@@ -1,0 +1,22 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+
+import type { MapBounds } from "@/api/generated";
+import { listMapPinsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { cursorPagination } from "@/api/pagination";
+
+import { MAP_CACHE_OPTIONS } from "./use-map-clusters";
+import { useVisibleLayers } from "./use-visible-layers";
+
+/** Pages through the pins of the visible layers inside `bounds`. */
+export function useMapPins(bounds: MapBounds) {
+  const layers = useVisibleLayers();
+  const isFocused = useIsFocused();
+
+  return useInfiniteQuery({
+    ...listMapPinsInfiniteOptions({ query: { ...bounds, layer: layers } }),
+    ...cursorPagination,
+    ...MAP_CACHE_OPTIONS,
+    enabled: isFocused,
+  });
+}
