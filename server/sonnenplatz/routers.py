@@ -7,6 +7,7 @@ from sonnenplatz.blocks.router import router as blocks_router
 from sonnenplatz.chat.router import router as chat_router
 from sonnenplatz.expos.moderation_router import router as expos_moderation_router
 from sonnenplatz.expos.router import router as expos_router
+from sonnenplatz.favorites.router import router as favorites_router
 from sonnenplatz.geo.router import router as geo_router
 from sonnenplatz.health import router as health_router
 from sonnenplatz.listings.router import router as listings_router
@@ -15,8 +16,13 @@ from sonnenplatz.media.router import router as media_router
 from sonnenplatz.notifications.router import router as notifications_router
 from sonnenplatz.pedigrees.pages import router as pedigrees_pages_router
 from sonnenplatz.pedigrees.router import router as pedigrees_router
+from sonnenplatz.ratings.router import router as ratings_router
 from sonnenplatz.records.router import router as records_router
+from sonnenplatz.sales.router import router as sales_router
+from sonnenplatz.saved_searches.router import router as saved_searches_router
+from sonnenplatz.sellers.router import router as sellers_router
 from sonnenplatz.sharing.app_links import router as sharing_app_links_router
+from sonnenplatz.sharing.pages import router as sharing_pages_router
 from sonnenplatz.species.router import router as species_router
 
 ROUTERS = [
@@ -29,6 +35,7 @@ ROUTERS = [
     chat_router,
     expos_moderation_router,
     expos_router,
+    favorites_router,
     geo_router,
     health_router,
     listings_router,
@@ -37,7 +44,12 @@ ROUTERS = [
     notifications_router,
     pedigrees_pages_router,
     pedigrees_router,
+    ratings_router,
     records_router,
+    sales_router,
+    saved_searches_router,
+    sellers_router,
     sharing_app_links_router,
+    sharing_pages_router,
     species_router,
 ]

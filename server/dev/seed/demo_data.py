@@ -4,9 +4,12 @@ from dev.seed.billing import seed_billing
 from dev.seed.chat import seed_chat
 from dev.seed.context import SeedContext
 from dev.seed.expos import seed_expos
+from dev.seed.favorites import seed_favorites
 from dev.seed.listings import seed_listings
 from dev.seed.pedigrees import seed_pedigrees
+from dev.seed.ratings import seed_ratings
 from dev.seed.records import seed_records
+from dev.seed.saved_searches import seed_saved_searches
 
 # Each function may use the rows of those before it.
 SEED_FUNCTIONS = [
@@ -16,6 +19,9 @@ SEED_FUNCTIONS = [
     seed_animals,
     seed_pedigrees,
     seed_chat,
+    seed_ratings,
+    seed_favorites,
+    seed_saved_searches,
     seed_expos,
     seed_records,
 ]

@@ -82,7 +82,8 @@ class Listing(Entity):
         CheckConstraint(f"price_cents BETWEEN 0 AND {MAX_PRICE_CENTS}", name="price_range"),
         CheckConstraint(
             "CASE kind WHEN 'animal' THEN accessory_category IS NULL ELSE num_nonnulls("
-            "species_id, subspecies, morph, sex, birth_date, certificate_number, animal_id) = 0 END",
+            "species_id, subspecies, morph, sex, birth_date, certificate_number, animal_id"
+            ") = 0 END",
             name="fields_match_kind",
         ),
         CheckConstraint(

@@ -18,8 +18,6 @@ export function AnimalSection({ protection }: { protection: Protection | null })
   return (
     <FormSection title={t("listingEditor.animal.section")}>
       <SpeciesField name="species" label={t("species.label")} />
-      {protection && <ProtectionNotice protection={protection} />}
-      <CertificateField isRequired={protection?.isCertificateRequired ?? false} />
       <Columns>
         <TextField
           name="subspecies"
@@ -36,6 +34,8 @@ export function AnimalSection({ protection }: { protection: Protection | null })
           autoCorrect={false}
         />
       </Columns>
+      {protection && <ProtectionNotice protection={protection} />}
+      <CertificateField isRequired={protection?.isCertificateRequired ?? false} />
       <SegmentedField
         name="sex"
         label={t("listingEditor.animal.sex")}

@@ -10,7 +10,7 @@ import type { SubmitFailure } from "@/hooks/use-form";
 export function CertificateField({ isRequired }: { isRequired: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { values, initialValues, status } = useFormikContext<ListingFormValues>();
-  // Only the server knows that a typed subspecies is in Annex A.
+  // The lookup behind `isRequired` may have failed or may still be running.
   const isRequiredByServer = !!(status as SubmitFailure | undefined)?.fieldErrors.certificateNumber;
   const hasNumber = !!(values.certificateNumber || initialValues.certificateNumber);
   if (!isRequired && !isRequiredByServer && !hasNumber) return null;

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AccessoryCategory, ListingKind, type ListingDetail } from "@/api/generated";
+import { AccessoryCategory, ListingKind } from "@/api/generated";
 import { ChipsField } from "@/components/form/chips-field";
 import { FormScreen } from "@/components/form/form-screen";
 import { FormSection } from "@/components/form/form-section";
@@ -13,16 +13,20 @@ import { PhotosField } from "@/components/media/photos-field";
 import { TextButton } from "@/components/ui/text-button";
 import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
 import { MAX_DESCRIPTION_LENGTH } from "@/hooks/listing-editor/listing-schemas";
-import { useListingForm } from "@/hooks/listing-editor/use-listing-form";
+import { useListingForm, type ListingFormSource } from "@/hooks/listing-editor/use-listing-form";
 import { useAccount } from "@/hooks/use-account";
 
 import { AnimalSection } from "./animal-section";
+import { LinkedAnimalField } from "./linked-animal-field";
 
 /** Edits `listing`, or creates a listing without it. */
-export function ListingForm({ listing }: { listing?: ListingDetail }): ReactElement {
+export function ListingForm({ listing, animal }: ListingFormSource): ReactElement {
   const { t } = useTranslation();
   const { limits } = useAccount();
-  const { form, isDraft, protection, saveDraft } = useListingForm(listing);
+  const { form, savedListing, isDraft, protection, saveDraft } = useListingForm({
+    listing,
+    animal,
+  });
   const { kind } = form.values;
   const editTitle = isDraft ? t("listingEditor.draftTitle") : t("listingEditor.editTitle");
 
@@ -51,6 +55,7 @@ export function ListingForm({ listing }: { listing?: ListingDetail }): ReactElem
             label: t(`listingEditor.${value}.kind`),
           }))}
         />
+        {kind === "animal" && <LinkedAnimalField savedListing={savedListing} />}
         <PhotosField
           name="photos"
           purpose="listing"

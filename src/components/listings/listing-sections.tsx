@@ -5,6 +5,7 @@ import { ListingAttributes } from "@/components/listings/listing-attributes";
 import { ListingStatusNotice } from "@/components/listings/listing-status-notice";
 import { ProtectionNotice } from "@/components/listings/protection-notice";
 import { SellerCard } from "@/components/listings/seller-card";
+import { ListingPedigreeSection } from "@/components/pedigree/listing-pedigree-section";
 import { AppText } from "@/components/ui/app-text";
 import { Columns } from "@/components/ui/columns";
 import { FactTile } from "@/components/ui/fact-tile";
@@ -39,6 +40,7 @@ export function ListingSections({ listing }: { listing: ListingDetail }) {
           <AppText selectable>{description}</AppText>
         </Section>
       )}
+      <ListingPedigreeSection pedigree={listing.pedigree} />
       <ListingAttributes listing={listing} />
     </>
   );

@@ -16,6 +16,7 @@ import { formatPriceInput, parsePriceCents } from "@/utils/parse-number";
 
 export type ListingFormValues = {
   kind: ListingKind;
+  animalId: string | null;
   photos: FormPhoto[];
   title: string;
   accessoryCategory: AccessoryCategory | null;
@@ -40,6 +41,7 @@ export const LISTING_FIELD_ALIASES = {
 export function createEmptyFormValues(postcode: string): ListingFormValues {
   return {
     kind: "animal",
+    animalId: null,
     photos: [],
     title: "",
     accessoryCategory: null,
@@ -59,6 +61,7 @@ export function createEmptyFormValues(postcode: string): ListingFormValues {
 export function convertToFormValues(listing: ListingDetail): ListingFormValues {
   return {
     kind: listing.kind,
+    animalId: listing.animalId,
     photos: convertToFormPhotos(listing.photoIds),
     title: listing.title,
     accessoryCategory: listing.accessoryCategory,
@@ -92,6 +95,7 @@ export function convertToRequestBody(values: ListingFormValues): UpdateListingRe
   return {
     ...commonFields,
     ...convertToBirthDate(values.birthDate),
+    animalId: values.animalId,
     speciesId: values.species?.id ?? null,
     subspecies: values.subspecies || null,
     morph: values.morph || null,

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { publishListing, type ListingDetail } from "@/api/generated";
+import { publishListing, type Account, type ListingDetail } from "@/api/generated";
 import { refreshListingQueries } from "@/hooks/my-listings/listing-cache";
 import { sendWithPrompts } from "@/hooks/my-listings/listing-prompts";
 import { useAccount } from "@/hooks/use-account";
@@ -9,8 +9,10 @@ import { useForm } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
+import type { OwnAnimal } from "@/utils/animal";
 import { validateValues } from "@/utils/validation";
 
+import { applyAnimal } from "./animal-values";
 import {
   convertToFormValues,
   convertToRequestBody,
@@ -22,8 +24,23 @@ import { draftSchema, listingSchema } from "./listing-schemas";
 import { useListingProtection } from "./use-listing-protection";
 import { useSaveListing } from "./use-save-listing";
 
-/** Edits `listing`, or creates a listing if it is undefined. */
-export function useListingForm(listing: ListingDetail | undefined) {
+export type ListingFormSource = {
+  /** The listing to edit. Without it, the form creates one. */
+  listing?: ListingDetail;
+  /** The profile that prefills a new listing. */
+  animal?: OwnAnimal;
+};
+
+function createInitialValues(
+  { listing, animal }: ListingFormSource,
+  { postcode, limits }: Account,
+): ListingFormValues {
+  if (listing) return convertToFormValues(listing);
+  const values = createEmptyFormValues(postcode);
+  return animal ? applyAnimal(values, { animal, photoLimit: limits.photosPerListing }) : values;
+}
+
+export function useListingForm({ listing, animal }: ListingFormSource) {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();
@@ -54,7 +71,7 @@ export function useListingForm(listing: ListingDetail | undefined) {
   }
 
   const form = useForm({
-    initialValues: listing ? convertToFormValues(listing) : createEmptyFormValues(account.postcode),
+    initialValues: createInitialValues({ listing, animal }, account),
     schema: listingSchema,
     fieldAliases: LISTING_FIELD_ALIASES,
     onSubmit: isDraft ? publishDraft : saveAndClose,
@@ -69,7 +86,13 @@ export function useListingForm(listing: ListingDetail | undefined) {
     return false;
   }
 
-  const protection = useListingProtection(form.values, savedListing);
+  const protection = useListingProtection(form.values);
 
-  return { form, isDraft, protection, saveDraft: () => form.runAction(validateAndSaveDraft) };
+  return {
+    form,
+    savedListing,
+    isDraft,
+    protection,
+    saveDraft: () => form.runAction(validateAndSaveDraft),
+  };
 }

@@ -1,26 +1,26 @@
-import { useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
-import type { ListingDetail, Protection } from "@/api/generated";
-import { getSpeciesOptions } from "@/api/generated/@tanstack/react-query.gen";
+import type { Protection } from "@/api/generated";
+import { getSpeciesProtectionOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
 
 import type { ListingFormValues } from "./listing-form-values";
 
-/** Returns the selected species' protection. Only a saved listing's includes the subspecies. */
-export function useListingProtection(
-  { species, subspecies }: ListingFormValues,
-  savedListing: ListingDetail | undefined,
-): Protection | null {
-  const speciesQuery = useQuery({
-    ...getSpeciesOptions({ path: { species_id: species?.id ?? "" } }),
+/** Returns the protection of the selected species, or of the typed subspecies if it is stricter. */
+export function useListingProtection({
+  species,
+  subspecies,
+}: ListingFormValues): Protection | null {
+  const debouncedSubspecies = useDebouncedValue(subspecies.trim());
+  const { data: protection } = useQuery({
+    ...getSpeciesProtectionOptions({
+      path: { species_id: species?.id ?? "" },
+      query: { subspecies: debouncedSubspecies },
+    }),
     enabled: species !== null,
+    // Without it, the notice would disappear and shift the form on each keystroke.
+    placeholderData: keepPreviousData,
   });
 
-  if (
-    savedListing &&
-    savedListing.speciesId === species?.id &&
-    savedListing.subspecies === subspecies.trim()
-  ) {
-    return savedListing.protection;
-  }
-  return speciesQuery.data?.protection ?? null;
+  return species && protection ? protection : null;
 }

@@ -695,6 +695,81 @@ def upgrade() -> None:
         postgresql_where=sa.text("parent_id IS NULL"),
     )
     op.create_table(
+        "saved_searches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("query", sa.Text(), nullable=False),
+        sa.Column("query_patterns", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("postcode", sa.Text(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "animal",
+                "accessory",
+                name="listingkind",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("groups", postgresql.ARRAY(sa.String()), nullable=True),
+        sa.Column("species_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "sex",
+            sa.Enum(
+                "male",
+                "female",
+                "unknown",
+                name="sex",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "accessory_category",
+            sa.Enum(
+                "terrarium",
+                "lighting_heating",
+                "food",
+                "decoration",
+                "other",
+                name="accessorycategory",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("min_price_cents", sa.Integer(), nullable=True),
+        sa.Column("max_price_cents", sa.Integer(), nullable=True),
+        sa.Column("radius_km", sa.Integer(), nullable=True),
+        sa.Column("origin_lat", sa.Double(), nullable=False),
+        sa.Column("origin_lng", sa.Double(), nullable=False),
+        sa.Column("origin_lat_cosine", sa.Double(), nullable=False),
+        sa.Column("min_lat", sa.Double(), nullable=True),
+        sa.Column("max_lat", sa.Double(), nullable=True),
+        sa.Column("min_lng", sa.Double(), nullable=True),
+        sa.Column("max_lng", sa.Double(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["postcode"], ["postcodes.code"], name=op.f("fk_saved_searches_postcode")
+        ),
+        sa.ForeignKeyConstraint(
+            ["species_id"],
+            ["species.id"],
+            name=op.f("fk_saved_searches_species_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_saved_searches_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_searches")),
+    )
+    op.create_index(op.f("ix_saved_searches_user_id"), "saved_searches", ["user_id"], unique=False)
+    op.create_table(
         "sign_ins",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1258,6 +1333,80 @@ def upgrade() -> None:
         "conversations",
         ["listing_id", "last_message_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "favorites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("fk_favorites_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_favorites_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_favorites")),
+        sa.UniqueConstraint("listing_id", "user_id", name=op.f("uq_favorites_listing_id_user_id")),
+    )
+    op.create_index(
+        op.f("ix_favorites_user_id_created_at_id"),
+        "favorites",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "ratings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=True),
+        sa.Column("seller_id", sa.Uuid(), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("buyer_id <> seller_id", name=op.f("ck_ratings_distinct_users")),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_ratings_stars_range")),
+        sa.ForeignKeyConstraint(
+            ["buyer_id"], ["users.id"], name=op.f("fk_ratings_buyer_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listings.id"], name=op.f("fk_ratings_listing_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["seller_id"], ["users.id"], name=op.f("fk_ratings_seller_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ratings")),
+        sa.UniqueConstraint("buyer_id", "client_id", name=op.f("uq_ratings_buyer_id_client_id")),
+        sa.UniqueConstraint("listing_id", name=op.f("uq_ratings_listing_id")),
+    )
+    op.create_index(
+        op.f("ix_ratings_seller_id_created_at_id"),
+        "ratings",
+        ["seller_id", "created_at", "id"],
+        unique=False,
+        postgresql_include=["stars", "removed_at"],
+    )
+    op.create_table(
+        "scanned_listings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("fk_scanned_listings_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scanned_listings")),
+        sa.UniqueConstraint("listing_id", name=op.f("uq_scanned_listings_listing_id")),
+    )
+    op.create_index(
+        op.f("ix_scanned_listings_created_at"), "scanned_listings", ["created_at"], unique=False
     )
     op.create_table(
         "conversation_members",

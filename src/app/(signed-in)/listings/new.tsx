@@ -1,1 +1,10 @@
-export { ListingForm as default } from "@/components/listing-editor/listing-form";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { AnimalListingScreen } from "@/components/listing-editor/animal-listing-screen";
+import { ListingForm } from "@/components/listing-editor/listing-form";
+
+export default function NewListingRoute(): ReactElement {
+  const { animalId } = useLocalSearchParams<{ animalId?: string }>();
+  return animalId ? <AnimalListingScreen animalId={animalId} /> : <ListingForm />;
+}

@@ -137,9 +137,19 @@ test("an Annex A species shows the certificate field", async () => {
     level: "certificate_required",
     isCertificateRequired: true,
   });
-  apiMock.onGet(`/species/${DRAFT.speciesId}`).reply(200, { protection });
+  apiMock.onGet(/\/protection/).reply(200, protection);
 
   await renderEditor();
+
+  expect(await screen.findByLabelText("Nummer der EU-Bescheinigung")).toBeOnTheScreen();
+});
+
+test("a typed Annex A subspecies shows the certificate field before saving", async () => {
+  const protection = createProtection({ isCertificateRequired: true });
+  apiMock.onGet(/protection\?subspecies=occidentalis$/).reply(200, protection);
+  await renderEditor();
+
+  fireEvent.changeText(screen.getByLabelText("Unterart"), "occidentalis ");
 
   expect(await screen.findByLabelText("Nummer der EU-Bescheinigung")).toBeOnTheScreen();
 });

@@ -1,0 +1,74 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { apiMock } from "@/testing/api-mock";
+import { createAnimal, mockAnimals } from "@/testing/factories/animals";
+import { renderApp } from "@/testing/render-app";
+
+const GRANDFATHER = createAnimal({ name: "Odin", sex: "male", externalFather: "Bor" });
+const FATHER = createAnimal({
+  name: "Balu",
+  sex: "male",
+  fatherId: GRANDFATHER.id,
+  archived: true,
+});
+const ANIMAL = createAnimal({ name: "Nala", fatherId: FATHER.id });
+
+async function renderPedigree(animalId: string, writableIds: string[] | null = null) {
+  mockAnimals([GRANDFATHER, FATHER, ANIMAL], writableIds);
+  await renderApp(`/animals/${animalId}/pedigree`);
+}
+
+test("the tree ends with the grandparents", async () => {
+  await renderPedigree(ANIMAL.id);
+
+  await screen.findByLabelText(/^Vater von Balu: Odin/);
+
+  expect(screen.queryByLabelText(/^Vater von Odin/)).toBeNull();
+});
+
+test("tapping an ancestor goes further back", async () => {
+  await renderPedigree(ANIMAL.id);
+
+  fireEvent.press(await screen.findByLabelText(/^Vater von Nala: Balu/));
+
+  expect(await screen.findByLabelText("Vater von Odin: Bor, extern")).toBeOnTheScreen();
+});
+
+test("the offspring are listed", async () => {
+  await renderPedigree(FATHER.id);
+
+  expect(await screen.findByRole("button", { name: /^Nala/ })).toBeOnTheScreen();
+});
+
+test("an empty slot saves an external name", async () => {
+  apiMock.onPatch(`/animals/${ANIMAL.id}`).reply(200, ANIMAL);
+  await renderPedigree(ANIMAL.id);
+
+  fireEvent.press(await screen.findByLabelText("Mutter von Nala ergänzen"));
+  fireEvent.press(await screen.findByRole("radio", { name: "Externes Tier" }));
+  fireEvent.changeText(await screen.findByLabelText("Name"), " Hera ");
+  fireEvent.press(screen.getByRole("button", { name: "Speichern" }));
+
+  await screen.findByText("Stammbaum gespeichert");
+  expect(JSON.parse(apiMock.history.patch[0].data)).toEqual({
+    motherId: null,
+    externalMother: "Hera",
+  });
+});
+
+test("a read-only animal offers no slot to fill", async () => {
+  await renderPedigree(ANIMAL.id, []);
+
+  await screen.findByText("Nur lesbar");
+
+  expect(screen.queryByLabelText(/ergänzen$/)).toBeNull();
+});
+
+test("a network error does not make a shared link look invalid", async () => {
+  apiMock.onGet("/public/pedigree/abc").networkError();
+
+  await renderApp("/share/pedigree/abc", { account: null });
+
+  expect(await screen.findByRole("button", { name: /versuchen/ })).toBeOnTheScreen();
+  expect(screen.queryByText("Dieser Link ist nicht gültig")).toBeNull();
+});

@@ -1,0 +1,51 @@
+import { useRouter } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AnimalThumbnail } from "@/components/animals/animal-thumbnail";
+import { Button } from "@/components/ui/button";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { Section } from "@/components/ui/section";
+import { SexIcon } from "@/components/ui/sex-icon";
+import { joinDetails, type OwnAnimal } from "@/utils/animal";
+import { formatMorphAndYear } from "@/utils/pedigree";
+
+const PAGE_SIZE = 12;
+
+/** Renders nothing without `offspring`. */
+export function OffspringSection({ offspring }: { offspring: OwnAnimal[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  if (offspring.length === 0) return null;
+
+  return (
+    <Section caption={t("pedigree.offspring.title", { total: offspring.length })}>
+      <ListGroup>
+        {offspring.slice(0, visibleCount).map((animal) => (
+          <ListRow
+            key={animal.id}
+            leading={<AnimalThumbnail animal={animal} />}
+            title={animal.name}
+            subtitle={joinDetails(
+              formatMorphAndYear(animal),
+              animal.archived && t("pedigree.archived"),
+            )}
+            trailing={<SexIcon sex={animal.sex} size={18} />}
+            hasChevron
+            onPress={() => router.push({ pathname: "/animals/[id]", params: { id: animal.id } })}
+          />
+        ))}
+      </ListGroup>
+      {visibleCount < offspring.length && (
+        <Button
+          label={t("pedigree.offspring.showMore")}
+          variant="ghost"
+          isCompact
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,99 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
+import { Photo } from "@/components/media/photo";
+import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
+import { Panel } from "@/components/ui/panel";
+import { SexIcon } from "@/components/ui/sex-icon";
+import { radii, spacing } from "@/constants/theme";
+import { useTheme } from "@/hooks/use-theme";
+import { getAnimalIllustration } from "@/utils/animal";
+import type { PedigreeNode } from "@/utils/pedigree";
+
+type PedigreeCardProps = {
+  /** `null` draws an empty slot. */
+  node: PedigreeNode | null;
+  title: string;
+  detail: string;
+  /** The accessible name. */
+  label: string;
+  portraitSize: number;
+  hasSmallText?: boolean;
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function PedigreeCard({
+  node,
+  title,
+  detail,
+  label,
+  portraitSize,
+  hasSmallText = false,
+  onPress,
+  style,
+}: PedigreeCardProps): ReactElement {
+  const { colors } = useTheme();
+  const hasProfile = node !== null && !node.isExternal;
+  const portraitStyle = [styles.portrait, { width: portraitSize, height: portraitSize }];
+  const emptyIcon = onPress ? "plus" : "help";
+
+  return (
+    <Panel
+      accessible
+      aria-label={label}
+      isPadded={false}
+      onPress={onPress}
+      style={[
+        styles.card,
+        !hasProfile && [styles.dashed, { borderColor: colors.borderStrong }],
+        style,
+      ]}
+    >
+      {hasProfile ? (
+        <Photo
+          mediaId={node.photoId}
+          illustration={getAnimalIllustration(node)}
+          style={portraitStyle}
+        />
+      ) : (
+        <View style={portraitStyle}>
+          <Icon
+            name={node ? "link-variant-off" : emptyIcon}
+            size={hasSmallText ? 20 : 26}
+            color="textSecondary"
+          />
+        </View>
+      )}
+      <View style={styles.titleRow}>
+        <AppText
+          variant={hasSmallText ? "secondaryStrong" : "bodyStrong"}
+          color="text"
+          align="center"
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <SexIcon sex={node?.sex ?? null} />
+      </View>
+      <AppText variant={hasSmallText ? "small" : "secondary"} align="center" numberOfLines={3}>
+        {detail}
+      </AppText>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: "center", paddingHorizontal: spacing.xs, paddingVertical: 10 },
+  dashed: { borderWidth: 1, borderStyle: "dashed", backgroundColor: "transparent" },
+  portrait: {
+    alignItems: "center",
+    justifyContent: "center",
+    marginBottom: 6,
+    borderRadius: radii.pill,
+  },
+  titleRow: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 2 },
+  title: { flexShrink: 1 },
+});

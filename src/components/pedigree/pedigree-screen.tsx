@@ -1,0 +1,90 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/app-text";
+import { BottomBar } from "@/components/ui/bottom-bar";
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { Notice } from "@/components/ui/notice";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
+import { getOwnSlotAction, showParentMenu } from "@/hooks/pedigree/pedigree-navigation";
+import { useOwnPedigree } from "@/hooks/pedigree/use-own-pedigree";
+import { useServices } from "@/services/services-context";
+
+import { AnimalFallback } from "./animal-fallback";
+import { OffspringSection } from "./offspring-section";
+import { PedigreeSkeleton } from "./pedigree-skeleton";
+import { PedigreeTree } from "./pedigree-tree";
+
+export function PedigreeScreen({ animalId }: { animalId: string }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { dialogs } = useServices();
+  const { query, animal, root, offspring } = useOwnPedigree(animalId);
+  const params = { id: animalId };
+
+  if (!animal || !root) {
+    return (
+      <Screen>
+        <ScreenHeader title={t("pedigree.title")} />
+        <ScrollContent>
+          <AnimalFallback skeleton={<PedigreeSkeleton />} />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  const hasLinkedParent = !!(animal.fatherId ?? animal.motherId);
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t("pedigree.title")}
+        actions={
+          !animal.isReadOnly && (
+            <IconButton
+              icon="pencil-outline"
+              label={t("pedigree.editParents")}
+              onPress={() => showParentMenu(dialogs, animal)}
+            />
+          )
+        }
+      />
+      <ScrollContent onRefresh={query.refetch}>
+        {animal.isReadOnly && (
+          <Notice
+            tone="accent"
+            icon="lock-outline"
+            title={t("pedigree.locked.title")}
+            message={t("pedigree.locked.message", { name: animal.name })}
+            action={{
+              label: t("pedigree.locked.action"),
+              onPress: () => showUpgradePrompt("animals"),
+            }}
+          />
+        )}
+        <PedigreeTree
+          root={root}
+          getSlotAction={getOwnSlotAction}
+          onRootPress={() => router.push({ pathname: "/animals/[id]", params })}
+        />
+        {(hasLinkedParent || !animal.isReadOnly) && (
+          <AppText variant="secondary" align="center">
+            {t(hasLinkedParent ? "pedigree.hint" : "pedigree.emptyHint")}
+          </AppText>
+        )}
+        <OffspringSection offspring={offspring} />
+      </ScrollContent>
+      <BottomBar>
+        <Button
+          label={t("pedigree.shareByQrCode")}
+          icon="qrcode"
+          onPress={() => router.navigate({ pathname: "/animals/[id]/share", params })}
+        />
+      </BottomBar>
+    </Screen>
+  );
+}

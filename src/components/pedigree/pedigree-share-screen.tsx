@@ -1,0 +1,139 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { BottomBar } from "@/components/ui/bottom-bar";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { Panel } from "@/components/ui/panel";
+import { QrCode } from "@/components/ui/qr-code";
+import { QueryFallback } from "@/components/ui/query-fallback";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { Skeleton } from "@/components/ui/skeleton";
+import { radii, spacing } from "@/constants/theme";
+import { usePedigreeShare } from "@/hooks/pedigree/use-pedigree-share";
+import { getAnimalIllustration, type OwnAnimal } from "@/utils/animal";
+import { formatMorphAndYear } from "@/utils/pedigree";
+
+import { AnimalFallback } from "./animal-fallback";
+
+const QR_CODE_SIZE = 232;
+
+export function PedigreeShareScreen({ animalId }: { animalId: string }): ReactElement {
+  const { t } = useTranslation();
+  const {
+    query,
+    animal,
+    share,
+    isCreating,
+    isWithdrawing,
+    createShare,
+    shareLink,
+    confirmWithdrawal,
+  } = usePedigreeShare(animalId);
+
+  if (!animal || !share) {
+    const skeleton = <Skeleton height={380} radius={radii.panel} />;
+    return (
+      <Screen>
+        <ScreenHeader title={t("pedigree.share.title")} />
+        <ScrollContent>
+          {animal ? (
+            <QueryFallback query={query} skeleton={skeleton} />
+          ) : (
+            <AnimalFallback skeleton={skeleton} />
+          )}
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  const { url } = share;
+  return (
+    <Screen>
+      <ScreenHeader title={t("pedigree.share.title")} subtitle={url ? undefined : animal.name} />
+      <ScrollContent>
+        {url ? (
+          <QrCodePanel animal={animal} url={url} />
+        ) : (
+          <EmptyState
+            illustration={getAnimalIllustration(animal)}
+            title={t("pedigree.share.privateTitle")}
+            message={t("pedigree.share.privateMessage")}
+          />
+        )}
+        <ListGroup>
+          <ListRow
+            icon="eye-outline"
+            title={t("pedigree.share.visibleTitle")}
+            subtitle={t("pedigree.share.visibleMessage")}
+          />
+          <ListRow
+            icon="lock-outline"
+            title={t("pedigree.share.hiddenTitle")}
+            subtitle={t("pedigree.share.hiddenMessage")}
+          />
+        </ListGroup>
+      </ScrollContent>
+      <BottomBar>
+        {url ? (
+          <>
+            <Button
+              label={t("pedigree.share.shareLink")}
+              icon="share-variant-outline"
+              onPress={() => shareLink(url)}
+            />
+            <Button
+              label={t("pedigree.share.withdraw")}
+              variant="ghost"
+              isCompact
+              isLoading={isWithdrawing}
+              onPress={confirmWithdrawal}
+            />
+          </>
+        ) : (
+          <Button
+            label={t("pedigree.share.create")}
+            icon="qrcode"
+            isLoading={isCreating}
+            onPress={createShare}
+          />
+        )}
+      </BottomBar>
+    </Screen>
+  );
+}
+
+function QrCodePanel({ animal, url }: { animal: OwnAnimal; url: string }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Panel style={styles.panel}>
+      <View>
+        <AppText variant="title" align="center">
+          {animal.name}
+        </AppText>
+        <AppText variant="secondary" align="center">
+          {formatMorphAndYear(animal)}
+        </AppText>
+      </View>
+      <QrCode
+        value={url}
+        size={QR_CODE_SIZE}
+        label={t("pedigree.share.qrCode", { name: animal.name })}
+      />
+      <AppText variant="secondary" align="center">
+        {t("pedigree.share.scanHint")}
+      </AppText>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.md },
+});

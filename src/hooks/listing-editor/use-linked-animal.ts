@@ -1,0 +1,56 @@
+import { useFormikContext } from "formik";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ListingDetail } from "@/api/generated";
+import { useAnimals } from "@/hooks/animals/use-animals";
+import { useAccount } from "@/hooks/use-account";
+import { openAnimalPicker } from "@/state/animal-picker";
+import { listSiblings } from "@/utils/pedigree";
+
+import { applyAnimal } from "./animal-values";
+import type { ListingFormValues } from "./listing-form-values";
+import { useListedAnimals } from "./use-listed-animals";
+
+/** Selects the form's animal profile. The copy of a linked listing opens the picker by itself. */
+export function useLinkedAnimal(savedListing: ListingDetail | undefined) {
+  const { t } = useTranslation();
+  const { limits } = useAccount();
+  const { values, setValues } = useFormikContext<ListingFormValues>();
+  const { animals = [] } = useAnimals();
+  const { data: listedAnimals = [], isFetchedAfterMount } = useListedAnimals();
+  const hasAskedRef = useRef(false);
+
+  const linkedAnimal = animals.find(({ id }) => id === values.animalId);
+  const sourceAnimal = animals.find(({ id }) => id === savedListing?.ownerDetails?.sourceAnimalId);
+
+  async function selectAnimal(): Promise<void> {
+    hasAskedRef.current = true;
+    const previousAnimal = linkedAnimal ?? sourceAnimal;
+    const unavailableIds = new Set(
+      listedAnimals
+        .filter(({ listingId }) => listingId !== savedListing?.id)
+        .map(({ animalId }) => animalId),
+    );
+    const animal = await openAnimalPicker({
+      title: t(sourceAnimal ? "listingEditor.profile.copyTitle" : "listingEditor.profile.select"),
+      filter: ({ id, archived }) => !archived && !unavailableIds.has(id),
+      preferredIds: previousAnimal && listSiblings(previousAnimal, animals).map(({ id }) => id),
+      emptyMessage: t("listingEditor.profile.noCandidates"),
+    });
+    if (!animal) return;
+    await setValues((currentValues) =>
+      applyAnimal(currentValues, { animal, previousAnimal, photoLimit: limits.photosPerListing }),
+    );
+  }
+
+  const shouldAsk = !!sourceAnimal && !linkedAnimal && isFetchedAfterMount;
+  const askOnce = useEffectEvent(() => {
+    if (!hasAskedRef.current) void selectAnimal();
+  });
+  useEffect(() => {
+    if (shouldAsk) askOnce();
+  }, [shouldAsk]);
+
+  return { linkedAnimal, selectAnimal };
+}

@@ -1,0 +1,54 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import { showErrorToast } from "@/api/errors";
+import type { PedigreeShare } from "@/api/generated";
+import {
+  getPedigreeShareOptions,
+  sharePedigreeMutation,
+  withdrawPedigreeShareMutation,
+} from "@/api/generated/@tanstack/react-query.gen";
+import { queryClient } from "@/api/query-client";
+import { ALWAYS_PERSISTED } from "@/api/query-persistence";
+import { useAnimal } from "@/hooks/animals/use-animals";
+import { useServices } from "@/services/services-context";
+import { showToast } from "@/state/toast";
+
+export function usePedigreeShare(animalId: string) {
+  const { t } = useTranslation();
+  const { dialogs, sharing } = useServices();
+  const { animal } = useAnimal(animalId);
+  const request = { path: { animal_id: animalId } };
+  const shareOptions = getPedigreeShareOptions(request);
+  // A breeder shows the code at expos, often without reception.
+  const shareQuery = useQuery({ ...shareOptions, meta: ALWAYS_PERSISTED });
+
+  const storeShare = (share: PedigreeShare) =>
+    queryClient.setQueryData(shareOptions.queryKey, share);
+  const creation = useMutation({ ...sharePedigreeMutation(), onSuccess: storeShare });
+  const withdrawal = useMutation({ ...withdrawPedigreeShareMutation(), onSuccess: storeShare });
+
+  async function confirmWithdrawal(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: t("pedigree.share.withdrawTitle"),
+      message: t("pedigree.share.withdrawMessage"),
+      confirmLabel: t("pedigree.share.withdrawConfirm"),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      withdrawal.mutate(request, { onSuccess: () => showToast(t("pedigree.share.withdrawn")) });
+    }
+  }
+
+  return {
+    query: shareQuery,
+    animal,
+    share: shareQuery.data,
+    isCreating: creation.isPending,
+    isWithdrawing: withdrawal.isPending,
+    createShare: () => creation.mutate(request),
+    shareLink: (url: string) =>
+      sharing.shareLink({ url, title: t("pedigree.title") }).catch(showErrorToast),
+    confirmWithdrawal,
+  };
+}
