@@ -39,3 +39,7 @@ export function listEnclosures(animals: AnimalProfile[]): string[] {
   const enclosures = new Set(animals.flatMap((animal) => animal.enclosure ?? []));
   return sortByText([...enclosures], (enclosure) => enclosure);
 }
+
+export function acceptsRecords(animal: Pick<OwnAnimal, "archived" | "isReadOnly">): boolean {
+  return !animal.archived && !animal.isReadOnly;
+}

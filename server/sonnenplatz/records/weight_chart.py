@@ -1,6 +1,7 @@
 from datetime import date
 
 from sqlalchemy import func, or_, select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.animals.models import Animal
@@ -16,7 +17,7 @@ async def fetch_weight_points(
     """Return each day's last weight, oldest first. A long history keeps every nth day."""
     daily_weights = (
         select(Record.date, Record.grams)
-        .distinct(Record.date)
+        .ext(distinct_on(Record.date))
         .where(
             Record.animal_id == animal.id,
             Record.kind == RecordKind.WEIGHT,

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { AnimalSync } from "@/components/animals/animal-sync";
 import { AccountProvider } from "@/components/navigation/account-provider";
 import { SignedInStack } from "@/components/navigation/signed-in-stack";
 import { NotificationListener } from "@/components/notifications/notification-listener";
@@ -12,6 +13,7 @@ export default function SignedInLayout(): ReactElement {
     <AccountProvider>
       <SignedInStack />
       <NotificationListener />
+      <AnimalSync />
     </AccountProvider>
   );
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { ReactNode, Ref } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ScrollViewProps } from "react-native";
 
 import { radii, sizes, spacing } from "@/constants/theme";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
@@ -29,6 +29,7 @@ export type ItemListProps<Item> = {
   hasFloatingButton?: boolean;
   onRefresh?: () => unknown;
   onEndReached?: () => void;
+  onScroll?: ScrollViewProps["onScroll"];
 };
 
 function getDefaultKey(item: object, index: number): string {
@@ -50,6 +51,7 @@ export function ItemList<Item extends object>({
   hasFloatingButton = false,
   onRefresh,
   onEndReached,
+  onScroll,
 }: ItemListProps<Item>) {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
@@ -82,6 +84,7 @@ export function ItemList<Item extends object>({
       // FlashList's default keeps the first visible row in position, which hides new top rows.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
+      onScroll={onScroll}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"

@@ -1,15 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
-import { AccountButton } from "@/components/account/account-button";
-import { PageHeader } from "@/components/ui/page-header";
-import { Screen } from "@/components/ui/screen";
+import { AnimalsScreen } from "@/components/animals/animals-screen";
 
-export default function TabRoute(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen>
-      <PageHeader title={t("common.tabs.animals")} actions={<AccountButton />} />
-    </Screen>
-  );
+export default function AnimalsRoute(): ReactElement {
+  const { segment } = useLocalSearchParams<{ segment?: string }>();
+  return <AnimalsScreen segment={segment === "due" ? segment : "animals"} />;
 }

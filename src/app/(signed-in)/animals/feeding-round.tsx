@@ -1,0 +1,1 @@
+export { FeedingRoundScreen as default } from "@/components/records/feeding-round-screen";

@@ -1,0 +1,1 @@
+export { AnimalForm as default } from "@/components/animals/animal-form";

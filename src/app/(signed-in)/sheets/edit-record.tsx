@@ -1,0 +1,1 @@
+export { EditRecordSheet as default } from "@/components/records/edit-record-sheet";

@@ -1,0 +1,1 @@
+export { PortionSheet as default } from "@/components/records/portion-sheet";

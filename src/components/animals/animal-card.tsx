@@ -1,0 +1,70 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Photo } from "@/components/media/photo";
+import { AppPressable } from "@/components/ui/app-pressable";
+import { AppText } from "@/components/ui/app-text";
+import { Pill } from "@/components/ui/pill";
+import { radii, spacing } from "@/constants/theme";
+import { useTheme } from "@/hooks/use-theme";
+import { getAnimalIllustration, getAnimalSpeciesName } from "@/utils/animal";
+import { describeAnimal, getAnimalStatus } from "@/utils/animal-status";
+import type { ScheduledAnimal } from "@/utils/feeding-schedule";
+
+import { AnimalName } from "./animal-name";
+
+export function AnimalCard({ animal }: { animal: ScheduledAnimal }): ReactElement {
+  const router = useRouter();
+  const { colors } = useTheme();
+  const status = getAnimalStatus(animal);
+  const [photoId] = animal.photoIds;
+  const textColor = photoId ? "onPhoto" : "text";
+
+  return (
+    <AppPressable
+      aria-label={describeAnimal(animal)}
+      onPress={() => router.push(`/animals/${animal.id}`)}
+      style={[styles.card, { backgroundColor: colors.surfaceMuted }]}
+    >
+      <Photo
+        mediaId={photoId}
+        illustration={getAnimalIllustration(animal)}
+        style={[StyleSheet.absoluteFill, !photoId && styles.illustration]}
+      />
+      <View style={styles.status}>
+        {status && <Pill {...status} tone={status.tone === "neutral" ? "onPhoto" : status.tone} />}
+      </View>
+      <View style={styles.caption}>
+        {!!photoId && (
+          <LinearGradient
+            colors={[colors.transparent, colors.scrim]}
+            locations={[0, 0.6]}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        <AnimalName animal={animal} variant="title" color={textColor} />
+        <AppText variant="secondary" color={textColor} numberOfLines={1}>
+          {getAnimalSpeciesName(animal)}
+        </AppText>
+      </View>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    aspectRatio: 0.8,
+    justifyContent: "space-between",
+    borderRadius: radii.panel,
+    overflow: "hidden",
+  },
+  illustration: { bottom: spacing.xl },
+  status: { padding: 10 },
+  caption: {
+    paddingHorizontal: spacing.rowInset,
+    paddingTop: spacing.xxxl,
+    paddingBottom: spacing.md,
+  },
+});

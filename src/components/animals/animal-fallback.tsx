@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { NotFoundState } from "@/components/ui/not-found-state";
+import { QueryFallback } from "@/components/ui/query-fallback";
+import { SkeletonList } from "@/components/ui/skeleton-list";
+import { useAnimals } from "@/hooks/animals/use-animals";
+
+/** The state of a screen whose animal is not on the phone. */
+export function AnimalFallback(): ReactElement {
+  const { t } = useTranslation();
+  const { animals, query } = useAnimals();
+
+  if (!animals || query.isFetching || query.error) {
+    return <QueryFallback query={query} skeleton={<SkeletonList />} />;
+  }
+  return (
+    <NotFoundState
+      title={t("animals.detail.notFoundTitle")}
+      message={t("animals.detail.notFoundMessage")}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { AnimalProfile } from "@/api/generated";
+import { PhotoCarousel } from "@/components/media/photo-carousel";
+import { AppText } from "@/components/ui/app-text";
+import { spacing } from "@/constants/theme";
+import { getAnimalIllustration, getAnimalSpeciesName, joinDetails } from "@/utils/animal";
+import { formatAge } from "@/utils/format-date";
+
+import { AnimalName } from "./animal-name";
+
+/** The photos and the headline. It belongs in a parent with the gutter, which the photos cover. */
+export function AnimalHero({ animal }: { animal: AnimalProfile }): ReactElement {
+  const { birthDate, birthDatePrecision } = animal;
+
+  return (
+    <>
+      <View style={styles.photos}>
+        <PhotoCarousel mediaIds={animal.photoIds} illustration={getAnimalIllustration(animal)} />
+      </View>
+      <View accessible role="heading">
+        <AnimalName animal={animal} variant="pageTitle" lineCount={2} />
+        <AppText color="textSecondary">
+          {joinDetails(
+            getAnimalSpeciesName(animal),
+            animal.morph,
+            birthDate && formatAge(birthDate, birthDatePrecision),
+          )}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photos: { marginHorizontal: -spacing.gutter },
+});

@@ -1,0 +1,57 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppPressable } from "@/components/ui/app-pressable";
+import { AppText } from "@/components/ui/app-text";
+import { Pill } from "@/components/ui/pill";
+import { spacing } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { getAnimalSpeciesName, joinDetails } from "@/utils/animal";
+import { describeAnimal, type AnimalStatus } from "@/utils/animal-status";
+import type { ScheduledAnimal } from "@/utils/feeding-schedule";
+
+import { AnimalName } from "./animal-name";
+import { AnimalThumbnail } from "./animal-thumbnail";
+
+type AnimalRowProps = { animal: ScheduledAnimal; status?: AnimalStatus | null };
+
+export function AnimalRow({ animal, status }: AnimalRowProps): ReactElement {
+  const router = useRouter();
+  const isLargeText = useIsLargeText();
+  const pill = status && <Pill {...status} />;
+
+  return (
+    <AppPressable
+      aria-label={describeAnimal(animal)}
+      onPress={() => router.push(`/animals/${animal.id}`)}
+      style={styles.row}
+    >
+      <AnimalThumbnail animal={animal} />
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <View style={styles.text}>
+            <AnimalName animal={animal} />
+          </View>
+          {!isLargeText && pill}
+        </View>
+        <AppText variant="secondary" numberOfLines={1}>
+          {joinDetails(getAnimalSpeciesName(animal), animal.enclosure, animal.morph)}
+        </AppText>
+        {isLargeText && pill}
+      </View>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  text: { flex: 1, gap: 2 },
+});

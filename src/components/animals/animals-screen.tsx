@@ -1,0 +1,76 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { AccountButton } from "@/components/account/account-button";
+import { IconButton } from "@/components/ui/icon-button";
+import { PageHeader } from "@/components/ui/page-header";
+import { QueryFallback } from "@/components/ui/query-fallback";
+import { Screen } from "@/components/ui/screen";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { SkeletonGrid } from "@/components/ui/skeleton-grid";
+import { SkeletonList } from "@/components/ui/skeleton-list";
+import { spacing } from "@/constants/theme";
+import { useScheduledAnimals } from "@/hooks/animals/use-scheduled-animals";
+import { joinDetails } from "@/utils/animal";
+import { isDue } from "@/utils/feeding-schedule";
+import { formatDecimal } from "@/utils/format-number";
+
+import { AnimalList } from "./animal-list";
+import { DueList } from "./due-list";
+
+export function AnimalsScreen({ segment }: { segment: "animals" | "due" }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { animals, query } = useScheduledAnimals();
+  const activeAnimals = animals?.filter((animal) => !animal.archived) ?? [];
+  const dueCount = activeAnimals.filter((animal) => isDue(animal)).length;
+
+  return (
+    <Screen>
+      <PageHeader
+        title={t("common.tabs.animals")}
+        actions={
+          <>
+            <IconButton
+              icon="qrcode-scan"
+              label={t("animals.scan")}
+              onPress={() => router.push("/scan")}
+            />
+            <AccountButton />
+          </>
+        }
+      />
+      <SegmentedControl
+        options={[
+          { value: "animals", label: t("animals.segments.animals") },
+          {
+            value: "due",
+            label: joinDetails(t("animals.segments.due"), dueCount > 0 && formatDecimal(dueCount)),
+          },
+        ]}
+        value={segment}
+        onChange={(value) => router.setParams({ segment: value })}
+        style={styles.segments}
+      />
+      {!animals && (
+        <ScrollContent>
+          <QueryFallback
+            query={query}
+            skeleton={segment === "due" ? <SkeletonList /> : <SkeletonGrid />}
+          />
+        </ScrollContent>
+      )}
+      {animals && segment === "animals" && (
+        <AnimalList animals={activeAnimals} archivedCount={animals.length - activeAnimals.length} />
+      )}
+      {animals && segment === "due" && <DueList animals={activeAnimals} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
+});

@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/app-text";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ItemList } from "@/components/ui/item-list";
+import { QueryFallback } from "@/components/ui/query-fallback";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { SearchField } from "@/components/ui/search-field";
+import { SkeletonList } from "@/components/ui/skeleton-list";
+import { useScheduledAnimals } from "@/hooks/animals/use-scheduled-animals";
+import { searchAnimals } from "@/utils/animal";
+
+import { AnimalRow } from "./animal-row";
+
+export function ArchiveScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { animals, query } = useScheduledAnimals();
+  const [searchText, setSearchText] = useState("");
+  const archivedAnimals = animals?.filter((animal) => animal.archived) ?? [];
+  const emptyTitle = t(
+    archivedAnimals.length > 0 ? "animals.list.noMatchTitle" : "animals.archive.emptyTitle",
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("animals.archive.title")} />
+      <ItemList
+        items={searchAnimals(archivedAnimals, searchText)}
+        renderItem={(animal) => <AnimalRow animal={animal} />}
+        isGrouped
+        header={
+          <>
+            <SearchField
+              placeholder={t("animals.list.searchPlaceholder")}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+            <AppText variant="secondary">{t("animals.archive.hint")}</AppText>
+          </>
+        }
+        emptyState={
+          animals ? (
+            <EmptyState illustration="tortoise" title={emptyTitle} />
+          ) : (
+            <QueryFallback query={query} skeleton={<SkeletonList />} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

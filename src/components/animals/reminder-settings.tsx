@@ -1,0 +1,64 @@
+import { useValue } from "@legendapp/state/react";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { Stepper } from "@/components/ui/stepper";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { useServices } from "@/services/services-context";
+import { animalSettings$ } from "@/state/animal-settings";
+
+const LAST_HOUR = 23;
+
+export function ReminderSettings(): ReactElement {
+  const { t } = useTranslation();
+  const { push, dialogs } = useServices();
+  const isEnabled = useValue(animalSettings$.isReminderEnabled);
+  const hour = useValue(animalSettings$.reminderHour);
+
+  async function enableReminder(): Promise<void> {
+    if (await push.register()) {
+      animalSettings$.isReminderEnabled.set(true);
+      return;
+    }
+    const shouldOpenSettings = await dialogs.confirm({
+      title: t("animals.reminder.deniedTitle"),
+      message: t("animals.reminder.deniedMessage"),
+      confirmLabel: t("animals.reminder.openSettings"),
+    });
+    if (shouldOpenSettings) await Linking.openSettings();
+  }
+
+  async function disableReminder(): Promise<void> {
+    animalSettings$.isReminderEnabled.set(false);
+    await push.cancelReminders();
+  }
+
+  return (
+    <ListGroup>
+      <SwitchRow
+        icon="bell-outline"
+        title={t("animals.reminder.title")}
+        subtitle={t("animals.reminder.hint")}
+        value={isEnabled}
+        onChange={isEnabled ? disableReminder : enableReminder}
+      />
+      {isEnabled && (
+        <ListRow
+          icon="clock-outline"
+          title={t("animals.reminder.time", { hour })}
+          trailing={
+            <Stepper
+              label={t("animals.reminder.hour")}
+              value={hour}
+              max={LAST_HOUR}
+              onChange={(value) => animalSettings$.reminderHour.set(value)}
+            />
+          }
+        />
+      )}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,98 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { RecordKind } from "@/api/generated";
+import { AnimalFallback } from "@/components/animals/animal-fallback";
+import { AppText } from "@/components/ui/app-text";
+import { Columns } from "@/components/ui/columns";
+import { Panel } from "@/components/ui/panel";
+import { Sheet } from "@/components/ui/sheet";
+import { radii, spacing } from "@/constants/theme";
+import { useScheduledAnimal } from "@/hooks/animals/use-scheduled-animals";
+import { formatRelativeDay } from "@/utils/format-date";
+import { formatWeight } from "@/utils/format-number";
+import { selectRecords } from "@/utils/records";
+
+import { RecordDisc } from "./record-disc";
+
+type KindTileProps = { animalId: string; kind: RecordKind; hint: string | null | undefined };
+
+function KindTile({ animalId, kind, hint }: KindTileProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const title = t(`records.${kind}.title`);
+  const subtitle = hint ?? t("records.noEntry");
+
+  return (
+    <Panel
+      aria-label={`${title}, ${subtitle}`}
+      onPress={() => router.replace({ pathname: "/sheets/new-record", params: { animalId, kind } })}
+      style={styles.tile}
+    >
+      <RecordDisc kind={kind} size={62} />
+      <View>
+        <AppText variant="headline" align="center">
+          {title}
+        </AppText>
+        <AppText variant="secondary" align="center">
+          {subtitle}
+        </AppText>
+      </View>
+    </Panel>
+  );
+}
+
+export function AddRecordSheet({ animalId }: { animalId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { animal } = useScheduledAnimal(animalId);
+  if (!animal) {
+    return (
+      <Sheet title={t("records.addTitle")}>
+        <AnimalFallback />
+      </Sheet>
+    );
+  }
+  const [weight] = selectRecords(animal.recentRecords, "weight");
+  const [shedding] = selectRecords(animal.recentRecords, "shedding");
+
+  return (
+    <Sheet title={t("records.addTitle")} subtitle={t("records.addSubtitle", { name: animal.name })}>
+      <View style={styles.grid}>
+        <Columns>
+          <KindTile
+            animalId={animalId}
+            kind="feeding"
+            hint={animal.lastFedOn && formatRelativeDay(animal.lastFedOn)}
+          />
+          <KindTile
+            animalId={animalId}
+            kind="weight"
+            hint={weight && t("records.weight.latest", { weight: formatWeight(weight.grams) })}
+          />
+        </Columns>
+        <Columns>
+          <KindTile
+            animalId={animalId}
+            kind="shedding"
+            hint={shedding && formatRelativeDay(shedding.date)}
+          />
+          <KindTile animalId={animalId} kind="diary" hint={t("records.diary.text")} />
+        </Columns>
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: spacing.md },
+  tile: {
+    flexGrow: 1,
+    minHeight: 168,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.md,
+    borderRadius: radii.tile,
+  },
+});

@@ -1,0 +1,114 @@
+import { useMutation } from "@tanstack/react-query";
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { getErrorCode, showErrorToast } from "@/api/errors";
+import {
+  archiveAnimalMutation,
+  deleteAnimalMutation,
+  restoreAnimalMutation,
+  updateAnimalMutation,
+} from "@/api/generated/@tanstack/react-query.gen";
+import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
+import { useGoBack } from "@/hooks/use-go-back";
+import type { MenuAction } from "@/services/dialogs";
+import { useServices } from "@/services/services-context";
+import { removeSnapshots } from "@/state/animal-snapshots";
+import { showToast } from "@/state/toast";
+import { acceptsRecords } from "@/utils/animal";
+import type { ScheduledAnimal } from "@/utils/feeding-schedule";
+
+import { syncAnimals } from "./animal-sync";
+
+async function syncAndShowToast(message: string): Promise<void> {
+  await syncAnimals();
+  showToast(message);
+}
+
+export function useAnimalActions(animal: ScheduledAnimal): {
+  showMenu: () => void;
+  restoreAnimal: () => void;
+} {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const { dialogs } = useServices();
+  const { id, name, isBrumating } = animal;
+  const path = { animal_id: id };
+
+  const updateMutation = useMutation({ ...updateAnimalMutation(), onSuccess: syncAnimals });
+  const archiveMutation = useMutation({
+    ...archiveAnimalMutation(),
+    onSuccess: () => syncAndShowToast(t("animals.actions.archived", { name })),
+  });
+  const restoreMutation = useMutation({
+    ...restoreAnimalMutation(),
+    onSuccess: () => syncAndShowToast(t("animals.actions.restored", { name })),
+    onError: (error) =>
+      getErrorCode(error) === "animal_limit_reached"
+        ? showUpgradePrompt("animals")
+        : showErrorToast(error),
+  });
+  const deleteMutation = useMutation({
+    ...deleteAnimalMutation(),
+    onSuccess: () => {
+      goBack();
+      removeSnapshots((animalId) => animalId === id);
+      return syncAndShowToast(t("animals.actions.deleted", { name }));
+    },
+  });
+
+  function restoreAnimal(): void {
+    restoreMutation.mutate({ path });
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: t("animals.actions.deleteTitle", { name }),
+      message: t("animals.actions.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteMutation.mutate({ path });
+  }
+
+  const actions: (MenuAction | false)[] = [
+    !animal.isReadOnly && {
+      label: t("common.edit"),
+      icon: "pencil-outline",
+      onSelect: () => router.push(`/animals/${id}/edit`),
+    },
+    !animal.archived && {
+      label: t("animals.actions.createListing"),
+      icon: "tag-outline",
+      onSelect: () => router.push({ pathname: "/listings/new", params: { animalId: id } }),
+    },
+    acceptsRecords(animal) && {
+      label: t(isBrumating ? "animals.actions.endBrumation" : "animals.actions.startBrumation"),
+      icon: "snowflake",
+      onSelect: () => updateMutation.mutate({ path, body: { isBrumating: !isBrumating } }),
+    },
+    animal.archived && {
+      label: t("animals.actions.restore"),
+      icon: "archive-arrow-up-outline",
+      onSelect: restoreAnimal,
+    },
+    !animal.archived && {
+      label: t("animals.actions.archive"),
+      icon: "archive-outline",
+      onSelect: () => archiveMutation.mutate({ path }),
+    },
+    {
+      label: t("common.delete"),
+      icon: "trash-can-outline",
+      isDestructive: true,
+      onSelect: confirmDeletion,
+    },
+  ];
+
+  return {
+    showMenu: () =>
+      dialogs.showMenu({ title: name, actions: actions.filter((action) => action !== false) }),
+    restoreAnimal,
+  };
+}

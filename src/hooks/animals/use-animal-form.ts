@@ -1,0 +1,46 @@
+import { useRouter } from "expo-router";
+
+import { getErrorCode } from "@/api/errors";
+import { createAnimal, updateAnimal, type AnimalProfile } from "@/api/generated";
+import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
+import { useClientId } from "@/hooks/use-client-id";
+import { useForm, type Form } from "@/hooks/use-form";
+import { useGoBack } from "@/hooks/use-go-back";
+
+import {
+  animalSchema,
+  convertToFormValues,
+  convertToRequest,
+  type AnimalFormValues,
+} from "./animal-form-values";
+import { syncAnimals } from "./animal-sync";
+
+/** Edits `animal`, or creates an animal without it. */
+export function useAnimalForm(animal?: AnimalProfile): Form<AnimalFormValues> {
+  const router = useRouter();
+  const goBack = useGoBack();
+  const { getClientId } = useClientId();
+
+  async function saveNewAnimal(values: AnimalFormValues): Promise<void> {
+    const body = { ...convertToRequest(values), clientId: getClientId() };
+    const { data } = await createAnimal({ body }).catch((error: unknown) => {
+      if (getErrorCode(error) === "animal_limit_reached") showUpgradePrompt("animals");
+      throw error;
+    });
+    await syncAnimals();
+    router.replace(`/animals/${data.id}`);
+  }
+
+  async function saveChanges(animalId: string, values: AnimalFormValues): Promise<void> {
+    await updateAnimal({ path: { animal_id: animalId }, body: convertToRequest(values) });
+    await syncAnimals();
+    goBack();
+  }
+
+  return useForm({
+    initialValues: convertToFormValues(animal),
+    schema: animalSchema,
+    fieldAliases: { speciesId: "species", customSpeciesName: "species", photoIds: "photos" },
+    onSubmit: (values) => (animal ? saveChanges(animal.id, values) : saveNewAnimal(values)),
+  });
+}

@@ -1,0 +1,85 @@
+import { useValue } from "@legendapp/state/react";
+import { useRouter } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
+import { useAccount } from "@/hooks/use-account";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
+import { useServices } from "@/services/services-context";
+import { ANIMAL_SORT_ORDERS, animalSettings$, type AnimalSortOrder } from "@/state/animal-settings";
+import { getAnimalSpeciesName, listEnclosures, searchAnimals } from "@/utils/animal";
+import { sortByDueDate, type ScheduledAnimal } from "@/utils/feeding-schedule";
+import { compareStrings, sortByText } from "@/utils/text-search";
+
+const SEARCH_DELAY_MS = 120;
+
+/** `animals` are sorted by name, which therefore also breaks ties. */
+function sortAnimals(animals: ScheduledAnimal[], order: AnimalSortOrder): ScheduledAnimal[] {
+  switch (order) {
+    case "name":
+      return animals;
+    case "due":
+      return sortByDueDate(animals);
+    case "species":
+      return sortByText(animals, getAnimalSpeciesName);
+    case "newest":
+      return [...animals].sort((first, second) =>
+        compareStrings(second.createdAt, first.createdAt),
+      );
+  }
+}
+
+/** Searches, filters and sorts `animals`, which are the unarchived ones. */
+export function useAnimalList(animals: ScheduledAnimal[]) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { dialogs } = useServices();
+  const limit = useAccount().limits.animals;
+  const layout = useValue(animalSettings$.layout);
+  const sortOrder = useValue(animalSettings$.sortOrder);
+  // Null while the search field is hidden.
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const [selectedEnclosure, setEnclosure] = useState<string | null>(null);
+  const searchQuery = useDebouncedValue(searchText ?? "", SEARCH_DELAY_MS);
+
+  const enclosures = listEnclosures(animals);
+  const enclosure = enclosures.find((name) => name === selectedEnclosure) ?? null;
+  const filteredAnimals = animals.filter((animal) => !enclosure || animal.enclosure === enclosure);
+
+  function showSortMenu(): void {
+    dialogs.showMenu({
+      title: t("animals.list.sort"),
+      actions: ANIMAL_SORT_ORDERS.map((order) => ({
+        label: t(`animals.list.sortOrders.${order}`),
+        icon: order === sortOrder ? "radiobox-marked" : "radiobox-blank",
+        onSelect: () => animalSettings$.sortOrder.set(order),
+      })),
+    });
+  }
+
+  function addAnimal(): void {
+    if (limit !== null && animals.length >= limit) showUpgradePrompt("animals");
+    else router.push("/animals/new");
+  }
+
+  function resetFilters(): void {
+    setSearchText(null);
+    setEnclosure(null);
+  }
+
+  return {
+    visibleAnimals: sortAnimals(searchAnimals(filteredAnimals, searchQuery), sortOrder),
+    limit,
+    isGrid: layout === "grid",
+    toggleLayout: () => animalSettings$.layout.set(layout === "grid" ? "list" : "grid"),
+    searchText,
+    setSearchText,
+    enclosures,
+    enclosure,
+    setEnclosure,
+    resetFilters,
+    showSortMenu,
+    addAnimal,
+  };
+}
