@@ -57,6 +57,7 @@ def create_resources(settings: Settings) -> Resources:
 
 
 async def close_resources(resources: Resources) -> None:
+    await close_socket_server(resources.socket_server)
     await resources.engine.dispose()
     await resources.redis.aclose()
     resources.celery.close()
@@ -154,6 +155,15 @@ def create_socket_server(settings: Settings) -> socketio.AsyncServer:
         cors_allowed_origins="*",
         cors_credentials=False,
     )
+
+
+async def close_socket_server(server: socketio.AsyncServer) -> None:
+    await server.shutdown()
+    # `shutdown` leaves the manager's subscription task and its Redis connections running.
+    if server.manager_initialized:
+        server.manager.thread.cancel()
+    if server.manager.redis:
+        await server.manager.redis.aclose()
 
 
 async def get_resources(request: Request) -> Resources:
