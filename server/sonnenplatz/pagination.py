@@ -7,7 +7,7 @@ from uuid import UUID
 
 from fastapi import Depends, Query
 from pydantic import AwareDatetime, BaseModel
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Select, asc, desc, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -68,14 +68,15 @@ async def fetch_page(
     timestamp_column: InstrumentedAttribute[datetime],
     id_column: InstrumentedAttribute[UUID],
     page: PageRequest,
+    is_oldest_first: bool = False,
 ) -> tuple[Sequence[ItemT], str | None]:
-    """Return one page of the entities of `statement`, newest first, and the next cursor."""
+    """Return one page of `statement`, by default newest first, and the next cursor."""
     if page.cursor:
         cursor = decode_cursor(page.cursor, TimestampCursor)
-        statement = statement.where(
-            tuple_(timestamp_column, id_column) < (cursor.timestamp, cursor.id)
-        )
-    statement = statement.order_by(timestamp_column.desc(), id_column.desc())
+        key, last_key = tuple_(timestamp_column, id_column), (cursor.timestamp, cursor.id)
+        statement = statement.where(key > last_key if is_oldest_first else key < last_key)
+    direction = asc if is_oldest_first else desc
+    statement = statement.order_by(direction(timestamp_column), direction(id_column))
     rows = (await session.scalars(statement.limit(page.limit + 1))).all()
     if len(rows) <= page.limit:
         return rows, None

@@ -28,10 +28,13 @@ def limit_by_address(action: str, rate: str) -> params.Depends:
     """Build a dependency for a route without sign-in, keyed by the client's IP address."""
 
     async def check_address_limit(resources: ResourcesDependency, request: Request) -> None:
-        address = request.client.host if request.client else "unknown"
-        await check_rate_limit(resources, action=action, rate=rate, key=address)
+        await check_rate_limit(resources, action=action, rate=rate, key=get_client_address(request))
 
     return params.Depends(check_address_limit)
+
+
+def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
 
 
 async def check_rate_limit(resources: Resources, *, action: str, rate: str, key: str) -> None:
