@@ -9,7 +9,7 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 import { usePasswordResetForm } from "@/hooks/auth/use-password-reset-form";
 import { useGoBack } from "@/hooks/use-go-back";
 
-import { AuthIntro } from "./auth-intro";
+import { ScreenIntro } from "@/components/ui/screen-intro";
 
 export function PasswordResetScreen({ initialEmail }: { initialEmail: string }): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function PasswordResetScreen({ initialEmail }: { initialEmail: string }):
       submitLabel={t("auth.passwordReset.submit")}
       shouldConfirmDiscard={false}
     >
-      <AuthIntro
+      <ScreenIntro
         illustration="tortoise"
         title={t("auth.passwordReset.title")}
         message={t("auth.passwordReset.message")}

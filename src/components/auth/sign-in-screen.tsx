@@ -9,7 +9,7 @@ import { TextField } from "@/components/form/text-field";
 import { TextButton } from "@/components/ui/text-button";
 import { useSignInForm } from "@/hooks/auth/use-sign-in-form";
 
-import { AuthIntro } from "./auth-intro";
+import { ScreenIntro } from "@/components/ui/screen-intro";
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <FormScreen form={form} submitLabel={t("auth.signIn.submit")} shouldConfirmDiscard={false}>
-      <AuthIntro
+      <ScreenIntro
         illustration="agama"
         title={t("auth.signIn.title")}
         message={t("auth.signIn.message")}

@@ -6,10 +6,11 @@ import { EmailField } from "@/components/form/email-field";
 import { FormScreen } from "@/components/form/form-screen";
 import { PostcodeField } from "@/components/form/postcode-field";
 import { TextField } from "@/components/form/text-field";
+import { LegalLinks } from "@/components/legal/legal-links";
 import { useSignUpForm } from "@/hooks/auth/use-sign-up-form";
 import { MIN_PASSWORD_LENGTH } from "@/utils/validation";
 
-import { AuthIntro } from "./auth-intro";
+import { ScreenIntro } from "@/components/ui/screen-intro";
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +25,7 @@ export function SignUpScreen(): ReactElement {
       submitLabel={isFirstStep ? t("common.next") : t("auth.signUp.title")}
       shouldConfirmDiscard={false}
     >
-      <AuthIntro
+      <ScreenIntro
         illustration={isFirstStep ? "egg" : "chameleon"}
         title={t(`auth.signUp.${step}.title`)}
         message={t(`auth.signUp.${step}.message`)}
@@ -53,6 +54,7 @@ export function SignUpScreen(): ReactElement {
           />
           <PostcodeField hint={t("auth.signUp.postcodeHint")} />
           <CheckboxField name="consentAccepted" label={t("auth.signUp.consent")} />
+          <LegalLinks pages={["terms", "privacy"]} />
         </>
       )}
     </FormScreen>

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Illustration } from "@/components/illustrations/illustration";
+import { LegalLinks } from "@/components/legal/legal-links";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { ListGroup } from "@/components/ui/list-group";
@@ -25,7 +26,7 @@ export function WelcomeScreen(): ReactElement {
     <Screen>
       <ScrollContent gap={spacing.xl}>
         <View style={styles.brand}>
-          <Illustration name="mark" size={220} />
+          <Illustration name="mark" size={190} />
           <AppText role="heading" variant="pageTitle">
             {t("common.appName")}
           </AppText>
@@ -50,6 +51,7 @@ export function WelcomeScreen(): ReactElement {
             variant="secondary"
             onPress={() => router.push("/sign-in")}
           />
+          <LegalLinks pages={["imprint", "privacy", "terms"]} />
         </View>
       </ScrollContent>
     </Screen>

@@ -5,9 +5,9 @@ import { Illustration, type IllustrationName } from "@/components/illustrations/
 import { AppText } from "@/components/ui/app-text";
 import { spacing } from "@/constants/theme";
 
-type AuthIntroProps = { illustration: IllustrationName; title: string; message: string };
+type ScreenIntroProps = { illustration: IllustrationName; title: string; message: string };
 
-export function AuthIntro({ illustration, title, message }: AuthIntroProps): ReactElement {
+export function ScreenIntro({ illustration, title, message }: ScreenIntroProps): ReactElement {
   return (
     <View style={styles.intro}>
       <Illustration name={illustration} size={148} />
