@@ -33,6 +33,7 @@ export function useNotificationEvents(): void {
     const { id, payload } = notification;
     void invalidateNotifications();
     if (ACCOUNT_CHANGE_TYPES.includes(payload.type)) void invalidateOperations("getAccount");
+    if (payload.type === "verification_decision") void invalidateOperations("getOwnVerification");
     if (isPushEnabled && !isOnScreen(payload)) {
       const { title, body } = getNotificationContent(notification);
       void push.display({ id, title, body, payload });

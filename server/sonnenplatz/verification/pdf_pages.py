@@ -1,0 +1,41 @@
+"""Renders PDF pages as photos, which the app shows on both platforms without saving a file."""
+
+import anyio
+import pypdfium2
+from anyio import to_process
+
+from sonnenplatz.media.images import MAX_EDGE_PIXELS, encode_photo_sizes
+from sonnenplatz.media.models import MediaSize
+from sonnenplatz.media.storage import MediaFiles
+from sonnenplatz.verification.errors import PdfTooLongError, PdfUnreadableError
+
+MAX_PDF_PAGE_COUNT = 15
+RENDER_TIMEOUT_SECONDS = 45
+
+
+async def render_pdf_pages(content: bytes) -> list[MediaFiles]:
+    """Render in a subprocess, because PDFium is not thread-safe and a PDF can make it hang."""
+    try:
+        with anyio.fail_after(RENDER_TIMEOUT_SECONDS):
+            return await to_process.run_sync(rasterize_pdf, content, cancellable=True)
+    except (TimeoutError, anyio.BrokenWorkerProcess, pypdfium2.PdfiumError) as error:
+        raise PdfUnreadableError(
+            f"A PDF of documentIds cannot be rendered: {error!r}", field="documentIds"
+        ) from error
+
+
+def rasterize_pdf(content: bytes) -> list[MediaFiles]:
+    with pypdfium2.PdfDocument(content) as document:
+        # Without it, the values of a filled-in form are not drawn.
+        document.init_forms()
+        if len(document) > MAX_PDF_PAGE_COUNT:
+            raise PdfTooLongError(
+                f"A PDF has {len(document)} pages; the limit is {MAX_PDF_PAGE_COUNT}",
+                field="documentIds",
+            )
+        return [rasterize_page(page) for page in document]
+
+
+def rasterize_page(page: pypdfium2.PdfPage) -> MediaFiles:
+    scale = MAX_EDGE_PIXELS[MediaSize.LARGE] / max(page.get_size())
+    return encode_photo_sizes(page.render(scale=scale).to_pil())

@@ -1,0 +1,1 @@
+export { VerificationFormScreen as default } from "@/components/verification/verification-form-screen";

@@ -1,0 +1,72 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { getDocumentAsync } from "expo-document-picker";
+
+import { apiMock } from "@/testing/api-mock";
+import { renderApp } from "@/testing/render-app";
+
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("@/hooks/media/crop-photo", () => ({
+  convertToJpeg: async () => ({ uri: "file:///converted.jpg", mimeType: "image/jpeg" }),
+}));
+
+function mockOverview(latestRequest = null) {
+  apiMock
+    .onGet("/account/verification")
+    .reply(200, { latestRequest, maxDocumentCount: 2, maxPdfPageCount: 15 });
+}
+
+async function pickFiles(names, mimeType = "application/pdf") {
+  mockOverview();
+  const { services } = await renderApp("/account/verification/new", {
+    services: { createUploadPart: jest.fn().mockResolvedValue("content") },
+  });
+  getDocumentAsync.mockResolvedValue({
+    assets: names.map((name) => ({ uri: `file:///${name}`, name, mimeType })),
+  });
+  fireEvent.press(await screen.findByRole("button", { name: "Datei wählen" }));
+  await screen.findByText(names[0]);
+  return services;
+}
+
+test("a HEIC file is uploaded as a JPEG", async () => {
+  const { createUploadPart } = await pickFiles(["IMG_0412.HEIC"], "image/heic");
+
+  expect(createUploadPart).toHaveBeenCalledWith(
+    expect.objectContaining({ uri: "file:///converted.jpg", mimeType: "image/jpeg" }),
+  );
+});
+
+test("files past the server's limit are left out", async () => {
+  await pickFiles(["a.pdf", "b.pdf", "c.pdf"]);
+
+  expect(screen.getAllByText(/\.pdf$/)).toHaveLength(2);
+});
+
+test("a failed upload can be retried", async () => {
+  apiMock.onPost("/media").networkErrorOnce().onPost("/media").reply(201, { id: "media-1" });
+  await pickFiles(["a.pdf"]);
+
+  fireEvent.press(await screen.findByRole("button", { name: "Wiederholen" }));
+
+  expect(await screen.findByText("Hochgeladen")).toBeOnTheScreen();
+});
+
+test("a rejection shows the note and offers a new application", async () => {
+  mockOverview({
+    status: "rejected",
+    note: "Das Foto ist unscharf.",
+    evidenceKinds: ["permit"],
+    createdAt: "2027-01-04T10:00:00Z",
+  });
+
+  await renderApp("/account/verification");
+
+  expect(await screen.findByText("Das Foto ist unscharf.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Erneut beantragen" })).toBeOnTheScreen();
+});
+
+test("the queue is locked without the moderator role", async () => {
+  await renderApp("/moderation/verifications");
+
+  expect(screen.getByText("Nur für die Moderation")).toBeOnTheScreen();
+});
