@@ -34,6 +34,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       openPermissionSettings: jest.fn(),
       decodeImage: jest.fn().mockResolvedValue([]),
     },
+    setColorScheme: jest.fn(),
     sharing: {
       shareLink: jest.fn().mockResolvedValue(undefined),
       shareFile: jest.fn().mockResolvedValue(undefined),

@@ -28,6 +28,7 @@ export function createPreviewServices(): Services {
     outboxFiles: previewOutboxFiles,
     push: createPreviewPushService(),
     qrScanner: previewQrScanner,
+    setColorScheme: () => undefined,
     sharing: previewSharing,
     sheetPresenter: previewSheetPresenter,
     tokenStorage: {

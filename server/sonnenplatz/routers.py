@@ -10,6 +10,7 @@ from sonnenplatz.expos.router import router as expos_router
 from sonnenplatz.favorites.router import router as favorites_router
 from sonnenplatz.geo.router import router as geo_router
 from sonnenplatz.health import router as health_router
+from sonnenplatz.legal.pages import router as legal_pages_router
 from sonnenplatz.listings.router import router as listings_router
 from sonnenplatz.map.router import router as map_router
 from sonnenplatz.media.router import router as media_router
@@ -24,6 +25,8 @@ from sonnenplatz.sellers.router import router as sellers_router
 from sonnenplatz.sharing.app_links import router as sharing_app_links_router
 from sonnenplatz.sharing.pages import router as sharing_pages_router
 from sonnenplatz.species.router import router as species_router
+from sonnenplatz.verification.review_router import router as verification_review_router
+from sonnenplatz.verification.router import router as verification_router
 
 ROUTERS = [
     accounts_pages_router,
@@ -38,6 +41,7 @@ ROUTERS = [
     favorites_router,
     geo_router,
     health_router,
+    legal_pages_router,
     listings_router,
     map_router,
     media_router,
@@ -52,4 +56,6 @@ ROUTERS = [
     sharing_app_links_router,
     sharing_pages_router,
     species_router,
+    verification_review_router,
+    verification_router,
 ]

@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import type { ColorSchemeName } from "react-native";
 
 import type { BillingService } from "./billing";
 import type { CrashReporter } from "./crash-reporter";
@@ -24,6 +25,8 @@ export interface Services {
   outboxFiles: OutboxFiles;
   push: PushService;
   qrScanner: QrScanner;
+  /** Applies to native views, such as alerts, sheets and the keyboard. */
+  setColorScheme: (colorScheme: ColorSchemeName) => void;
   sharing: Sharing;
   sheetPresenter: SheetPresenter;
   tokenStorage: TokenStorage;

@@ -10,6 +10,7 @@ from dev.seed.pedigrees import seed_pedigrees
 from dev.seed.ratings import seed_ratings
 from dev.seed.records import seed_records
 from dev.seed.saved_searches import seed_saved_searches
+from dev.seed.verification import seed_verification
 
 # Each function may use the rows of those before it.
 SEED_FUNCTIONS = [
@@ -23,6 +24,7 @@ SEED_FUNCTIONS = [
     seed_favorites,
     seed_saved_searches,
     seed_expos,
+    seed_verification,
     seed_records,
 ]
 

@@ -1,64 +1,140 @@
-import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { router, type Href } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { signOut } from "@/api/authentication";
 import { invalidateOperations } from "@/api/query-client";
-import { Avatar } from "@/components/ui/avatar";
+import { LegalRow } from "@/components/legal/legal-row";
 import { ListGroup } from "@/components/ui/list-group";
-import { ListRow } from "@/components/ui/list-row";
+import { ListRow, type ListRowProps } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { TierBadge } from "@/components/ui/tier-badge";
-import { useAccount } from "@/hooks/use-account";
-import { useServices } from "@/services/services-context";
+import { Section } from "@/components/ui/section";
+import { useFreshAccount } from "@/hooks/account/use-fresh-account";
 
 import { EmailConfirmationNotice } from "./email-confirmation-notice";
+import { ProfileHeader } from "./profile-header";
+import { SignOutRow } from "./sign-out-row";
 
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
-  const account = useAccount();
-
-  async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
-      title: t("auth.signOut.title"),
-      message: t("auth.signOut.message"),
-      confirmLabel: t("auth.signOut.action"),
-    });
-    if (isConfirmed) signOut();
-  }
+  const account = useFreshAccount();
 
   return (
     <Screen>
       <ScreenHeader title={t("account.title")} />
       <ScrollContent onRefresh={() => invalidateOperations("getAccount")}>
-        <ListGroup>
-          <ListRow
-            leading={<Avatar name={account.displayName} size={56} />}
-            title={account.displayName}
-            subtitle={account.email}
-            trailing={<TierBadge tier={account.tier} />}
-          />
-        </ListGroup>
+        <ProfileHeader />
         <EmailConfirmationNotice />
-        <ListGroup>
-          <ListRow
+        {account.role === "moderator" && (
+          <LinkSection caption={t("account.sections.moderation")}>
+            <LinkRow
+              icon="clipboard-check-outline"
+              title={t("verification.queue.title")}
+              href="/moderation/verifications"
+            />
+            <LinkRow
+              icon="calendar-star"
+              title={t("expos.manage.title")}
+              href="/moderation/expos"
+            />
+          </LinkSection>
+        )}
+        <LinkSection caption={t("account.sections.market")}>
+          <LinkRow
             icon="tag-multiple-outline"
             title={t("myListings.title")}
-            onPress={() => router.push("/account/listings")}
+            href="/account/listings"
           />
-        </ListGroup>
+          <LinkRow icon="heart-outline" title={t("favorites.title")} href="/account/favorites" />
+          <LinkRow icon="magnify" title={t("savedSearches.title")} href="/account/saved-searches" />
+          <LinkRow
+            icon="shopping-outline"
+            title={t("account.links.purchases")}
+            href="/account/purchases"
+          />
+        </LinkSection>
+        <LinkSection caption={t("account.sections.membership")}>
+          <LinkRow
+            icon="white-balance-sunny"
+            title={t("account.links.subscription")}
+            value={t(`account.tiers.${account.tier}`)}
+            href="/account/subscription"
+          />
+          <LinkRow
+            icon="check-decagram-outline"
+            title={t("verification.title")}
+            value={account.verified ? t("verification.statuses.approved") : null}
+            href="/account/verification"
+          />
+        </LinkSection>
+        <LinkSection caption={t("account.sections.settings")}>
+          <LinkRow
+            icon="bell-outline"
+            title={t("account.links.notifications")}
+            href="/account/notification-settings"
+          />
+          <LinkRow
+            icon="theme-light-dark"
+            title={t("account.display.title")}
+            href="/account/display"
+          />
+        </LinkSection>
+        <LinkSection caption={t("account.sections.security")}>
+          <LinkRow
+            icon="email-outline"
+            title={t("account.email.title")}
+            subtitle={
+              account.pendingEmail
+                ? t("account.email.pendingRow", { email: account.pendingEmail })
+                : account.email
+            }
+            href="/account/email"
+          />
+          <LinkRow
+            icon="lock-outline"
+            title={t("account.password.title")}
+            href="/account/password"
+          />
+          <LinkRow
+            icon="account-cancel-outline"
+            title={t("blocks.title")}
+            href="/account/blocked-users"
+          />
+        </LinkSection>
+        <LinkSection caption={t("account.sections.legal")}>
+          <LinkRow
+            icon="information-outline"
+            title={t("account.about.title")}
+            href="/account/about"
+          />
+          <LegalRow page="terms" />
+          <LegalRow page="privacy" />
+          <LegalRow page="ranking" />
+          <LegalRow page="imprint" />
+        </LinkSection>
         <ListGroup>
-          <ListRow
-            icon="logout"
-            title={t("auth.signOut.action")}
-            isDestructive
-            onPress={confirmSignOut}
-          />
+          <SignOutRow />
         </ListGroup>
       </ScrollContent>
     </Screen>
   );
+}
+
+function LinkSection({
+  caption,
+  children,
+}: {
+  caption: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Section caption={caption}>
+      <ListGroup>{children}</ListGroup>
+    </Section>
+  );
+}
+
+function LinkRow({ href, ...rowProps }: ListRowProps & { href: Href }): ReactElement {
+  return <ListRow {...rowProps} titleVariant="bodyStrong" onPress={() => router.push(href)} />;
 }

@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { Screen } from "@/components/ui/screen";
+import { useLanguageSync } from "@/hooks/account/use-language-sync";
 import { AccountContext } from "@/hooks/use-account";
 import { session$ } from "@/state/session";
 
@@ -22,6 +23,7 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactEle
     enabled: isSignedIn,
     meta: ALWAYS_PERSISTED,
   });
+  useLanguageSync(accountQuery.data);
 
   if (accountQuery.data) {
     return <AccountContext value={accountQuery.data}>{children}</AccountContext>;

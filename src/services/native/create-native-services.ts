@@ -1,3 +1,5 @@
+import { Appearance } from "react-native";
+
 import type { Services } from "../services";
 import { NativeDatePicker } from "./native-date-picker";
 import { nativeDialogs } from "./native-dialogs";
@@ -23,6 +25,7 @@ export function createNativeServices(apiUrl: string): Services {
     outboxFiles: nativeOutboxFiles,
     push: createNotifeePushService(),
     qrScanner: nativeQrScanner,
+    setColorScheme: Appearance.setColorScheme,
     sharing: nativeSharing,
     sheetPresenter: nativeSheetPresenter,
     tokenStorage: secureTokenStorage,

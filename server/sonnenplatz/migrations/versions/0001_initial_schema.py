@@ -822,6 +822,63 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "source", name=op.f("uq_subscriptions_user_id_source")),
     )
     op.create_table(
+        "verification_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("evidence_kinds", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("document_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("page_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "withdrawn",
+                name="verificationstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'pending') = (cardinality(document_ids) > 0)",
+            name=op.f("ck_verification_requests_documents_while_pending"),
+        ),
+        sa.CheckConstraint(
+            "(status = 'pending') = (decided_at IS NULL)",
+            name=op.f("ck_verification_requests_decided_has_time"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_verification_requests_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_verification_requests")),
+        sa.UniqueConstraint(
+            "user_id", "client_id", name=op.f("uq_verification_requests_user_id_client_id")
+        ),
+    )
+    op.create_index(
+        "ix_verification_requests_current",
+        "verification_requests",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('pending', 'approved')"),
+    )
+    op.create_index(
+        op.f("ix_verification_requests_status_created_at_id"),
+        "verification_requests",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "event_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),

@@ -8,6 +8,7 @@ import common from "./common.json";
 import expos from "./expos.json";
 import favorites from "./favorites.json";
 import form from "./form.json";
+import legal from "./legal.json";
 import listingEditor from "./listing-editor.json";
 import listings from "./listings.json";
 import map from "./map.json";
@@ -25,6 +26,7 @@ import scanner from "./scanner.json";
 import sellers from "./sellers.json";
 import species from "./species.json";
 import ui from "./ui.json";
+import verification from "./verification.json";
 
 export const en = {
   account,
@@ -37,6 +39,7 @@ export const en = {
   expos,
   favorites,
   form,
+  legal,
   listingEditor,
   listings,
   map,
@@ -54,6 +57,7 @@ export const en = {
   sellers,
   species,
   ui,
+  verification,
   errors: {
     ...account.errors,
     ...animals.errors,
@@ -64,6 +68,7 @@ export const en = {
     ...common.errors,
     ...expos.errors,
     ...favorites.errors,
+    ...legal.errors,
     ...listingEditor.errors,
     ...listings.errors,
     ...map.errors,
@@ -79,5 +84,6 @@ export const en = {
     ...scanner.errors,
     ...sellers.errors,
     ...species.errors,
+    ...verification.errors,
   },
 };
