@@ -1,0 +1,69 @@
+import { getComposer, getMessage, sendMessage } from "./support/chat";
+import { expect, test } from "./support/fixtures";
+import { publishListing } from "./support/listings";
+import { pickAndCropPhoto } from "./support/photos";
+import { registerUser } from "./support/users";
+
+test("a quick inquiry reaches the seller within 2 seconds, and its push opens the chat", async ({ openApp }) => {
+  const [buyer, seller] = await Promise.all([registerUser(), registerUser()]);
+  const listing = await publishListing(seller);
+  const sellerPage = await openApp(seller, "/chats");
+  const buyerPage = await openApp(buyer, `/listings/${listing.id}`);
+  await expect(sellerPage.getByText("Noch keine Chats")).toBeVisible();
+
+  await buyerPage.getByRole("button", { name: "Noch verfügbar?" }).click();
+
+  const thread = sellerPage.getByRole("button", { name: /Noch verfügbar\?.*1 ungelesen/ });
+  await expect(thread).toBeVisible({ timeout: 2_000 });
+  await sellerPage.getByTestId("push-banner").click();
+  await expect(getMessage(sellerPage, `${buyer.user.displayName}: Noch verfügbar?`)).toBeVisible();
+  await expect(getMessage(buyerPage, /Noch verfügbar\?.*gelesen/)).toBeVisible();
+});
+
+test("a block hides the seller's listings and stops their messages", async ({ openApp }) => {
+  const [buyer, seller] = await Promise.all([registerUser(), registerUser()]);
+  const listing = await publishListing(seller);
+  const sellerPage = await openApp(seller, "/chats");
+  const buyerPage = await openApp(buyer);
+  await buyerPage.getByPlaceholder("Art, Morph oder Zubehör").fill(listing.title);
+  await buyerPage.getByText(listing.title, { exact: true }).click();
+  await buyerPage.getByRole("button", { name: "Nachricht schreiben" }).click();
+  await sendMessage(buyerPage, "Frisst sie Frostfutter?");
+  await sellerPage.getByRole("button", { name: /Frostfutter.*1 ungelesen/ }).click();
+  await sendMessage(sellerPage, "Nur gegen Vorkasse.");
+  await expect(buyerPage.getByText("Vorsicht bei Vorkasse")).toBeVisible();
+
+  await buyerPage.getByRole("button", { name: "Weitere Aktionen" }).click();
+  await buyerPage.getByRole("button", { name: "Blockieren", exact: true }).click();
+  await expect(buyerPage.getByText(`${seller.user.displayName} blockieren?`)).toBeVisible();
+  await buyerPage.getByRole("button", { name: "Blockieren", exact: true }).click();
+
+  await expect(getComposer(sellerPage)).not.toBeEditable();
+  await buyerPage.getByRole("button", { name: "Zurück", exact: true }).click();
+  await expect(getComposer(buyerPage)).toBeHidden();
+  await buyerPage.goBack();
+  await expect(buyerPage.getByText("Keine Anzeigen gefunden")).toBeVisible();
+});
+
+test("messages written offline survive a restart and arrive once, in order", async ({ openApp }) => {
+  const [buyer, seller] = await Promise.all([registerUser(), registerUser()]);
+  const listing = await publishListing(seller);
+  const sellerPage = await openApp(seller, "/chats");
+  const buyerPage = await openApp(buyer, `/listings/${listing.id}`);
+  const inquiryChip = buyerPage.getByRole("button", { name: "Noch verfügbar?" });
+  await expect(inquiryChip).toBeVisible();
+
+  await buyerPage.context().setOffline(true);
+  await inquiryChip.click();
+  await pickAndCropPhoto(buyerPage, "Foto senden");
+  await expect(getMessage(buyerPage, "Du: Foto")).toBeVisible();
+  await sendMessage(buyerPage, "Das ist mein Terrarium.");
+  await expect(getMessage(buyerPage, "wird gesendet")).toHaveCount(3);
+  await buyerPage.goto("about:blank");
+  await buyerPage.context().setOffline(false);
+  await buyerPage.goto("/");
+
+  await sellerPage.getByRole("button", { name: /Terrarium.*3 ungelesen/ }).click();
+  const newestFirst = [/Das ist mein Terrarium\./, /^\d\d:\d\d$/, /Noch verfügbar\?/];
+  await expect(getMessage(sellerPage, buyer.user.displayName)).toHaveText(newestFirst);
+});
