@@ -4,7 +4,9 @@ import { publishListing } from "./support/listings";
 import { pickAndCropPhoto } from "./support/photos";
 import { registerUser } from "./support/users";
 
-test("a quick inquiry reaches the seller within 2 seconds, and its push opens the chat", async ({ openApp }) => {
+test("a quick inquiry reaches the seller within 2 seconds, and its push opens the chat", async ({
+  openApp,
+}) => {
   const [buyer, seller] = await Promise.all([registerUser(), registerUser()]);
   const listing = await publishListing(seller);
   const sellerPage = await openApp(seller, "/chats");
@@ -45,7 +47,9 @@ test("a block hides the seller's listings and stops their messages", async ({ op
   await expect(buyerPage.getByText("Keine Anzeigen gefunden")).toBeVisible();
 });
 
-test("messages written offline survive a restart and arrive once, in order", async ({ openApp }) => {
+test("messages written offline survive a restart and arrive once, in order", async ({
+  openApp,
+}) => {
   const [buyer, seller] = await Promise.all([registerUser(), registerUser()]);
   const listing = await publishListing(seller);
   const sellerPage = await openApp(seller, "/chats");

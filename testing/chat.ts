@@ -17,15 +17,25 @@ export async function runAndSettle(action: () => unknown) {
 }
 
 export function mockMessages(items: ChatMessage[]) {
-  apiMock.onGet(`/conversations/${CONVERSATION_ID}/messages`).reply(200, { items, nextCursor: null });
+  apiMock
+    .onGet(`/conversations/${CONVERSATION_ID}/messages`)
+    .reply(200, { items, nextCursor: null });
 }
 
 /** Makes the server acknowledge the next message under `sequence`. */
 export function mockAcknowledgement(sequence: number) {
-  socketMock.emitWithAck.mockImplementationOnce(async (_name, { clientId, text }: SendMessageRequest) => {
-    const message = createMessage({ sequence, clientId, text, senderId: createAccount().id, readAt: null });
-    return { data: { message, conversation: createConversation({ lastMessage: message }) } };
-  });
+  socketMock.emitWithAck.mockImplementationOnce(
+    async (_name, { clientId, text }: SendMessageRequest) => {
+      const message = createMessage({
+        sequence,
+        clientId,
+        text,
+        senderId: createAccount().id,
+        readAt: null,
+      });
+      return { data: { message, conversation: createConversation({ lastMessage: message }) } };
+    },
+  );
 }
 
 /** Renders the app in a conversation with one message and a connected socket. */

@@ -30,7 +30,13 @@ export function createConversation(overrides: Partial<ChatConversation> = {}): C
   return {
     id: CONVERSATION_ID,
     buyerId: createAccount().id,
-    listing: { ...createListingCard(), status: "active", isDeleted: false, isViewable: true, actions: [] },
+    listing: {
+      ...createListingCard(),
+      status: "active",
+      isDeleted: false,
+      isViewable: true,
+      actions: [],
+    },
     partner: createUserSummary({ id: PARTNER_ID, displayName: "Rheinland Regius" }),
     isPartnerOnVacation: false,
     restriction: null,

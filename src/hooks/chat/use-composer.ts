@@ -8,8 +8,8 @@ import { useServices } from "@/services/services-context";
 import { readDraft, writeDraft } from "@/state/message-drafts";
 import { showToast } from "@/state/toast";
 
-import { enqueueMessage } from "./message-write";
 import { getThreadKey, type Thread } from "./thread";
+import { useSendMessage } from "./use-send-message";
 import { useTypingSignal } from "./use-typing";
 
 const MAX_MESSAGE_LENGTH = 5000;
@@ -30,6 +30,7 @@ export function useComposer(thread: Thread): Composer {
   const { id: userId } = useAccount();
   const { outboxFiles, crashReporter } = useServices();
   const { pickPhotos } = usePhotoPicker();
+  const sendMessage = useSendMessage(thread);
   const signalTyping = useTypingSignal(thread.id);
   const threadKey = getThreadKey(thread);
   const [text, setText] = useState(() => readDraft(userId, threadKey));
@@ -49,7 +50,7 @@ export function useComposer(thread: Thread): Composer {
     // Unlike `text`, the stored draft is already empty when a second tap precedes the render.
     const draft = readDraft(userId, threadKey).trim();
     if (!draft) return;
-    enqueueMessage(thread, draft);
+    sendMessage(draft);
     saveText("");
   }
 
@@ -58,7 +59,7 @@ export function useComposer(thread: Thread): Composer {
     for (const photo of photos) {
       const fileName = `${randomUUID()}.jpg`;
       await outboxFiles.saveFile(fileName, photo.uri);
-      enqueueMessage(thread, "", fileName);
+      sendMessage("", fileName);
     }
   }
 

@@ -7,7 +7,11 @@ import { createAccount } from "@/testing/factories/account";
 import { CONVERSATION_ID, createMessage, PARTNER_ID } from "@/testing/factories/chat";
 import { socketMock } from "@/testing/socket-mock";
 
-const [first, second, third] = [createMessage(), createMessage({ sequence: 2 }), createMessage({ sequence: 3 })];
+const [first, second, third] = [
+  createMessage(),
+  createMessage({ sequence: 2 }),
+  createMessage({ sequence: 3 }),
+];
 
 async function emitToApp(eventName: string, payload: unknown) {
   await runAndSettle(() => socketMock.emitToApp(eventName, payload));
@@ -59,7 +63,10 @@ it("reports a message on the open screen as read", async () => {
 
   await emitToApp("message:new", { message: { ...second, readAt: null } });
 
-  expect(socketMock.emitWithAck).toHaveBeenCalledWith("read", { conversationId: CONVERSATION_ID, sequence: 2 });
+  expect(socketMock.emitWithAck).toHaveBeenCalledWith("read", {
+    conversationId: CONVERSATION_ID,
+    sequence: 2,
+  });
 });
 
 it("leaves a message unread while another screen covers the conversation", async () => {
@@ -72,9 +79,16 @@ it("leaves a message unread while another screen covers the conversation", async
 });
 
 it("marks an own message when the partner has read it", async () => {
-  await renderConversation({ lastMessage: createMessage({ senderId: createAccount().id, readAt: null }) });
+  await renderConversation({
+    lastMessage: createMessage({ senderId: createAccount().id, readAt: null }),
+  });
 
-  await emitToApp("read", { conversationId: CONVERSATION_ID, sequence: 1, readerId: PARTNER_ID, readAt: first.readAt });
+  await emitToApp("read", {
+    conversationId: CONVERSATION_ID,
+    sequence: 1,
+    readerId: PARTNER_ID,
+    readAt: first.readAt,
+  });
 
   expect(screen.getByLabelText("Du: Nachricht 1, 14:00, gelesen")).toBeOnTheScreen();
 });

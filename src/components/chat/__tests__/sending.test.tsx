@@ -2,7 +2,13 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { flushOutbox } from "@/state/outbox";
 import { apiMock } from "@/testing/api-mock";
-import { mockAcknowledgement, mockMessages, renderConversation, runAndSettle, sendText } from "@/testing/chat";
+import {
+  mockAcknowledgement,
+  mockMessages,
+  renderConversation,
+  runAndSettle,
+  sendText,
+} from "@/testing/chat";
 import { createAccount } from "@/testing/factories/account";
 import { createMessage } from "@/testing/factories/chat";
 import { createListingDetail } from "@/testing/factories/listings";
@@ -115,12 +121,14 @@ it("restores a typed draft", async () => {
   expect(screen.getByLabelText("Nachricht")).toHaveDisplayValue("Ich könnte am");
 });
 
-it.each(["blocked_by_viewer", "blocked_by_partner", "partner_deleted", "partner_suspended"] as const)(
-  "disables the composer for the restriction %s",
-  async (restriction) => {
-    await renderConversation({ restriction });
+it.each([
+  "blocked_by_viewer",
+  "blocked_by_partner",
+  "partner_deleted",
+  "partner_suspended",
+] as const)("disables the composer for the restriction %s", async (restriction) => {
+  await renderConversation({ restriction });
 
-    expect(screen.getByLabelText("Nachricht")).toBeDisabled();
-    expect(screen.getByRole("button", { name: "Foto senden" })).toBeDisabled();
-  },
-);
+  expect(screen.getByLabelText("Nachricht")).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Foto senden" })).toBeDisabled();
+});

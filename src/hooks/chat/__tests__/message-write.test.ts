@@ -28,7 +28,10 @@ it("sends offline messages in order after a restart", async () => {
   startTestOutbox([messageWrite]);
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(socketMock.emitWithAck.mock.calls.map(([, { text }]) => text)).toEqual(["Erste", "Zweite"]);
+  expect(socketMock.emitWithAck.mock.calls.map(([, { text }]) => text)).toEqual([
+    "Erste",
+    "Zweite",
+  ]);
 });
 
 it("keeps an uploaded image's file until its message is acknowledged", async () => {
