@@ -112,7 +112,7 @@ class Listing(Entity):
         ),
         Index(None, "seller_id", "created_at", "id"),
         Index(None, "seller_id", "status", "created_at", "id"),
-        Index(None, "buyer_id", postgresql_where=text("buyer_id IS NOT NULL")),
+        Index(None, "buyer_id", "sold_at", "id", postgresql_where=text("buyer_id IS NOT NULL")),
         Index(None, "animal_id", postgresql_where=text("animal_id IS NOT NULL")),
         Index(None, "source_animal_id", postgresql_where=text("source_animal_id IS NOT NULL")),
         Index(
