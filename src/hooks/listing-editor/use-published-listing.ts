@@ -1,8 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 import { useRouter } from "expo-router";
+import { useEffect } from "react";
 
 import { getListingOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { useListingActions } from "@/hooks/my-listings/use-listing-actions";
+import { usePushPermissionPrompt } from "@/hooks/notifications/use-push-permission-prompt";
 
 /** Each exit replaces the route, so that listing a whole clutch leaves no screens in the history. */
 export function usePublishedListing(listingId: string) {
@@ -11,6 +13,11 @@ export function usePublishedListing(listingId: string) {
   const actions = useListingActions({
     onCopied: (id) => router.replace({ pathname: "/listings/[id]/edit", params: { id } }),
   });
+
+  const promptForPush = usePushPermissionPrompt();
+  useEffect(() => {
+    void promptForPush("listing");
+  }, [promptForPush]);
 
   return {
     query,
