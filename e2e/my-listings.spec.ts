@@ -36,7 +36,7 @@ test("a Plus account's third boost disables the button until the 1st", async ({ 
   for (let boostCount = 0; boostCount < 2; boostCount += 1) {
     await boostListing({ client, path: { listing_id: (await publishListing(seller)).id } });
   }
-  await publishListing(seller);
+  await Promise.all([publishListing(seller), publishListing(seller)]);
   const page = await openApp(seller, "/account/listings");
 
   await page.getByRole("button", { name: "Boosten" }).first().click();
