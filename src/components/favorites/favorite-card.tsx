@@ -14,7 +14,7 @@ export function FavoriteCard({ listing }: { listing: ListingPreview }) {
   const { t } = useTranslation();
   const { id, availability } = listing;
   const isAvailable = availability === "available";
-  const openListing = () => router.push({ pathname: "/listings/[id]", params: { id } });
+  const openListing = () => router.navigate({ pathname: "/listings/[id]", params: { id } });
 
   return (
     <Panel isPadded={false} style={styles.card}>

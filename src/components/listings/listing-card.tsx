@@ -41,7 +41,7 @@ export function ListingCard({ listing }: { listing: ListingCardData }) {
       <Panel
         aria-label={labelParts.filter(Boolean).join(", ")}
         isPadded={false}
-        onPress={() => router.push({ pathname: "/listings/[id]", params: { id: listing.id } })}
+        onPress={() => router.navigate({ pathname: "/listings/[id]", params: { id: listing.id } })}
         style={styles.card}
       >
         <Photo

@@ -13,7 +13,7 @@ export function SellerCard({ seller }: { seller: UserSummary }) {
   return (
     <Panel
       isPadded={false}
-      onPress={() => router.push({ pathname: "/users/[id]", params: { id: seller.id } })}
+      onPress={() => router.navigate({ pathname: "/users/[id]", params: { id: seller.id } })}
       style={styles.card}
     >
       <UserAvatar user={seller} />

@@ -14,10 +14,11 @@ import { getUserName } from "@/utils/user-name";
 export function PurchaseCard({ purchase }: { purchase: Purchase }) {
   const { t } = useTranslation();
   const { listing, seller } = purchase;
-  const openListing = () => router.push({ pathname: "/listings/[id]", params: { id: listing.id } });
-  const openSeller = () => router.push({ pathname: "/users/[id]", params: { id: seller.id } });
+  const openListing = () =>
+    router.navigate({ pathname: "/listings/[id]", params: { id: listing.id } });
+  const openSeller = () => router.navigate({ pathname: "/users/[id]", params: { id: seller.id } });
   const openRatingSheet = () =>
-    router.push({ pathname: "/sheets/rate-purchase", params: { listingId: listing.id } });
+    router.navigate({ pathname: "/sheets/rate-purchase", params: { listingId: listing.id } });
 
   return (
     <ListGroup>

@@ -12,7 +12,12 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 
 export function PurchasesScreen() {
   const { t } = useTranslation();
-  const query = useInfiniteQuery({ ...listPurchasesInfiniteOptions(), ...cursorPagination });
+  // Sellers add purchases at any time, so a cached list is never current.
+  const query = useInfiniteQuery({
+    ...listPurchasesInfiniteOptions(),
+    ...cursorPagination,
+    staleTime: 0,
+  });
 
   return (
     <Screen>

@@ -1101,9 +1101,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("animal_id IS NOT NULL"),
     )
     op.create_index(
-        op.f("ix_listings_buyer_id"),
+        op.f("ix_listings_buyer_id_sold_at_id"),
         "listings",
-        ["buyer_id"],
+        ["buyer_id", "sold_at", "id"],
         unique=False,
         postgresql_where=sa.text("buyer_id IS NOT NULL"),
     )

@@ -89,8 +89,13 @@ main {
   white-space: pre-line;
 }
 
-.button {
+.action-bar {
   position: sticky;
-  bottom: 16px;
+  bottom: 0;
+  padding-block: 12px 16px;
+  background: var(--background);
+}
+
+.action-bar .button {
   margin-top: 0;
 }

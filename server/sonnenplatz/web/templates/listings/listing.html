@@ -86,5 +86,7 @@
   {% endif %}
 </section>
 
-<a class="button" href="sonnenplatz://share/listing/{{ listing.id }}">In der App öffnen <span lang="en">Open in the app</span></a>
+<div class="action-bar">
+  <a class="button" href="sonnenplatz://share/listing/{{ listing.id }}">In der App öffnen <span lang="en">Open in the app</span></a>
+</div>
 {% endblock %}
