@@ -2,7 +2,7 @@ from datetime import timedelta
 from io import BytesIO
 from uuid import uuid4
 
-from reportlab.lib.pagesizes import A5
+from reportlab.lib.pagesizes import A6
 from reportlab.lib.styles import getSampleStyleSheet
 from reportlab.platypus import Paragraph, SimpleDocTemplate
 
@@ -61,7 +61,7 @@ async def create_pending_request(context: SeedContext) -> None:
 def build_document(title: str, text: str) -> bytes:
     styles = getSampleStyleSheet()
     output = BytesIO()
-    SimpleDocTemplate(output, pagesize=A5).build(
+    SimpleDocTemplate(output, pagesize=A6, leftMargin=24, rightMargin=24).build(
         [
             Paragraph(title, styles["Title"]),
             Paragraph(text, styles["BodyText"]),

@@ -75,7 +75,7 @@ export function AccountScreen(): ReactElement {
             href="/account/notification-settings"
           />
           <LinkRow
-            icon="theme-light-dark"
+            icon="translate"
             title={t("account.display.title")}
             href="/account/display"
           />
