@@ -1,3 +1,4 @@
+from sonnenplatz.channels.product_data import load_channels
 from sonnenplatz.config import Settings
 from sonnenplatz.database import open_transaction
 from sonnenplatz.discovery import import_domain_modules
@@ -12,3 +13,4 @@ async def load_product_data(settings: Settings) -> None:
     async with open_resources(settings) as resources, open_transaction(resources) as session:
         await load_postcodes(session)
         await load_species(session)
+        await load_channels(session)

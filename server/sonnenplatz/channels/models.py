@@ -8,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from sonnenplatz.database import Entity
 from sonnenplatz.text_search import build_search_text
 
+# The channel list is one response without paging, so the table has a size limit.
+MAX_CHANNEL_COUNT = 300
+
 
 class ChannelGroup(StrEnum):
     """The members are in display order."""

@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, Uuid
@@ -11,6 +12,12 @@ from sonnenplatz.channels.models import Channel
 from sonnenplatz.database import Base, Entity
 
 MAX_POST_PHOTO_COUNT = 4
+
+
+class PostStatus(StrEnum):
+    PUBLISHED = "published"
+    DELETED = "deleted"
+    REMOVED = "removed"
 
 
 class Post(Entity):
@@ -63,6 +70,12 @@ class Post(Entity):
 
     author: Mapped[User] = relationship(lazy="raise")
     channel: Mapped[Channel] = relationship(lazy="raise")
+
+    @property
+    def status(self) -> PostStatus:
+        if self.deleted_at is not None or self.author.is_deleted:
+            return PostStatus.DELETED
+        return PostStatus.PUBLISHED if self.removed_at is None else PostStatus.REMOVED
 
 
 class ChannelFollow(Base):

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.channels.models import Channel
-from sonnenplatz.clock import get_current_time
+from sonnenplatz.clock import convert_to_berlin_date, get_current_time
 from sonnenplatz.database import Entity
 
 
@@ -40,6 +40,11 @@ class PhotoEvent(Entity):
     decided_at: Mapped[datetime | None]
 
     channel: Mapped[Channel] = relationship(lazy="raise")
+
+    @property
+    def last_day(self) -> date:
+        """The Berlin date of the last instant before `ends_at`."""
+        return convert_to_berlin_date(self.ends_at - timedelta.resolution)
 
     @property
     def status(self) -> PhotoEventStatus:

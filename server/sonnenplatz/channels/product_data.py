@@ -1,0 +1,44 @@
+import csv
+from pathlib import Path
+from uuid import UUID, uuid5
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sonnenplatz.channels.models import Channel
+from sonnenplatz.channels.schemas import ChannelAttributes
+from sonnenplatz.channels.service import get_next_sort, lock_all_channels
+
+CHANNELS_FILE = Path(__file__).with_name("channels.csv")
+CHANNEL_ID_NAMESPACE = UUID("6f0f5c0e-7a53-4c0b-9d55-3c1f0b8a2e41")
+
+
+def derive_channel_id(key: str) -> UUID:
+    """Return the id of the bundled channel whose `key` column is `key`."""
+    return uuid5(CHANNEL_ID_NAMESPACE, key)
+
+
+async def load_channels(session: AsyncSession) -> None:
+    """Insert or update the bundled channels. Moderators' edits, order and archiving are kept."""
+    channels_by_id = {channel.id: channel for channel in await lock_all_channels(session)}
+    ids_by_name = {channel.german_name: channel.id for channel in channels_by_id.values()}
+    for channel_id, attributes in read_bundled_channels().items():
+        is_name_taken = ids_by_name.get(attributes.german_name, channel_id) != channel_id
+        if is_name_taken:
+            continue
+        channel = channels_by_id.get(channel_id)
+        if channel is None:
+            sort = get_next_sort(channels_by_id.values(), group=attributes.group)
+            channels_by_id[channel_id] = Channel(id=channel_id, sort=sort, **dict(attributes))
+        elif channel.edited_at is None:
+            for field, value in attributes:
+                setattr(channel, field, value)
+    session.add_all(channels_by_id.values())
+    await session.flush()
+
+
+def read_bundled_channels() -> dict[UUID, ChannelAttributes]:
+    with CHANNELS_FILE.open(encoding="utf-8", newline="") as file:
+        return {
+            derive_channel_id(row["key"]): ChannelAttributes.model_validate(row)
+            for row in csv.DictReader(file)
+        }

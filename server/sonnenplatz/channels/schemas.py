@@ -1,0 +1,36 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from sonnenplatz.channels.models import MAX_CHANNEL_COUNT, ChannelGroup, ChannelIllustration
+from sonnenplatz.schemas import ApiModel, constrain_text
+
+ChannelName = Annotated[str, constrain_text(min_length=1, max_length=50)]
+ChannelDescription = Annotated[str, constrain_text(min_length=1, max_length=200)]
+
+
+class ChannelAttributes(ApiModel):
+    group: ChannelGroup
+    german_name: ChannelName
+    english_name: ChannelName
+    german_description: ChannelDescription
+    english_description: ChannelDescription
+    illustration: ChannelIllustration
+
+
+class CreateChannelRequest(ChannelAttributes):
+    client_id: UUID
+
+
+class ChannelSummary(ChannelAttributes):
+    id: UUID
+    sort: int
+    is_archived: bool
+
+
+class ChannelOrderRequest(ApiModel):
+    """`channelIds` holds every unarchived channel of `group`, in the new order."""
+
+    group: ChannelGroup
+    channel_ids: Annotated[list[UUID], Field(max_length=MAX_CHANNEL_COUNT)]

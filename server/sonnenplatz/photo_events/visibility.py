@@ -1,0 +1,23 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, Uuid, and_, null, select
+from sqlalchemy.orm import joinedload
+
+from sonnenplatz.blocks.visibility import build_visible_user_condition
+from sonnenplatz.photo_events.models import EventEntry
+
+
+def build_visible_entry_condition(*, viewer_id: UUID | None) -> ColumnElement[bool]:
+    """Match the entries that `viewer_id` may see. None applies no blocks, as judging requires."""
+    return and_(
+        EventEntry.removed_at.is_(None),
+        build_visible_user_condition(EventEntry.user_id, viewer_id=viewer_id or null().cast(Uuid)),
+    )
+
+
+def select_visible_entries(*, viewer_id: UUID | None) -> Select[EventEntry]:
+    return (
+        select(EventEntry)
+        .where(build_visible_entry_condition(viewer_id=viewer_id))
+        .options(joinedload(EventEntry.user, innerjoin=True))
+    )
