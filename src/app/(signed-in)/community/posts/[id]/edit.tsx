@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { EditPostScreen } from "@/components/community/post-editor";
+
+export default function EditPostRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <EditPostScreen postId={id} />;
+}

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { ThreadScreen } from "@/components/community/thread-screen";
+
+export default function ThreadRoute(): ReactElement {
+  const { id, replyId } = useLocalSearchParams<{ id: string; replyId?: string }>();
+  return <ThreadScreen key={id} postId={id} replyId={replyId} />;
+}

@@ -1,0 +1,1 @@
+export { ManageChannelsScreen as default } from "@/components/channel-moderation/manage-channels-screen";

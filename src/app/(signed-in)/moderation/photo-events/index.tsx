@@ -1,0 +1,1 @@
+export { ManageEventsScreen as default } from "@/components/event-moderation/manage-events-screen";

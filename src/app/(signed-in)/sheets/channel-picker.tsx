@@ -1,0 +1,1 @@
+export { ChannelPickerSheet as default } from "@/components/event-moderation/channel-picker-sheet";

@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { ChannelIllustration } from "@/api/generated";
+import { FieldFrame, type FieldProps } from "@/components/form/field-frame";
+import { Illustration } from "@/components/illustrations/illustration";
+import { Panel } from "@/components/ui/panel";
+import { spacing } from "@/constants/theme";
+import { useFormField } from "@/hooks/use-form-field";
+import { useTheme } from "@/hooks/use-theme";
+
+const ILLUSTRATIONS: ChannelIllustration[] = ["snake", "gecko", "agama", "chameleon", "monitor", "tortoise", "frog", "spider", "egg", "terrarium", "lamp", "feeder-insect"];
+
+export function IllustrationField({ name, label, hint }: FieldProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { value, setValue } = useFormField<ChannelIllustration>(name);
+
+  return (
+    <FieldFrame label={label} hint={hint}>
+      <View role="radiogroup" style={styles.grid}>
+        {ILLUSTRATIONS.map((illustration) => (
+          <Panel
+            key={illustration}
+            role="radio"
+            aria-label={t(`communityModeration.illustrations.${illustration}`)}
+            aria-checked={illustration === value}
+            isPadded={false}
+            onPress={() => setValue(illustration)}
+            style={[styles.tile, illustration === value && { backgroundColor: colors.accentBackground, borderColor: colors.accentText }]}
+          >
+            <Illustration name={illustration} size={60} />
+          </Panel>
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  tile: { flexGrow: 1, flexBasis: "22%", alignItems: "center", paddingVertical: spacing.md },
+});

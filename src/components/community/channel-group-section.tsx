@@ -1,0 +1,18 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ChannelGroup } from "@/api/generated";
+import { ListGroup } from "@/components/ui/list-group";
+import { Section } from "@/components/ui/section";
+
+type ChannelGroupSectionProps = { group: ChannelGroup; children: ReactNode };
+
+export function ChannelGroupSection({ group, children }: ChannelGroupSectionProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Section caption={t(`community.groups.${group}`)}>
+      <ListGroup>{children}</ListGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { ChannelDetail } from "@/api/generated";
+import { Photo } from "@/components/media/photo";
+import { PhotoEventBanner } from "@/components/photo-events/photo-event-banner";
+import { AppPressable } from "@/components/ui/app-pressable";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { Panel } from "@/components/ui/panel";
+import { Pill } from "@/components/ui/pill";
+import { sizes, spacing } from "@/constants/theme";
+import { openPhotoEvent } from "@/hooks/community/community-routes";
+import { useFollowToggle } from "@/hooks/community/use-channel";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { getChannelDescription } from "@/utils/community";
+
+/** The cover, description and photo event above a channel's posts. */
+export function ChannelIntro({ channel }: { channel: ChannelDetail }) {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const followToggle = useFollowToggle(channel);
+  const { cover, photoEvent, isFollowed, isArchived } = channel;
+
+  return (
+    <>
+      <Panel isPadded={false}>
+        <View>
+          <Photo mediaId={cover?.photoId} size="medium" illustration={channel.illustration} style={cover ? styles.cover : styles.illustration} />
+          {cover && (
+            <AppPressable onPress={() => openPhotoEvent(cover.eventId)} style={styles.credit}>
+              <Pill tone="onPhoto" icon="trophy" label={t("community.channel.credit", { name: cover.user.displayName })} />
+            </AppPressable>
+          )}
+        </View>
+        <View style={[styles.details, !isLargeText && styles.row]}>
+          <AppText variant="secondary" style={!isLargeText && styles.description}>{getChannelDescription(channel)}</AppText>
+          {!isArchived && (
+            <Button
+              isCompact
+              variant="secondary"
+              icon={isFollowed ? "check" : "plus"}
+              label={isFollowed ? t("community.channel.following") : t("community.channel.follow")}
+              isLoading={followToggle.isPending}
+              onPress={() => followToggle.mutate()}
+            />
+          )}
+        </View>
+      </Panel>
+      {isArchived && <Notice tone="neutral" icon="archive-outline" message={t("errors.channel_archived")} />}
+      {photoEvent && !isArchived && <PhotoEventBanner event={photoEvent} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { aspectRatio: 2 },
+  illustration: { aspectRatio: 3 },
+  credit: { position: "absolute", right: spacing.md, bottom: 0, maxWidth: "90%", minHeight: sizes.touchTarget, justifyContent: "center" },
+  details: { gap: spacing.md, paddingHorizontal: spacing.rowInset, paddingVertical: spacing.md },
+  row: { flexDirection: "row", alignItems: "center" },
+  description: { flex: 1 },
+});

@@ -1,0 +1,68 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import type { PostSummary } from "@/api/generated";
+import { ChannelIntro } from "@/components/community/channel-intro";
+import { PostCard } from "@/components/community/post-card";
+import type { ButtonAction } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { FloatingActionButton } from "@/components/ui/floating-action-button";
+import { PagedList } from "@/components/ui/paged-list";
+import { QueryView } from "@/components/ui/query-view";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { openThread } from "@/hooks/community/community-routes";
+import { useChannel } from "@/hooks/community/use-channel";
+import { formatPostCount, getChannelName } from "@/utils/community";
+
+export function ChannelScreen({ channelId }: { channelId: string }) {
+  const { t } = useTranslation();
+  const { channelQuery, postsQuery } = useChannel(channelId);
+  const isEmpty = postsQuery.data?.pages[0]?.items.length === 0;
+  const createAction: ButtonAction = {
+    label: t("community.channel.newPost"),
+    icon: "pencil-outline",
+    onPress: () => router.navigate({ pathname: "/community/channels/[id]/new-post", params: { id: channelId } }),
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader title={channelQuery.data && getChannelName(channelQuery.data)} />
+      <QueryView query={channelQuery}>
+        {(channel) => (
+          <>
+            <PagedList
+              query={postsQuery}
+              header={<ChannelIntro channel={channel} />}
+              renderItem={(post) => <ThreadPreview post={post} />}
+              emptyState={
+                <EmptyState
+                  isCompact
+                  illustration="sun"
+                  title={t("community.empty.posts.title")}
+                  message={channel.isArchived ? undefined : t("community.empty.posts.message")}
+                  action={channel.isArchived ? undefined : createAction}
+                />
+              }
+              hasFloatingButton
+              onRefresh={channelQuery.refetch}
+            />
+            {!channel.isArchived && !isEmpty && <FloatingActionButton {...createAction} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ThreadPreview({ post }: { post: PostSummary }) {
+  const { t } = useTranslation();
+  const { replyCount } = post;
+  const onPress = () => openThread(post.id);
+  const label =
+    replyCount.value === 0
+      ? t("community.thread.reply")
+      : t("community.thread.replyCount", { count: replyCount.value, amount: formatPostCount(replyCount) });
+
+  return <PostCard post={post} onTextPress={onPress} action={{ label, icon: "comment-outline", onPress }} />;
+}

@@ -1,0 +1,91 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { AccountButton } from "@/components/account/account-button";
+import { ChannelGroupSection } from "@/components/community/channel-group-section";
+import { ChannelRow } from "@/components/community/channel-row";
+import { PhotoEventCarousel } from "@/components/photo-events/photo-event-carousel";
+import { Chip } from "@/components/ui/chip";
+import { ChipRow } from "@/components/ui/chip-row";
+import { EmptyState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
+import { ItemList } from "@/components/ui/item-list";
+import { PageHeader } from "@/components/ui/page-header";
+import { QueryView } from "@/components/ui/query-view";
+import { Screen } from "@/components/ui/screen";
+import { SearchField } from "@/components/ui/search-field";
+import { SkeletonList } from "@/components/ui/skeleton-list";
+import { spacing } from "@/constants/theme";
+import { useChannelDirectory } from "@/hooks/community/use-channel-directory";
+
+export function CommunityScreen() {
+  const { t } = useTranslation();
+  const directory = useChannelDirectory();
+  const { searchText, setSearchText, channelsQuery } = directory;
+  const isSearching = searchText !== null;
+  const emptyKind = isSearching ? "search" : "followed";
+
+  const showAllChannels = () => {
+    setSearchText(null);
+    directory.setFilter("all");
+  };
+
+  const header = (
+    <>
+      <PhotoEventCarousel events={directory.events} />
+      <ChipRow>
+        {directory.filters.map((filter) => (
+          <Chip key={filter} role="radio" label={t(`community.groups.${filter}`)} isSelected={filter === directory.filter} onPress={() => directory.setFilter(filter)} />
+        ))}
+      </ChipRow>
+    </>
+  );
+
+  return (
+    <Screen>
+      <PageHeader
+        title={t("common.tabs.community")}
+        actions={
+          <>
+            <IconButton
+              icon={isSearching ? "close" : "magnify"}
+              label={isSearching ? t("community.closeSearch") : t("community.search")}
+              onPress={() => setSearchText(isSearching ? null : "")}
+            />
+            <AccountButton />
+          </>
+        }
+      />
+      {isSearching && <SearchField autoFocus value={searchText} onChangeText={setSearchText} placeholder={t("community.searchPlaceholder")} style={styles.search} />}
+      <ItemList
+        // A new list starts at the top.
+        key={emptyKind}
+        items={directory.sections}
+        header={!isSearching && header}
+        renderItem={({ id, channels }) => (
+          <ChannelGroupSection group={id}>
+            {channels.map((channel) => <ChannelRow key={channel.id} channel={channel} />)}
+          </ChannelGroupSection>
+        )}
+        emptyState={
+          <QueryView query={channelsQuery} skeleton={<SkeletonList />}>
+            {() => (
+              <EmptyState
+                isCompact
+                illustration="chameleon"
+                title={t(`community.empty.${emptyKind}.title`)}
+                message={t(`community.empty.${emptyKind}.message`)}
+                action={{ label: t("community.showAllChannels"), onPress: showAllChannels }}
+              />
+            )}
+          </QueryView>
+        }
+        onRefresh={directory.refetchAll}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
+});

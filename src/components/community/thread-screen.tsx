@@ -1,0 +1,110 @@
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { PostDetail, PostSummary } from "@/api/generated";
+import { getPostOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { PostCard } from "@/components/community/post-card";
+import { ReplyComposer } from "@/components/community/reply-composer";
+import { BottomBar } from "@/components/ui/bottom-bar";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
+import { Notice } from "@/components/ui/notice";
+import { PagedList } from "@/components/ui/paged-list";
+import { QueryView } from "@/components/ui/query-view";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { Section } from "@/components/ui/section";
+import { SkeletonList } from "@/components/ui/skeleton-list";
+import { spacing } from "@/constants/theme";
+import { openChannel } from "@/hooks/community/community-routes";
+import { useReplies } from "@/hooks/community/use-replies";
+import { useGoBack } from "@/hooks/use-go-back";
+import { formatPostCount, getChannelName } from "@/utils/community";
+
+type ThreadScreenProps = { postId: string; replyId?: string };
+
+function highlightReply(replyId: string | undefined): void {
+  router.setParams({ replyId });
+}
+
+export function ThreadScreen({ postId, replyId }: ThreadScreenProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const query = useQuery({ ...getPostOptions({ path: { post_id: postId } }), staleTime: 0 });
+  const channel = query.data?.channel;
+  // The keyboard covers the home indicator, so it may also cover the composer's padding for it.
+  const keyboardOffset = -Math.max(0, insets.bottom - spacing.sm);
+
+  return (
+    <Screen>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.fill}>
+        <ScreenHeader
+          title={t("community.thread.title")}
+          subtitle={channel && getChannelName(channel)}
+          actions={channel && <IconButton icon="forum-outline" label={t("community.openChannel")} onPress={() => openChannel(channel.id)} />}
+        />
+        <QueryView query={query}>{(post) => <Thread post={post} replyId={replyId} onRefresh={query.refetch} />}</QueryView>
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+type ThreadProps = { post: PostDetail; replyId?: string; onRefresh: () => unknown };
+
+function Thread({ post, replyId, onRefresh }: ThreadProps) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const [quotedReply, setQuotedReply] = useState<PostSummary | null>(null);
+  const { listRef, repliesQuery, hasSkippedReplies, isReplyMissing } = useReplies(post.id, replyId);
+  const { replyCount } = post;
+  const clearHighlight = () => highlightReply(undefined);
+
+  const header = (
+    <>
+      {isReplyMissing && <Notice tone="neutral" message={t("community.thread.replyMissing")} />}
+      <PostCard post={post} onDeleted={goBack} />
+      {replyCount.value > 0 && <Section caption={t("community.thread.replyCount", { count: replyCount.value, amount: formatPostCount(replyCount) })} />}
+      {hasSkippedReplies && <Button isCompact variant="secondary" icon="arrow-collapse-up" label={t("community.thread.showFromStart")} onPress={clearHighlight} />}
+    </>
+  );
+
+  const renderReply = (reply: PostSummary) => (
+    <PostCard
+      post={reply}
+      isHighlighted={reply.id === replyId}
+      action={post.canReply ? { label: t("community.thread.reply"), icon: "reply-outline", onPress: () => setQuotedReply(reply) } : undefined}
+      onDeleted={reply.id === replyId ? clearHighlight : undefined}
+    />
+  );
+
+  return (
+    <>
+      <PagedList
+        ref={listRef}
+        query={repliesQuery}
+        header={header}
+        renderItem={renderReply}
+        skeleton={<SkeletonList rowCount={2} />}
+        emptyState={<EmptyState isCompact illustration="gecko" title={t("community.empty.replies.title")} message={post.canReply ? t("community.empty.replies.message") : undefined} />}
+        onRefresh={onRefresh}
+      />
+      <BottomBar>
+        {post.canReply ? (
+          <ReplyComposer postId={post.id} quotedReply={quotedReply} onQuoteCleared={() => setQuotedReply(null)} onSent={highlightReply} />
+        ) : (
+          <Notice tone="neutral" icon="lock-outline" message={t("errors.thread_closed")} />
+        )}
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { listModeratedPhotoEventsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { cursorPagination } from "@/api/pagination";
+import { ChannelThumbnail } from "@/components/community/channel-thumbnail";
+import { EventStatusPill } from "@/components/photo-events/event-headline";
+import { EmptyState } from "@/components/ui/empty-state";
+import { FloatingActionButton } from "@/components/ui/floating-action-button";
+import { ListRow } from "@/components/ui/list-row";
+import { PagedList } from "@/components/ui/paged-list";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { getChannelName } from "@/utils/community";
+
+export function ManageEventsScreen() {
+  const { t } = useTranslation();
+  const query = useInfiniteQuery({ ...listModeratedPhotoEventsInfiniteOptions(), ...cursorPagination });
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("communityModeration.events.title")} />
+      <PagedList
+        query={query}
+        isGrouped
+        hasFloatingButton
+        renderItem={(event) => (
+          <ListRow
+            leading={<ChannelThumbnail channel={event.channel} photoId={event.photoId} />}
+            title={event.theme}
+            subtitle={`${t("photoEvents.entryCount", { count: event.entryCount })} · ${getChannelName(event.channel)}`}
+            subtitleLineCount={1}
+            trailing={<EventStatusPill event={event} />}
+            onPress={() => router.navigate({ pathname: "/moderation/photo-events/[id]", params: { id: event.id } })}
+          />
+        )}
+        emptyState={<EmptyState illustration="chameleon" title={t("communityModeration.events.empty.title")} message={t("communityModeration.events.empty.message")} />}
+      />
+      <FloatingActionButton label={t("communityModeration.events.new")} onPress={() => router.navigate("/moderation/photo-events/new")} />
+    </Screen>
+  );
+}

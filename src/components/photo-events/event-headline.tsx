@@ -1,0 +1,53 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { PhotoEventSummary } from "@/api/generated";
+import { ChannelThumbnail } from "@/components/community/channel-thumbnail";
+import { AppText } from "@/components/ui/app-text";
+import { Columns } from "@/components/ui/columns";
+import { FactTile } from "@/components/ui/fact-tile";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { Pill } from "@/components/ui/pill";
+import { spacing } from "@/constants/theme";
+import { openChannel } from "@/hooks/community/community-routes";
+import { getChannelName } from "@/utils/community";
+import { formatCalendarDate } from "@/utils/format-date";
+import { formatDecimal } from "@/utils/format-number";
+import { formatEventStatus } from "@/utils/photo-events";
+
+export function EventStatusPill({ event }: { event: PhotoEventSummary }) {
+  const tonesByStatus = { open: "accent", judging: "info", decided: "success" } as const;
+
+  return <Pill tone={tonesByStatus[event.status]} label={formatEventStatus(event)} />;
+}
+
+export function EventHeadline({ event }: { event: PhotoEventSummary }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <View style={styles.text}>
+        <EventStatusPill event={event} />
+        <AppText role="heading" variant="detailTitle">{event.theme}</AppText>
+        {event.description !== "" && <AppText color="textSecondary">{event.description}</AppText>}
+      </View>
+      <Columns>
+        <FactTile label={t("photoEvents.lastDay")} value={formatCalendarDate(event.lastDay)} />
+        <FactTile label={t("photoEvents.photos")} value={formatDecimal(event.entryCount)} />
+      </Columns>
+      <ListGroup>
+        <ListRow
+          leading={<ChannelThumbnail channel={event.channel} />}
+          title={getChannelName(event.channel)}
+          subtitle={t("photoEvents.prize")}
+          onPress={() => openChannel(event.channel.id)}
+        />
+      </ListGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { gap: spacing.sm },
+});

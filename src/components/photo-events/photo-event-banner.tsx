@@ -1,0 +1,42 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { PhotoEventSummary } from "@/api/generated";
+import { Photo } from "@/components/media/photo";
+import { AppPressable } from "@/components/ui/app-pressable";
+import { AppText } from "@/components/ui/app-text";
+import { Pill } from "@/components/ui/pill";
+import { radii, spacing } from "@/constants/theme";
+import { openPhotoEvent } from "@/hooks/community/community-routes";
+import { useTheme } from "@/hooks/use-theme";
+import { getChannelName } from "@/utils/community";
+import { formatEventStatus } from "@/utils/photo-events";
+
+export function PhotoEventBanner({ event }: { event: PhotoEventSummary }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <AppPressable onPress={() => openPhotoEvent(event.id)} style={styles.banner}>
+      <Photo mediaId={event.photoId} size="medium" illustration={event.channel.illustration} style={StyleSheet.absoluteFill} />
+      <Pill tone="accentSolid" icon="camera" label={t("photoEvents.bannerLabel", { status: formatEventStatus(event) })} style={styles.pill} />
+      <View>
+        <LinearGradient colors={[colors.transparent, colors.scrim]} style={styles.gradient} />
+        <View style={[styles.text, { backgroundColor: colors.scrim }]}>
+          <AppText variant="title" color="onPhoto" numberOfLines={2}>{event.theme}</AppText>
+          <AppText variant="secondary" color="onPhoto" numberOfLines={2}>
+            {getChannelName(event.channel)} · {t("photoEvents.entryCount", { count: event.entryCount })}
+          </AppText>
+        </View>
+      </View>
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexGrow: 1, minHeight: 176, justifyContent: "space-between", borderRadius: radii.panel, overflow: "hidden" },
+  pill: { margin: spacing.md },
+  gradient: { height: spacing.xxxl },
+  text: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

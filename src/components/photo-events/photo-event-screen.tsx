@@ -1,0 +1,81 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import type { OwnEventEntry, PhotoEventDetail } from "@/api/generated";
+import { EntryCard } from "@/components/photo-events/entry-card";
+import { EventHeadline } from "@/components/photo-events/event-headline";
+import { BottomBar } from "@/components/ui/bottom-bar";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Notice } from "@/components/ui/notice";
+import { PagedList } from "@/components/ui/paged-list";
+import { QueryView } from "@/components/ui/query-view";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { Section } from "@/components/ui/section";
+import { useWithdrawAction } from "@/hooks/photo-events/use-entry-actions";
+import { useEventEntries, usePhotoEvent } from "@/hooks/photo-events/use-photo-event";
+
+export function PhotoEventScreen({ eventId }: { eventId: string }) {
+  const { t } = useTranslation();
+  const eventQuery = usePhotoEvent(eventId);
+  const entriesQuery = useEventEntries(eventId);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("photoEvents.title")} />
+      <QueryView query={eventQuery}>
+        {(event) => (
+          <>
+            <PagedList
+              query={entriesQuery}
+              columnCount={2}
+              header={<EventIntro event={event} />}
+              renderItem={(entry) => <EntryCard entry={entry} />}
+              emptyState={<EmptyState isCompact illustration="egg" title={t("photoEvents.empty.title")} message={event.canSubmit ? t("photoEvents.empty.message") : undefined} />}
+              onRefresh={eventQuery.refetch}
+            />
+            {event.canSubmit && (
+              <BottomBar>
+                <Button
+                  icon="camera-outline"
+                  variant={event.ownEntry ? "secondary" : "accent"}
+                  label={event.ownEntry ? t("photoEvents.replace") : t("photoEvents.submit")}
+                  onPress={() => router.navigate({ pathname: "/community/events/[id]/submit", params: { id: eventId } })}
+                />
+              </BottomBar>
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function EventIntro({ event }: { event: PhotoEventDetail }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      {event.winningEntry && <EntryCard entry={event.winningEntry} isLarge />}
+      {event.ownEntry && <OwnEntryNotice entry={event.ownEntry} />}
+      <EventHeadline event={event} />
+      {event.entryCount > 0 && <Section caption={t("photoEvents.entries")} />}
+    </>
+  );
+}
+
+function OwnEntryNotice({ entry }: { entry: OwnEventEntry }) {
+  const { t } = useTranslation();
+  const withdrawAction = useWithdrawAction(entry);
+  if (entry.removedAt) return <Notice tone="danger" message={t("errors.event_entry_removed")} />;
+
+  return (
+    <Notice
+      tone="success"
+      icon={entry.winner ? "trophy-outline" : "check-circle-outline"}
+      message={entry.winner ? t("photoEvents.hasWon") : t("photoEvents.hasEntered")}
+      action={withdrawAction}
+    />
+  );
+}

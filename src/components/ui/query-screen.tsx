@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+
+import type { QueryStatus } from "@/components/ui/query-fallback";
+import { QueryView } from "@/components/ui/query-view";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+
+type QueryScreenProps<Data> = {
+  query: QueryStatus & { data: Data | undefined };
+  children: (data: Data) => ReactNode;
+};
+
+/** A `QueryView` for children that render their own `Screen`, such as a `FormScreen`. */
+export function QueryScreen<Data>({ query, children }: QueryScreenProps<Data>) {
+  // Cached data also wins over a 404, because unmounting a form would discard its input.
+  if (query.data !== undefined) return children(query.data);
+
+  return (
+    <Screen>
+      <ScreenHeader />
+      <QueryView query={query}>{children}</QueryView>
+    </Screen>
+  );
+}

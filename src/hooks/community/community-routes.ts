@@ -1,0 +1,17 @@
+import { router } from "expo-router";
+
+export function openChannel(id: string): void {
+  router.navigate({ pathname: "/community/channels/[id]", params: { id } });
+}
+
+export function openThread(id: string): void {
+  router.navigate({ pathname: "/community/posts/[id]", params: { id } });
+}
+
+export function openPhotoEvent(id: string): void {
+  router.navigate({ pathname: "/community/events/[id]", params: { id } });
+}
+
+export function openUserPage(id: string): void {
+  router.navigate({ pathname: "/users/[id]", params: { id } });
+}

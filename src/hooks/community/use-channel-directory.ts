@@ -1,0 +1,46 @@
+import { useQuery } from "@tanstack/react-query";
+import { useFocusEffect } from "expo-router";
+import { useState } from "react";
+
+import type { ChannelGroup, ChannelListItem } from "@/api/generated";
+import { listOpenPhotoEventsOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { invalidateOperations } from "@/api/query-client";
+import { useChannelSearch } from "@/hooks/community/use-channel-search";
+import { groupChannels } from "@/utils/community";
+
+export type ChannelFilter = "all" | "followed" | ChannelGroup;
+
+function matchesFilter(channel: ChannelListItem, filter: ChannelFilter): boolean {
+  if (filter === "followed") return channel.isFollowed;
+  return filter === "all" || channel.group === filter;
+}
+
+function refreshDirectory(): void {
+  void invalidateOperations("listChannels", "listOpenPhotoEvents");
+}
+
+export function useChannelDirectory() {
+  // `null` while the search field is closed.
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const [filter, setFilter] = useState<ChannelFilter>("all");
+  const channelsQuery = useChannelSearch(searchText ?? "");
+  const eventsQuery = useQuery(listOpenPhotoEventsOptions());
+  // A tab stays mounted, so its counts would otherwise keep the values of the first visit.
+  useFocusEffect(refreshDirectory);
+
+  const channels = channelsQuery.data ?? [];
+  const filters: ChannelFilter[] = ["all", "followed", ...groupChannels(channels).map((section) => section.id)];
+  const appliedFilter = searchText === null ? filter : "all";
+
+  return {
+    searchText,
+    setSearchText,
+    filters,
+    filter,
+    setFilter,
+    channelsQuery,
+    sections: groupChannels(channels.filter((channel) => matchesFilter(channel, appliedFilter))),
+    events: eventsQuery.data ?? [],
+    refetchAll: () => Promise.all([channelsQuery.refetch(), eventsQuery.refetch()]),
+  };
+}

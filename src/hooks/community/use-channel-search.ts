@@ -1,0 +1,11 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+
+import { listChannelsOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
+
+/** Lists the channels that match `searchText`, or all channels while it is blank. */
+export function useChannelSearch(searchText: string) {
+  const query = useDebouncedValue(searchText.trim()) || undefined;
+
+  return useQuery({ ...listChannelsOptions({ query: { query } }), placeholderData: keepPreviousData });
+}

@@ -1,0 +1,54 @@
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { deletePost, type PostAction, type PostSummary } from "@/api/generated";
+import { refreshPostQueries } from "@/hooks/community/community-cache";
+import type { MenuAction } from "@/services/dialogs";
+import { useServices } from "@/services/services-context";
+import { openReportSheet } from "@/state/report";
+import { showToast } from "@/state/toast";
+
+/** Returns the function that opens the menu of `post`. */
+export function usePostMenu(post: PostSummary, onDeleted?: () => void): () => void {
+  const { t } = useTranslation();
+  const { dialogs } = useServices();
+  const kind = post.parentId ? "reply" : "post";
+
+  const deletion = useMutation({
+    mutationFn: async () => {
+      const isConfirmed = await dialogs.confirm({
+        title: t(`community.delete.${kind}.title`),
+        message: t(`community.delete.${kind}.message`),
+        confirmLabel: t("common.delete"),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      await deletePost({ path: { post_id: post.id } });
+      showToast(t(`community.delete.${kind}.result`));
+      onDeleted?.();
+      await refreshPostQueries();
+    },
+  });
+
+  const menuActions: Record<PostAction, MenuAction> = {
+    edit: {
+      label: t("common.edit"),
+      icon: "pencil-outline",
+      onSelect: () => router.navigate({ pathname: "/community/posts/[id]/edit", params: { id: post.id } }),
+    },
+    delete: {
+      label: t("common.delete"),
+      icon: "trash-can-outline",
+      isDestructive: true,
+      onSelect: () => deletion.mutate(),
+    },
+    report: {
+      label: t("community.report"),
+      icon: "flag-outline",
+      onSelect: () => openReportSheet({ targetType: "post", targetId: post.id }),
+    },
+  };
+
+  return () => dialogs.showMenu({ actions: post.actions.map((action) => menuActions[action]) });
+}

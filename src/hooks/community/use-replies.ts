@@ -1,0 +1,35 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import { useEffect, useRef } from "react";
+
+import type { PostSummary } from "@/api/generated";
+import { listRepliesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { cursorPagination } from "@/api/pagination";
+
+const CENTER_VIEW_POSITION = 0.5;
+
+/** Loads the replies around `replyId`, or from the start without it, and scrolls to that reply. */
+export function useReplies(postId: string, replyId: string | undefined) {
+  const listRef = useRef<FlashListRef<PostSummary>>(null);
+  const repliesQuery = useInfiniteQuery({
+    ...listRepliesInfiniteOptions({ path: { post_id: postId }, query: { replyId } }),
+    ...cursorPagination,
+    placeholderData: keepPreviousData,
+    staleTime: 0,
+  });
+  const pages = repliesQuery.data?.pages ?? [];
+  const replyIndex = pages.flatMap((page) => page.items).findIndex(({ id }) => id === replyId);
+  const isLoaded = repliesQuery.isSuccess && !repliesQuery.isPlaceholderData;
+
+  useEffect(() => {
+    if (replyIndex === -1) return;
+    void listRef.current?.scrollToIndex({ index: replyIndex, viewPosition: CENTER_VIEW_POSITION, animated: false });
+  }, [replyId, replyIndex]);
+
+  return {
+    listRef,
+    repliesQuery,
+    hasSkippedReplies: pages[0]?.hasSkippedReplies ?? false,
+    isReplyMissing: !!replyId && isLoaded && replyIndex === -1,
+  };
+}

@@ -1,0 +1,71 @@
+import { router } from "expo-router";
+import Joi from "joi";
+import { useTranslation } from "react-i18next";
+
+import { createPhotoEvent, deletePhotoEvent, updatePhotoEvent, type ChannelSummary, type PhotoEventSummary } from "@/api/generated";
+import type { ButtonAction } from "@/components/ui/button";
+import { refreshEventQueries } from "@/hooks/community/community-cache";
+import { useClientId } from "@/hooks/use-client-id";
+import { useForm } from "@/hooks/use-form";
+import { useGoBack } from "@/hooks/use-go-back";
+import { useServices } from "@/services/services-context";
+import { showToast } from "@/state/toast";
+import { createOptionalTextSchema, createRequiredTextSchema } from "@/utils/validation";
+
+const MAX_THEME_LENGTH = 60;
+export const MAX_EVENT_DESCRIPTION_LENGTH = 500;
+
+type EventFormValues = { channel: ChannelSummary | null; theme: string; description: string; lastDay: string | null };
+
+const schema = Joi.object({
+  channel: Joi.object().required(),
+  theme: createRequiredTextSchema(MAX_THEME_LENGTH),
+  description: createOptionalTextSchema(MAX_EVENT_DESCRIPTION_LENGTH),
+  lastDay: Joi.string().required(),
+});
+
+/** Edits `event`, or creates an event without it. */
+export function useEventForm(event: PhotoEventSummary | undefined) {
+  const { t } = useTranslation();
+  const { dialogs } = useServices();
+  const { getClientId } = useClientId();
+  const goBack = useGoBack();
+
+  const form = useForm<EventFormValues>({
+    initialValues: event ?? { channel: null, theme: "", description: "", lastDay: null },
+    schema,
+    fieldAliases: { channelId: "channel" },
+    onSubmit: async ({ channel, theme, description, lastDay }) => {
+      if (!channel || !lastDay) throw new Error("channel or lastDay passed validation as null.");
+      const body = { theme, description, lastDay };
+      if (event) await updatePhotoEvent({ path: { event_id: event.id }, body });
+      else await createPhotoEvent({ body: { ...body, channelId: channel.id, clientId: getClientId() } });
+      await refreshEventQueries();
+      showToast(t("communityModeration.events.saved"));
+      goBack();
+    },
+  });
+
+  const confirmAndDelete = async (eventId: string): Promise<boolean> => {
+    const isConfirmed = await dialogs.confirm({
+      title: t("communityModeration.events.delete.title"),
+      message: t("communityModeration.events.delete.message"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return false;
+    await deletePhotoEvent({ path: { event_id: eventId } });
+    showToast(t("communityModeration.events.delete.result"));
+    router.dismissTo("/moderation/photo-events");
+    await refreshEventQueries();
+    return true;
+  };
+
+  const deleteAction: ButtonAction | undefined = event && {
+    label: t("communityModeration.events.delete.action"),
+    icon: "trash-can-outline",
+    onPress: () => form.runAction(() => confirmAndDelete(event.id)),
+  };
+
+  return { form, deleteAction };
+}
