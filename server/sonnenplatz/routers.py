@@ -4,7 +4,9 @@ from sonnenplatz.accounts.settings_router import router as accounts_settings_rou
 from sonnenplatz.animals.router import router as animals_router
 from sonnenplatz.billing.router import router as billing_router
 from sonnenplatz.blocks.router import router as blocks_router
+from sonnenplatz.channels.moderation_router import router as channels_moderation_router
 from sonnenplatz.chat.router import router as chat_router
+from sonnenplatz.community.router import router as community_router
 from sonnenplatz.expos.moderation_router import router as expos_moderation_router
 from sonnenplatz.expos.router import router as expos_router
 from sonnenplatz.favorites.router import router as favorites_router
@@ -17,6 +19,8 @@ from sonnenplatz.media.router import router as media_router
 from sonnenplatz.notifications.router import router as notifications_router
 from sonnenplatz.pedigrees.pages import router as pedigrees_pages_router
 from sonnenplatz.pedigrees.router import router as pedigrees_router
+from sonnenplatz.photo_events.moderation_router import router as photo_events_moderation_router
+from sonnenplatz.photo_events.router import router as photo_events_router
 from sonnenplatz.ratings.router import router as ratings_router
 from sonnenplatz.records.router import router as records_router
 from sonnenplatz.sales.router import router as sales_router
@@ -35,7 +39,9 @@ ROUTERS = [
     animals_router,
     billing_router,
     blocks_router,
+    channels_moderation_router,
     chat_router,
+    community_router,
     expos_moderation_router,
     expos_router,
     favorites_router,
@@ -48,6 +54,8 @@ ROUTERS = [
     notifications_router,
     pedigrees_pages_router,
     pedigrees_router,
+    photo_events_moderation_router,
+    photo_events_router,
     ratings_router,
     records_router,
     sales_router,

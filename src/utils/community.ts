@@ -12,7 +12,9 @@ export function getChannelDescription(channel: ChannelSummary): string {
 }
 
 /** Keeps the order of `channels`, both between and within the groups. */
-export function groupChannels<Channel extends ChannelSummary>(channels: readonly Channel[]): ChannelSection<Channel>[] {
+export function groupChannels<Channel extends ChannelSummary>(
+  channels: readonly Channel[],
+): ChannelSection<Channel>[] {
   const groups = [...new Set(channels.map((channel) => channel.group))];
   return groups.map((id) => ({ id, channels: channels.filter((channel) => channel.group === id) }));
 }

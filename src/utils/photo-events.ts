@@ -4,7 +4,10 @@ import type { PhotoEventSummary } from "@/api/generated";
 import { i18n } from "@/i18n";
 
 /** "noch 4 Tage" or "noch 5 Stunden" while `event` is open, else its status. */
-export function formatEventStatus(event: Pick<PhotoEventSummary, "status" | "endsAt">, now = new Date()): string {
+export function formatEventStatus(
+  event: Pick<PhotoEventSummary, "status" | "endsAt">,
+  now = new Date(),
+): string {
   if (event.status !== "open") return i18n.t(`photoEvents.status.${event.status}`);
   const hourCount = differenceInHours(event.endsAt, now);
   if (hourCount < 1) return i18n.t("photoEvents.status.ending");

@@ -2,11 +2,13 @@ from dev.seed.accounts import seed_accounts
 from dev.seed.animals import seed_animals
 from dev.seed.billing import seed_billing
 from dev.seed.chat import seed_chat
+from dev.seed.community import seed_community
 from dev.seed.context import SeedContext
 from dev.seed.expos import seed_expos
 from dev.seed.favorites import seed_favorites
 from dev.seed.listings import seed_listings
 from dev.seed.pedigrees import seed_pedigrees
+from dev.seed.photo_events import seed_photo_events
 from dev.seed.ratings import seed_ratings
 from dev.seed.records import seed_records
 from dev.seed.saved_searches import seed_saved_searches
@@ -23,6 +25,8 @@ SEED_FUNCTIONS = [
     seed_ratings,
     seed_favorites,
     seed_saved_searches,
+    seed_community,
+    seed_photo_events,
     seed_expos,
     seed_verification,
     seed_records,

@@ -75,6 +75,22 @@ EVENTS = [
         {"dresden": "snake-6"},
         winner_key="dresden",
     ),
+    DemoEvent(
+        "hognose-snakes",
+        "Nase vorn",
+        "Wer gräbt am eifrigsten?",
+        -95,
+        {"bremen": "snake-10"},
+        winner_key="bremen",
+    ),
+    DemoEvent(
+        "tree-pythons",
+        "Gut abgehangen",
+        "Zeig uns dein Tier auf seinem Lieblingsast.",
+        -120,
+        {"frankfurt": "snake-7"},
+        winner_key="frankfurt",
+    ),
 ]
 
 

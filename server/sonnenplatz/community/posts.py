@@ -21,7 +21,7 @@ from sonnenplatz.idempotency import find_replayed_row
 from sonnenplatz.media.models import MediaPurpose
 from sonnenplatz.media.service import detach_media, replace_attached_media
 from sonnenplatz.notifications.payloads import PostReplyPayload
-from sonnenplatz.notifications.service import withdraw_notifications
+from sonnenplatz.notifications.service import update_notification_excerpt, withdraw_notifications
 from sonnenplatz.pagination import Page, PageRequest, fetch_page
 
 
@@ -78,9 +78,13 @@ async def create_post(
 
 
 async def update_post(session: AsyncSession, *, post: Post, content: PostContent) -> None:
-    if (post.text, post.photo_ids) != (content.text, content.photo_ids):
-        await save_post_content(session, post=post, content=content)
-        post.edited_at = get_current_time()
+    if (post.text, post.photo_ids) == (content.text, content.photo_ids):
+        return
+    await save_post_content(session, post=post, content=content)
+    post.edited_at = get_current_time()
+    if post.parent_id:
+        payload = PostReplyPayload(post_id=post.parent_id, reply_id=post.id)
+        await update_notification_excerpt(session, payload=payload, excerpt=post.text)
 
 
 async def save_post_content(session: AsyncSession, *, post: Post, content: PostContent) -> None:

@@ -1,6 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
@@ -21,7 +22,7 @@ async def find_channel_covers(
         select_visible_entries(viewer_id=viewer_id)
         .join(EventEntry.event)
         .where(EventEntry.winner, PhotoEvent.channel_id.in_(channel_ids))
-        .distinct(PhotoEvent.channel_id)
+        .ext(distinct_on(PhotoEvent.channel_id))
         .order_by(PhotoEvent.channel_id, PhotoEvent.decided_at.desc())
         .options(contains_eager(EventEntry.event))
     )

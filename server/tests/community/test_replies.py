@@ -96,6 +96,14 @@ async def test_deleting_a_reply_withdraws_its_notification(client, session, thre
     assert await list_notified_user_ids(session) == []
 
 
+async def test_editing_a_reply_updates_its_notification(client, session, thread):
+    reply = (await send_reply(client, thread)).json()
+
+    await client.put(f"/posts/{reply['id']}", json={"text": "Doch lieber zum Tierarzt."})
+
+    assert await session.scalar(select(Notification.excerpt)) == "Doch lieber zum Tierarzt."
+
+
 async def test_replies_do_not_nest(client, session, thread, other_user):
     reply = await create_post(session, author=other_user, parent_id=thread.id)
 

@@ -9,9 +9,23 @@ import { FormScreen } from "@/components/form/form-screen";
 import { FormSection } from "@/components/form/form-section";
 import { TextField } from "@/components/form/text-field";
 import { QueryScreen } from "@/components/ui/query-screen";
-import { MAX_CHANNEL_DESCRIPTION_LENGTH, useChannelForm } from "@/hooks/channel-moderation/use-channel-form";
+import {
+  MAX_CHANNEL_DESCRIPTION_LENGTH,
+  useChannelForm,
+} from "@/hooks/channel-moderation/use-channel-form";
 
-const GROUPS: ChannelGroup[] = ["snakes", "geckos", "lizards", "turtles", "amphibians", "invertebrates", "equipment", "care", "breeding", "general"];
+const GROUPS: ChannelGroup[] = [
+  "snakes",
+  "geckos",
+  "lizards",
+  "turtles",
+  "amphibians",
+  "invertebrates",
+  "equipment",
+  "care",
+  "breeding",
+  "general",
+];
 const LANGUAGES = ["german", "english"] as const;
 
 export function NewChannelScreen() {
@@ -29,15 +43,37 @@ function ChannelForm({ channel }: { channel?: ChannelSummary }) {
   const { form, archiveAction } = useChannelForm(channel);
 
   return (
-    <FormScreen form={form} title={channel ? t("communityModeration.channels.edit") : t("communityModeration.channels.new")} secondaryAction={archiveAction}>
+    <FormScreen
+      form={form}
+      title={
+        channel ? t("communityModeration.channels.edit") : t("communityModeration.channels.new")
+      }
+      secondaryAction={archiveAction}
+    >
       {LANGUAGES.map((language) => (
         <FormSection key={language}>
-          <TextField name={`${language}Name`} label={t(`communityModeration.channels.fields.${language}Name`)} />
-          <TextField name={`${language}Description`} label={t(`communityModeration.channels.fields.${language}Description`)} multiline maxLength={MAX_CHANNEL_DESCRIPTION_LENGTH} />
+          <TextField
+            name={`${language}Name`}
+            label={t(`communityModeration.channels.fields.${language}Name`)}
+          />
+          <TextField
+            name={`${language}Description`}
+            label={t(`communityModeration.channels.fields.${language}Description`)}
+            multiline
+            maxLength={MAX_CHANNEL_DESCRIPTION_LENGTH}
+          />
         </FormSection>
       ))}
-      <ChipsField name="group" label={t("communityModeration.channels.fields.group")} options={GROUPS.map((value) => ({ value, label: t(`community.groups.${value}`) }))} />
-      <IllustrationField name="illustration" label={t("communityModeration.channels.fields.illustration")} hint={t("communityModeration.channels.fields.illustrationHint")} />
+      <ChipsField
+        name="group"
+        label={t("communityModeration.channels.fields.group")}
+        options={GROUPS.map((value) => ({ value, label: t(`community.groups.${value}`) }))}
+      />
+      <IllustrationField
+        name="illustration"
+        label={t("communityModeration.channels.fields.illustration")}
+        hint={t("communityModeration.channels.fields.illustrationHint")}
+      />
     </FormScreen>
   );
 }

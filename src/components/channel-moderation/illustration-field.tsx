@@ -9,7 +9,20 @@ import { spacing } from "@/constants/theme";
 import { useFormField } from "@/hooks/use-form-field";
 import { useTheme } from "@/hooks/use-theme";
 
-const ILLUSTRATIONS: ChannelIllustration[] = ["snake", "gecko", "agama", "chameleon", "monitor", "tortoise", "frog", "spider", "egg", "terrarium", "lamp", "feeder-insect"];
+const ILLUSTRATIONS: ChannelIllustration[] = [
+  "snake",
+  "gecko",
+  "agama",
+  "chameleon",
+  "monitor",
+  "tortoise",
+  "frog",
+  "spider",
+  "egg",
+  "terrarium",
+  "lamp",
+  "feeder-insect",
+];
 
 export function IllustrationField({ name, label, hint }: FieldProps) {
   const { t } = useTranslation();
@@ -27,7 +40,13 @@ export function IllustrationField({ name, label, hint }: FieldProps) {
             aria-checked={illustration === value}
             isPadded={false}
             onPress={() => setValue(illustration)}
-            style={[styles.tile, illustration === value && { backgroundColor: colors.accentBackground, borderColor: colors.accentText }]}
+            style={[
+              styles.tile,
+              illustration === value && {
+                backgroundColor: colors.accentBackground,
+                borderColor: colors.accentText,
+              },
+            ]}
           >
             <Illustration name={illustration} size={60} />
           </Panel>

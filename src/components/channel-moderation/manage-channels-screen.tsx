@@ -44,7 +44,9 @@ export function ManageChannelsScreen() {
             title={getChannelName(channel)}
             subtitle={getChannelDescription(channel)}
             subtitleLineCount={1}
-            onPress={() => router.navigate({ pathname: "/moderation/channels/[id]", params: { id: channel.id } })}
+            onPress={() =>
+              router.navigate({ pathname: "/moderation/channels/[id]", params: { id: channel.id } })
+            }
           />
         ),
       )}
@@ -55,7 +57,14 @@ export function ManageChannelsScreen() {
     <Screen>
       <ScreenHeader title={t("communityModeration.channels.title")} />
       <View style={styles.modes}>
-        <SegmentedControl options={MODES.map((value) => ({ value, label: t(`communityModeration.channels.modes.${value}`) }))} value={mode} onChange={setMode} />
+        <SegmentedControl
+          options={MODES.map((value) => ({
+            value,
+            label: t(`communityModeration.channels.modes.${value}`),
+          }))}
+          value={mode}
+          onChange={setMode}
+        />
       </View>
       <QueryView query={query}>
         {() => (
@@ -63,11 +72,22 @@ export function ManageChannelsScreen() {
             <ItemList
               items={mode === "archived" ? archivedSections : sections}
               renderItem={renderSection}
-              emptyState={<EmptyState illustration="terrarium" title={t("communityModeration.channels.empty.title")} message={t("communityModeration.channels.empty.message")} />}
+              emptyState={
+                <EmptyState
+                  illustration="terrarium"
+                  title={t("communityModeration.channels.empty.title")}
+                  message={t("communityModeration.channels.empty.message")}
+                />
+              }
               hasFloatingButton
               onRefresh={query.refetch}
             />
-            {mode === "edit" && <FloatingActionButton label={t("communityModeration.channels.new")} onPress={() => router.navigate("/moderation/channels/new")} />}
+            {mode === "edit" && (
+              <FloatingActionButton
+                label={t("communityModeration.channels.new")}
+                onPress={() => router.navigate("/moderation/channels/new")}
+              />
+            )}
           </>
         )}
       </QueryView>
@@ -75,7 +95,12 @@ export function ManageChannelsScreen() {
   );
 }
 
-type MovableRowProps = { name: string; canMoveUp: boolean; canMoveDown: boolean; onMove: (offset: -1 | 1) => void };
+type MovableRowProps = {
+  name: string;
+  canMoveUp: boolean;
+  canMoveDown: boolean;
+  onMove: (offset: -1 | 1) => void;
+};
 
 function MovableRow({ name, canMoveUp, canMoveDown, onMove }: MovableRowProps) {
   const { t } = useTranslation();
@@ -85,8 +110,18 @@ function MovableRow({ name, canMoveUp, canMoveDown, onMove }: MovableRowProps) {
       title={name}
       trailing={
         <View style={styles.arrows}>
-          <IconButton icon="arrow-up" label={t("communityModeration.channels.moveUp", { name })} disabled={!canMoveUp} onPress={() => onMove(-1)} />
-          <IconButton icon="arrow-down" label={t("communityModeration.channels.moveDown", { name })} disabled={!canMoveDown} onPress={() => onMove(1)} />
+          <IconButton
+            icon="arrow-up"
+            label={t("communityModeration.channels.moveUp", { name })}
+            disabled={!canMoveUp}
+            onPress={() => onMove(-1)}
+          />
+          <IconButton
+            icon="arrow-down"
+            label={t("communityModeration.channels.moveDown", { name })}
+            disabled={!canMoveDown}
+            onPress={() => onMove(1)}
+          />
         </View>
       }
     />

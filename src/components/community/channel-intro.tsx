@@ -27,15 +27,26 @@ export function ChannelIntro({ channel }: { channel: ChannelDetail }) {
     <>
       <Panel isPadded={false}>
         <View>
-          <Photo mediaId={cover?.photoId} size="medium" illustration={channel.illustration} style={cover ? styles.cover : styles.illustration} />
+          <Photo
+            mediaId={cover?.photoId}
+            size="medium"
+            illustration={channel.illustration}
+            style={cover ? styles.cover : styles.illustration}
+          />
           {cover && (
             <AppPressable onPress={() => openPhotoEvent(cover.eventId)} style={styles.credit}>
-              <Pill tone="onPhoto" icon="trophy" label={t("community.channel.credit", { name: cover.user.displayName })} />
+              <Pill
+                tone="onPhoto"
+                icon="trophy"
+                label={t("community.channel.credit", { name: cover.user.displayName })}
+              />
             </AppPressable>
           )}
         </View>
         <View style={[styles.details, !isLargeText && styles.row]}>
-          <AppText variant="secondary" style={!isLargeText && styles.description}>{getChannelDescription(channel)}</AppText>
+          <AppText variant="secondary" style={!isLargeText && styles.description}>
+            {getChannelDescription(channel)}
+          </AppText>
           {!isArchived && (
             <Button
               isCompact
@@ -48,7 +59,9 @@ export function ChannelIntro({ channel }: { channel: ChannelDetail }) {
           )}
         </View>
       </Panel>
-      {isArchived && <Notice tone="neutral" icon="archive-outline" message={t("errors.channel_archived")} />}
+      {isArchived && (
+        <Notice tone="neutral" icon="archive-outline" message={t("errors.channel_archived")} />
+      )}
       {photoEvent && !isArchived && <PhotoEventBanner event={photoEvent} />}
     </>
   );
@@ -57,7 +70,14 @@ export function ChannelIntro({ channel }: { channel: ChannelDetail }) {
 const styles = StyleSheet.create({
   cover: { aspectRatio: 2 },
   illustration: { aspectRatio: 3 },
-  credit: { position: "absolute", right: spacing.md, bottom: 0, maxWidth: "90%", minHeight: sizes.touchTarget, justifyContent: "center" },
+  credit: {
+    position: "absolute",
+    right: spacing.md,
+    bottom: 0,
+    maxWidth: "90%",
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+  },
   details: { gap: spacing.md, paddingHorizontal: spacing.rowInset, paddingVertical: spacing.md },
   row: { flexDirection: "row", alignItems: "center" },
   description: { flex: 1 },

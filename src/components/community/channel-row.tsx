@@ -18,7 +18,14 @@ export function ChannelRow({ channel }: { channel: ChannelListItem }) {
       title={getChannelName(channel)}
       subtitle={subtitle || t("community.photoOnly")}
       subtitleLineCount={1}
-      trailing={newPostCount.value > 0 && <Pill tone="accent" label={t("community.newPosts", { amount: formatPostCount(newPostCount) })} />}
+      trailing={
+        newPostCount.value > 0 && (
+          <Pill
+            tone="accent"
+            label={t("community.newPosts", { amount: formatPostCount(newPostCount) })}
+          />
+        )
+      }
       onPress={() => openChannel(channel.id)}
     />
   );

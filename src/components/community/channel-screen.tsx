@@ -22,7 +22,8 @@ export function ChannelScreen({ channelId }: { channelId: string }) {
   const createAction: ButtonAction = {
     label: t("community.channel.newPost"),
     icon: "pencil-outline",
-    onPress: () => router.navigate({ pathname: "/community/channels/[id]/new-post", params: { id: channelId } }),
+    onPress: () =>
+      router.navigate({ pathname: "/community/channels/[id]/new-post", params: { id: channelId } }),
   };
 
   return (
@@ -62,7 +63,16 @@ function ThreadPreview({ post }: { post: PostSummary }) {
   const label =
     replyCount.value === 0
       ? t("community.thread.reply")
-      : t("community.thread.replyCount", { count: replyCount.value, amount: formatPostCount(replyCount) });
+      : t("community.thread.replyCount", {
+          count: replyCount.value,
+          amount: formatPostCount(replyCount),
+        });
 
-  return <PostCard post={post} onTextPress={onPress} action={{ label, icon: "comment-outline", onPress }} />;
+  return (
+    <PostCard
+      post={post}
+      onTextPress={onPress}
+      action={{ label, icon: "comment-outline", onPress }}
+    />
+  );
 }

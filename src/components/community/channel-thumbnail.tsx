@@ -8,7 +8,12 @@ import { useTheme } from "@/hooks/use-theme";
 
 const THUMBNAIL_SIZE = 48;
 // Neighbouring channels often share an illustration, so the background varies.
-const BACKGROUND_COLORS = ["accentBackground", "successBackground", "infoBackground", "surfaceMuted"] as const;
+const BACKGROUND_COLORS = [
+  "accentBackground",
+  "successBackground",
+  "infoBackground",
+  "surfaceMuted",
+] as const;
 
 type ChannelThumbnailProps = { channel: ChannelSummary; photoId?: string | null };
 
@@ -25,5 +30,10 @@ export function ChannelThumbnail({ channel, photoId }: ChannelThumbnailProps) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, justifyContent: "center", borderRadius: radii.thumbnail },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    justifyContent: "center",
+    borderRadius: radii.thumbnail,
+  },
 });

@@ -35,7 +35,13 @@ export function CommunityScreen() {
       <PhotoEventCarousel events={directory.events} />
       <ChipRow>
         {directory.filters.map((filter) => (
-          <Chip key={filter} role="radio" label={t(`community.groups.${filter}`)} isSelected={filter === directory.filter} onPress={() => directory.setFilter(filter)} />
+          <Chip
+            key={filter}
+            role="radio"
+            label={t(`community.groups.${filter}`)}
+            isSelected={filter === directory.filter}
+            onPress={() => directory.setFilter(filter)}
+          />
         ))}
       </ChipRow>
     </>
@@ -56,7 +62,15 @@ export function CommunityScreen() {
           </>
         }
       />
-      {isSearching && <SearchField autoFocus value={searchText} onChangeText={setSearchText} placeholder={t("community.searchPlaceholder")} style={styles.search} />}
+      {isSearching && (
+        <SearchField
+          autoFocus
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t("community.searchPlaceholder")}
+          style={styles.search}
+        />
+      )}
       <ItemList
         // A new list starts at the top.
         key={emptyKind}
@@ -64,7 +78,9 @@ export function CommunityScreen() {
         header={!isSearching && header}
         renderItem={({ id, channels }) => (
           <ChannelGroupSection group={id}>
-            {channels.map((channel) => <ChannelRow key={channel.id} channel={channel} />)}
+            {channels.map((channel) => (
+              <ChannelRow key={channel.id} channel={channel} />
+            ))}
           </ChannelGroupSection>
         )}
         emptyState={

@@ -29,7 +29,13 @@ type PostCardProps = {
   onDeleted?: () => void;
 };
 
-export function PostCard({ post, action, isHighlighted = false, onTextPress, onDeleted }: PostCardProps) {
+export function PostCard({
+  post,
+  action,
+  isHighlighted = false,
+  onTextPress,
+  onDeleted,
+}: PostCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -46,7 +52,11 @@ export function PostCard({ post, action, isHighlighted = false, onTextPress, onD
       role="article"
       aria-label={isHighlighted ? t("community.thread.highlighted") : undefined}
       isPadded={false}
-      style={[styles.card, action && styles.cardWithAction, isHighlighted && { backgroundColor: colors.accentBackground, borderColor: colors.accent }]}
+      style={[
+        styles.card,
+        action && styles.cardWithAction,
+        isHighlighted && { backgroundColor: colors.accentBackground, borderColor: colors.accent },
+      ]}
     >
       {post.author ? (
         <PostHeader post={post} author={post.author} onDeleted={onDeleted} />
@@ -76,19 +86,37 @@ function PostHeader({ post, author, onDeleted }: PostHeaderProps) {
         <UserAvatar user={author} size={post.parentId ? 32 : 40} />
         <View style={styles.names}>
           <UserName user={author} />
-          <AppText variant="secondary">{post.isEdited ? t("community.post.edited", { time }) : time}</AppText>
+          <AppText variant="secondary">
+            {post.isEdited ? t("community.post.edited", { time }) : time}
+          </AppText>
         </View>
       </AppPressable>
-      <IconButton icon="dots-horizontal" variant="ghost" label={t("common.more")} onPress={showMenu} />
+      <IconButton
+        icon="dots-horizontal"
+        variant="ghost"
+        label={t("common.more")}
+        onPress={showMenu}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingHorizontal: spacing.rowInset, paddingTop: spacing.md, paddingBottom: spacing.rowInset },
+  card: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.rowInset,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.rowInset,
+  },
   cardWithAction: { paddingBottom: spacing.xs },
   header: { flexDirection: "row", alignItems: "center", marginRight: -spacing.sm },
-  author: { flex: 1, minHeight: sizes.touchTarget, flexDirection: "row", alignItems: "center", gap: spacing.md },
+  author: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+  },
   names: { flex: 1 },
   placeholder: { marginTop: spacing.xs },
   action: { alignSelf: "flex-start", marginTop: -spacing.xs },

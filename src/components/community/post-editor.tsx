@@ -9,7 +9,12 @@ import { PhotosField } from "@/components/media/photos-field";
 import { LockedScreen } from "@/components/ui/locked-screen";
 import { Notice } from "@/components/ui/notice";
 import { QueryScreen } from "@/components/ui/query-screen";
-import { MAX_POST_LENGTH, MAX_POST_PHOTO_COUNT, useEditPostForm, useNewPostForm } from "@/hooks/community/use-post-form";
+import {
+  MAX_POST_LENGTH,
+  MAX_POST_PHOTO_COUNT,
+  useEditPostForm,
+  useNewPostForm,
+} from "@/hooks/community/use-post-form";
 import { getChannelName } from "@/utils/community";
 
 export function NewPostScreen({ channelId }: { channelId: string }) {
@@ -18,7 +23,13 @@ export function NewPostScreen({ channelId }: { channelId: string }) {
   const form = useNewPostForm(channelId);
 
   return (
-    <FormScreen form={form} title={t("community.editor.newTitle")} subtitle={channel && getChannelName(channel)} backIcon="close" submitLabel={t("community.editor.publish")}>
+    <FormScreen
+      form={form}
+      title={t("community.editor.newTitle")}
+      subtitle={channel && getChannelName(channel)}
+      backIcon="close"
+      submitLabel={t("community.editor.publish")}
+    >
       <PostFields />
       <Notice tone="neutral" icon="hand-heart-outline" message={t("community.editor.guidelines")} />
     </FormScreen>
@@ -31,7 +42,13 @@ export function EditPostScreen({ postId }: { postId: string }) {
 
   return (
     <QueryScreen query={query}>
-      {(post) => (post.actions.includes("edit") ? <EditPostForm post={post} /> : <LockedScreen title={t("community.editor.locked")} message={t("errors.forbidden")} />)}
+      {(post) =>
+        post.actions.includes("edit") ? (
+          <EditPostForm post={post} />
+        ) : (
+          <LockedScreen title={t("community.editor.locked")} message={t("errors.forbidden")} />
+        )
+      }
     </QueryScreen>
   );
 }
@@ -41,7 +58,12 @@ function EditPostForm({ post }: { post: PostDetail }) {
   const form = useEditPostForm(post);
 
   return (
-    <FormScreen form={form} title={post.parentId ? t("community.editor.editReplyTitle") : t("community.editor.editTitle")} subtitle={getChannelName(post.channel)} backIcon="close">
+    <FormScreen
+      form={form}
+      title={post.parentId ? t("community.editor.editReplyTitle") : t("community.editor.editTitle")}
+      subtitle={getChannelName(post.channel)}
+      backIcon="close"
+    >
       <PostFields />
     </FormScreen>
   );
@@ -52,8 +74,19 @@ function PostFields() {
 
   return (
     <>
-      <TextField name="text" label={t("community.editor.text")} placeholder={t("community.editor.placeholder")} multiline maxLength={MAX_POST_LENGTH} />
-      <PhotosField name="photos" purpose="post" limit={MAX_POST_PHOTO_COUNT} label={t("community.editor.photos")} />
+      <TextField
+        name="text"
+        label={t("community.editor.text")}
+        placeholder={t("community.editor.placeholder")}
+        multiline
+        maxLength={MAX_POST_LENGTH}
+      />
+      <PhotosField
+        name="photos"
+        purpose="post"
+        limit={MAX_POST_PHOTO_COUNT}
+        label={t("community.editor.photos")}
+      />
     </>
   );
 }

@@ -10,7 +10,9 @@ import { PHOTO_ASPECT_RATIO } from "@/utils/crop-geometry";
 /** Two photos a row. With an odd count, the first photo has a row of its own. */
 function splitIntoRows(photoIds: string[]): string[][] {
   const firstRowLength = photoIds.length % 2 === 1 ? 1 : 2;
-  return [photoIds.slice(0, firstRowLength), photoIds.slice(firstRowLength)].filter((row) => row.length > 0);
+  return [photoIds.slice(0, firstRowLength), photoIds.slice(firstRowLength)].filter(
+    (row) => row.length > 0,
+  );
 }
 
 export function PostPhotos({ photoIds }: { photoIds: string[] }) {
@@ -25,11 +27,18 @@ export function PostPhotos({ photoIds }: { photoIds: string[] }) {
             return (
               <AppPressable
                 key={columnIndex}
-                aria-label={t("community.post.photo", { number: index + 1, total: photoIds.length })}
+                aria-label={t("community.post.photo", {
+                  number: index + 1,
+                  total: photoIds.length,
+                })}
                 onPress={() => openPhotoViewer({ mediaIds: photoIds, initialIndex: index })}
                 style={styles.cell}
               >
-                <Photo mediaId={photoId} size={row.length === 1 ? "medium" : "small"} style={styles.photo} />
+                <Photo
+                  mediaId={photoId}
+                  size={row.length === 1 ? "medium" : "small"}
+                  style={styles.photo}
+                />
               </AppPressable>
             );
           })}
@@ -40,7 +49,12 @@ export function PostPhotos({ photoIds }: { photoIds: string[] }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: spacing.xs, marginTop: spacing.xs, borderRadius: radii.thumbnail, overflow: "hidden" },
+  grid: {
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+    borderRadius: radii.thumbnail,
+    overflow: "hidden",
+  },
   row: { flexDirection: "row", gap: spacing.xs },
   cell: { flex: 1 },
   photo: { aspectRatio: PHOTO_ASPECT_RATIO },

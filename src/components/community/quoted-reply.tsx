@@ -11,8 +11,12 @@ export function QuotedReply({ authorName, text }: { authorName: string; text: st
 
   return (
     <View accessible style={[styles.quote, { borderLeftColor: colors.accent }]}>
-      <AppText variant="secondaryStrong" color="accentText" numberOfLines={1}>{t("community.thread.replyTo", { name: authorName })}</AppText>
-      <AppText variant="secondary" numberOfLines={1}>{text || t("community.photoOnly")}</AppText>
+      <AppText variant="secondaryStrong" color="accentText" numberOfLines={1}>
+        {t("community.thread.replyTo", { name: authorName })}
+      </AppText>
+      <AppText variant="secondary" numberOfLines={1}>
+        {text || t("community.photoOnly")}
+      </AppText>
     </View>
   );
 }

@@ -10,7 +10,11 @@ import { AppTextInput } from "@/components/ui/app-text-input";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { sizes, spacing } from "@/constants/theme";
-import { MAX_POST_PHOTO_COUNT, useReplyForm, type PostFormValues } from "@/hooks/community/use-post-form";
+import {
+  MAX_POST_PHOTO_COUNT,
+  useReplyForm,
+  type PostFormValues,
+} from "@/hooks/community/use-post-form";
 import { usePhotosField } from "@/hooks/media/use-photos-field";
 import type { SubmitFailure } from "@/hooks/use-form";
 import { useFormField } from "@/hooks/use-form-field";
@@ -39,7 +43,12 @@ export function ReplyComposer({ postId, quotedReply, onQuoteCleared, onSent }: R
       {quotedReply?.author && (
         <View style={styles.quoteRow}>
           <QuotedReply authorName={quotedReply.author.displayName} text={quotedReply.text} />
-          <IconButton icon="close" variant="ghost" label={t("community.composer.removeQuote")} onPress={onQuoteCleared} />
+          <IconButton
+            icon="close"
+            variant="ghost"
+            label={t("community.composer.removeQuote")}
+            onPress={onQuoteCleared}
+          />
         </View>
       )}
       <ReplyFields quotedId={quotedReply?.id} />
@@ -52,10 +61,15 @@ function ReplyFields({ quotedId }: { quotedId?: string }) {
   const { colors } = useTheme();
   const { status, isSubmitting, submitForm } = useFormikContext<PostFormValues>();
   const textField = useFormField<string>("text");
-  const photosField = usePhotosField({ name: "photos", purpose: "post", limit: MAX_POST_PHOTO_COUNT });
+  const photosField = usePhotosField({
+    name: "photos",
+    purpose: "post",
+    limit: MAX_POST_PHOTO_COUNT,
+  });
   const inputRef = useRef<TextInput>(null);
   const { photos } = photosField;
-  const error = textField.error ?? photosField.error ?? (status as SubmitFailure | undefined)?.message;
+  const error =
+    textField.error ?? photosField.error ?? (status as SubmitFailure | undefined)?.message;
 
   useEffect(() => {
     if (quotedId) inputRef.current?.focus();
@@ -83,7 +97,12 @@ function ReplyFields({ quotedId }: { quotedId?: string }) {
         </View>
       )}
       <View style={styles.row}>
-        <IconButton icon="image-outline" label={t("media.field.add")} disabled={photosField.isFull || isSubmitting} onPress={photosField.addPhotos} />
+        <IconButton
+          icon="image-outline"
+          label={t("media.field.add")}
+          disabled={photosField.isFull || isSubmitting}
+          onPress={photosField.addPhotos}
+        />
         <AppTextInput
           ref={inputRef}
           multiline

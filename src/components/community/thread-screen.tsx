@@ -43,13 +43,27 @@ export function ThreadScreen({ postId, replyId }: ThreadScreenProps) {
 
   return (
     <Screen>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={keyboardOffset}
+        style={styles.fill}
+      >
         <ScreenHeader
           title={t("community.thread.title")}
           subtitle={channel && getChannelName(channel)}
-          actions={channel && <IconButton icon="forum-outline" label={t("community.openChannel")} onPress={() => openChannel(channel.id)} />}
+          actions={
+            channel && (
+              <IconButton
+                icon="forum-outline"
+                label={t("community.openChannel")}
+                onPress={() => openChannel(channel.id)}
+              />
+            )
+          }
         />
-        <QueryView query={query}>{(post) => <Thread post={post} replyId={replyId} onRefresh={query.refetch} />}</QueryView>
+        <QueryView query={query}>
+          {(post) => <Thread post={post} replyId={replyId} onRefresh={query.refetch} />}
+        </QueryView>
       </KeyboardAvoidingView>
     </Screen>
   );
@@ -69,8 +83,23 @@ function Thread({ post, replyId, onRefresh }: ThreadProps) {
     <>
       {isReplyMissing && <Notice tone="neutral" message={t("community.thread.replyMissing")} />}
       <PostCard post={post} onDeleted={goBack} />
-      {replyCount.value > 0 && <Section caption={t("community.thread.replyCount", { count: replyCount.value, amount: formatPostCount(replyCount) })} />}
-      {hasSkippedReplies && <Button isCompact variant="secondary" icon="arrow-collapse-up" label={t("community.thread.showFromStart")} onPress={clearHighlight} />}
+      {replyCount.value > 0 && (
+        <Section
+          caption={t("community.thread.replyCount", {
+            count: replyCount.value,
+            amount: formatPostCount(replyCount),
+          })}
+        />
+      )}
+      {hasSkippedReplies && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="arrow-collapse-up"
+          label={t("community.thread.showFromStart")}
+          onPress={clearHighlight}
+        />
+      )}
     </>
   );
 
@@ -78,7 +107,15 @@ function Thread({ post, replyId, onRefresh }: ThreadProps) {
     <PostCard
       post={reply}
       isHighlighted={reply.id === replyId}
-      action={post.canReply ? { label: t("community.thread.reply"), icon: "reply-outline", onPress: () => setQuotedReply(reply) } : undefined}
+      action={
+        post.canReply
+          ? {
+              label: t("community.thread.reply"),
+              icon: "reply-outline",
+              onPress: () => setQuotedReply(reply),
+            }
+          : undefined
+      }
       onDeleted={reply.id === replyId ? clearHighlight : undefined}
     />
   );
@@ -91,12 +128,24 @@ function Thread({ post, replyId, onRefresh }: ThreadProps) {
         header={header}
         renderItem={renderReply}
         skeleton={<SkeletonList rowCount={2} />}
-        emptyState={<EmptyState isCompact illustration="gecko" title={t("community.empty.replies.title")} message={post.canReply ? t("community.empty.replies.message") : undefined} />}
+        emptyState={
+          <EmptyState
+            isCompact
+            illustration="gecko"
+            title={t("community.empty.replies.title")}
+            message={post.canReply ? t("community.empty.replies.message") : undefined}
+          />
+        }
         onRefresh={onRefresh}
       />
       <BottomBar>
         {post.canReply ? (
-          <ReplyComposer postId={post.id} quotedReply={quotedReply} onQuoteCleared={() => setQuotedReply(null)} onSent={highlightReply} />
+          <ReplyComposer
+            postId={post.id}
+            quotedReply={quotedReply}
+            onQuoteCleared={() => setQuotedReply(null)}
+            onSent={highlightReply}
+          />
         ) : (
           <Notice tone="neutral" icon="lock-outline" message={t("errors.thread_closed")} />
         )}

@@ -22,7 +22,12 @@ export function ChannelPickerSheet() {
 
   return (
     <Sheet title={t("communityModeration.events.pickChannel")} isScrollable={false}>
-      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t("community.searchPlaceholder")} style={styles.search} />
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t("community.searchPlaceholder")}
+        style={styles.search}
+      />
       <QueryView query={query}>
         {(channels) => (
           <ItemList
@@ -36,7 +41,14 @@ export function ChannelPickerSheet() {
                 onPress={() => request?.complete(channel)}
               />
             )}
-            emptyState={<EmptyState isCompact illustration="chameleon" title={t("community.empty.search.title")} message={t("community.empty.search.message")} />}
+            emptyState={
+              <EmptyState
+                isCompact
+                illustration="chameleon"
+                title={t("community.empty.search.title")}
+                message={t("community.empty.search.message")}
+              />
+            }
           />
         )}
       </QueryView>

@@ -9,7 +9,10 @@ import { TextField } from "@/components/form/text-field";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { SelectBox } from "@/components/ui/select-box";
 import { channelPickerRequest } from "@/hooks/event-moderation/channel-picker";
-import { MAX_EVENT_DESCRIPTION_LENGTH, useEventForm } from "@/hooks/event-moderation/use-event-form";
+import {
+  MAX_EVENT_DESCRIPTION_LENGTH,
+  useEventForm,
+} from "@/hooks/event-moderation/use-event-form";
 import { usePhotoEvent } from "@/hooks/photo-events/use-photo-event";
 import { useFormField } from "@/hooks/use-form-field";
 import { getToday } from "@/utils/calendar-date";
@@ -36,10 +39,28 @@ function EventForm({ event }: { event?: PhotoEventSummary }) {
       submitLabel={event ? undefined : t("communityModeration.events.start")}
       secondaryAction={deleteAction}
     >
-      <ChannelField name="channel" label={t("communityModeration.events.fields.channel")} disabled={!!event} />
-      <TextField name="theme" label={t("communityModeration.events.fields.theme")} placeholder={t("communityModeration.events.fields.themePlaceholder")} />
-      <TextField name="description" label={t("communityModeration.events.fields.description")} multiline maxLength={MAX_EVENT_DESCRIPTION_LENGTH} />
-      <DateField name="lastDay" label={t("photoEvents.lastDay")} hint={t("communityModeration.events.fields.lastDayHint")} minimumDate={getToday()} />
+      <ChannelField
+        name="channel"
+        label={t("communityModeration.events.fields.channel")}
+        disabled={!!event}
+      />
+      <TextField
+        name="theme"
+        label={t("communityModeration.events.fields.theme")}
+        placeholder={t("communityModeration.events.fields.themePlaceholder")}
+      />
+      <TextField
+        name="description"
+        label={t("communityModeration.events.fields.description")}
+        multiline
+        maxLength={MAX_EVENT_DESCRIPTION_LENGTH}
+      />
+      <DateField
+        name="lastDay"
+        label={t("photoEvents.lastDay")}
+        hint={t("communityModeration.events.fields.lastDayHint")}
+        minimumDate={getToday()}
+      />
     </FormScreen>
   );
 }
@@ -56,7 +77,15 @@ function ChannelField({ name, label, disabled }: FieldProps) {
 
   return (
     <FieldFrame label={label} error={error}>
-      <SelectBox label={label} icon="forum-outline" value={value && getChannelName(value)} placeholder={t("communityModeration.events.pickChannel")} hasError={!!error} disabled={disabled} onPress={pickChannel} />
+      <SelectBox
+        label={label}
+        icon="forum-outline"
+        value={value && getChannelName(value)}
+        placeholder={t("communityModeration.events.pickChannel")}
+        hasError={!!error}
+        disabled={disabled}
+        onPress={pickChannel}
+      />
     </FieldFrame>
   );
 }

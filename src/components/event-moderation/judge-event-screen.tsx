@@ -17,11 +17,19 @@ export function JudgeEventScreen({ eventId }: { eventId: string }) {
   const { t } = useTranslation();
   const { eventQuery, entriesQuery, winnerMutation } = useEventJudging(eventId);
   const isEditable = !!eventQuery.data && eventQuery.data.status !== "decided";
-  const openEditor = () => router.navigate({ pathname: "/moderation/photo-events/[id]/edit", params: { id: eventId } });
+  const openEditor = () =>
+    router.navigate({ pathname: "/moderation/photo-events/[id]/edit", params: { id: eventId } });
 
   return (
     <Screen>
-      <ScreenHeader title={t("communityModeration.events.judge")} actions={isEditable && <IconButton icon="pencil-outline" label={t("common.edit")} onPress={openEditor} />} />
+      <ScreenHeader
+        title={t("communityModeration.events.judge")}
+        actions={
+          isEditable && (
+            <IconButton icon="pencil-outline" label={t("common.edit")} onPress={openEditor} />
+          )
+        }
+      />
       <QueryView query={eventQuery}>
         {(event) => (
           <PagedList
@@ -39,7 +47,14 @@ export function JudgeEventScreen({ eventId }: { eventId: string }) {
                 />
               </EntryCard>
             )}
-            emptyState={<EmptyState isCompact illustration="egg" title={t("photoEvents.empty.title")} message={isEditable ? t("communityModeration.events.noEntries") : undefined} />}
+            emptyState={
+              <EmptyState
+                isCompact
+                illustration="egg"
+                title={t("photoEvents.empty.title")}
+                message={isEditable ? t("communityModeration.events.noEntries") : undefined}
+              />
+            }
             onRefresh={eventQuery.refetch}
           />
         )}

@@ -16,7 +16,10 @@ import { getChannelName } from "@/utils/community";
 
 export function ManageEventsScreen() {
   const { t } = useTranslation();
-  const query = useInfiniteQuery({ ...listModeratedPhotoEventsInfiniteOptions(), ...cursorPagination });
+  const query = useInfiniteQuery({
+    ...listModeratedPhotoEventsInfiniteOptions(),
+    ...cursorPagination,
+  });
 
   return (
     <Screen>
@@ -32,12 +35,26 @@ export function ManageEventsScreen() {
             subtitle={`${t("photoEvents.entryCount", { count: event.entryCount })} · ${getChannelName(event.channel)}`}
             subtitleLineCount={1}
             trailing={<EventStatusPill event={event} />}
-            onPress={() => router.navigate({ pathname: "/moderation/photo-events/[id]", params: { id: event.id } })}
+            onPress={() =>
+              router.navigate({
+                pathname: "/moderation/photo-events/[id]",
+                params: { id: event.id },
+              })
+            }
           />
         )}
-        emptyState={<EmptyState illustration="chameleon" title={t("communityModeration.events.empty.title")} message={t("communityModeration.events.empty.message")} />}
+        emptyState={
+          <EmptyState
+            illustration="chameleon"
+            title={t("communityModeration.events.empty.title")}
+            message={t("communityModeration.events.empty.message")}
+          />
+        }
       />
-      <FloatingActionButton label={t("communityModeration.events.new")} onPress={() => router.navigate("/moderation/photo-events/new")} />
+      <FloatingActionButton
+        label={t("communityModeration.events.new")}
+        onPress={() => router.navigate("/moderation/photo-events/new")}
+      />
     </Screen>
   );
 }

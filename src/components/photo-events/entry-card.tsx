@@ -25,7 +25,10 @@ export function EntryCard({ entry, isLarge = false, children }: EntryCardProps) 
 
   return (
     <Panel isPadded={false} style={styles.card}>
-      <AppPressable aria-label={t("photoEvents.photoBy", { name })} onPress={() => openPhotoViewer({ mediaIds: [entry.photoId] })}>
+      <AppPressable
+        aria-label={t("photoEvents.photoBy", { name })}
+        onPress={() => openPhotoViewer({ mediaIds: [entry.photoId] })}
+      >
         <Photo mediaId={entry.photoId} size={isLarge ? "medium" : "small"} style={styles.photo} />
       </AppPressable>
       <View style={styles.badges}>
@@ -33,8 +36,20 @@ export function EntryCard({ entry, isLarge = false, children }: EntryCardProps) 
         {isOwnEntry && <Pill tone="onPhoto" label={t("photoEvents.ownEntry")} />}
       </View>
       <View style={styles.footer}>
-        <AppText variant={isLarge ? "bodyStrong" : "secondaryStrong"} color="text" numberOfLines={1} style={styles.name}>{name}</AppText>
-        <IconButton icon="dots-horizontal" variant="ghost" label={t("photoEvents.entryActions", { name })} onPress={showMenu} />
+        <AppText
+          variant={isLarge ? "bodyStrong" : "secondaryStrong"}
+          color="text"
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {name}
+        </AppText>
+        <IconButton
+          icon="dots-horizontal"
+          variant="ghost"
+          label={t("photoEvents.entryActions", { name })}
+          onPress={showMenu}
+        />
       </View>
       {children}
     </Panel>
@@ -44,7 +59,13 @@ export function EntryCard({ entry, isLarge = false, children }: EntryCardProps) 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   photo: { aspectRatio: PHOTO_ASPECT_RATIO },
-  badges: { position: "absolute", top: spacing.sm, left: spacing.sm, gap: spacing.xs, pointerEvents: "none" },
+  badges: {
+    position: "absolute",
+    top: spacing.sm,
+    left: spacing.sm,
+    gap: spacing.xs,
+    pointerEvents: "none",
+  },
   footer: { flexDirection: "row", alignItems: "center", paddingLeft: spacing.md },
   name: { flex: 1 },
 });

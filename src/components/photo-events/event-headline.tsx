@@ -29,7 +29,9 @@ export function EventHeadline({ event }: { event: PhotoEventSummary }) {
     <>
       <View style={styles.text}>
         <EventStatusPill event={event} />
-        <AppText role="heading" variant="detailTitle">{event.theme}</AppText>
+        <AppText role="heading" variant="detailTitle">
+          {event.theme}
+        </AppText>
         {event.description !== "" && <AppText color="textSecondary">{event.description}</AppText>}
       </View>
       <Columns>

@@ -19,14 +19,27 @@ export function PhotoEventBanner({ event }: { event: PhotoEventSummary }) {
 
   return (
     <AppPressable onPress={() => openPhotoEvent(event.id)} style={styles.banner}>
-      <Photo mediaId={event.photoId} size="medium" illustration={event.channel.illustration} style={StyleSheet.absoluteFill} />
-      <Pill tone="accentSolid" icon="camera" label={t("photoEvents.bannerLabel", { status: formatEventStatus(event) })} style={styles.pill} />
+      <Photo
+        mediaId={event.photoId}
+        size="medium"
+        illustration={event.channel.illustration}
+        style={StyleSheet.absoluteFill}
+      />
+      <Pill
+        tone="accentSolid"
+        icon="camera"
+        label={t("photoEvents.bannerLabel", { status: formatEventStatus(event) })}
+        style={styles.pill}
+      />
       <View>
         <LinearGradient colors={[colors.transparent, colors.scrim]} style={styles.gradient} />
         <View style={[styles.text, { backgroundColor: colors.scrim }]}>
-          <AppText variant="title" color="onPhoto" numberOfLines={2}>{event.theme}</AppText>
+          <AppText variant="title" color="onPhoto" numberOfLines={2}>
+            {event.theme}
+          </AppText>
           <AppText variant="secondary" color="onPhoto" numberOfLines={2}>
-            {getChannelName(event.channel)} · {t("photoEvents.entryCount", { count: event.entryCount })}
+            {getChannelName(event.channel)} ·{" "}
+            {t("photoEvents.entryCount", { count: event.entryCount })}
           </AppText>
         </View>
       </View>
@@ -35,7 +48,13 @@ export function PhotoEventBanner({ event }: { event: PhotoEventSummary }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { flexGrow: 1, minHeight: 176, justifyContent: "space-between", borderRadius: radii.panel, overflow: "hidden" },
+  banner: {
+    flexGrow: 1,
+    minHeight: 176,
+    justifyContent: "space-between",
+    borderRadius: radii.panel,
+    overflow: "hidden",
+  },
   pill: { margin: spacing.md },
   gradient: { height: spacing.xxxl },
   text: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },

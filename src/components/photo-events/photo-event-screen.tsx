@@ -32,7 +32,14 @@ export function PhotoEventScreen({ eventId }: { eventId: string }) {
               columnCount={2}
               header={<EventIntro event={event} />}
               renderItem={(entry) => <EntryCard entry={entry} />}
-              emptyState={<EmptyState isCompact illustration="egg" title={t("photoEvents.empty.title")} message={event.canSubmit ? t("photoEvents.empty.message") : undefined} />}
+              emptyState={
+                <EmptyState
+                  isCompact
+                  illustration="egg"
+                  title={t("photoEvents.empty.title")}
+                  message={event.canSubmit ? t("photoEvents.empty.message") : undefined}
+                />
+              }
               onRefresh={eventQuery.refetch}
             />
             {event.canSubmit && (
@@ -41,7 +48,12 @@ export function PhotoEventScreen({ eventId }: { eventId: string }) {
                   icon="camera-outline"
                   variant={event.ownEntry ? "secondary" : "accent"}
                   label={event.ownEntry ? t("photoEvents.replace") : t("photoEvents.submit")}
-                  onPress={() => router.navigate({ pathname: "/community/events/[id]/submit", params: { id: eventId } })}
+                  onPress={() =>
+                    router.navigate({
+                      pathname: "/community/events/[id]/submit",
+                      params: { id: eventId },
+                    })
+                  }
                 />
               </BottomBar>
             )}

@@ -17,7 +17,16 @@ export function SubmitEntryScreen({ eventId }: { eventId: string }) {
 
   return (
     <QueryScreen query={query}>
-      {(event) => (event.canSubmit ? <EntryForm event={event} /> : <LockedScreen title={t("photoEvents.form.locked")} message={t("errors.photo_event_closed")} />)}
+      {(event) =>
+        event.canSubmit ? (
+          <EntryForm event={event} />
+        ) : (
+          <LockedScreen
+            title={t("photoEvents.form.locked")}
+            message={t("errors.photo_event_closed")}
+          />
+        )
+      }
     </QueryScreen>
   );
 }
@@ -27,9 +36,25 @@ function EntryForm({ event }: { event: PhotoEventDetail }) {
   const form = useEntryForm(event.id);
 
   return (
-    <FormScreen form={form} title={t("photoEvents.submit")} subtitle={event.theme} backIcon="close" submitLabel={t("photoEvents.form.submit")}>
-      <PhotosField name="photos" purpose="event" limit={1} label={t("photoEvents.ownEntry")} hint={event.ownEntry ? t("photoEvents.form.replaceHint") : t("photoEvents.form.hint")} />
-      <CheckboxField name="consentAccepted" label={t("photoEvents.form.consent")} hint={t("photoEvents.form.consentDetails", { channel: getChannelName(event.channel) })} />
+    <FormScreen
+      form={form}
+      title={t("photoEvents.submit")}
+      subtitle={event.theme}
+      backIcon="close"
+      submitLabel={t("photoEvents.form.submit")}
+    >
+      <PhotosField
+        name="photos"
+        purpose="event"
+        limit={1}
+        label={t("photoEvents.ownEntry")}
+        hint={event.ownEntry ? t("photoEvents.form.replaceHint") : t("photoEvents.form.hint")}
+      />
+      <CheckboxField
+        name="consentAccepted"
+        label={t("photoEvents.form.consent")}
+        hint={t("photoEvents.form.consentDetails", { channel: getChannelName(event.channel) })}
+      />
       <Notice tone="neutral" icon="hand-heart-outline" message={t("photoEvents.form.welfare")} />
     </FormScreen>
   );

@@ -13,7 +13,12 @@ export function LockedScreen({ title, message }: { title: string; message: strin
   return (
     <Screen>
       <ScreenHeader />
-      <EmptyState illustration="tortoise" title={title} message={message} action={{ label: t("ui.notFound.action"), onPress: goBack }} />
+      <EmptyState
+        illustration="tortoise"
+        title={title}
+        message={message}
+        action={{ label: t("ui.notFound.action"), onPress: goBack }}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,14 @@
 import Joi from "joi";
 import { useTranslation } from "react-i18next";
 
-import { archiveChannel, createChannel, unarchiveChannel, updateChannel, type ChannelAttributes, type ChannelSummary } from "@/api/generated";
+import {
+  archiveChannel,
+  createChannel,
+  unarchiveChannel,
+  updateChannel,
+  type ChannelAttributes,
+  type ChannelSummary,
+} from "@/api/generated";
 import type { ButtonAction } from "@/components/ui/button";
 import { refreshChannelQueries } from "@/hooks/community/community-cache";
 import { useClientId } from "@/hooks/use-client-id";
@@ -14,7 +21,14 @@ import { createRequiredTextSchema } from "@/utils/validation";
 const MAX_NAME_LENGTH = 50;
 export const MAX_CHANNEL_DESCRIPTION_LENGTH = 200;
 
-const EMPTY_VALUES: ChannelAttributes = { group: "general", germanName: "", englishName: "", germanDescription: "", englishDescription: "", illustration: "terrarium" };
+const EMPTY_VALUES: ChannelAttributes = {
+  group: "general",
+  germanName: "",
+  englishName: "",
+  germanDescription: "",
+  englishDescription: "",
+  illustration: "terrarium",
+};
 
 const schema = Joi.object({
   germanName: createRequiredTextSchema(MAX_NAME_LENGTH),

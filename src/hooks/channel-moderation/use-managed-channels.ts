@@ -1,16 +1,26 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 
 import type { ChannelSummary } from "@/api/generated";
-import { listModeratedChannelsOptions, reorderChannelsMutation } from "@/api/generated/@tanstack/react-query.gen";
+import {
+  listModeratedChannelsOptions,
+  reorderChannelsMutation,
+} from "@/api/generated/@tanstack/react-query.gen";
 import { refreshChannelQueries } from "@/hooks/community/community-cache";
 import { groupChannels, type ChannelSection } from "@/utils/community";
 
 export function useManagedChannels() {
   const query = useQuery(listModeratedChannelsOptions());
-  const reordering = useMutation({ ...reorderChannelsMutation(), onSettled: refreshChannelQueries });
+  const reordering = useMutation({
+    ...reorderChannelsMutation(),
+    onSettled: refreshChannelQueries,
+  });
   const channels = query.data ?? [];
 
-  const moveChannel = (section: ChannelSection<ChannelSummary>, channelId: string, targetIndex: number) => {
+  const moveChannel = (
+    section: ChannelSection<ChannelSummary>,
+    channelId: string,
+    targetIndex: number,
+  ) => {
     const channelIds = section.channels.map(({ id }) => id).filter((id) => id !== channelId);
     channelIds.splice(targetIndex, 0, channelId);
     reordering.mutate({ body: { group: section.id, channelIds } });

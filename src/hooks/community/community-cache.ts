@@ -5,12 +5,22 @@ export function refreshPostQueries(): Promise<void> {
 }
 
 export function refreshChannelQueries(): Promise<void> {
-  return invalidateOperations("listChannels", "getChannel", "listModeratedChannels", "listOpenPhotoEvents");
+  return invalidateOperations(
+    "listChannels",
+    "getChannel",
+    "listModeratedChannels",
+    "listOpenPhotoEvents",
+  );
 }
 
 export function refreshEventQueries(): Promise<unknown> {
   return Promise.all([
     refreshChannelQueries(),
-    invalidateOperations("getPhotoEvent", "listEventEntries", "listModeratedPhotoEvents", "listModeratedEventEntries"),
+    invalidateOperations(
+      "getPhotoEvent",
+      "listEventEntries",
+      "listModeratedPhotoEvents",
+      "listModeratedEventEntries",
+    ),
   ]);
 }

@@ -29,7 +29,11 @@ export function useChannelDirectory() {
   useFocusEffect(refreshDirectory);
 
   const channels = channelsQuery.data ?? [];
-  const filters: ChannelFilter[] = ["all", "followed", ...groupChannels(channels).map((section) => section.id)];
+  const filters: ChannelFilter[] = [
+    "all",
+    "followed",
+    ...groupChannels(channels).map((section) => section.id),
+  ];
   const appliedFilter = searchText === null ? filter : "all";
 
   return {

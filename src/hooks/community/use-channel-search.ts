@@ -7,5 +7,8 @@ import { useDebouncedValue } from "@/hooks/use-debounced-value";
 export function useChannelSearch(searchText: string) {
   const query = useDebouncedValue(searchText.trim()) || undefined;
 
-  return useQuery({ ...listChannelsOptions({ query: { query } }), placeholderData: keepPreviousData });
+  return useQuery({
+    ...listChannelsOptions({ query: { query } }),
+    placeholderData: keepPreviousData,
+  });
 }

@@ -2,7 +2,11 @@ import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { followChannel, unfollowChannel, type ChannelDetail } from "@/api/generated";
-import { getChannelOptions, listPostsInfiniteOptions, markChannelReadMutation } from "@/api/generated/@tanstack/react-query.gen";
+import {
+  getChannelOptions,
+  listPostsInfiniteOptions,
+  markChannelReadMutation,
+} from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination } from "@/api/pagination";
 import { invalidateOperations } from "@/api/query-client";
 

@@ -2,9 +2,20 @@ import Joi from "joi";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { createPost, createReply, updatePost, type PostContent, type PostDetail } from "@/api/generated";
+import {
+  createPost,
+  createReply,
+  updatePost,
+  type PostContent,
+  type PostDetail,
+} from "@/api/generated";
 import { refreshPostQueries } from "@/hooks/community/community-cache";
-import { convertToFormPhotos, convertToMediaIds, photosSchema, type FormPhoto } from "@/hooks/media/form-photos";
+import {
+  convertToFormPhotos,
+  convertToMediaIds,
+  photosSchema,
+  type FormPhoto,
+} from "@/hooks/media/form-photos";
 import { useClientId } from "@/hooks/use-client-id";
 import { useDiscardConfirmation } from "@/hooks/use-discard-confirmation";
 import { useForm, type Form } from "@/hooks/use-form";
@@ -46,7 +57,10 @@ export function useNewPostForm(channelId: string): Form<PostFormValues> {
     initialValues: EMPTY_VALUES,
     onSubmit: async (values) => {
       const content = convertToContent(values);
-      const { data: post } = await createPost({ path: { channel_id: channelId }, body: { ...content, clientId: getClientId() } });
+      const { data: post } = await createPost({
+        path: { channel_id: channelId },
+        body: { ...content, clientId: getClientId() },
+      });
       await applyLatestContent(post, content);
       await refreshPostQueries();
       showToast(t("community.editor.published"));
@@ -80,7 +94,10 @@ export function useReplyForm({ postId, quotedId, onSent }: ReplyFormOptions): Fo
     initialValues: EMPTY_VALUES,
     onSubmit: async (values, helpers) => {
       const content = convertToContent(values);
-      const { data: reply } = await createReply({ path: { post_id: postId }, body: { ...content, quotedId, clientId: getClientId() } });
+      const { data: reply } = await createReply({
+        path: { post_id: postId },
+        body: { ...content, quotedId, clientId: getClientId() },
+      });
       await applyLatestContent(reply, content);
       resetClientId();
       helpers.resetForm();

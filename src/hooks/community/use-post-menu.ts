@@ -35,7 +35,8 @@ export function usePostMenu(post: PostSummary, onDeleted?: () => void): () => vo
     edit: {
       label: t("common.edit"),
       icon: "pencil-outline",
-      onSelect: () => router.navigate({ pathname: "/community/posts/[id]/edit", params: { id: post.id } }),
+      onSelect: () =>
+        router.navigate({ pathname: "/community/posts/[id]/edit", params: { id: post.id } }),
     },
     delete: {
       label: t("common.delete"),

@@ -6,8 +6,6 @@ import type { PostSummary } from "@/api/generated";
 import { listRepliesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination } from "@/api/pagination";
 
-const CENTER_VIEW_POSITION = 0.5;
-
 /** Loads the replies around `replyId`, or from the start without it, and scrolls to that reply. */
 export function useReplies(postId: string, replyId: string | undefined) {
   const listRef = useRef<FlashListRef<PostSummary>>(null);
@@ -23,7 +21,7 @@ export function useReplies(postId: string, replyId: string | undefined) {
 
   useEffect(() => {
     if (replyIndex === -1) return;
-    void listRef.current?.scrollToIndex({ index: replyIndex, viewPosition: CENTER_VIEW_POSITION, animated: false });
+    void listRef.current?.scrollToIndex({ index: replyIndex, animated: false });
   }, [replyId, replyIndex]);
 
   return {

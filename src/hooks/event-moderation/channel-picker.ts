@@ -1,4 +1,6 @@
 import type { ChannelSummary } from "@/api/generated";
 import { createRouteRequest } from "@/state/route-request";
 
-export const channelPickerRequest = createRouteRequest<void, ChannelSummary>("/sheets/channel-picker");
+export const channelPickerRequest = createRouteRequest<void, ChannelSummary>(
+  "/sheets/channel-picker",
+);

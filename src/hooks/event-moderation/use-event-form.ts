@@ -2,7 +2,13 @@ import { router } from "expo-router";
 import Joi from "joi";
 import { useTranslation } from "react-i18next";
 
-import { createPhotoEvent, deletePhotoEvent, updatePhotoEvent, type ChannelSummary, type PhotoEventSummary } from "@/api/generated";
+import {
+  createPhotoEvent,
+  deletePhotoEvent,
+  updatePhotoEvent,
+  type ChannelSummary,
+  type PhotoEventSummary,
+} from "@/api/generated";
 import type { ButtonAction } from "@/components/ui/button";
 import { refreshEventQueries } from "@/hooks/community/community-cache";
 import { useClientId } from "@/hooks/use-client-id";
@@ -15,7 +21,12 @@ import { createOptionalTextSchema, createRequiredTextSchema } from "@/utils/vali
 const MAX_THEME_LENGTH = 60;
 export const MAX_EVENT_DESCRIPTION_LENGTH = 500;
 
-type EventFormValues = { channel: ChannelSummary | null; theme: string; description: string; lastDay: string | null };
+type EventFormValues = {
+  channel: ChannelSummary | null;
+  theme: string;
+  description: string;
+  lastDay: string | null;
+};
 
 const schema = Joi.object({
   channel: Joi.object().required(),
@@ -39,7 +50,10 @@ export function useEventForm(event: PhotoEventSummary | undefined) {
       if (!channel || !lastDay) throw new Error("channel or lastDay passed validation as null.");
       const body = { theme, description, lastDay };
       if (event) await updatePhotoEvent({ path: { event_id: event.id }, body });
-      else await createPhotoEvent({ body: { ...body, channelId: channel.id, clientId: getClientId() } });
+      else
+        await createPhotoEvent({
+          body: { ...body, channelId: channel.id, clientId: getClientId() },
+        });
       await refreshEventQueries();
       showToast(t("communityModeration.events.saved"));
       goBack();

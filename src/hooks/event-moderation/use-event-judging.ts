@@ -1,7 +1,11 @@
 import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { pickPhotoEventWinner, type EventEntryDetail, type PhotoEventStatus } from "@/api/generated";
+import {
+  pickPhotoEventWinner,
+  type EventEntryDetail,
+  type PhotoEventStatus,
+} from "@/api/generated";
 import { listModeratedEventEntriesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination } from "@/api/pagination";
 import { refreshEventQueries } from "@/hooks/community/community-cache";
@@ -14,10 +18,20 @@ export function useEventJudging(eventId: string) {
   const { dialogs } = useServices();
   const path = { event_id: eventId };
   const eventQuery = usePhotoEvent(eventId);
-  const entriesQuery = useInfiniteQuery({ ...listModeratedEventEntriesInfiniteOptions({ path }), ...cursorPagination, staleTime: 0 });
+  const entriesQuery = useInfiniteQuery({
+    ...listModeratedEventEntriesInfiniteOptions({ path }),
+    ...cursorPagination,
+    staleTime: 0,
+  });
 
   const winnerMutation = useMutation({
-    mutationFn: async ({ entry, status }: { entry: EventEntryDetail; status: PhotoEventStatus }) => {
+    mutationFn: async ({
+      entry,
+      status,
+    }: {
+      entry: EventEntryDetail;
+      status: PhotoEventStatus;
+    }) => {
       const isConfirmed = await dialogs.confirm({
         title: t("communityModeration.events.pick.title", { name: entry.user.displayName }),
         message: t(`communityModeration.events.pick.messages.${status}`),

@@ -19,7 +19,9 @@ export function useWithdrawAction(entry: EventEntryDetail): ButtonAction {
     mutationFn: async () => {
       const isConfirmed = await dialogs.confirm({
         title: t("photoEvents.withdraw.title"),
-        message: entry.winner ? t("photoEvents.withdraw.winnerMessage") : t("photoEvents.withdraw.message"),
+        message: entry.winner
+          ? t("photoEvents.withdraw.winnerMessage")
+          : t("photoEvents.withdraw.message"),
         confirmLabel: t("photoEvents.withdraw.confirm"),
         isDestructive: true,
       });
@@ -40,11 +42,25 @@ export function useEntryMenu(entry: EventEntryDetail): () => void {
   const isOwnEntry = useAccount().id === entry.user.id;
   const { label, onPress } = useWithdrawAction(entry);
 
-  const ownerActions: MenuAction[] = [{ label, icon: "trash-can-outline", isDestructive: true, onSelect: onPress }];
+  const ownerActions: MenuAction[] = [
+    { label, icon: "trash-can-outline", isDestructive: true, onSelect: onPress },
+  ];
   const visitorActions: MenuAction[] = [
-    { label: t("photoEvents.openProfile"), icon: "account-outline", onSelect: () => openUserPage(entry.user.id) },
-    { label: t("community.report"), icon: "flag-outline", onSelect: () => openReportSheet({ targetType: "event_entry", targetId: entry.id }) },
+    {
+      label: t("photoEvents.openProfile"),
+      icon: "account-outline",
+      onSelect: () => openUserPage(entry.user.id),
+    },
+    {
+      label: t("community.report"),
+      icon: "flag-outline",
+      onSelect: () => openReportSheet({ targetType: "event_entry", targetId: entry.id }),
+    },
   ];
 
-  return () => dialogs.showMenu({ title: t("photoEvents.photoBy", { name: entry.user.displayName }), actions: isOwnEntry ? ownerActions : visitorActions });
+  return () =>
+    dialogs.showMenu({
+      title: t("photoEvents.photoBy", { name: entry.user.displayName }),
+      actions: isOwnEntry ? ownerActions : visitorActions,
+    });
 }

@@ -26,7 +26,10 @@ export function useEntryForm(eventId: string): Form<EntryFormValues> {
     onSubmit: async ({ photos }) => {
       const [photoId] = convertToMediaIds(photos);
       if (!photoId) throw new Error("photos passed validation without an uploaded photo.");
-      await submitEventEntry({ path: { event_id: eventId }, body: { photoId, consentAccepted: true } });
+      await submitEventEntry({
+        path: { event_id: eventId },
+        body: { photoId, consentAccepted: true },
+      });
       await refreshEventQueries();
       showToast(t("photoEvents.form.result"));
       goBack();

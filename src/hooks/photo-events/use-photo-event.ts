@@ -1,6 +1,9 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 
-import { getPhotoEventOptions, listEventEntriesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
+import {
+  getPhotoEventOptions,
+  listEventEntriesInfiniteOptions,
+} from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination } from "@/api/pagination";
 
 export function usePhotoEvent(eventId: string) {
@@ -9,5 +12,9 @@ export function usePhotoEvent(eventId: string) {
 }
 
 export function useEventEntries(eventId: string) {
-  return useInfiniteQuery({ ...listEventEntriesInfiniteOptions({ path: { event_id: eventId } }), ...cursorPagination, staleTime: 0 });
+  return useInfiniteQuery({
+    ...listEventEntriesInfiniteOptions({ path: { event_id: eventId } }),
+    ...cursorPagination,
+    staleTime: 0,
+  });
 }

@@ -5,6 +5,8 @@ import billing from "./billing.json";
 import blocks from "./blocks.json";
 import chat from "./chat.json";
 import common from "./common.json";
+import community from "./community.json";
+import communityModeration from "./community-moderation.json";
 import expos from "./expos.json";
 import favorites from "./favorites.json";
 import form from "./form.json";
@@ -18,6 +20,7 @@ import moderation from "./moderation.json";
 import myListings from "./my-listings.json";
 import notifications from "./notifications.json";
 import pedigree from "./pedigree.json";
+import photoEvents from "./photo-events.json";
 import ratings from "./ratings.json";
 import records from "./records.json";
 import sales from "./sales.json";
@@ -36,6 +39,8 @@ export const de = {
   blocks,
   chat,
   common,
+  community,
+  communityModeration,
   expos,
   favorites,
   form,
@@ -49,6 +54,7 @@ export const de = {
   myListings,
   notifications,
   pedigree,
+  photoEvents,
   ratings,
   records,
   sales,
@@ -66,6 +72,8 @@ export const de = {
     ...blocks.errors,
     ...chat.errors,
     ...common.errors,
+    ...community.errors,
+    ...communityModeration.errors,
     ...expos.errors,
     ...favorites.errors,
     ...legal.errors,
@@ -77,6 +85,7 @@ export const de = {
     ...moderation.errors,
     ...myListings.errors,
     ...pedigree.errors,
+    ...photoEvents.errors,
     ...ratings.errors,
     ...records.errors,
     ...sales.errors,

@@ -1,0 +1,60 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import type { ChannelDetail, ChannelListItem } from "@/api/generated";
+import { apiMock } from "@/testing/api-mock";
+import { createChannel, createPost } from "@/testing/factories/community";
+import { renderApp } from "@/testing/render-app";
+
+const POST = createPost();
+
+async function renderTab(channels: ChannelListItem[]) {
+  apiMock.onGet("/channels").reply(200, channels);
+  apiMock.onGet("/photo-events").reply(200, []);
+  await renderApp("/community");
+  await screen.findByText("Königspythons");
+}
+
+async function renderChannel(channel: ChannelDetail) {
+  apiMock.onGet(`/channels/${channel.id}`).reply(200, channel);
+  apiMock.onGet(`/channels/${channel.id}/posts`).reply(200, { items: [POST], nextCursor: null });
+  apiMock.onPut().reply(204);
+  await renderApp(`/community/channels/${channel.id}`);
+  await screen.findByText(POST.text);
+}
+
+test("a capped count of new posts ends in a plus", async () => {
+  await renderTab([createChannel({ newPostCount: { value: 99, isCapped: true } })]);
+
+  expect(screen.getByText("99+ neu")).toBeOnTheScreen();
+});
+
+test("the followed filter hides the other channels", async () => {
+  await renderTab([
+    createChannel(),
+    createChannel({ id: "channel-2", germanName: "Boas", isFollowed: true }),
+  ]);
+
+  fireEvent.press(screen.getByRole("radio", { name: "Gefolgt" }));
+
+  expect(screen.getByText("Boas")).toBeOnTheScreen();
+  expect(screen.queryByText("Königspythons")).not.toBeOnTheScreen();
+});
+
+test("opening a followed channel marks it as read up to its newest post", async () => {
+  await renderChannel(createChannel({ isFollowed: true }));
+
+  await waitFor(() => expect(apiMock.history.put).toHaveLength(1));
+  expect(JSON.parse(apiMock.history.put[0]?.data)).toEqual({ readUntil: POST.createdAt });
+});
+
+test("an archived channel offers no new post", async () => {
+  await renderChannel(createChannel({ isArchived: true }));
+
+  expect(screen.queryByRole("button", { name: "Beitrag schreiben" })).not.toBeOnTheScreen();
+});
+
+test("channel management is locked without the moderator role", async () => {
+  await renderApp("/moderation/channels");
+
+  expect(await screen.findByText("Nur für die Moderation")).toBeOnTheScreen();
+});

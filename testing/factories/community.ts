@@ -1,0 +1,47 @@
+import type { ChannelDetail, ChannelListItem, PostDetail } from "@/api/generated";
+
+import { createUserSummary } from "./account";
+
+type Channel = ChannelListItem & ChannelDetail;
+
+export function createChannel(overrides: Partial<Channel> = {}): Channel {
+  return {
+    id: "channel-1",
+    group: "snakes",
+    germanName: "Königspythons",
+    englishName: "Ball pythons",
+    germanDescription: "Haltung und Morphe.",
+    englishDescription: "Husbandry and morphs.",
+    illustration: "snake",
+    sort: 0,
+    isArchived: false,
+    isFollowed: false,
+    coverPhotoId: null,
+    cover: null,
+    photoEvent: null,
+    latestPostExcerpt: null,
+    newPostCount: { value: 0, isCapped: false },
+    ...overrides,
+  };
+}
+
+export function createPost(overrides: Partial<PostDetail> = {}): PostDetail {
+  const channel = createChannel();
+  return {
+    id: "post-1",
+    channel,
+    channelId: channel.id,
+    parentId: null,
+    createdAt: "2027-01-05T10:00:00.123456Z",
+    status: "published",
+    author: createUserSummary(),
+    text: "Futterpause seit Oktober, normal?",
+    photoIds: [],
+    isEdited: false,
+    quote: null,
+    replyCount: { value: 0, isCapped: false },
+    actions: ["report"],
+    canReply: true,
+    ...overrides,
+  };
+}
