@@ -1,6 +1,7 @@
-const { withDangerousMod } = require("expo/config-plugins");
 const fs = require("node:fs/promises");
 const path = require("node:path");
+
+const { withDangerousMod } = require("expo/config-plugins");
 
 /** Adds Android's status bar icon. Its 96 pixels are 24 dp at the xxxhdpi density. */
 module.exports = function withNotificationIcon(config) {

@@ -1,8 +1,8 @@
 import { AppState } from "react-native";
 
 import type { NotificationPayload } from "@/api/generated";
-import { useSocketConnect, useSocketEvent } from "@/api/socket";
 import { invalidateOperations } from "@/api/query-client";
+import { useSocketConnect, useSocketEvent } from "@/api/socket";
 import { useServices } from "@/services/services-context";
 import { activeConversationId$ } from "@/state/active-conversation";
 import { getNotificationContent } from "@/utils/notification-content";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { SocketEventError } from "@/api/errors";
 import { createTestServices } from "@/testing/create-test-services";
