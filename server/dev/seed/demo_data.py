@@ -7,6 +7,7 @@ from dev.seed.context import SeedContext
 from dev.seed.expos import seed_expos
 from dev.seed.favorites import seed_favorites
 from dev.seed.listings import seed_listings
+from dev.seed.notifications import seed_notifications
 from dev.seed.pedigrees import seed_pedigrees
 from dev.seed.photo_events import seed_photo_events
 from dev.seed.ratings import seed_ratings
@@ -29,6 +30,7 @@ SEED_FUNCTIONS = [
     seed_photo_events,
     seed_expos,
     seed_verification,
+    seed_notifications,
     seed_records,
 ]
 

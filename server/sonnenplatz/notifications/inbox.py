@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, or_, select, update
+from sqlalchemy import ColumnElement, Select, Uuid, func, or_, select, type_coerce, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -20,7 +20,9 @@ def select_visible_notifications(user_id: UUID) -> Select[Notification]:
         Notification.user_id == user_id,
         or_(
             Notification.actor_id.is_(None),
-            build_visible_user_condition(Notification.actor_id.expression, viewer_id=user_id),
+            build_visible_user_condition(
+                type_coerce(Notification.actor_id, Uuid()), viewer_id=user_id
+            ),
         ),
     )
 
