@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 
-import type { AnimalChanges, AnimalSnapshot } from "@/api/generated";
+import type { AnimalChanges, AnimalSnapshot, RecordEntry } from "@/api/generated";
+import type { RecordContent } from "@/utils/records";
 
 import { apiMock } from "../api-mock";
 
@@ -42,6 +43,10 @@ export function createAnimal(overrides: Partial<AnimalSnapshot> = {}): AnimalSna
     recentRecords: [],
     ...overrides,
   };
+}
+
+export function createRecord(content: RecordContent): RecordEntry {
+  return { id: randomUUID(), clientId: randomUUID(), createdAt: `${content.date}T10:00:00Z`, ...content };
 }
 
 /** Answers the animal sync with `animals`. */

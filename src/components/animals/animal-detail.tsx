@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { invalidateOperations } from "@/api/query-client";
 import { PhotoHeader } from "@/components/media/photo-header";
+import { PedigreeTab } from "@/components/pedigree/pedigree-tab";
 import { RecordRow } from "@/components/records/record-row";
 import { RecordsEmptyState } from "@/components/records/records-empty-state";
 import { WeightPanel } from "@/components/records/weight-panel";
@@ -68,6 +69,7 @@ export function AnimalDetail({ animal }: { animal: ScheduledAnimal }): ReactElem
       </ChipRow>
       {tab === "data" && <AnimalDataTab animal={animal} onOpenRecords={setTab} />}
       {tab === "weight" && <WeightPanel animal={animal} />}
+      {tab === "pedigree" && <PedigreeTab animalId={animal.id} />}
     </>
   );
 
