@@ -6,7 +6,11 @@ import { expect, test } from "./support/fixtures";
 import { registerUser, type TestUser } from "./support/users";
 
 async function fetchFeedings({ client }: TestUser, animalId: string) {
-  const { data } = await listRecords({ client, path: { animal_id: animalId }, query: { kind: "feeding" } });
+  const { data } = await listRecords({
+    client,
+    path: { animal_id: animalId },
+    query: { kind: "feeding" },
+  });
   return data.items;
 }
 

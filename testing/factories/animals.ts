@@ -46,7 +46,12 @@ export function createAnimal(overrides: Partial<AnimalSnapshot> = {}): AnimalSna
 }
 
 export function createRecord(content: RecordContent): RecordEntry {
-  return { id: randomUUID(), clientId: randomUUID(), createdAt: `${content.date}T10:00:00Z`, ...content };
+  return {
+    id: randomUUID(),
+    clientId: randomUUID(),
+    createdAt: `${content.date}T10:00:00Z`,
+    ...content,
+  };
 }
 
 /** Answers the animal sync with `animals`. */

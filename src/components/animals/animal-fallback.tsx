@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { NotFoundState } from "@/components/ui/not-found-state";
@@ -7,12 +7,12 @@ import { SkeletonList } from "@/components/ui/skeleton-list";
 import { useAnimals } from "@/hooks/animals/use-animals";
 
 /** The state of a screen whose animal is not on the phone. */
-export function AnimalFallback(): ReactElement {
+export function AnimalFallback({ skeleton }: { skeleton?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { animals, query } = useAnimals();
 
   if (!animals || query.isFetching || query.error) {
-    return <QueryFallback query={query} skeleton={<SkeletonList />} />;
+    return <QueryFallback query={query} skeleton={skeleton ?? <SkeletonList />} />;
   }
   return (
     <NotFoundState

@@ -17,7 +17,11 @@ export function AnimalHero({ animal }: { animal: AnimalProfile }): ReactElement 
   return (
     <>
       <View style={styles.photos}>
-        <PhotoCarousel mediaIds={animal.photoIds} illustration={getAnimalIllustration(animal)} />
+        <PhotoCarousel
+          mediaIds={animal.photoIds}
+          illustration={getAnimalIllustration(animal)}
+          isFaded
+        />
       </View>
       <View accessible role="heading">
         <AnimalName animal={animal} variant="pageTitle" lineCount={2} />
@@ -34,5 +38,5 @@ export function AnimalHero({ animal }: { animal: AnimalProfile }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  photos: { marginHorizontal: -spacing.gutter },
+  photos: { marginHorizontal: -spacing.gutter, marginBottom: -spacing.xl },
 });

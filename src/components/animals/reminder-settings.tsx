@@ -1,8 +1,8 @@
 import { useValue } from "@legendapp/state/react";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 
+import { PushPermissionNotice } from "@/components/notifications/push-permission-notice";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Stepper } from "@/components/ui/stepper";
@@ -14,21 +14,13 @@ const LAST_HOUR = 23;
 
 export function ReminderSettings(): ReactElement {
   const { t } = useTranslation();
-  const { push, dialogs } = useServices();
+  const { push } = useServices();
   const isEnabled = useValue(animalSettings$.isReminderEnabled);
   const hour = useValue(animalSettings$.reminderHour);
 
   async function enableReminder(): Promise<void> {
-    if (await push.register()) {
-      animalSettings$.isReminderEnabled.set(true);
-      return;
-    }
-    const shouldOpenSettings = await dialogs.confirm({
-      title: t("animals.reminder.deniedTitle"),
-      message: t("animals.reminder.deniedMessage"),
-      confirmLabel: t("animals.reminder.openSettings"),
-    });
-    if (shouldOpenSettings) await Linking.openSettings();
+    await push.register();
+    animalSettings$.isReminderEnabled.set(true);
   }
 
   async function disableReminder(): Promise<void> {
@@ -37,28 +29,31 @@ export function ReminderSettings(): ReactElement {
   }
 
   return (
-    <ListGroup>
-      <SwitchRow
-        icon="bell-outline"
-        title={t("animals.reminder.title")}
-        subtitle={t("animals.reminder.hint")}
-        value={isEnabled}
-        onChange={isEnabled ? disableReminder : enableReminder}
-      />
-      {isEnabled && (
-        <ListRow
-          icon="clock-outline"
-          title={t("animals.reminder.time", { hour })}
-          trailing={
-            <Stepper
-              label={t("animals.reminder.hour")}
-              value={hour}
-              max={LAST_HOUR}
-              onChange={(value) => animalSettings$.reminderHour.set(value)}
-            />
-          }
+    <>
+      <ListGroup>
+        <SwitchRow
+          icon="bell-outline"
+          title={t("animals.reminder.title")}
+          subtitle={t("animals.reminder.hint")}
+          value={isEnabled}
+          onChange={isEnabled ? disableReminder : enableReminder}
         />
-      )}
-    </ListGroup>
+        {isEnabled && (
+          <ListRow
+            icon="clock-outline"
+            title={t("animals.reminder.time", { hour })}
+            trailing={
+              <Stepper
+                label={t("animals.reminder.hour")}
+                value={hour}
+                max={LAST_HOUR}
+                onChange={(value) => animalSettings$.reminderHour.set(value)}
+              />
+            }
+          />
+        )}
+      </ListGroup>
+      {isEnabled && <PushPermissionNotice />}
+    </>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ListedAnimal } from "@/api/generated";
-import { AnimalFallback } from "@/components/pedigree/animal-fallback";
+import { AnimalFallback } from "@/components/animals/animal-fallback";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";

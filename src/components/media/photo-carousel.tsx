@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
@@ -16,12 +17,25 @@ type PhotoCarouselProps = {
   illustration?: IllustrationName;
   /** Defaults to three quarters of the width. */
   height?: number;
+  /** Fades the lower edge into the screen's background. */
+  isFaded?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-export function PhotoCarousel({ mediaIds, illustration, height, style }: PhotoCarouselProps) {
+export function PhotoCarousel({
+  mediaIds,
+  illustration,
+  height,
+  isFaded = false,
+  style,
+}: PhotoCarouselProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+
+  const fade = isFaded && (
+    // A gradient from "transparent", which is black, would pass through gray.
+    <LinearGradient colors={[`${colors.background}00`, colors.background]} style={styles.fade} />
+  );
 
   const renderPage = ({ mediaId, index, size, label }: PhotoPage) => (
     <Pressable
@@ -31,6 +45,7 @@ export function PhotoCarousel({ mediaIds, illustration, height, style }: PhotoCa
       onPress={() => openPhotoViewer({ mediaIds, initialIndex: index })}
     >
       <Photo mediaId={mediaId} size="medium" style={size} />
+      {fade}
     </Pressable>
   );
 
@@ -44,7 +59,10 @@ export function PhotoCarousel({ mediaIds, illustration, height, style }: PhotoCa
       ]}
     >
       {mediaIds.length === 0 ? (
-        <Photo mediaId={null} illustration={illustration} style={StyleSheet.absoluteFill} />
+        <>
+          <Photo mediaId={null} illustration={illustration} style={StyleSheet.absoluteFill} />
+          {fade}
+        </>
       ) : (
         // The key returns to the first page after the photos were edited.
         <PhotoPager
@@ -61,5 +79,6 @@ export function PhotoCarousel({ mediaIds, illustration, height, style }: PhotoCa
 const styles = StyleSheet.create({
   carousel: { width: "100%", overflow: "hidden" },
   defaultRatio: { aspectRatio: PHOTO_ASPECT_RATIO },
+  fade: { position: "absolute", left: 0, right: 0, bottom: 0, height: "32%" },
   counter: { right: spacing.gutter, bottom: spacing.md },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AnimalFallback } from "@/components/animals/animal-fallback";
 import { FieldFrame } from "@/components/form/field-frame";
 import { FormSheet } from "@/components/form/form-sheet";
 import { TextField } from "@/components/form/text-field";
@@ -14,7 +15,6 @@ import { openAnimalPicker } from "@/state/animal-picker";
 import type { OwnAnimal } from "@/utils/animal";
 import { PARENT_FIELDS, type ParentRole } from "@/utils/pedigree";
 
-import { AnimalFallback } from "./animal-fallback";
 import { AnimalSelectBox } from "./animal-select-box";
 
 type ParentSheetProps = { animalId: string; parentRole: ParentRole };

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AnimalFallback } from "@/components/animals/animal-fallback";
 import { AppText } from "@/components/ui/app-text";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
@@ -15,7 +16,6 @@ import { getOwnSlotAction, showParentMenu } from "@/hooks/pedigree/pedigree-navi
 import { useOwnPedigree } from "@/hooks/pedigree/use-own-pedigree";
 import { useServices } from "@/services/services-context";
 
-import { AnimalFallback } from "./animal-fallback";
 import { OffspringSection } from "./offspring-section";
 import { PedigreeSkeleton } from "./pedigree-skeleton";
 import { PedigreeTree } from "./pedigree-tree";

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { AnimalFallback } from "@/components/animals/animal-fallback";
 import { AppText } from "@/components/ui/app-text";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
@@ -20,7 +21,6 @@ import { usePedigreeShare } from "@/hooks/pedigree/use-pedigree-share";
 import { getAnimalIllustration, type OwnAnimal } from "@/utils/animal";
 import { formatMorphAndYear } from "@/utils/pedigree";
 
-import { AnimalFallback } from "./animal-fallback";
 
 const QR_CODE_SIZE = 232;
 

@@ -1,6 +1,8 @@
 import { queryOptions } from "@tanstack/react-query";
+import { Image } from "expo-image";
 
-import { listAnimals, type AnimalChanges } from "@/api/generated";
+import { listAnimals, type AnimalChanges, type AnimalSnapshot } from "@/api/generated";
+import { buildMediaUrl } from "@/api/media";
 import { invalidateOperations, queryClient } from "@/api/query-client";
 import { ALWAYS_PERSISTED } from "@/api/query-persistence";
 import { animalSnapshots$, removeSnapshots, saveSnapshots } from "@/state/animal-snapshots";
@@ -12,6 +14,15 @@ type Download = { state: SyncState; receivedIds: Set<string>; totalCount: number
 
 const QUERY_KEY = [{ _id: "listAnimals" }];
 
+/** Lets the cards of animals that were never scrolled to show their photo offline. */
+function prefetchCoverPhotos(animals: AnimalSnapshot[]): void {
+  const urls = animals
+    .filter((animal) => !animal.archived)
+    .flatMap((animal) => animal.photoIds.slice(0, 1))
+    .map((mediaId) => buildMediaUrl(mediaId, "small"));
+  if (urls.length > 0) void Image.prefetch(urls, "disk");
+}
+
 async function downloadChanges(afterRevision: number, signal: AbortSignal): Promise<Download> {
   const receivedIds = new Set<string>();
   let revision = afterRevision;
@@ -19,6 +30,7 @@ async function downloadChanges(afterRevision: number, signal: AbortSignal): Prom
   do {
     page = (await listAnimals({ query: { afterRevision: revision }, signal })).data;
     saveSnapshots(page.items);
+    prefetchCoverPhotos(page.items);
     page.items.forEach(({ id }) => receivedIds.add(id));
     revision = page.items.at(-1)?.revision ?? revision;
   } while (page.hasMore);

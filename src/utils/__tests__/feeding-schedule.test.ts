@@ -4,8 +4,15 @@ import { createAnimal, createRecord } from "@/testing/factories/animals";
 import { scheduleAnimal } from "../feeding-schedule";
 import type { RecordItem } from "../records";
 
-function getDaysUntilDueOnMarch10(overrides: Partial<AnimalSnapshot>, unsentRecords: RecordItem[] = []) {
-  const animal = createAnimal({ createdAt: "2026-03-01T10:00:00Z", feedingIntervalDays: 7, ...overrides });
+function getDaysUntilDueOnMarch10(
+  overrides: Partial<AnimalSnapshot>,
+  unsentRecords: RecordItem[] = [],
+) {
+  const animal = createAnimal({
+    createdAt: "2026-03-01T10:00:00Z",
+    feedingIntervalDays: 7,
+    ...overrides,
+  });
   return scheduleAnimal({ ...animal, isReadOnly: false }, unsentRecords, "2026-03-10").daysUntilDue;
 }
 
@@ -34,13 +41,20 @@ test("a refused feeding does not count as fed", () => {
 });
 
 test("a backdated feeding does not replace a later one", () => {
-  expect(getDaysUntilDueOnMarch10({ lastFedOn: "2026-03-09" }, [createFeeding("2026-03-02")])).toBe(6);
+  expect(getDaysUntilDueOnMarch10({ lastFedOn: "2026-03-09" }, [createFeeding("2026-03-02")])).toBe(
+    6,
+  );
 });
 
-test.each([{ isBrumating: true }, { archived: true }, { feedingIntervalDays: null }])("an animal with %j is never due", (overrides) => {
-  expect(getDaysUntilDueOnMarch10(overrides)).toBeNull();
-});
+test.each([{ isBrumating: true }, { archived: true }, { feedingIntervalDays: null }])(
+  "an animal with %j is never due",
+  (overrides) => {
+    expect(getDaysUntilDueOnMarch10(overrides)).toBeNull();
+  },
+);
 
 test("the days of a brumation do not count as overdue", () => {
-  expect(getDaysUntilDueOnMarch10({ lastFedOn: "2025-11-01", brumationEndedOn: "2026-03-10" })).toBe(0);
+  expect(
+    getDaysUntilDueOnMarch10({ lastFedOn: "2025-11-01", brumationEndedOn: "2026-03-10" }),
+  ).toBe(0);
 });

@@ -1,8 +1,11 @@
 import { matchesQuery, sortByText } from "../text-search";
 
-test.each(["python", "Koenigspython", "konigs", " KÖNIG  nala "])("%j finds a Königspython", (query) => {
-  expect(matchesQuery("Nala Königspython", query)).toBe(true);
-});
+test.each(["python", "Koenigspython", "konigs", " KÖNIG  nala "])(
+  "%j finds a Königspython",
+  (query) => {
+    expect(matchesQuery("Nala Königspython", query)).toBe(true);
+  },
+);
 
 test.each(["%", "_", ".*"])("%j is text, not a wildcard", (query) => {
   expect(matchesQuery("Nala Königspython", query)).toBe(false);

@@ -23,6 +23,11 @@ test("equal weights are drawn as a level line", () => {
   expect(positions.map(({ y }) => y)).toEqual([0.5, 0.5]);
 });
 
-test.each([[150, false], [150.5, true], [50, false], [49.5, true]])("a change from 100 g to %d g is a jump: %s", (grams, expected) => {
+test.each([
+  [150, false],
+  [150.5, true],
+  [50, false],
+  [49.5, true],
+])("a change from 100 g to %d g is a jump: %s", (grams, expected) => {
   expect(isWeightJump(100, grams)).toBe(expected);
 });

@@ -49,5 +49,9 @@ test("switching the reminder on schedules it on the phone", async () => {
 
   fireEvent.press(await screen.findByRole("switch", { name: /Tägliche Erinnerung/ }));
 
-  await waitFor(() => expect(services.push.scheduleReminder).toHaveBeenCalledWith(expect.objectContaining({ body: "Ein Tier ist heute dran." })));
+  await waitFor(() =>
+    expect(services.push.scheduleReminder).toHaveBeenCalledWith(
+      expect.objectContaining({ body: "Ein Tier ist heute dran." }),
+    ),
+  );
 });

@@ -8,7 +8,13 @@ import { createAnimal, createRecord, mockAnimals } from "@/testing/factories/ani
 import { startTestOutbox } from "@/testing/outbox";
 import { renderApp } from "@/testing/render-app";
 
-const feeding = createRecord({ kind: "feeding", date: "2026-06-20", food: "Ratte", count: 2, refused: false });
+const feeding = createRecord({
+  kind: "feeding",
+  date: "2026-06-20",
+  food: "Ratte",
+  count: 2,
+  refused: false,
+});
 const weight = createRecord({ kind: "weight", date: "2026-06-20", grams: 1000 });
 const animal = createAnimal({ recentRecords: [feeding, weight] });
 const animalUrl = `/animals/${animal.id}`;
@@ -74,7 +80,9 @@ test("a declined weight jump is not saved", async () => {
 
   await enterWeight("1600");
 
-  expect(dialogs.confirm).toHaveBeenCalledWith(expect.objectContaining({ title: "Stimmt das Gewicht?" }));
+  expect(dialogs.confirm).toHaveBeenCalledWith(
+    expect.objectContaining({ title: "Stimmt das Gewicht?" }),
+  );
   expect(outboxEntries$.peek()).toEqual([]);
 });
 
@@ -90,7 +98,9 @@ test("an entry that the server refuses shows as not sent", async () => {
 
 test("a deleted entry leaves the history", async () => {
   await renderDetail();
-  apiMock.onDelete(`${animalUrl}/records/${feeding.id}`).reply(200, { ...animal, recentRecords: [weight] });
+  apiMock
+    .onDelete(`${animalUrl}/records/${feeding.id}`)
+    .reply(200, { ...animal, recentRecords: [weight] });
 
   await pressText("Fütterungen");
   await pressText("2 × Ratte");

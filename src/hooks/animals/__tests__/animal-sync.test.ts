@@ -8,11 +8,13 @@ import { createAnimal } from "@/testing/factories/animals";
 
 import { animalSyncOptions } from "../animal-sync";
 
-const balu = createAnimal({ name: "Balu", revision: 1 });
+const balu = createAnimal({ name: "Balu", revision: 1, photoIds: ["photo"] });
 const nala = createAnimal({ name: "Nala", revision: 2 });
 
 function mockChanges(afterRevision: number, changes: Partial<AnimalChanges>) {
-  apiMock.onGet(`/animals?afterRevision=${afterRevision}`).reply(200, { items: [], hasMore: false, totalCount: 2, writableIds: null, ...changes });
+  apiMock
+    .onGet(`/animals?afterRevision=${afterRevision}`)
+    .reply(200, { items: [], hasMore: false, totalCount: 2, writableIds: null, ...changes });
 }
 
 function runSync() {

@@ -4,7 +4,11 @@ import { planFeedingReminders } from "../feeding-reminders";
 
 function planAtNoon(daysUntilDueValues: number[], hour: number) {
   jest.useFakeTimers({ now: new Date(2026, 2, 27, 12) });
-  const animals = daysUntilDueValues.map((daysUntilDue) => ({ ...createAnimal(), isReadOnly: false, daysUntilDue }));
+  const animals = daysUntilDueValues.map((daysUntilDue) => ({
+    ...createAnimal(),
+    isReadOnly: false,
+    daysUntilDue,
+  }));
   return planFeedingReminders(animals, "2026-03-27", hour);
 }
 
