@@ -69,6 +69,16 @@ test("a shared pedigree opens while signed out", async ({ openApp }) => {
   await expect(page.getByLabel("Vater von Nala: Balu")).toBeVisible();
 });
 
+test("back leads from a link opened while signed out to the welcome screen", async ({
+  openApp,
+}) => {
+  const page = await openApp(null, "/share/pedigree/unknown");
+
+  await page.getByRole("button", { name: "Zurück" }).first().click();
+
+  await expect(page.getByRole("button", { name: "Konto erstellen" })).toBeVisible();
+});
+
 test("an own pedigree that was never opened is readable after an offline restart", async ({
   openApp,
 }) => {
@@ -110,5 +120,5 @@ test("the copy of a linked listing offers a sibling first and takes over its dat
   await page.getByRole("heading", { name: "Für welches Tier ist die Kopie?" }).waitFor();
   await page.getByRole("button", { name: "1.0 Königspython" }).first().click();
 
-  await expect(page.getByLabel("Morph")).toHaveValue("Clown");
+  await expect(page.getByRole("textbox", { name: "Morph" })).toHaveValue("Clown");
 });

@@ -40,7 +40,7 @@ export function ListingForm({ listing, animal }: ListingFormSource): ReactElemen
         isDraft && (
           <TextButton
             label={t("listingEditor.saveDraft")}
-            disabled={form.isSubmitting || (!listing && !form.dirty)}
+            disabled={form.isSubmitting || (!listing && !animal && !form.dirty)}
             onPress={saveDraft}
           />
         )

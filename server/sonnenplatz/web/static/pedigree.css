@@ -122,8 +122,11 @@
   background: none;
 }
 
-.card > span,
 .sex {
+  color: var(--text-secondary);
+}
+
+.card > span {
   color: var(--text-secondary);
   font-size: 0.8125em;
 }

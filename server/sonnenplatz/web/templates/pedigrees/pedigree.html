@@ -11,8 +11,8 @@
 
 {% block content %}
 <div class="headline">
-  <h1>{{ self.title() }}</h1>
-  <p class="secondary" lang="en">Pedigree of {{ animal.name }}</p>
+  <h1>{{ animal.name }}</h1>
+  <p>Stammbaum · <span lang="en">Pedigree</span></p>
 </div>
 
 <div class="validity">
