@@ -1,8 +1,13 @@
 import { useRouter } from "expo-router";
 
-/** Returns a function that closes the current route, or opens "/" when there is no history. */
+import { session$ } from "@/state/session";
+
+/** Returns a function that closes the current route, or opens the start route without a history. */
 export function useGoBack(): () => void {
   const router = useRouter();
 
-  return () => (router.canGoBack() ? router.back() : router.replace("/"));
+  return () => {
+    if (router.canGoBack()) router.back();
+    else router.replace(session$.userId.peek() ? "/" : "/welcome");
+  };
 }
