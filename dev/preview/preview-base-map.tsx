@@ -1,6 +1,6 @@
 import { useTheme } from "@/hooks/use-theme";
 import type { Size } from "@/utils/crop-geometry";
-import { projectCoordinates, type Coordinates, type MapCamera } from "@/utils/map-geometry";
+import { projectCoordinates, type Coordinates, type WorldPoint } from "@/utils/map-geometry";
 import type { ReactElement } from "react";
 import { feature } from "topojson-client";
 import type { GeometryCollection, Topology } from "topojson-specification";
@@ -10,12 +10,15 @@ import germanyJson from "./germany.topo.json";
 const MIN_LABEL_ZOOM = 6.5;
 // Places a city's name below a marker at its center.
 const LABEL_OFFSET = 40;
+const MIN_LABEL_DISTANCE = 34;
 const CITIES = [
   { name: "Aachen", lat: 50.78, lng: 6.08 },
   { name: "Berlin", lat: 52.52, lng: 13.4 },
+  { name: "Bonn", lat: 50.74, lng: 7.1 },
   { name: "Bremen", lat: 53.08, lng: 8.8 },
   { name: "Dortmund", lat: 51.51, lng: 7.47 },
   { name: "Dresden", lat: 51.05, lng: 13.74 },
+  { name: "Düsseldorf", lat: 51.22, lng: 6.77 },
   { name: "Erfurt", lat: 50.98, lng: 11.03 },
   { name: "Frankfurt", lat: 50.11, lng: 8.68 },
   { name: "Freiburg", lat: 47.99, lng: 7.85 },
@@ -48,31 +51,49 @@ function buildStatesPath(): string {
 
 const STATES_PATH = buildStatesPath();
 
-export function getScreenPosition(coordinates: Coordinates, camera: MapCamera, size: Size) {
-  const point = projectCoordinates(coordinates, camera.zoom);
-  const center = projectCoordinates(camera, camera.zoom);
-  return { x: point.x - center.x + size.width / 2, y: point.y - center.y + size.height / 2 };
-}
+type PreviewBaseMapProps = {
+  size: Size;
+  zoom: number;
+  markers: Coordinates[];
+  getScreenPosition: (coordinates: Coordinates) => WorldPoint;
+};
 
-export function PreviewBaseMap({ camera, size }: { camera: MapCamera; size: Size }): ReactElement {
+export function PreviewBaseMap({
+  size,
+  zoom,
+  markers,
+  getScreenPosition,
+}: PreviewBaseMapProps): ReactElement {
   const { colors, isDark } = useTheme();
-  const origin = getScreenPosition({ lat: 0, lng: 0 }, camera, size);
+  const origin = getScreenPosition({ lat: 0, lng: 0 });
+  const markerPositions = markers.map(getScreenPosition);
+  const labels = CITIES.map((city) => {
+    const { x, y } = getScreenPosition(city);
+    return { name: city.name, x, y: y + LABEL_OFFSET };
+  }).filter((label) =>
+    markerPositions.every(({ x, y }) => Math.hypot(x - label.x, y - label.y) > MIN_LABEL_DISTANCE),
+  );
 
   return (
     <svg aria-hidden {...size} style={{ background: isDark ? "#161A14" : "#E3E7D6" }}>
       <path
         d={STATES_PATH}
-        transform={`translate(${origin.x} ${origin.y}) scale(${2 ** camera.zoom})`}
+        transform={`translate(${origin.x} ${origin.y}) scale(${2 ** zoom})`}
         fill={isDark ? "#2B2218" : "#F7F0DF"}
         stroke={isDark ? "#54432D" : "#D9C8A5"}
         strokeLinejoin="round"
         vectorEffect="non-scaling-stroke"
       />
-      <g fill={colors.textSecondary} fontFamily="system-ui" fontSize={11} textAnchor="middle">
-        {camera.zoom >= MIN_LABEL_ZOOM &&
-          CITIES.map((city) => (
-            <text key={city.name} {...getScreenPosition(city, camera, size)} dy={LABEL_OFFSET}>
-              {city.name}
+      <g
+        fill={colors.textSecondary}
+        fontFamily="Roboto, system-ui"
+        fontSize={12}
+        textAnchor="middle"
+      >
+        {zoom >= MIN_LABEL_ZOOM &&
+          labels.map(({ name, x, y }) => (
+            <text key={name} x={x} y={y}>
+              {name}
             </text>
           ))}
       </g>

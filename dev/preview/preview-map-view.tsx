@@ -1,6 +1,11 @@
 import { AppPressable } from "@/components/ui/app-pressable";
 import type { MapViewProps } from "@/services/map-view";
-import { projectCoordinates, unprojectPoint, type MapCamera } from "@/utils/map-geometry";
+import {
+  projectCoordinates,
+  unprojectPoint,
+  type Coordinates,
+  type MapCamera,
+} from "@/utils/map-geometry";
 import {
   useEffect,
   useRef,
@@ -10,7 +15,7 @@ import {
   type ReactElement,
 } from "react";
 
-import { getScreenPosition, PreviewBaseMap } from "./preview-base-map";
+import { PreviewBaseMap } from "./preview-base-map";
 
 const MIN_ZOOM = 4.5;
 const MAX_ZOOM = 17;
@@ -27,12 +32,14 @@ function panCamera(camera: MapCamera, deltaX: number, deltaY: number): MapCamera
 export function PreviewMapView({
   size,
   targetCamera,
+  insets,
   markers,
   onCameraChange,
 }: MapViewProps): ReactElement {
   const [camera, setCamera] = useState(targetCamera);
   const [previousTarget, setPreviousTarget] = useState(targetCamera);
   const pointersRef = useRef(new Map<number, PointerEvent>());
+  const center = { x: size.width / 2, y: (size.height + insets.top - insets.bottom) / 2 };
 
   if (targetCamera !== previousTarget) {
     setPreviousTarget(targetCamera);
@@ -44,10 +51,16 @@ export function PreviewMapView({
     return () => clearTimeout(timeout);
   }, [camera, onCameraChange]);
 
+  const getScreenPosition = (coordinates: Coordinates) => {
+    const point = projectCoordinates(coordinates, camera.zoom);
+    const cameraPoint = projectCoordinates(camera, camera.zoom);
+    return { x: center.x + point.x - cameraPoint.x, y: center.y + point.y - cameraPoint.y };
+  };
+
   const zoomAtPointer = (event: MouseEvent, zoomDelta: number) => {
     const frame = event.currentTarget.getBoundingClientRect();
-    const offsetX = event.clientX - frame.left - size.width / 2;
-    const offsetY = event.clientY - frame.top - size.height / 2;
+    const offsetX = event.clientX - frame.left - center.x;
+    const offsetY = event.clientY - frame.top - center.y;
     setCamera((current) => {
       const zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, current.zoom + zoomDelta));
       return panCamera({ ...panCamera(current, offsetX, offsetY), zoom }, -offsetX, -offsetY);
@@ -90,9 +103,14 @@ export function PreviewMapView({
       onWheel={(event) => zoomAtPointer(event, -event.deltaY / WHEEL_DELTA_PER_ZOOM_LEVEL)}
       onDoubleClick={(event) => zoomAtPointer(event, 1)}
     >
-      <PreviewBaseMap camera={camera} size={size} />
+      <PreviewBaseMap
+        size={size}
+        zoom={camera.zoom}
+        markers={markers}
+        getScreenPosition={getScreenPosition}
+      />
       {markers.map((marker) => {
-        const { x, y } = getScreenPosition(marker, camera, size);
+        const { x, y } = getScreenPosition(marker);
         return (
           <div
             key={marker.id}

@@ -1,3 +1,4 @@
+import asyncio
 from typing import Annotated
 
 from fastapi import APIRouter, Query
@@ -19,7 +20,9 @@ async def list_map_clusters(
 ) -> list[MapCluster]:
     """Return the markers of a viewport. A `zoom` that is too high for its size is lowered."""
     locations = await fetch_locations(session, viewer_id=user.id, map_filter=request)
-    return cluster_locations(locations, zoom=limit_zoom(request.zoom, viewport=request))
+    zoom = limit_zoom(request.zoom, viewport=request)
+    # Clustering all of Germany would block the event loop for about 30 ms.
+    return await asyncio.to_thread(cluster_locations, locations, zoom=zoom)
 
 
 @router.get("/pins")

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { LegalLinks } from "@/components/legal/legal-links";
 import { Button } from "@/components/ui/button";
 import { Columns } from "@/components/ui/columns";
 import { QueryView } from "@/components/ui/query-view";
@@ -57,6 +58,7 @@ export function SubscriptionScreen({ initialTier }: { initialTier?: string }): R
               isLoading={restore.isPending}
               onPress={() => restore.mutate()}
             />
+            <LegalLinks pages={["terms", "privacy"]} />
           </ScrollContent>
         )}
       </QueryView>

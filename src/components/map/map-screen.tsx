@@ -22,7 +22,7 @@ export function MapScreen(): ReactElement | null {
 
   return (
     <Screen edges={[]}>
-      <View onLayout={onLayout} style={styles.map}>
+      <View testID="map-frame" onLayout={onLayout} style={styles.map}>
         {size && <ClusterMap MapView={MapView} size={size} />}
       </View>
     </Screen>

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
-import { openURL } from "expo-linking";
 import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
 
 import { getExpoOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { showToast } from "@/state/toast";
@@ -10,7 +10,7 @@ export function useExpoDetail(expoId: string) {
   const query = useQuery(getExpoOptions({ path: { expo_id: expoId } }));
 
   const openExternalUrl = (url: string) => {
-    openURL(url).catch(() => showToast(t("expos.detail.noApp"), "danger"));
+    Linking.openURL(url).catch(() => showToast(t("expos.detail.noApp"), "danger"));
   };
 
   return { query, openExternalUrl };

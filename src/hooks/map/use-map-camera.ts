@@ -4,7 +4,7 @@ import { convertLngSpanToZoom, type Coordinates, type MapCamera } from "@/utils/
 
 /** Shows about 200 km from west to east on a phone. */
 const ORIGIN_ZOOM = 7.5;
-const GERMANY_CENTER = { lat: 50.9, lng: 10.45 };
+const GERMANY_CENTER = { lat: 51.3, lng: 10.45 };
 const GERMANY_LNG_SPAN = 10.6;
 
 /** Follows `origin`, and shows all of Germany while it is unknown. */

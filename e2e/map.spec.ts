@@ -1,0 +1,23 @@
+import { expect, test } from "./support/fixtures";
+import { publishListing } from "./support/listings";
+import { registerUser } from "./support/users";
+
+// No other test and no demo listing uses this area. The two towns are about 15 km apart.
+const NORTHERN_POSTCODE = "25992";
+const SOUTHERN_POSTCODE = "25980";
+
+test("a buyer goes from a cluster to a pin to its listing", async ({ openApp }) => {
+  const seller = await registerUser({ postcode: NORTHERN_POSTCODE });
+  await publishListing(seller);
+  await publishListing(seller);
+  const listing = await publishListing(seller, { postcode: SOUTHERN_POSTCODE });
+  const page = await openApp(await registerUser({ postcode: SOUTHERN_POSTCODE }), "/map");
+
+  await page.getByRole("button", { name: "3 Anzeigen", exact: true }).click();
+  await page.getByRole("button", { name: "1 Anzeige", exact: true }).click();
+  await expect(page.getByRole("dialog").getByText(listing.title)).toBeVisible();
+  await page.getByRole("button", { name: "Anzeige ansehen" }).click();
+
+  await expect(page).toHaveURL(`/listings/${listing.id}`);
+  await expect(page.getByRole("heading", { name: listing.title })).toBeVisible();
+});

@@ -1,0 +1,28 @@
+import type { Plan } from "@/api/generated";
+
+export const PLANS: Plan[] = [
+  {
+    tier: "free",
+    priceCents: 0,
+    period: "month",
+    limits: { listings: 20, animals: 20, photosPerListing: 5, boostsPerMonth: 0 },
+    hasBadge: false,
+    hasBreeding: false,
+  },
+  {
+    tier: "plus",
+    priceCents: 299,
+    period: "month",
+    limits: { listings: 50, animals: 50, photosPerListing: 10, boostsPerMonth: 3 },
+    hasBadge: true,
+    hasBreeding: false,
+  },
+  {
+    tier: "pro",
+    priceCents: 699,
+    period: "month",
+    limits: { listings: null, animals: null, photosPerListing: 10, boostsPerMonth: 5 },
+    hasBadge: true,
+    hasBreeding: true,
+  },
+];
