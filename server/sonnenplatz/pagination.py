@@ -65,12 +65,15 @@ async def fetch_page(
     session: AsyncSession,
     statement: Select[ItemT],
     *,
-    timestamp_column: InstrumentedAttribute[datetime],
+    timestamp_column: InstrumentedAttribute[datetime | None],
     id_column: InstrumentedAttribute[UUID],
     page: PageRequest,
     is_oldest_first: bool = False,
 ) -> tuple[Sequence[ItemT], str | None]:
-    """Return one page of `statement`, by default newest first, and the next cursor."""
+    """Return one page of `statement`, by default newest first, and the next cursor.
+
+    `statement` must select no row whose `timestamp_column` is null.
+    """
     if page.cursor:
         cursor = decode_cursor(page.cursor, TimestampCursor)
         key, last_key = tuple_(timestamp_column, id_column), (cursor.timestamp, cursor.id)
