@@ -11,8 +11,8 @@ beforeEach(() => settings$.set({ appearance: "system", language: "system" }));
 test("a commercial seller cannot save without an imprint", async () => {
   await renderApp("/account/profile");
 
-  fireEvent.press(screen.getByRole("radio", { name: "Gewerblich" }));
-  fireEvent.press(screen.getByRole("button", { name: "Speichern" }));
+  fireEvent.press(await screen.findByRole("radio", { name: "Gewerblich" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Speichern" }));
 
   await waitFor(() =>
     expect(screen.getByLabelText("Impressum")).toHaveProp("accessibilityHint", expect.any(String)),
@@ -26,7 +26,7 @@ test("cancelling a pending address change shows the form again", async () => {
     account: createAccount({ pendingEmail: "neu@example.com" }),
   });
 
-  fireEvent.press(screen.getByRole("button", { name: "Änderung abbrechen" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Änderung abbrechen" }));
 
   expect(await screen.findByLabelText("Neue E-Mail-Adresse")).toBeOnTheScreen();
 });
@@ -35,7 +35,7 @@ test("the chosen language is sent to the server", async () => {
   apiMock.onPut("/account/language").reply(200, createAccount({ language: "en" }));
   await renderApp("/account/display");
 
-  fireEvent.press(screen.getByRole("radio", { name: "English" }));
+  fireEvent.press(await screen.findByRole("radio", { name: "English" }));
 
   await waitFor(() => expect(apiMock.history.put).toMatchObject([{ data: '{"language":"en"}' }]));
 });
@@ -43,7 +43,7 @@ test("the chosen language is sent to the server", async () => {
 test("the chosen appearance applies to the native views", async () => {
   const { services } = await renderApp("/account/display");
 
-  fireEvent.press(screen.getByRole("radio", { name: "Dunkel" }));
+  fireEvent.press(await screen.findByRole("radio", { name: "Dunkel" }));
 
   expect(services.setColorScheme).toHaveBeenLastCalledWith("dark");
 });
@@ -52,7 +52,7 @@ test("the imprint opens before sign-in", async () => {
   const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
   await renderApp("/welcome", { account: null });
 
-  fireEvent.press(screen.getByRole("link", { name: "Impressum" }));
+  fireEvent.press(await screen.findByRole("link", { name: "Impressum" }));
 
   expect(openUrl).toHaveBeenCalledWith("/legal/imprint");
 });

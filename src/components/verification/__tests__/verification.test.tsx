@@ -68,5 +68,5 @@ test("a rejection shows the note and offers a new application", async () => {
 test("the queue is locked without the moderator role", async () => {
   await renderApp("/moderation/verifications");
 
-  expect(screen.getByText("Nur für die Moderation")).toBeOnTheScreen();
+  expect(await screen.findByText("Nur für die Moderation")).toBeOnTheScreen();
 });
