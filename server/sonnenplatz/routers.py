@@ -23,6 +23,8 @@ from sonnenplatz.photo_events.moderation_router import router as photo_events_mo
 from sonnenplatz.photo_events.router import router as photo_events_router
 from sonnenplatz.ratings.router import router as ratings_router
 from sonnenplatz.records.router import router as records_router
+from sonnenplatz.reports.pages import router as reports_pages_router
+from sonnenplatz.reports.router import router as reports_router
 from sonnenplatz.sales.router import router as sales_router
 from sonnenplatz.saved_searches.router import router as saved_searches_router
 from sonnenplatz.sellers.router import router as sellers_router
@@ -58,6 +60,8 @@ ROUTERS = [
     photo_events_router,
     ratings_router,
     records_router,
+    reports_pages_router,
+    reports_router,
     sales_router,
     saved_searches_router,
     sellers_router,

@@ -1,9 +1,8 @@
 import { router } from "expo-router";
 
-export type ReportTarget = {
-  targetType: "listing" | "user" | "post" | "message" | "rating" | "event_entry" | "proof";
-  targetId: string;
-};
+import type { ReportCreate } from "@/api/generated";
+
+export type ReportTarget = Pick<ReportCreate, "targetType" | "targetId">;
 
 export function openReportSheet(target: ReportTarget): void {
   router.push({ pathname: "/sheets/report", params: target });

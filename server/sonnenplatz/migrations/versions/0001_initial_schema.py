@@ -695,6 +695,89 @@ def upgrade() -> None:
         postgresql_where=sa.text("parent_id IS NULL"),
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "listing",
+                "user",
+                "post",
+                "message",
+                "rating",
+                "event_entry",
+                name="reporttargettype",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "animal_welfare",
+                "species_protection",
+                "fraud",
+                "harassment",
+                "spam",
+                "rights_violation",
+                "child_safety",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "resolved",
+                name="reportstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("reporter_name", sa.Text(), nullable=False),
+        sa.Column("reporter_email", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "target_id IS NOT NULL OR location <> ''",
+            name=op.f("ck_reports_has_target_or_location"),
+        ),
+        sa.CheckConstraint(
+            "num_nulls(target_type, target_id) <> 1", name=op.f("ck_reports_target_is_complete")
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "reporter_id", "client_id", name=op.f("uq_reports_reporter_id_client_id")
+        ),
+    )
+    op.create_index(
+        "ix_reports_open_target",
+        "reports",
+        ["target_id", "target_type", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_reports_status_created_at_id"),
+        "reports",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "saved_searches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1343,6 +1426,39 @@ def upgrade() -> None:
         op.f("ix_records_animal_id_kind_date_created_at_id"),
         "records",
         ["animal_id", "kind", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "report_snapshot_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("written_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_report_snapshot_items_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reports.id"],
+            name=op.f("fk_report_snapshot_items_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_snapshot_items")),
+    )
+    op.create_index(
+        op.f("ix_report_snapshot_items_author_id"),
+        "report_snapshot_items",
+        ["author_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_report_snapshot_items_report_id"),
+        "report_snapshot_items",
+        ["report_id"],
         unique=False,
     )
     op.create_table(

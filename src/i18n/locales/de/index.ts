@@ -23,6 +23,7 @@ import pedigree from "./pedigree.json";
 import photoEvents from "./photo-events.json";
 import ratings from "./ratings.json";
 import records from "./records.json";
+import reports from "./reports.json";
 import sales from "./sales.json";
 import savedSearches from "./saved-searches.json";
 import scanner from "./scanner.json";
@@ -57,6 +58,7 @@ export const de = {
   photoEvents,
   ratings,
   records,
+  reports,
   sales,
   savedSearches,
   scanner,
@@ -88,6 +90,7 @@ export const de = {
     ...photoEvents.errors,
     ...ratings.errors,
     ...records.errors,
+    ...reports.errors,
     ...sales.errors,
     ...savedSearches.errors,
     ...scanner.errors,

@@ -1,0 +1,33 @@
+import Joi from "joi";
+import { useState } from "react";
+
+import { createReport, type ReportReason, type ReportReceipt } from "@/api/generated";
+import { useClientId } from "@/hooks/use-client-id";
+import { useForm } from "@/hooks/use-form";
+import type { ReportTarget } from "@/state/report";
+import { createOptionalTextSchema } from "@/utils/validation";
+
+export const MAX_DETAILS_LENGTH = 5000;
+
+const schema = Joi.object({
+  reason: Joi.string().required(),
+  details: createOptionalTextSchema(MAX_DETAILS_LENGTH),
+});
+
+export function useReportForm(target: ReportTarget) {
+  const { getClientId } = useClientId();
+  const [receipt, setReceipt] = useState<ReportReceipt | null>(null);
+
+  const form = useForm<{ reason: ReportReason | null; details: string }>({
+    initialValues: { reason: null, details: "" },
+    schema,
+    onSubmit: async ({ reason, details }) => {
+      const { data } = await createReport({
+        body: { ...target, clientId: getClientId(), reason: reason!, details },
+      });
+      setReceipt(data);
+    },
+  });
+
+  return { form, receipt };
+}
