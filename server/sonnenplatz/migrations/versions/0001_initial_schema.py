@@ -1373,6 +1373,42 @@ def upgrade() -> None:
         postgresql_where=sa.text("source_animal_id IS NOT NULL"),
     )
     op.create_table(
+        "matings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("male_id", sa.Uuid(), nullable=True),
+        sa.Column("external_male", sa.Text(), nullable=True),
+        sa.Column("female_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("deleted_female_name", sa.Text(), nullable=True),
+        sa.Column("deleted_female_species_id", sa.Uuid(), nullable=True),
+        sa.Column("deleted_female_custom_species_name", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(female_id, deleted_female_name) = 1", name=op.f("ck_matings_one_female")
+        ),
+        sa.CheckConstraint(
+            "num_nonnulls(male_id, external_male) <= 1", name=op.f("ck_matings_one_male")
+        ),
+        sa.ForeignKeyConstraint(
+            ["deleted_female_species_id"],
+            ["species.id"],
+            name=op.f("fk_matings_deleted_female_species_id"),
+        ),
+        sa.ForeignKeyConstraint(["female_id"], ["animals.id"], name=op.f("fk_matings_female_id")),
+        sa.ForeignKeyConstraint(["male_id"], ["animals.id"], name=op.f("fk_matings_male_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_matings_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_matings")),
+        sa.UniqueConstraint("owner_id", "client_id", name=op.f("uq_matings_owner_id_client_id")),
+    )
+    op.create_index(op.f("ix_matings_female_id"), "matings", ["female_id"], unique=False)
+    op.create_index(op.f("ix_matings_male_id"), "matings", ["male_id"], unique=False)
+    op.create_index(
+        op.f("ix_matings_owner_id_date_id"), "matings", ["owner_id", "date", "id"], unique=False
+    )
+    op.create_table(
         "media_grants",
         sa.Column("media_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1478,6 +1514,76 @@ def upgrade() -> None:
     op.create_index(op.f("ix_boosts_listing_id"), "boosts", ["listing_id"], unique=False)
     op.create_index(
         op.f("ix_boosts_seller_id_created_at"), "boosts", ["seller_id", "created_at"], unique=False
+    )
+    op.create_table(
+        "clutches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("mating_id", sa.Uuid(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("laid_date", sa.Date(), nullable=False),
+        sa.Column("eggs", sa.Integer(), nullable=True),
+        sa.Column("fertile", sa.Integer(), nullable=True),
+        sa.Column("incub_temp_c", sa.Double(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "incubating",
+                "hatched",
+                "failed",
+                name="clutchstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("hatched_count", sa.Integer(), nullable=False),
+        sa.Column("hatch_date", sa.Date(), nullable=True),
+        sa.Column("reminded_window_start", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'hatched') = (hatched_count > 0)",
+            name=op.f("ck_clutches_status_matches_count"),
+        ),
+        sa.CheckConstraint(
+            "(eggs IS NULL) = (fertile IS NULL)", name=op.f("ck_clutches_egg_counts_together")
+        ),
+        sa.CheckConstraint(
+            "0 <= hatched_count AND hatched_count <= fertile AND fertile <= eggs",
+            name=op.f("ck_clutches_ordered_counts"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["mating_id"], ["matings.id"], name=op.f("fk_clutches_mating_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_clutches_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clutches")),
+        sa.UniqueConstraint("owner_id", "client_id", name=op.f("uq_clutches_owner_id_client_id")),
+        sa.UniqueConstraint(
+            "owner_id", "year", "number", name=op.f("uq_clutches_owner_id_year_number")
+        ),
+    )
+    op.create_index(
+        "ix_clutches_incubating",
+        "clutches",
+        ["owner_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'incubating'"),
+    )
+    op.create_index(
+        op.f("ix_clutches_mating_id_laid_date_id"),
+        "clutches",
+        ["mating_id", "laid_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_clutches_owner_id_laid_date_id"),
+        "clutches",
+        ["owner_id", "laid_date", "id"],
+        unique=False,
     )
     op.create_table(
         "conversations",
@@ -1639,6 +1745,19 @@ def upgrade() -> None:
         ["user_id", "partner_id"],
         unique=False,
     )
+    op.create_table(
+        "hatchlings",
+        sa.Column("animal_id", sa.Uuid(), nullable=False),
+        sa.Column("clutch_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["animal_id"], ["animals.id"], name=op.f("fk_hatchlings_animal_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["clutch_id"], ["clutches.id"], name=op.f("fk_hatchlings_clutch_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("animal_id", name=op.f("pk_hatchlings")),
+    )
+    op.create_index(op.f("ix_hatchlings_clutch_id"), "hatchlings", ["clutch_id"], unique=False)
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
