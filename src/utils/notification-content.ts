@@ -2,6 +2,7 @@ import type { NotificationItem } from "@/api/generated";
 import type { IconName } from "@/components/ui/icon";
 import type { Tone } from "@/constants/theme";
 import { i18n } from "@/i18n";
+import { formatDayAndMonth } from "@/utils/format-date";
 
 export interface NotificationContent {
   title: string;
@@ -55,6 +56,13 @@ export function getNotificationContent({
         title: t("photoEventWin.title"),
         body: t("photoEventWin.body", { theme: excerpt }),
         icon: "trophy-outline",
+        tone: "accent",
+      };
+    case "hatch_reminder":
+      return {
+        title: t("hatchReminder.title", { code: excerpt }),
+        body: t("hatchReminder.body", { date: formatDayAndMonth(payload.windowStart) }),
+        icon: "egg-outline",
         tone: "accent",
       };
     case "subscription_ended":

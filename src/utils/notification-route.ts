@@ -43,6 +43,11 @@ export function getNotificationRoute(value: unknown): RouteTarget | null {
         tab: "/community",
         screen: `/community/events/${payload.eventId}`,
       });
+    case "hatch_reminder":
+      return requireIds([payload.clutchId], {
+        tab: "/animals?segment=breeding",
+        screen: `/clutches/${payload.clutchId}`,
+      });
     case "subscription_ended":
       return { tab: "/", screen: "/account/subscription" };
     case "verification_decision":

@@ -1,5 +1,6 @@
 """What a notification is about. The app derives its text and its target screen from the payload."""
 
+from datetime import date
 from enum import StrEnum
 from typing import Annotated, ClassVar, Literal
 from uuid import UUID
@@ -15,6 +16,7 @@ class NotificationCategory(StrEnum):
     RATINGS = "ratings"
     SAVED_SEARCHES = "saved_searches"
     COMMUNITY = "community"
+    BREEDING = "breeding"
     SUBSCRIPTION = "subscription"
     MODERATION = "moderation"
 
@@ -83,6 +85,16 @@ class PhotoEventWinPayload(BasePayload):
     event_id: UUID
 
 
+class HatchReminderPayload(BasePayload):
+    """The excerpt is the clutch's code."""
+
+    category = NotificationCategory.BREEDING
+
+    type: Literal["hatch_reminder"] = "hatch_reminder"
+    clutch_id: UUID
+    window_start: date
+
+
 class SubscriptionEndedPayload(BasePayload):
     category = NotificationCategory.SUBSCRIPTION
 
@@ -114,6 +126,7 @@ NotificationPayload = TypeAliasType(
         | SavedSearchMatchPayload
         | PostReplyPayload
         | PhotoEventWinPayload
+        | HatchReminderPayload
         | SubscriptionEndedPayload
         | VerificationDecisionPayload
         | ReportReceiptPayload,

@@ -16,6 +16,7 @@ CONFIGURABLE_CHANNELS = {
     NotificationCategory.RATINGS: [NotificationChannel.PUSH, NotificationChannel.MAIL],
     NotificationCategory.SAVED_SEARCHES: [NotificationChannel.PUSH],
     NotificationCategory.COMMUNITY: [NotificationChannel.PUSH],
+    NotificationCategory.BREEDING: [NotificationChannel.PUSH, NotificationChannel.MAIL],
     NotificationCategory.SUBSCRIPTION: [NotificationChannel.PUSH, NotificationChannel.MAIL],
 }
 

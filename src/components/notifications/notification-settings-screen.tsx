@@ -22,6 +22,7 @@ const CATEGORY_ICONS: Record<NotificationCategory, IconName> = {
   ratings: "star-outline",
   saved_searches: "magnify",
   community: "account-group-outline",
+  breeding: "egg-outline",
   subscription: "crown-outline",
   moderation: "shield-check-outline",
 };

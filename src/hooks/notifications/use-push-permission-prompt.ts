@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "@/services/services-context";
 import { storage } from "@/state/storage";
 
-type PromptReason = "chat" | "listing" | "savedSearch";
+type PromptReason = "chat" | "listing" | "savedSearch" | "clutch";
 
 const PROMPT_SHOWN_KEY = "push-prompt-shown";
 

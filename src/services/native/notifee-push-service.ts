@@ -27,7 +27,7 @@ const CHANNEL_IMPORTANCES = {
 
 function getChannelId({ type }: PushPayload): keyof typeof CHANNEL_IMPORTANCES {
   if (type === "chat") return "messages";
-  return type === "feeding_reminder" ? "reminders" : "activity";
+  return type === "feeding_reminder" || type === "hatch_reminder" ? "reminders" : "activity";
 }
 
 /** notifee renders a title and a body as HTML on Android. */

@@ -590,6 +590,7 @@ def upgrade() -> None:
                 "ratings",
                 "saved_searches",
                 "community",
+                "breeding",
                 "subscription",
                 "moderation",
                 name="notificationcategory",
