@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   titleRow: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 2 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });
