@@ -1,21 +1,20 @@
 import re
-from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from sonnenplatz.idempotency import find_replayed_row
 from sonnenplatz.languages import Language
-from sonnenplatz.listings.models import Listing, ListingStatus
+from sonnenplatz.listings.models import Listing
 from sonnenplatz.mail.service import queue_mail
 from sonnenplatz.reports.mails import build_receipt_mail
 from sonnenplatz.reports.models import Report, ReportTargetType
 from sonnenplatz.reports.schemas import WebReportForm
 from sonnenplatz.reports.service import store_report
 from sonnenplatz.reports.snapshots import copy_listing
+from sonnenplatz.sharing.pages import find_public_listing
 
-LISTING_LINK_PATTERN = re.compile(r"/share/listing/([0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12})")
+LISTING_LINK_PATTERN = re.compile(r"/share/listing/([0-9a-f-]{36})")
 
 
 async def create_web_report(session: AsyncSession, *, form: WebReportForm) -> Report:
@@ -43,10 +42,4 @@ async def create_web_report(session: AsyncSession, *, form: WebReportForm) -> Re
 
 async def find_linked_listing(session: AsyncSession, *, location: str) -> Listing | None:
     match = LISTING_LINK_PATTERN.search(location)
-    if match is None:
-        return None
-    return await session.scalar(
-        select(Listing)
-        .filter_by(id=UUID(match[1]), status=ListingStatus.ACTIVE, deleted_at=None)
-        .options(joinedload(Listing.species))
-    )
+    return await find_public_listing(session, listing_id=match[1]) if match else None

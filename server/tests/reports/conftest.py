@@ -1,9 +1,9 @@
 from uuid import uuid4
 
 import pytest
-from sonnenplatz.reports.models import SnapshotItem
 from sqlalchemy import select
 
+from sonnenplatz.reports.models import SnapshotItem
 from tests.factories.accounts import create_user
 from tests.factories.listings import create_listing
 

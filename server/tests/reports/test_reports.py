@@ -2,10 +2,10 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from sonnenplatz.reports.models import Report, ReportStatus
 from sqlalchemy import select, update
 
 from sonnenplatz.notifications.models import Notification
+from sonnenplatz.reports.models import Report, ReportStatus
 
 
 async def test_only_the_reporter_is_notified(session, user, listing, send_report):

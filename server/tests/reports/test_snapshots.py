@@ -1,16 +1,16 @@
 from uuid import uuid4
 
 import pytest
-from sonnenplatz.ratings.models import Rating
-from sonnenplatz.reports.models import ReportTargetType
-from tests.factories.community import create_event_entry, create_photo_event, create_post
 
 from sonnenplatz.blocks.models import Block
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.listings.models import ListingStatus
 from sonnenplatz.media.service import detach_media
+from sonnenplatz.ratings.models import Rating
+from sonnenplatz.reports.models import ReportTargetType
 from tests.factories.accounts import create_user
 from tests.factories.chat import create_conversation, create_message
+from tests.factories.community import create_event_entry, create_photo_event, create_post
 from tests.factories.listings import create_listing
 from tests.factories.media import create_media
 

@@ -1,8 +1,10 @@
+import re
 from uuid import uuid4
 
 import pytest
-from sonnenplatz.reports.models import Report
 from sqlalchemy import func, select
+
+from sonnenplatz.reports.models import Report
 
 
 def build_form(**overrides):
@@ -72,3 +74,10 @@ async def test_eleventh_report_is_rate_limited(client):
     responses = [await client.post("/report", data=build_form()) for _ in range(11)]
 
     assert [response.status_code for response in responses] == [200] * 10 + [429]
+
+
+async def test_report_link_of_a_listing_page_fills_in_its_address(client, settings, listing):
+    page_url = f"{settings.public_url}/share/listing/{listing.id}"
+    [report_link] = re.findall(r'href="(/report[^"]*)"', (await client.get(page_url)).text)
+
+    assert f'value="{page_url}"' in (await client.get(report_link)).text

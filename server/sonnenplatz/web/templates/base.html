@@ -21,7 +21,7 @@
       <a href="/legal/privacy">Datenschutz</a>
       <a href="/legal/terms">Nutzungsbedingungen</a>
       <a href="/legal/ranking">Ranking und Bewertungen</a>
-      <a href="/report">Inhalt melden</a>
+      <a href="/report{% if page_url is defined %}?location={{ page_url | urlencode }}{% endif %}">Inhalt melden</a>
     </footer>
   </body>
 </html>

@@ -5,8 +5,8 @@ import { renderApp } from "@/testing/render-app";
 
 beforeEach(() => renderApp("/sheets/report?targetType=listing&targetId=listing-1"));
 
-function submitReport() {
-  fireEvent.press(screen.getByRole("radio", { name: "Verstoß gegen den Tierschutz" }));
+async function submitReport() {
+  fireEvent.press(await screen.findByRole("radio", { name: "Verstoß gegen den Tierschutz" }));
   fireEvent.changeText(screen.getByLabelText("Details (optional)"), "Das Becken ist zu klein.");
   fireEvent.press(screen.getByRole("button", { name: "Meldung senden" }));
 }
@@ -14,7 +14,7 @@ function submitReport() {
 test("a report of the target ends with its receipt", async () => {
   apiMock.onPost("/reports").reply(201, { id: "report-1", reference: "4F2A91C0" });
 
-  submitReport();
+  await submitReport();
 
   expect(await screen.findByText("4F2A91C0")).toBeOnTheScreen();
   expect(JSON.parse(apiMock.history.post[0].data)).toMatchObject({
@@ -27,7 +27,7 @@ test("a report of the target ends with its receipt", async () => {
 test("a failed report keeps the typed details", async () => {
   apiMock.onPost("/reports").networkError();
 
-  submitReport();
+  await submitReport();
 
   await screen.findByText(/Keine Verbindung zum Server/);
   expect(screen.getByDisplayValue("Das Becken ist zu klein.")).toBeOnTheScreen();

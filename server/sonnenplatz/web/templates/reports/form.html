@@ -54,7 +54,7 @@ id="{{ name }}" name="{{ name }}" aria-describedby="{{ name }}-hint" aria-invali
 
   <label for="name">Dein Name <span lang="en">Your name</span></label>
   <input {{ render_attributes("name") }} value="{{ values.get('name', '') }}" autocomplete="name" maxlength="100">
-  {{ render_hint("name", "Name und Adresse sind Pflicht, außer bei Gefahr für Minderjährige", "Name and address are required, except for child safety") }}
+  {{ render_hint("name", "Name und E-Mail sind Pflicht, außer bei Gefahr für Minderjährige", "Name and e-mail are required, except for child safety") }}
 
   <label for="email">E-Mail-Adresse <span lang="en">E-mail address</span></label>
   <input {{ render_attributes("email") }} value="{{ values.get('email', '') }}" type="email" autocomplete="email">
