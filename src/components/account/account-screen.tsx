@@ -34,6 +34,16 @@ export function AccountScreen(): ReactElement {
               href="/moderation/verifications"
             />
             <LinkRow
+              icon="camera-outline"
+              title={t("communityModeration.events.title")}
+              href="/moderation/photo-events"
+            />
+            <LinkRow
+              icon="forum-outline"
+              title={t("communityModeration.channels.title")}
+              href="/moderation/channels"
+            />
+            <LinkRow
               icon="calendar-star"
               title={t("expos.manage.title")}
               href="/moderation/expos"
@@ -74,11 +84,7 @@ export function AccountScreen(): ReactElement {
             title={t("account.links.notifications")}
             href="/account/notification-settings"
           />
-          <LinkRow
-            icon="translate"
-            title={t("account.display.title")}
-            href="/account/display"
-          />
+          <LinkRow icon="translate" title={t("account.display.title")} href="/account/display" />
         </LinkSection>
         <LinkSection caption={t("account.sections.security")}>
           <LinkRow

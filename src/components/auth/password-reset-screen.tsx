@@ -6,10 +6,9 @@ import { FormScreen } from "@/components/form/form-screen";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScreenIntro } from "@/components/ui/screen-intro";
 import { usePasswordResetForm } from "@/hooks/auth/use-password-reset-form";
 import { useGoBack } from "@/hooks/use-go-back";
-
-import { ScreenIntro } from "@/components/ui/screen-intro";
 
 export function PasswordResetScreen({ initialEmail }: { initialEmail: string }): ReactElement {
   const { t } = useTranslation();

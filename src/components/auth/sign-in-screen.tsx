@@ -6,10 +6,9 @@ import type { TextInput } from "react-native";
 import { EmailField } from "@/components/form/email-field";
 import { FormScreen } from "@/components/form/form-screen";
 import { TextField } from "@/components/form/text-field";
+import { ScreenIntro } from "@/components/ui/screen-intro";
 import { TextButton } from "@/components/ui/text-button";
 import { useSignInForm } from "@/hooks/auth/use-sign-in-form";
-
-import { ScreenIntro } from "@/components/ui/screen-intro";
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();

@@ -7,10 +7,9 @@ import { FormScreen } from "@/components/form/form-screen";
 import { PostcodeField } from "@/components/form/postcode-field";
 import { TextField } from "@/components/form/text-field";
 import { LegalLinks } from "@/components/legal/legal-links";
+import { ScreenIntro } from "@/components/ui/screen-intro";
 import { useSignUpForm } from "@/hooks/auth/use-sign-up-form";
 import { MIN_PASSWORD_LENGTH } from "@/utils/validation";
-
-import { ScreenIntro } from "@/components/ui/screen-intro";
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();

@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 
 import { listVerificationsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination } from "@/api/pagination";
-import { Screen } from "@/components/ui/screen";
-import { ScreenHeader } from "@/components/ui/screen-header";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { PagedList } from "@/components/ui/paged-list";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { UserAvatar } from "@/components/users/user-avatar";
 import { formatRelativeTime } from "@/utils/format-date";

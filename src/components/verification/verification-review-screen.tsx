@@ -5,8 +5,6 @@ import { useTranslation } from "react-i18next";
 
 import type { VerificationReview } from "@/api/generated";
 import { getVerificationOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { Screen } from "@/components/ui/screen";
-import { ScreenHeader } from "@/components/ui/screen-header";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
 import { Columns } from "@/components/ui/columns";
@@ -14,6 +12,8 @@ import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { QueryView } from "@/components/ui/query-view";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { UserAvatar } from "@/components/users/user-avatar";
 import type { Decision } from "@/hooks/verification/use-decision-form";

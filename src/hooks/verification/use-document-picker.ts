@@ -42,7 +42,10 @@ export function useDocumentPicker(): { pickPhotos: PickDocuments; pickFiles: Pic
 
   return {
     pickPhotos: async (limit) =>
-      prepareSources(await pickUncroppedPhotos(limit), (photo) => convertToJpeg(photo.uri)),
+      prepareSources(await pickUncroppedPhotos(limit), async ({ uri }) => ({
+        ...(await convertToJpeg(uri)),
+        name: t("verification.documents.photo"),
+      })),
     pickFiles: async (limit) => {
       const assets = await getDocumentAsync({
         type: [PDF_MIME_TYPE, "image/*"],
