@@ -9,7 +9,8 @@ import { TextButton } from "@/components/ui/text-button";
 import { spacing } from "@/constants/theme";
 import type { MessageRow } from "@/hooks/chat/message-rows";
 import type { PendingMessage } from "@/hooks/chat/message-write";
-import { discardWrite, retryWrite } from "@/state/outbox";
+import { useDiscardMessage } from "@/hooks/chat/use-discard-message";
+import { retryWrite } from "@/state/outbox";
 import { formatDayLabel } from "@/utils/format-date";
 
 type MessageItemProps = { row: MessageRow; partnerName: string };
@@ -41,6 +42,7 @@ export function MessageItem({ row, partnerName }: MessageItemProps) {
 
 function FailureActions({ clientId, errorCode }: PendingMessage) {
   const { t } = useTranslation();
+  const discardMessage = useDiscardMessage();
 
   return (
     <View style={styles.failure}>
@@ -51,7 +53,7 @@ function FailureActions({ clientId, errorCode }: PendingMessage) {
         <TextButton
           label={t("chat.message.discard")}
           color="textSecondary"
-          onPress={() => discardWrite(clientId)}
+          onPress={() => discardMessage(clientId)}
         />
         <TextButton label={t("chat.message.retry")} onPress={() => retryWrite(clientId)} />
       </View>

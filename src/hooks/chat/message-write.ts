@@ -38,10 +38,10 @@ export const messageWrite: WriteKind<MessagePayload, SentMessage> = {
   getQueueKey: ({ threadKey }) => threadKey,
 
   async createRow({ clientId, payload }, services) {
-    const { conversationId, listingId, text, imageFileName } = payload;
+    const { conversationId, text, imageFileName } = payload;
     const imageId = imageFileName && (await uploadImage(imageFileName, clientId, services));
-    const target = conversationId ? { conversationId } : { listingId };
-    return sendSocketEvent("message:send", { ...target, clientId, text, imageId });
+    const listingId = conversationId ? null : payload.listingId;
+    return sendSocketEvent("message:send", { clientId, conversationId, listingId, text, imageId });
   },
 
   async cacheRow({ message, conversation }, { payload }) {

@@ -4,11 +4,12 @@ import { useTranslation } from "react-i18next";
 import { translateErrorCode } from "@/api/errors";
 import type { MenuAction } from "@/services/dialogs";
 import { useServices } from "@/services/services-context";
-import { discardWrite, retryWrite } from "@/state/outbox";
+import { retryWrite } from "@/state/outbox";
 import { openReportSheet } from "@/state/report";
 import { showToast } from "@/state/toast";
 
 import type { MessageRow } from "./message-rows";
+import { useDiscardMessage } from "./use-discard-message";
 
 /** Returns the function that opens the menu of `row`, or `undefined` if it has no actions. */
 export function useMessageMenu({
@@ -19,6 +20,7 @@ export function useMessageMenu({
 }: MessageRow): (() => void) | undefined {
   const { t } = useTranslation();
   const { dialogs } = useServices();
+  const discardMessage = useDiscardMessage();
   const actions: MenuAction[] = [];
 
   async function copyText(): Promise<void> {
@@ -45,7 +47,7 @@ export function useMessageMenu({
       label: t("chat.message.discard"),
       icon: "trash-can-outline",
       isDestructive: true,
-      onSelect: () => discardWrite(pendingMessage.clientId),
+      onSelect: () => discardMessage(pendingMessage.clientId),
     });
   }
   if (message && status === null && !message.isRemoved) {
