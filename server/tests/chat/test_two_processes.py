@@ -7,7 +7,7 @@ import pytest
 from sonnenplatz.blocks.service import block_user
 from tests.factories.accounts import create_tokens
 from tests.support.api_processes import run_api_process
-from tests.support.socket_clients import connect_socket
+from tests.support.socket_clients import open_socket
 
 pytestmark = pytest.mark.real_commits
 
@@ -20,8 +20,8 @@ async def sockets(session, settings, buyer, seller, listing):
     async with (
         run_api_process(settings) as first_process,
         run_api_process(settings) as second_process,
-        connect_socket(first_process.url, buyer_tokens.access_token) as buyer_socket,
-        connect_socket(second_process.url, seller_tokens.access_token) as seller_socket,
+        open_socket(first_process.url, buyer_tokens.access_token) as buyer_socket,
+        open_socket(second_process.url, seller_tokens.access_token) as seller_socket,
     ):
         yield buyer_socket, seller_socket
 
@@ -35,9 +35,9 @@ async def test_burst_reaches_the_other_process_in_order(sockets, listing):
     expected = [(sequence, f"Nachricht {sequence}") for sequence in range(1, 51)]
 
     for _, text in expected:
-        await buyer_socket.socket.emit("message:send", build_inquiry(listing, text))
+        await buyer_socket.emit("message:send", build_inquiry(listing, text))
 
-    messages = [(await seller_socket.receive_event("message:new"))["message"] for _ in expected]
+    messages = [(await seller_socket.receive_payload("message:new"))["message"] for _ in expected]
     assert [(message["sequence"], message["text"]) for message in messages] == expected
 
 
@@ -48,6 +48,6 @@ async def test_blocked_message_is_acknowledged_with_error_blocked(
     await block_user(session, blocker_id=seller.id, blocked_id=buyer.id)
     await session.commit()
 
-    acknowledgement = await buyer_socket.send_event("message:send", build_inquiry(listing, "Hallo"))
+    acknowledgement = await buyer_socket.call("message:send", build_inquiry(listing, "Hallo"))
 
     assert acknowledgement["error"] == "blocked"

@@ -5,7 +5,8 @@ import pytest
 import socketio
 
 from tests.factories.accounts import create_tokens
-from tests.realtime.helpers import TIMEOUT_SECONDS, RedisProxy, SocketClient, run_api
+from tests.realtime.helpers import RedisProxy, run_api
+from tests.support.socket_clients import TIMEOUT_SECONDS, SocketClient
 
 
 @pytest.fixture

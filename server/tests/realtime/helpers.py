@@ -4,7 +4,6 @@ from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 from urllib.parse import urlsplit
 
-import socketio
 import uvicorn
 
 from sonnenplatz.cli import UVICORN_OPTIONS
@@ -14,9 +13,8 @@ from sonnenplatz.notifications.schemas import NotificationsClearedEvent
 from sonnenplatz.realtime.gateway import SocketGateway
 from sonnenplatz.realtime.server import emit_to_user
 from sonnenplatz.resources import Resources
+from tests.support.socket_clients import TIMEOUT_SECONDS
 
-# Shorter than the periodic revocation check, which would otherwise hide a missing disconnect.
-TIMEOUT_SECONDS = 20
 EXAMPLE_EVENT = ("notification:cleared", {"notificationIds": []})
 
 
@@ -38,25 +36,6 @@ async def run_api(settings):
         yield Api(f"http://{host}:{port}", app.state.resources, app.state.socket_gateway)
         server.should_exit = True
         await server_task
-
-
-class SocketClient(socketio.AsyncClient):
-    def __init__(self, *, origin=None):
-        super().__init__(
-            reconnection=False, handle_sigint=False, websocket_extra_options={"origin": origin}
-        )
-        self.events = asyncio.Queue()
-        self.refusals = []
-        self.disconnection = asyncio.Event()
-        self.on("*", lambda name, data: self.events.put_nowait((name, data)))
-        self.on("connect_error", self.refusals.append)
-        self.on("disconnect", lambda _reason: self.disconnection.set())
-
-    async def receive_event(self):
-        return await asyncio.wait_for(self.events.get(), TIMEOUT_SECONDS)
-
-    async def wait_until_disconnected(self):
-        return await asyncio.wait_for(self.disconnection.wait(), TIMEOUT_SECONDS)
 
 
 class RedisProxy:

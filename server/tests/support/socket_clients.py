@@ -1,38 +1,45 @@
 import asyncio
-from collections import defaultdict
 from contextlib import asynccontextmanager
 
 import socketio
 
-EVENT_TIMEOUT_SECONDS = 30
+# Shorter than the periodic revocation check, which would otherwise hide a missing disconnect.
+TIMEOUT_SECONDS = 20
 
 
-class SocketClient:
-    """A Socket.IO client that queues the server's events by name."""
+class SocketClient(socketio.AsyncClient):
+    def __init__(self, *, origin=None):
+        super().__init__(
+            reconnection=False, handle_sigint=False, websocket_extra_options={"origin": origin}
+        )
+        self.events = asyncio.Queue()
+        self.refusals = []
+        self.disconnection = asyncio.Event()
+        self.on("*", lambda name, data: self.events.put_nowait((name, data)))
+        self.on("connect_error", self.refusals.append)
+        self.on("disconnect", lambda _reason: self.disconnection.set())
 
-    def __init__(self):
-        self.socket = socketio.AsyncClient(reconnection=False, handle_sigint=False)
-        self.queues_by_event_name = defaultdict(asyncio.Queue)
-        self.socket.on("*", lambda name, data: self.queues_by_event_name[name].put_nowait(data))
+    async def receive_event(self):
+        return await asyncio.wait_for(self.events.get(), TIMEOUT_SECONDS)
 
-    async def send_event(self, name, payload):
-        """Return the acknowledgement."""
-        return await self.socket.call(name, payload, timeout=EVENT_TIMEOUT_SECONDS)
+    async def receive_payload(self, event_name):
+        """Skip events until one is named `event_name`, and return its payload."""
+        while True:
+            name, payload = await self.receive_event()
+            if name == event_name:
+                return payload
 
-    async def receive_event(self, name):
-        return await asyncio.wait_for(self.queues_by_event_name[name].get(), EVENT_TIMEOUT_SECONDS)
+    async def wait_until_disconnected(self):
+        return await asyncio.wait_for(self.disconnection.wait(), TIMEOUT_SECONDS)
 
 
 @asynccontextmanager
-async def connect_socket(url, access_token):
+async def open_socket(url, access_token):
     client = SocketClient()
-    await client.socket.connect(
-        url,
-        auth={"token": access_token},
-        transports=["websocket"],
-        wait_timeout=EVENT_TIMEOUT_SECONDS,
+    await client.connect(
+        url, auth={"token": access_token}, transports=["websocket"], wait_timeout=TIMEOUT_SECONDS
     )
     try:
         yield client
     finally:
-        await client.socket.disconnect()
+        await client.disconnect()
