@@ -1,4 +1,4 @@
-"""Gives the demo users the notifications that their chats and posts would have caused."""
+"""Gives the demo users the notifications that their activity would have caused."""
 
 from datetime import datetime, timedelta
 
@@ -13,7 +13,12 @@ from sonnenplatz.clock import get_current_time
 from sonnenplatz.community.models import Post
 from sonnenplatz.listings.models import Listing
 from sonnenplatz.notifications.models import Notification
-from sonnenplatz.notifications.payloads import ChatPayload, NotificationPayload, PostReplyPayload
+from sonnenplatz.notifications.payloads import (
+    ChatPayload,
+    NotificationPayload,
+    PostReplyPayload,
+    VerificationDecisionPayload,
+)
 from sonnenplatz.notifications.service import notify_user
 
 MAX_UNREAD_AGE = timedelta(days=2)
@@ -22,6 +27,7 @@ MAX_UNREAD_AGE = timedelta(days=2)
 async def seed_notifications(context: SeedContext) -> None:
     await notify_about_unread_messages(context.session)
     await notify_about_replies(context)
+    await notify_about_verification(context)
     await backdate_sale_notifications(context.session)
     await context.session.execute(
         update(Notification)
@@ -63,6 +69,12 @@ async def notify_about_replies(context: SeedContext) -> None:
             session, user_id=post.author_id, payload=payload, actor=reply.author, excerpt=reply.text
         )
         await backdate_notification(session, payload, reply.created_at)
+
+
+async def notify_about_verification(context: SeedContext) -> None:
+    payload = VerificationDecisionPayload(status="approved")
+    await notify_user(context.session, user_id=context.users["pro"].id, payload=payload)
+    await backdate_notification(context.session, payload, get_current_time() - timedelta(days=40))
 
 
 async def backdate_notification(

@@ -1,5 +1,6 @@
 """What a domain needs to emit socket events and, in its `events.py`, to receive them."""
 
+import asyncio
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from typing import Any, ClassVar, TypeVar, get_type_hints
@@ -9,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.database import register_after_commit_callback
-from sonnenplatz.resources import Resources
+from sonnenplatz.resources import REDIS_TIMEOUT_SECONDS, Resources
 from sonnenplatz.schemas import ApiModel
 
 
@@ -63,7 +64,9 @@ def emit_to_user(session: AsyncSession, *, user_id: UUID, event: ServerEvent) ->
     data = event.model_dump(mode="json")
 
     async def emit_event(resources: Resources) -> None:
-        await resources.socket_server.emit(event.event_name, data, to=build_user_room(user_id))
+        # The manager's own retry would double the wait for a Redis that does not answer.
+        async with asyncio.timeout(REDIS_TIMEOUT_SECONDS):
+            await resources.socket_server.emit(event.event_name, data, to=build_user_room(user_id))
 
     register_after_commit_callback(session, emit_event)
 

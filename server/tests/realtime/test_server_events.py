@@ -1,11 +1,12 @@
 import asyncio
 
 import pytest
+from httpx import AsyncClient
 
 from sonnenplatz.database import open_transaction
 from sonnenplatz.notifications.payloads import SubscriptionEndedPayload
 from sonnenplatz.notifications.service import notify_user
-from tests.factories.accounts import create_user
+from tests.factories.accounts import build_auth_headers, create_user
 from tests.realtime.helpers import (
     EXAMPLE_EVENT,
     TIMEOUT_SECONDS,
@@ -82,3 +83,15 @@ async def test_process_publishes_again_after_a_redis_outage(api, resources, redi
         message = await subscription.get_message(timeout=30)
 
     assert b"notification:cleared" in message["data"]
+
+
+async def test_request_that_emits_succeeds_during_a_redis_outage(api, redis_proxy, tokens, user):
+    async with open_transaction(api.resources) as session:
+        await notify_user(session, user_id=user.id, payload=SubscriptionEndedPayload())
+    redis_proxy.begin_outage()
+
+    async with AsyncClient(base_url=api.url, timeout=TIMEOUT_SECONDS, trust_env=False) as client:
+        headers = build_auth_headers(tokens.access_token)
+        response = await client.post("/notifications/read", headers=headers)
+
+    assert response.status_code == 204
