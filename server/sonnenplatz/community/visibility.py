@@ -30,16 +30,17 @@ def select_readable_posts(*, viewer_id: UUID) -> Select[Post]:
 def select_visible_posts(*, viewer_id: UUID) -> Select[Post]:
     """Select the readable posts, and the deleted or removed ones that have a readable reply."""
     reply = aliased(Post, name="reply")
-    is_placeholder = and_(
-        or_(
-            Post.deleted_at.is_not(None),
-            Post.removed_at.is_not(None),
-            Post.author.has(User.deleted_at.is_not(None)),
-        ),
-        exists().where(
-            reply.parent_id == Post.id, build_readable_condition(reply, viewer_id=viewer_id)
-        ),
+    is_deleted_or_removed = or_(
+        Post.deleted_at.is_not(None),
+        Post.removed_at.is_not(None),
+        Post.author.has(User.deleted_at.is_not(None)),
     )
-    return select_posts().where(
-        or_(build_readable_condition(Post, viewer_id=viewer_id), is_placeholder)
+    has_readable_reply = exists().where(
+        reply.parent_id == Post.id, build_readable_condition(reply, viewer_id=viewer_id)
     )
+    is_visible = or_(
+        build_readable_condition(Post, viewer_id=viewer_id),
+        and_(is_deleted_or_removed, has_readable_reply.correlate(Post)),
+    )
+    # The subquery runs once per row. For the bare OR, PostgreSQL would hash all of `users`.
+    return select_posts().where(select(is_visible).correlate(Post).scalar_subquery())

@@ -122,12 +122,13 @@ async def test_actions_depend_on_the_author(client, session, user):
     assert actions == [["edit", "delete"], ["report"]]
 
 
-async def test_deleted_post_without_replies_is_unlisted(client, session, user):
+async def test_deleted_post_without_replies_is_unlisted(client, session, user, thread):
+    await create_post(session, author=user, parent_id=thread.id)
     post = await create_post(session, author=user)
 
     await client.delete(f"/posts/{post.id}")
 
-    assert await list_posts(client) == []
+    assert [item["id"] for item in await list_posts(client)] == [str(thread.id)]
 
 
 async def test_deleting_a_post_deletes_its_photos(client, session, user):
