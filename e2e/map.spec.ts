@@ -1,13 +1,23 @@
+import { setVacation } from "@/api/generated";
+
 import { expect, test } from "./support/fixtures";
 import { publishListing } from "./support/listings";
-import { registerUser } from "./support/users";
+import { registerUser, type TestUser } from "./support/users";
 
 // No other test and no demo listing uses this area. The two towns are about 15 km apart.
 const NORTHERN_POSTCODE = "25992";
 const SOUTHERN_POSTCODE = "25980";
 
+let seller: TestUser;
+
+test.beforeEach(async () => {
+  seller = await registerUser({ postcode: NORTHERN_POSTCODE });
+});
+
+// Pausing the listings keeps the counts valid for the next run on the same server.
+test.afterEach(() => setVacation({ client: seller.client, body: { enabled: true } }));
+
 test("a buyer goes from a cluster to a pin to its listing", async ({ openApp }) => {
-  const seller = await registerUser({ postcode: NORTHERN_POSTCODE });
   await publishListing(seller);
   await publishListing(seller);
   const listing = await publishListing(seller, { postcode: SOUTHERN_POSTCODE });
