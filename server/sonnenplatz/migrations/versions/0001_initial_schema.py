@@ -1423,6 +1423,63 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_grants_user_id"), "media_grants", ["user_id"], unique=False)
     op.create_table(
+        "proofs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("issuer_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("animal_id", sa.Uuid(), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("facts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "details", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("pdf_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient_animal_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient_pdf_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["animal_id"], ["animals.id"], name=op.f("fk_proofs_animal_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["issuer_id"], ["users.id"], name=op.f("fk_proofs_issuer_id")),
+        sa.ForeignKeyConstraint(["pdf_id"], ["media.id"], name=op.f("fk_proofs_pdf_id")),
+        sa.ForeignKeyConstraint(["photo_id"], ["media.id"], name=op.f("fk_proofs_photo_id")),
+        sa.ForeignKeyConstraint(
+            ["recipient_animal_id"],
+            ["animals.id"],
+            name=op.f("fk_proofs_recipient_animal_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_proofs_recipient_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_pdf_id"], ["media.id"], name=op.f("fk_proofs_recipient_pdf_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_proofs")),
+        sa.UniqueConstraint("issuer_id", "client_id", name=op.f("uq_proofs_issuer_id_client_id")),
+        sa.UniqueConstraint("token", name=op.f("uq_proofs_token")),
+    )
+    op.create_index(op.f("ix_proofs_animal_id"), "proofs", ["animal_id"], unique=False)
+    op.create_index(
+        op.f("ix_proofs_issuer_id_created_at_id"),
+        "proofs",
+        ["issuer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_proofs_recipient_animal_id"), "proofs", ["recipient_animal_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_proofs_recipient_id_created_at_id"),
+        "proofs",
+        ["recipient_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "records",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("animal_id", sa.Uuid(), nullable=False),
@@ -1688,6 +1745,62 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_scanned_listings_created_at"), "scanned_listings", ["created_at"], unique=False
     )
+    op.create_table(
+        "transfers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("seller_id", sa.Uuid(), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "offered",
+                "accepted",
+                "declined",
+                "withdrawn",
+                name="transferstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("animal_id", sa.Uuid(), nullable=True),
+        sa.Column("received_animal_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["animal_id"], ["animals.id"], name=op.f("fk_transfers_animal_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["buyer_id"], ["users.id"], name=op.f("fk_transfers_buyer_id")),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("fk_transfers_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["received_animal_id"],
+            ["animals.id"],
+            name=op.f("fk_transfers_received_animal_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["seller_id"], ["users.id"], name=op.f("fk_transfers_seller_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transfers")),
+        sa.UniqueConstraint("listing_id", name=op.f("uq_transfers_listing_id")),
+    )
+    op.create_index(op.f("ix_transfers_animal_id"), "transfers", ["animal_id"], unique=False)
+    op.create_index(op.f("ix_transfers_buyer_id"), "transfers", ["buyer_id"], unique=False)
+    op.create_index(
+        "ix_transfers_one_offer_per_animal",
+        "transfers",
+        ["animal_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'offered'"),
+    )
+    op.create_index(
+        op.f("ix_transfers_received_animal_id"), "transfers", ["received_animal_id"], unique=False
+    )
+    op.create_index(op.f("ix_transfers_seller_id"), "transfers", ["seller_id"], unique=False)
     op.create_table(
         "conversation_members",
         sa.Column("id", sa.Uuid(), nullable=False),
