@@ -15,7 +15,7 @@ ERRORS_BY_TEXT = {"refuse": ForbiddenError("Refused"), "crash": RuntimeError("se
 
 
 class BioText(ApiModel):
-    bio_text: LongText
+    bio_text: LongText = ""
 
 
 async def append_to_bio(context: EventContext, payload: BioText) -> BioText:
@@ -111,6 +111,10 @@ def test_registered_event_is_published_in_the_openapi_document():
 
     assert schemas["ClientEvents"]["properties"]["bio:append"]["$ref"].endswith("BioAppendExchange")
     assert schemas["BioAppendExchange"]["properties"]["payload"]["$ref"].endswith("BioText")
+
+
+def test_payload_field_with_a_default_is_published_as_optional():
+    assert "required" not in build_openapi_document()["components"]["schemas"]["BioText"]
 
 
 async def test_event_of_a_suspended_user_is_refused(user_socket, session, user):
