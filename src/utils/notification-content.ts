@@ -42,6 +42,27 @@ export function getNotificationContent({
         icon: "star",
         tone: "accent",
       };
+    case "transfer_offer":
+      return {
+        title: t("transferOffer.title", { name }),
+        body: t("transferOffer.body", { animal: excerpt }),
+        icon: "swap-horizontal",
+        tone: "accent",
+      };
+    case "transfer_answer":
+      return {
+        title: t(`transferAnswer.${payload.status}.title`, { name }),
+        body: t(`transferAnswer.${payload.status}.body`, { animal: excerpt }),
+        icon: "swap-horizontal",
+        tone: payload.status === "accepted" ? "success" : "neutral",
+      };
+    case "proof_update":
+      return {
+        title: t(`proofUpdate.${payload.status}`),
+        body: excerpt,
+        icon: "file-certificate-outline",
+        tone: payload.status === "received" ? "success" : "danger",
+      };
     case "saved_search_match":
       return { title: t("savedSearchMatch.title"), body: excerpt, icon: "magnify", tone: "accent" };
     case "post_reply":

@@ -28,6 +28,21 @@ export function getNotificationRoute(value: unknown): RouteTarget | null {
         tab: "/",
         screen: `/users/${payload.sellerId}?tab=ratings`,
       });
+    case "transfer_offer":
+      return requireIds([payload.transferId], {
+        tab: "/animals",
+        screen: `/transfers/${payload.transferId}`,
+      });
+    case "transfer_answer":
+      return requireIds([payload.listingId], {
+        tab: "/",
+        screen: `/listings/${payload.listingId}/handover`,
+      });
+    case "proof_update":
+      return requireIds([payload.proofId], {
+        tab: "/animals",
+        screen: `/proofs/${payload.proofId}`,
+      });
     case "saved_search_match":
       return requireIds([payload.listingId], {
         tab: "/",

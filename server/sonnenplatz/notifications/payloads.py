@@ -14,6 +14,7 @@ from sonnenplatz.schemas import ApiModel
 class NotificationCategory(StrEnum):
     CHAT = "chat"
     RATINGS = "ratings"
+    TRANSFERS = "transfers"
     SAVED_SEARCHES = "saved_searches"
     COMMUNITY = "community"
     BREEDING = "breeding"
@@ -54,6 +55,35 @@ class RatingReceivedPayload(BasePayload):
     seller_id: UUID
     listing_id: UUID
     stars: int
+
+
+class TransferOfferPayload(BasePayload):
+    """The actor is the seller, and the excerpt is the animal's name."""
+
+    category = NotificationCategory.TRANSFERS
+
+    type: Literal["transfer_offer"] = "transfer_offer"
+    transfer_id: UUID
+
+
+class TransferAnswerPayload(BasePayload):
+    """The actor is the buyer, and the excerpt is the animal's name."""
+
+    category = NotificationCategory.TRANSFERS
+
+    type: Literal["transfer_answer"] = "transfer_answer"
+    listing_id: UUID
+    status: Literal["accepted", "declined"]
+
+
+class ProofUpdatePayload(BasePayload):
+    """For the recipient of a proof. The excerpt is the proof's number."""
+
+    category = NotificationCategory.TRANSFERS
+
+    type: Literal["proof_update"] = "proof_update"
+    proof_id: UUID
+    status: Literal["received", "revoked"]
 
 
 class SavedSearchMatchPayload(BasePayload):
@@ -123,6 +153,9 @@ NotificationPayload = TypeAliasType(
         ChatPayload
         | RatingRequestPayload
         | RatingReceivedPayload
+        | TransferOfferPayload
+        | TransferAnswerPayload
+        | ProofUpdatePayload
         | SavedSearchMatchPayload
         | PostReplyPayload
         | PhotoEventWinPayload

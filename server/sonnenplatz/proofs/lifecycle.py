@@ -7,15 +7,22 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.media.service import detach_media
+from sonnenplatz.notifications.payloads import ProofUpdatePayload
+from sonnenplatz.notifications.service import notify_user
 from sonnenplatz.proofs.models import Proof
 
 
 async def revoke_proof(session: AsyncSession, *, proof: Proof) -> None:
-    """Revoke `proof` permanently. A repeat changes nothing."""
+    """Revoke `proof` permanently and notify its recipient. A repeat changes nothing."""
     if proof.is_revoked:
         return
     proof.revoked_at = get_current_time()
     await session.flush()
+    if proof.recipient_id:
+        payload = ProofUpdatePayload(proof_id=proof.id, status="revoked")
+        await notify_user(
+            session, user_id=proof.recipient_id, payload=payload, excerpt=proof.number
+        )
 
 
 async def anonymize_issued_proofs(session: AsyncSession, *, issuer_id: UUID) -> None:

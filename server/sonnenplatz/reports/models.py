@@ -17,6 +17,7 @@ class ReportTargetType(StrEnum):
     MESSAGE = "message"
     RATING = "rating"
     EVENT_ENTRY = "event_entry"
+    PROOF = "proof"
 
 
 class ReportReason(StrEnum):

@@ -18,6 +18,8 @@ from sonnenplatz.listings.access import select_visible_listings
 from sonnenplatz.listings.models import Listing
 from sonnenplatz.photo_events.models import EventEntry
 from sonnenplatz.photo_events.visibility import select_visible_entries
+from sonnenplatz.proofs.models import Proof
+from sonnenplatz.proofs.schemas import ProofFacts
 from sonnenplatz.ratings.models import Rating
 from sonnenplatz.reports.models import ReportTargetType, SnapshotItem
 
@@ -36,6 +38,7 @@ async def capture_snapshot(
         ReportTargetType.MESSAGE: capture_message,
         ReportTargetType.RATING: capture_rating,
         ReportTargetType.EVENT_ENTRY: capture_event_entry,
+        ReportTargetType.PROOF: capture_proof,
     }[target_type]
     items = await capture_target(session, target_id, reporter_id)
     if not items:
@@ -180,6 +183,25 @@ async def capture_event_entry(
         )
         for entry in entries
     ]
+
+
+async def capture_proof(
+    session: AsyncSession, target_id: UUID, reporter_id: UUID
+) -> list[SnapshotItem]:
+    """A proof is public to everyone who has its link, so `reporter_id` restricts nothing."""
+    proof = await session.get(Proof, target_id)
+    return [copy_proof(proof)] if proof else []
+
+
+def copy_proof(proof: Proof) -> SnapshotItem:
+    facts = ProofFacts.model_validate(proof.facts)
+    species_name = facts.species.scientific_name if facts.species else facts.custom_species_name
+    return SnapshotItem(
+        author_id=proof.issuer_id,
+        text=join_lines(proof.number, species_name, facts.morph),
+        photo_ids=[proof.photo_id] if proof.photo_id else [],
+        written_at=proof.created_at,
+    )
 
 
 def join_lines(*lines: str | None) -> str:

@@ -20,6 +20,7 @@ import { PushPermissionNotice } from "./push-permission-notice";
 const CATEGORY_ICONS: Record<NotificationCategory, IconName> = {
   chat: "chat-outline",
   ratings: "star-outline",
+  transfers: "swap-horizontal",
   saved_searches: "magnify",
   community: "account-group-outline",
   breeding: "egg-outline",

@@ -588,6 +588,7 @@ def upgrade() -> None:
             sa.Enum(
                 "chat",
                 "ratings",
+                "transfers",
                 "saved_searches",
                 "community",
                 "breeding",
@@ -709,6 +710,7 @@ def upgrade() -> None:
                 "message",
                 "rating",
                 "event_entry",
+                "proof",
                 name="reporttargettype",
                 native_enum=False,
                 create_constraint=True,
