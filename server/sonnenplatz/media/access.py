@@ -10,8 +10,11 @@ async def can_read_media(session: AsyncSession, *, media: Media, reader: User | 
         return True
     if reader is None:
         return False
+    if media.is_withheld:
+        return reader.role == Role.MODERATOR
     if reader.id == media.owner_id:
         return True
-    if reader.role == Role.MODERATOR and media.purpose == MediaPurpose.VERIFICATION:
+    is_under_review = media.is_reported or media.purpose == MediaPurpose.VERIFICATION
+    if reader.role == Role.MODERATOR and is_under_review:
         return True
     return await session.get(MediaGrant, (media.id, reader.id)) is not None

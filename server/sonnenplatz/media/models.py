@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sonnenplatz.database import Base, Entity
@@ -65,6 +65,10 @@ class Media(Entity):
     purpose: Mapped[MediaPurpose]
     content_type: Mapped[str]
     reference_count: Mapped[int] = mapped_column(default=0)
+    # Moderators may read reported media, even from a private chat.
+    is_reported: Mapped[bool] = mapped_column(server_default=false())
+    # Only moderators may read withheld media.
+    is_withheld: Mapped[bool] = mapped_column(server_default=false())
     deleted_at: Mapped[datetime | None]
     erased_at: Mapped[datetime | None]
 
@@ -74,7 +78,7 @@ class Media(Entity):
 
     @property
     def is_public(self) -> bool:
-        return self.purpose in PUBLIC_PURPOSES
+        return self.purpose in PUBLIC_PURPOSES and not self.is_withheld
 
 
 class MediaGrant(Base):

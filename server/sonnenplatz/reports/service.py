@@ -4,6 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.service import lock_user
 from sonnenplatz.idempotency import find_replayed_row
+from sonnenplatz.media.restrictions import mark_media_reported
 from sonnenplatz.media.service import retain_media
 from sonnenplatz.notifications.payloads import ReportReceiptPayload
 from sonnenplatz.notifications.service import notify_user, send_notification_mail
@@ -40,9 +41,9 @@ async def store_report(session: AsyncSession, report: Report) -> None:
     """Save `report` and keep the photos of its snapshot, even if their author removes them."""
     session.add(report)
     await session.flush()
-    await retain_media(
-        session, media_ids=[photo_id for item in report.snapshot for photo_id in item.photo_ids]
-    )
+    photo_ids = [photo_id for item in report.snapshot for photo_id in item.photo_ids]
+    await retain_media(session, media_ids=photo_ids)
+    await mark_media_reported(session, media_ids=photo_ids)
 
 
 async def send_receipt(session: AsyncSession, *, report: Report, reporter: User) -> None:

@@ -556,6 +556,8 @@ def upgrade() -> None:
         ),
         sa.Column("content_type", sa.Text(), nullable=False),
         sa.Column("reference_count", sa.Integer(), nullable=False),
+        sa.Column("is_reported", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("is_withheld", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -579,6 +581,98 @@ def upgrade() -> None:
         ["created_at"],
         unique=False,
         postgresql_where=sa.text("reference_count = 0 AND deleted_at IS NULL"),
+    )
+    op.create_table(
+        "moderation_log_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("moderator_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "dismiss_report",
+                "close_report",
+                "remove_listing",
+                "remove_post",
+                "remove_message",
+                "remove_rating",
+                "remove_event_entry",
+                "revoke_proof",
+                "suspend_user",
+                "withdraw_badge",
+                "approve_verification",
+                "reject_verification",
+                "create_channel",
+                "update_channel",
+                "archive_channel",
+                "unarchive_channel",
+                "reorder_channels",
+                "create_photo_event",
+                "update_photo_event",
+                "delete_photo_event",
+                "pick_winner",
+                "create_expo",
+                "update_expo",
+                "delete_expo",
+                "create_species",
+                "update_species",
+                "resolve_species_request",
+                "dismiss_species_request",
+                name="moderationaction",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("target_label", sa.Text(), nullable=False),
+        sa.Column("affected_user_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("previous_state", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("undone_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("undone_by_id", sa.Uuid(), nullable=True),
+        sa.Column("undo_reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nulls(undone_at, undone_by_id) <> 1",
+            name=op.f("ck_moderation_log_entries_undo_is_complete"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["affected_user_id"],
+            ["users.id"],
+            name=op.f("fk_moderation_log_entries_affected_user_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"], ["users.id"], name=op.f("fk_moderation_log_entries_moderator_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["undone_by_id"], ["users.id"], name=op.f("fk_moderation_log_entries_undone_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_log_entries")),
+        sa.UniqueConstraint(
+            "moderator_id",
+            "client_id",
+            name=op.f("uq_moderation_log_entries_moderator_id_client_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_moderation_log_entries_affected_user_id_created_at_id"),
+        "moderation_log_entries",
+        ["affected_user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_log_entries_created_at_id"),
+        "moderation_log_entries",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_log_entries_target_id_created_at"),
+        "moderation_log_entries",
+        ["target_id", "created_at"],
+        unique=False,
     )
     op.create_table(
         "notification_opt_outs",
@@ -963,6 +1057,18 @@ def upgrade() -> None:
         "verification_requests",
         ["status", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "dismissed_species_requests",
+        sa.Column("animal_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["animal_id"],
+            ["animals.id"],
+            name=op.f("fk_dismissed_species_requests_animal_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("animal_id", "name", name=op.f("pk_dismissed_species_requests")),
     )
     op.create_table(
         "event_entries",
@@ -1523,6 +1629,27 @@ def upgrade() -> None:
         "records",
         ["animal_id", "kind", "date", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "report_decisions",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("log_entry_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["log_entry_id"],
+            ["moderation_log_entries.id"],
+            name=op.f("fk_report_decisions_log_entry_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reports.id"],
+            name=op.f("fk_report_decisions_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("report_id", "log_entry_id", name=op.f("pk_report_decisions")),
+    )
+    op.create_index(
+        op.f("ix_report_decisions_log_entry_id"), "report_decisions", ["log_entry_id"], unique=False
     )
     op.create_table(
         "report_snapshot_items",
