@@ -9,10 +9,10 @@ from sonnenplatz.notifications.service import notify_user
 from tests.factories.accounts import build_auth_headers, create_user
 from tests.realtime.helpers import (
     EXAMPLE_EVENT,
-    TIMEOUT_SECONDS,
     emit_example_event,
     wait_for_subscriber_count,
 )
+from tests.support.socket_clients import TIMEOUT_SECONDS
 
 pytestmark = pytest.mark.real_commits
 
