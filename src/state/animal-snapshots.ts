@@ -1,4 +1,4 @@
-import { observable } from "@legendapp/state";
+import { observable, ObservableHint } from "@legendapp/state";
 
 import type { AnimalSnapshot } from "@/api/generated";
 import { sortByText } from "@/utils/text-search";
@@ -21,8 +21,17 @@ function readSnapshots(): AnimalSnapshot[] {
     .map((json) => JSON.parse(json) as AnimalSnapshot);
 }
 
-/** The signed-in user's animals, sorted by name. Screens read them through `useAnimals`. */
-export const animalSnapshots$ = observable<AnimalSnapshot[]>(sortByName(readSnapshots()));
+/**
+ * The signed-in user's animals, sorted by name. Screens read them through `useAnimals`. The array is
+ * opaque, because Legend State would otherwise traverse every record after each change.
+ */
+export const animalSnapshots$ = observable<AnimalSnapshot[]>(
+  ObservableHint.opaque(sortByName(readSnapshots())),
+);
+
+function publishSnapshots(snapshots: AnimalSnapshot[]): void {
+  animalSnapshots$.set(ObservableHint.opaque(snapshots));
+}
 
 /** Stores each of `snapshots`, unless a later revision of its animal is already stored. */
 export function saveSnapshots(snapshots: AnimalSnapshot[]): void {
@@ -37,7 +46,7 @@ export function saveSnapshots(snapshots: AnimalSnapshot[]): void {
     storage.set(KEY_PREFIX + snapshot.id, JSON.stringify(snapshot));
   }
   const allSnapshots = [...snapshotsById.values()];
-  animalSnapshots$.set(hasNewName ? sortByName(allSnapshots) : allSnapshots);
+  publishSnapshots(hasNewName ? sortByName(allSnapshots) : allSnapshots);
 }
 
 export function removeSnapshots(shouldRemove: (animalId: string) => boolean): void {
@@ -45,7 +54,7 @@ export function removeSnapshots(shouldRemove: (animalId: string) => boolean): vo
   for (const { id } of snapshots) {
     if (shouldRemove(id)) storage.remove(KEY_PREFIX + id);
   }
-  animalSnapshots$.set(snapshots.filter(({ id }) => !shouldRemove(id)));
+  publishSnapshots(snapshots.filter(({ id }) => !shouldRemove(id)));
 }
 
 onSessionEnd(() => removeSnapshots(() => true));

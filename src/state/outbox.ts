@@ -120,14 +120,23 @@ export function discardWrite(clientId: string): boolean {
 }
 
 /** Returns the pending and failed entries of `kind`, oldest first, optionally of one queue. */
-export function usePendingWrites<Payload>(
+export function selectPendingWrites<Payload>(
+  entries: OutboxEntry[],
   kind: WriteKind<Payload>,
   queueKey?: string,
 ): OutboxEntry<Payload>[] {
-  return useValue(outboxEntries$).filter(
+  return entries.filter(
     (entry): entry is OutboxEntry<Payload> =>
       entry.kindName === kind.name &&
       entry.status !== "discarded" &&
       (queueKey === undefined || entry.queueKey === queueKey),
   );
+}
+
+/** `selectPendingWrites` on the current outbox. */
+export function usePendingWrites<Payload>(
+  kind: WriteKind<Payload>,
+  queueKey?: string,
+): OutboxEntry<Payload>[] {
+  return selectPendingWrites(useValue(outboxEntries$), kind, queueKey);
 }

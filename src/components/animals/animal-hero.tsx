@@ -13,14 +13,15 @@ import { AnimalName } from "./animal-name";
 /** The photos and the headline. It belongs in a parent with the gutter, which the photos cover. */
 export function AnimalHero({ animal }: { animal: AnimalProfile }): ReactElement {
   const { birthDate, birthDatePrecision } = animal;
+  const hasPhotos = animal.photoIds.length > 0;
 
   return (
     <>
-      <View style={styles.photos}>
+      <View style={[styles.photos, hasPhotos && styles.fadedPhotos]}>
         <PhotoCarousel
           mediaIds={animal.photoIds}
           illustration={getAnimalIllustration(animal)}
-          isFaded
+          isFaded={hasPhotos}
         />
       </View>
       <View accessible role="heading">
@@ -38,5 +39,6 @@ export function AnimalHero({ animal }: { animal: AnimalProfile }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  photos: { marginHorizontal: -spacing.gutter, marginBottom: -spacing.xl },
+  photos: { marginHorizontal: -spacing.gutter },
+  fadedPhotos: { marginBottom: -spacing.xl },
 });

@@ -59,10 +59,7 @@ export function PhotoCarousel({
       ]}
     >
       {mediaIds.length === 0 ? (
-        <>
-          <Photo mediaId={null} illustration={illustration} style={StyleSheet.absoluteFill} />
-          {fade}
-        </>
+        <Photo mediaId={null} illustration={illustration} style={StyleSheet.absoluteFill} />
       ) : (
         // The key returns to the first page after the photos were edited.
         <PhotoPager

@@ -16,7 +16,7 @@ import { scaleChart } from "@/utils/weights";
 
 const PLOT_HEIGHT = 100;
 /** `LineChart` draws this much space above its highest rule. */
-const PLOT_TOP_PADDING = 10;
+const PLOT_TOP_PADDING = 7;
 const POINT_RADIUS = 5;
 const AREA_OPACITY = 0.16;
 const MIN_DAYS_FOR_MONTH_LABELS = 90;

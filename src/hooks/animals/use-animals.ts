@@ -1,7 +1,7 @@
-import { useValue } from "@legendapp/state/react";
 import { useQuery } from "@tanstack/react-query";
 
 import type { QueryStatus } from "@/components/ui/query-fallback";
+import { useThrottledValue } from "@/hooks/use-throttled-value";
 import { animalSnapshots$ } from "@/state/animal-snapshots";
 import type { OwnAnimal } from "@/utils/animal";
 
@@ -10,7 +10,7 @@ import { animalSyncOptions } from "./animal-sync";
 /** All own animals by name, archived ones included. `animals` is undefined before the first sync. */
 export function useAnimals(): { animals: OwnAnimal[] | undefined; query: QueryStatus } {
   const query = useQuery(animalSyncOptions);
-  const snapshots = useValue(animalSnapshots$);
+  const snapshots = useThrottledValue(animalSnapshots$);
   const writableIds = query.data?.writableIds;
   const animals = snapshots.map((snapshot) => ({
     ...snapshot,

@@ -1,14 +1,17 @@
 import type { QueryStatus } from "@/components/ui/query-fallback";
 import { recordWrite } from "@/hooks/records/record-write";
+import { useThrottledValue } from "@/hooks/use-throttled-value";
 import { useToday } from "@/hooks/use-today";
-import { usePendingWrites } from "@/state/outbox";
+import { selectPendingWrites } from "@/state/outbox";
+import { outboxEntries$ } from "@/state/outbox-store";
 import { scheduleAnimal, type ScheduledAnimal } from "@/utils/feeding-schedule";
 import type { RecordItem } from "@/utils/records";
 
 import { useAnimal, useAnimals } from "./use-animals";
 
 function useUnsentRecordsByAnimalId(): Map<string, RecordItem[]> {
-  const entries = usePendingWrites(recordWrite);
+  // Sending a round changes the outbox hundreds of times, and each render visits every animal.
+  const entries = selectPendingWrites(useThrottledValue(outboxEntries$), recordWrite);
   const recordsByAnimalId = new Map<string, RecordItem[]>();
   for (const { clientId, createdAt, status, errorCode, payload } of entries) {
     const delivery = { isFailed: status === "failed", errorCode };

@@ -1,0 +1,39 @@
+import { useCallback, useSyncExternalStore } from "react";
+
+const THROTTLE_INTERVAL_MS = 1_000;
+
+type Source<Value> = { peek(): Value; onChange(listener: () => void): () => void };
+
+function subscribeThrottled(source$: Source<unknown>, listener: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let hasChanged = false;
+
+  function notifyIfChanged(): void {
+    timer = undefined;
+    if (!hasChanged) return;
+    hasChanged = false;
+    timer = setTimeout(notifyIfChanged, THROTTLE_INTERVAL_MS);
+    listener();
+  }
+
+  const unsubscribe = source$.onChange(() => {
+    hasChanged = true;
+    if (timer === undefined) notifyIfChanged();
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}
+
+/**
+ * Returns the current value of the observable `source$`. The first change renders at once, and a
+ * burst of further changes renders once an interval.
+ */
+export function useThrottledValue<Value>(source$: Source<Value>): Value {
+  const subscribe = useCallback(
+    (listener: () => void) => subscribeThrottled(source$, listener),
+    [source$],
+  );
+  return useSyncExternalStore(subscribe, () => source$.peek());
+}
