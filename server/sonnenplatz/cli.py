@@ -6,6 +6,7 @@ from typing import Annotated, Any
 
 import typer
 import uvicorn
+from uvicorn.config import LOGGING_CONFIG
 
 from sonnenplatz.accounts.models import Role
 from sonnenplatz.accounts.roles import grant_role
@@ -80,12 +81,16 @@ def export_openapi(output_file: Annotated[Path, typer.Argument()] = Path("openap
 @cli.command("serve")
 def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
     """Run the API."""
+    typer.echo(f"Starting {workers} API worker(s) on {host}:{port}.")
     uvicorn.run(
         "sonnenplatz.main:create_app_from_environment",
         factory=True,
         host=host,
         port=port,
         workers=workers,
+        log_config=LOGGING_CONFIG | {"root": {"handlers": ["default"], "level": "WARNING"}},
+        # At the info level, uvicorn logs the IP address of every socket.
+        log_level="warning",
         **UVICORN_OPTIONS,
     )
 
@@ -99,4 +104,6 @@ def run_worker(concurrency: int = 2) -> None:
 @cli.command("scheduler")
 def run_scheduler() -> None:
     """Enqueue the periodic tasks. Run one scheduler per deployment."""
-    create_worker(Settings()).start(["beat", "--loglevel=INFO"])
+    # The default scheduler writes a state file to the working directory.
+    arguments = ["beat", "--scheduler=celery.beat:Scheduler", "--loglevel=INFO"]
+    create_worker(Settings()).start(arguments)
