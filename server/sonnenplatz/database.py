@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 from sonnenplatz.clock import get_current_time
+from sonnenplatz.database_errors import translate_database_outage
 from sonnenplatz.resources import Resources, ResourcesDependency
 
 logger = logging.getLogger(__name__)
@@ -68,8 +69,9 @@ def register_after_commit_callback(session: AsyncSession, callback: AfterCommitC
 @asynccontextmanager
 async def open_transaction(resources: Resources) -> AsyncIterator[AsyncSession]:
     """Yield a session that commits when the block ends and rolls back when it raises."""
-    async with resources.session_factory.begin() as session:
-        yield session
+    with translate_database_outage():
+        async with resources.session_factory.begin() as session:
+            yield session
     for callback in session.info.get(AFTER_COMMIT_CALLBACKS_KEY, []):
         try:
             await callback(resources)

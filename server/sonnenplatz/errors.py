@@ -88,6 +88,13 @@ class InternalError(ApiError):
     status_code = 500
 
 
+class ServiceUnavailableError(ApiError):
+    """PostgreSQL or the media store failed. The same request can succeed later."""
+
+    code = "service_unavailable"
+    status_code = 503
+
+
 class ValidationFailedError(ApiError):
     """The input does not match its schema. `fields` holds the codes of the classes below."""
 

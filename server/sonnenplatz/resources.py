@@ -1,6 +1,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
+from datetime import timedelta
 from typing import Annotated
 
 import socketio
@@ -10,6 +11,7 @@ from limits.aio.storage import RedisStorage
 from limits.aio.strategies import MovingWindowRateLimiter, RateLimiter
 from obstore.store import LocalStore, S3Store
 from redis.asyncio import BlockingConnectionPool, Redis
+from sqlalchemy import event
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -19,8 +21,10 @@ from sqlalchemy.ext.asyncio import (
 
 from sonnenplatz.clock import BERLIN
 from sonnenplatz.config import Settings
+from sonnenplatz.database_errors import redact_row_values
 
 REDIS_TIMEOUT_SECONDS = 2
+S3_TIMEOUT = timedelta(seconds=10)
 # Holds a message of 5,000 characters even if JSON escapes each one as a surrogate pair.
 MAX_SOCKET_MESSAGE_BYTES = 128 * 1024
 
@@ -73,7 +77,7 @@ async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
 
 
 def create_database_engine(settings: Settings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         settings.database_url,
         pool_size=settings.database_pool_size,
         max_overflow=0,
@@ -86,6 +90,8 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
             "options": "-c jit=off -c random_page_cost=1.1 -c timezone=UTC",
         },
     )
+    event.listen(engine.sync_engine, "handle_error", redact_row_values)
+    return engine
 
 
 def create_redis(settings: Settings) -> Redis:
@@ -129,7 +135,12 @@ def create_celery(settings: Settings) -> Celery:
 def create_media_store(settings: Settings) -> MediaStore:
     if settings.media_store_url.startswith("file://"):
         return LocalStore.from_url(settings.media_store_url, mkdir=True, automatic_cleanup=True)
-    return S3Store.from_url(settings.media_store_url)
+    # The default retries for 3 minutes, long after the app's request has timed out.
+    return S3Store.from_url(
+        settings.media_store_url,
+        client_options={"timeout": S3_TIMEOUT},
+        retry_config={"max_retries": 2, "retry_timeout": S3_TIMEOUT},
+    )
 
 
 def create_socket_server(settings: Settings) -> socketio.AsyncServer:

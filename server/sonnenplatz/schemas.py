@@ -12,6 +12,7 @@ class ApiModel(BaseModel):
         validate_by_name=True,
         serialize_by_alias=True,
         from_attributes=True,
+        hide_input_in_errors=True,
         json_schema_serialization_defaults_required=True,
     )
 

@@ -4,13 +4,19 @@ Files are written before their row commits. Each write leaves a marker, by which
 `tasks.erase_orphaned_files` finds the files of a transaction that rolled back.
 """
 
-from collections.abc import AsyncIterator
-from contextlib import suppress
+import logging
+from collections.abc import AsyncIterator, Iterator
+from contextlib import contextmanager, suppress
 from datetime import datetime
 from uuid import UUID, uuid4
 
+from obstore.exceptions import BaseError
+
+from sonnenplatz.errors import ServiceUnavailableError
 from sonnenplatz.media.models import MediaSize
 from sonnenplatz.resources import MediaStore
+
+logger = logging.getLogger(__name__)
 
 MediaFiles = dict[MediaSize, bytes]
 
@@ -24,15 +30,18 @@ def build_file_key(media_id: UUID, size: MediaSize) -> str:
 async def write_files(store: MediaStore, files: MediaFiles) -> UUID:
     """Write `files` under a new media id and return that id."""
     media_id = uuid4()
-    await store.put_async(f"{MARKER_PREFIX}{media_id}", b"")
-    for size, content in files.items():
-        await store.put_async(build_file_key(media_id, size), content)
+    # A write raises FileNotFoundError if the bucket is missing.
+    with translate_store_outage(FileNotFoundError):
+        await store.put_async(f"{MARKER_PREFIX}{media_id}", b"")
+        for size, content in files.items():
+            await store.put_async(build_file_key(media_id, size), content)
     return media_id
 
 
 async def read_file(store: MediaStore, media_id: UUID, size: MediaSize) -> bytes:
-    result = await store.get_async(build_file_key(media_id, size))
-    return bytes(await result.bytes_async())
+    with translate_store_outage():
+        result = await store.get_async(build_file_key(media_id, size))
+        return bytes(await result.bytes_async())
 
 
 async def erase_files(store: MediaStore, media_id: UUID) -> None:
@@ -56,5 +65,15 @@ async def erase_write_marker(store: MediaStore, media_id: UUID) -> None:
 
 async def erase_object(store: MediaStore, key: str) -> None:
     # A directory store raises for a missing key; S3 does not.
-    with suppress(FileNotFoundError):
+    with translate_store_outage(), suppress(FileNotFoundError):
         await store.delete_async(key)
+
+
+@contextmanager
+def translate_store_outage(*further_error_classes: type[Exception]) -> Iterator[None]:
+    error_classes = (BaseError, *further_error_classes)
+    try:
+        yield
+    except error_classes as error:
+        logger.warning("The media store is unavailable: %s", error)
+        raise ServiceUnavailableError("The media store is unavailable") from error
