@@ -71,13 +71,17 @@ async def _list_offspring(session: AsyncSession, animal: Animal) -> list[Animal]
     return list(await session.scalars(select(Animal).where(is_offspring)))
 
 
-def _check_parents(animal: Animal, *, father: Animal | None, mother: Animal | None) -> None:
+def check_parent_roles(*, father: Animal | None, mother: Animal | None) -> None:
     if father and father.sex == Sex.FEMALE:
         raise FatherIsFemaleError(f"fatherId {father.id} is female", field="fatherId")
     if mother and mother.sex == Sex.MALE:
         raise MotherIsMaleError(f"motherId {mother.id} is male", field="motherId")
     if father and father is mother:
         raise ParentsIdenticalError(f"fatherId and motherId are both {father.id}")
+
+
+def _check_parents(animal: Animal, *, father: Animal | None, mother: Animal | None) -> None:
+    check_parent_roles(father=father, mother=mother)
     for parent in (father, mother):
         if parent and not _can_be_older(parent, animal):
             raise ParentNotOlderError(

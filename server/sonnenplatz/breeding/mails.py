@@ -1,0 +1,31 @@
+from sonnenplatz.breeding.models import Clutch
+from sonnenplatz.breeding.schemas import HatchWindow
+from sonnenplatz.languages import Language
+from sonnenplatz.mail.service import MailContent
+
+
+def build_reminder_mail(clutch: Clutch, window: HatchWindow, language: Language) -> MailContent:
+    female_name = clutch.mating.female_name
+    if language == Language.ENGLISH:
+        return MailContent(
+            subject=f"Clutch {clutch.code} hatches soon",
+            heading="Hatching is near",
+            paragraphs=[
+                f"Clutch {clutch.code} from {female_name} is expected to hatch between "
+                f"{window.start:%d/%m/%Y} and {window.end:%d/%m/%Y}.",
+                "Now is a good time to prepare the rearing boxes. You record the hatch in the app "
+                "under “My animals”, “Breeding”.",
+            ],
+            footnote="The dates are an estimate. Temperature and humidity can move them.",
+        )
+    return MailContent(
+        subject=f"Gelege {clutch.code} schlüpft bald",
+        heading="Bald ist es so weit",
+        paragraphs=[
+            f"Das Gelege {clutch.code} von {female_name} schlüpft voraussichtlich zwischen dem "
+            f"{window.start:%d.%m.%Y} und dem {window.end:%d.%m.%Y}.",
+            "Jetzt ist ein guter Zeitpunkt, die Aufzuchtboxen vorzubereiten. Den Schlupf trägst du "
+            "in der App unter „Meine Tiere“, „Zucht“ ein.",
+        ],
+        footnote="Die Daten sind eine Schätzung. Temperatur und Feuchte können sie verschieben.",
+    )
