@@ -1,0 +1,8 @@
+import { ClutchScreen } from "@/components/breeding/clutch-screen";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+export default function ClutchRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <ClutchScreen clutchId={id} />;
+}

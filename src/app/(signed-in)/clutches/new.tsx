@@ -1,0 +1,9 @@
+import { NewClutchScreen } from "@/components/breeding/clutch-form";
+import { SelectMatingScreen } from "@/components/breeding/select-mating-screen";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+export default function NewClutchRoute(): ReactElement {
+  const { matingId } = useLocalSearchParams<{ matingId?: string }>();
+  return matingId ? <NewClutchScreen matingId={matingId} /> : <SelectMatingScreen />;
+}

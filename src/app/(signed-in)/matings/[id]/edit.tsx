@@ -1,0 +1,8 @@
+import { EditMatingScreen } from "@/components/breeding/mating-form";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+export default function EditMatingRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <EditMatingScreen matingId={id} />;
+}

@@ -1,0 +1,8 @@
+import { MatingScreen } from "@/components/breeding/mating-screen";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+export default function MatingRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <MatingScreen matingId={id} />;
+}

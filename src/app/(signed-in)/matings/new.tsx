@@ -1,0 +1,6 @@
+import { MatingForm } from "@/components/breeding/mating-form";
+import type { ReactElement } from "react";
+
+export default function NewMatingRoute(): ReactElement {
+  return <MatingForm />;
+}

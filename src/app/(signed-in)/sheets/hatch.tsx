@@ -1,0 +1,8 @@
+import { HatchSheet } from "@/components/breeding/hatch-sheet";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+export default function HatchRoute(): ReactElement {
+  const { clutchId } = useLocalSearchParams<{ clutchId: string }>();
+  return <HatchSheet clutchId={clutchId} />;
+}

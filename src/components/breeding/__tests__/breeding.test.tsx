@@ -1,0 +1,80 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import type { ClutchDetail, MatingItem } from "@/api/generated";
+import { apiMock } from "@/testing/api-mock";
+import { mockAnimals } from "@/testing/factories/animals";
+import { createClutch, createMating } from "@/testing/factories/breeding";
+import { renderApp } from "@/testing/render-app";
+
+beforeEach(() => mockAnimals([]));
+
+async function renderSegmentWithoutPro(matings: MatingItem[], clutches: ClutchDetail[]) {
+  apiMock.onGet("/matings").reply(200, { items: matings, nextCursor: null });
+  apiMock.onGet(/^\/clutches/).reply(200, { items: clutches, nextCursor: null });
+  await renderApp("/animals?segment=breeding");
+}
+
+function mockClutch(overrides: Partial<ClutchDetail> = {}) {
+  const clutch = createClutch(overrides);
+  apiMock.onGet(`/clutches/${clutch.id}`).reply(200, clutch);
+  return clutch;
+}
+
+test("a user without Pro sees what breeding offers", async () => {
+  await renderSegmentWithoutPro([], []);
+
+  expect(await screen.findByText("Schlupffenster mit Erinnerung")).toBeOnTheScreen();
+});
+
+test("clutches stay listed after a downgrade", async () => {
+  await renderSegmentWithoutPro([createMating()], [createClutch()]);
+
+  expect(await screen.findByText("Balu × Nala")).toBeOnTheScreen();
+});
+
+test("adding a clutch after a downgrade shows the upgrade prompt", async () => {
+  await renderSegmentWithoutPro([createMating()], []);
+
+  fireEvent.press(await screen.findByRole("button", { name: "Gelege" }));
+
+  expect(await screen.findByText("Zucht gibt es mit Pro")).toBeOnTheScreen();
+});
+
+test("a clutch without a hatch window has no prediction", async () => {
+  const clutch = mockClutch({ hatchWindow: null });
+
+  await renderApp(`/clutches/${clutch.id}`);
+
+  expect(await screen.findByText("keine Vorhersage")).toBeOnTheScreen();
+});
+
+test("the form of a live-bearer has no egg fields", async () => {
+  const mating = createMating({ isLiveBearing: true });
+  apiMock.onGet(`/matings/${mating.id}`).reply(200, mating);
+
+  await renderApp(`/clutches/new?matingId=${mating.id}`);
+
+  expect(await screen.findByLabelText("Lebend geboren")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Gelegte Eier")).toBeNull();
+});
+
+test("saving an unchanged clutch sends its stored values", async () => {
+  const clutch = mockClutch();
+  apiMock.onPut(`/clutches/${clutch.id}`).reply(200, clutch);
+  await renderApp(`/clutches/${clutch.id}/edit`);
+
+  fireEvent.press(await screen.findByRole("button", { name: "Speichern" }));
+
+  await waitFor(() => expect(apiMock.history.put).toHaveLength(1));
+  expect(JSON.parse(apiMock.history.put[0]?.data as string)).toEqual({ laidDate: "2026-06-01", eggs: 6, fertile: 5, incubTempC: 31.5, note: "" });
+});
+
+test("profiles above the quota are refused with the reason", async () => {
+  const clutch = mockClutch({ status: "hatched", hatchedCount: 4, missingProfileCount: 4 });
+  apiMock.onPost(`/clutches/${clutch.id}/hatchlings`).reply(409, { code: "animal_limit_reached", message: "" });
+  await renderApp(`/sheets/hatchlings?clutchId=${clutch.id}`);
+
+  fireEvent.press(await screen.findByRole("button", { name: "4 Profile anlegen" }));
+
+  expect(await screen.findByText("Du hast das Tierlimit deines Tarifs erreicht.")).toBeOnTheScreen();
+});

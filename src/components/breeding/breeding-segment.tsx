@@ -1,0 +1,82 @@
+import { BreedingUpgrade } from "./breeding-upgrade";
+import { ClutchList } from "./clutch-list";
+import { MatingList } from "./mating-list";
+import { Chip } from "@/components/ui/chip";
+import { ChipRow } from "@/components/ui/chip-row";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Notice } from "@/components/ui/notice";
+import { QueryView } from "@/components/ui/query-view";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { SkeletonList } from "@/components/ui/skeleton-list";
+import { spacing } from "@/constants/theme";
+import { useBreedingAccess } from "@/hooks/breeding/use-breeding-access";
+import { useMatings } from "@/hooks/breeding/use-breeding-queries";
+import { useRouter } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+const VIEWS = ["incubating", "finished", "matings"] as const;
+
+export function BreedingSegment(): ReactElement {
+  const { t } = useTranslation();
+  const { isPro, openNewMating } = useBreedingAccess();
+  const matingsQuery = useMatings();
+  const hasMatings = matingsQuery.data?.pages.some(({ items }) => items.length > 0);
+
+  if (hasMatings) return <BreedingLists />;
+  if (!isPro && !matingsQuery.isPending) return <BreedingUpgrade />;
+
+  return (
+    <ScrollContent onRefresh={matingsQuery.refetch}>
+      <QueryView query={matingsQuery} skeleton={<SkeletonList />}>
+        {() => (
+          <EmptyState
+            illustration="egg"
+            title={t("breeding.empty.title")}
+            message={t("breeding.empty.message")}
+            action={{ label: t("breeding.mating.add"), icon: "plus", onPress: openNewMating }}
+          />
+        )}
+      </QueryView>
+    </ScrollContent>
+  );
+}
+
+function BreedingLists(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { isPro, showProPlan } = useBreedingAccess();
+  const [view, setView] = useState<(typeof VIEWS)[number]>("incubating");
+
+  const downgradeNotice = !isPro && (
+    <Notice
+      tone="accent"
+      icon="lock-outline"
+      title={t("breeding.downgrade.title")}
+      message={t("breeding.downgrade.message")}
+      action={{ label: t("breeding.upgrade.action"), onPress: showProPlan }}
+    />
+  );
+
+  return (
+    <>
+      <View style={styles.views}>
+        <ChipRow>
+          {VIEWS.map((name) => (
+            <Chip key={name} label={t(`breeding.views.${name}`)} isSelected={name === view} onPress={() => setView(name)} />
+          ))}
+        </ChipRow>
+      </View>
+      {view === "matings" ? (
+        <MatingList header={downgradeNotice} onSelect={(id) => router.push({ pathname: "/matings/[id]", params: { id } })} />
+      ) : (
+        <ClutchList key={view} stage={view} header={downgradeNotice} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  views: { paddingHorizontal: spacing.gutter, marginTop: -spacing.xs, marginBottom: spacing.sm },
+});

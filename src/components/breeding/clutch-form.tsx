@@ -1,0 +1,48 @@
+import type { ClutchDetail, MatingDetail } from "@/api/generated";
+import { DateField } from "@/components/form/date-field";
+import { FormScreen } from "@/components/form/form-screen";
+import { StepperField } from "@/components/form/stepper-field";
+import { TextField } from "@/components/form/text-field";
+import { QueryScreen } from "@/components/ui/query-screen";
+import { MAX_CLUTCH_SIZE, MAX_NOTE_LENGTH } from "@/hooks/breeding/input-limits";
+import { useClutch, useMating } from "@/hooks/breeding/use-breeding-queries";
+import { useClutchForm } from "@/hooks/breeding/use-clutch-form";
+import { useToday } from "@/hooks/use-today";
+import { getAnimalSpeciesName, joinDetails } from "@/utils/animal";
+import { getClutchTitle, getPairName } from "@/utils/breeding";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+export function NewClutchScreen({ matingId }: { matingId: string }): ReactElement {
+  const query = useMating(matingId);
+  return <QueryScreen query={query}>{(mating) => <ClutchForm mating={mating} />}</QueryScreen>;
+}
+
+export function EditClutchScreen({ clutchId }: { clutchId: string }): ReactElement {
+  const query = useClutch(clutchId);
+  return <QueryScreen query={query}>{(clutch) => <ClutchForm mating={clutch.mating} clutch={clutch} />}</QueryScreen>;
+}
+
+type ClutchFormProps = { mating: MatingDetail; clutch?: ClutchDetail };
+
+function ClutchForm({ mating, clutch }: ClutchFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { form, kind } = useClutchForm(mating, clutch);
+  const today = useToday();
+
+  return (
+    <FormScreen form={form} title={clutch ? getClutchTitle(clutch) : t(`breeding.${kind}.add`)} subtitle={joinDetails(getPairName(mating), getAnimalSpeciesName(mating))} backIcon="close">
+      <DateField name="laidDate" label={t(`breeding.${kind}.laidDate`)} maximumDate={today} />
+      {kind === "litter" ? (
+        <StepperField name="bornCount" label={t("breeding.form.bornCount")} max={MAX_CLUTCH_SIZE} />
+      ) : (
+        <>
+          <StepperField name="eggs" label={t("breeding.form.eggs")} min={1} max={MAX_CLUTCH_SIZE} />
+          <StepperField name="infertile" label={t("breeding.form.infertile")} hint={t("breeding.form.infertileHint")} max={form.values.eggs} />
+          <TextField name="temperature" label={t("breeding.form.temperature")} inputMode="decimal" suffix="°C" isFigure />
+        </>
+      )}
+      <TextField name="note" label={t("breeding.form.note")} multiline maxLength={MAX_NOTE_LENGTH} />
+    </FormScreen>
+  );
+}

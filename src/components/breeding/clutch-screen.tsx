@@ -1,0 +1,91 @@
+import type { ClutchDetail } from "@/api/generated";
+import { ClutchFacts } from "./clutch-facts";
+import { ClutchProgressPanel } from "./clutch-progress-panel";
+import { HatchlingsSection } from "./hatchlings-section";
+import { NoteSection } from "./note-section";
+import { ParentPhotos } from "./parent-photos";
+import { BottomBar } from "@/components/ui/bottom-bar";
+import { Button, type ButtonAction } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { Pill } from "@/components/ui/pill";
+import { QueryView } from "@/components/ui/query-view";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { spacing } from "@/constants/theme";
+import { syncAnimals } from "@/hooks/animals/animal-sync";
+import { useClutch } from "@/hooks/breeding/use-breeding-queries";
+import { useClutchActions } from "@/hooks/breeding/use-clutch-actions";
+import { useHatchlings } from "@/hooks/breeding/use-hatchlings";
+import { getAnimalSpeciesName } from "@/utils/animal";
+import { getClutchBadge, getClutchKind, getClutchTitle, getPairName } from "@/utils/breeding";
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { isNotFoundError } from "@/api/errors";
+
+export function ClutchScreen({ clutchId }: { clutchId: string }): ReactElement {
+  const query = useClutch(clutchId);
+
+  return (
+    <Screen>
+      {(!query.data || isNotFoundError(query.error)) && <ScreenHeader />}
+      <QueryView query={query}>
+        {(clutch) => <ClutchOverview clutch={clutch} onRefresh={() => Promise.all([query.refetch(), syncAnimals()])} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+type ClutchOverviewProps = { clutch: ClutchDetail; onRefresh: () => unknown };
+
+function ClutchOverview({ clutch, onRefresh }: ClutchOverviewProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { showMenu, openHatchSheet, openHatchlingsSheet, openMating } = useClutchActions(clutch);
+  const { hatchlings, canList, hasListedSibling, isCopying, listNextHatchling } = useHatchlings(clutch, router.push);
+  const { mating } = clutch;
+
+  function getNextStep(): ButtonAction | null {
+    if (clutch.status === "incubating") return { label: t("breeding.hatch.title"), onPress: openHatchSheet };
+    if (clutch.actions.includes("create_profiles")) {
+      return { label: t(`breeding.${getClutchKind(clutch)}.createProfiles`), icon: "family-tree", onPress: openHatchlingsSheet };
+    }
+    if (!canList) return null;
+    return {
+      label: t(hasListedSibling ? "breeding.hatchlings.listNext" : "breeding.hatchlings.list"),
+      icon: "tag-outline",
+      isLoading: isCopying,
+      onPress: listNextHatchling,
+    };
+  }
+  const nextStep = getNextStep();
+
+  return (
+    <>
+      <ScreenHeader title={getClutchTitle(clutch)} actions={<IconButton icon="dots-horizontal" label={t("common.more")} onPress={showMenu} />} />
+      <ScrollContent gap={spacing.md} onRefresh={onRefresh}>
+        <ListGroup>
+          <ListRow
+            leading={<ParentPhotos mating={mating} />}
+            title={getPairName(mating)}
+            subtitle={getAnimalSpeciesName(mating)}
+            trailing={<Pill {...getClutchBadge(clutch)} />}
+            onPress={openMating}
+          />
+        </ListGroup>
+        <ClutchProgressPanel clutch={clutch} />
+        <ClutchFacts clutch={clutch} />
+        <HatchlingsSection hatchlings={hatchlings} />
+        <NoteSection note={clutch.note} />
+      </ScrollContent>
+      {nextStep && (
+        <BottomBar>
+          <Button {...nextStep} />
+        </BottomBar>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ClutchDetail } from "@/api/generated";
+import { ClutchSheet } from "./clutch-sheet";
+import { ParentPhotos } from "./parent-photos";
+import { DateField } from "@/components/form/date-field";
+import { FormSheet } from "@/components/form/form-sheet";
+import { TextField } from "@/components/form/text-field";
+import { Button } from "@/components/ui/button";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { Pill } from "@/components/ui/pill";
+import { ScreenIntro } from "@/components/ui/screen-intro";
+import { Sheet } from "@/components/ui/sheet";
+import { spacing } from "@/constants/theme";
+import { useHatchlings } from "@/hooks/breeding/use-hatchlings";
+import { useHatchlingsForm } from "@/hooks/breeding/use-hatchlings-form";
+import { useGoBack } from "@/hooks/use-go-back";
+import { useToday } from "@/hooks/use-today";
+import { getAnimalIllustration } from "@/utils/animal";
+import { getClutchKind, getClutchTitle, getPairName } from "@/utils/breeding";
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+export function HatchlingsSheet({ clutchId }: { clutchId: string }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <ClutchSheet clutchId={clutchId} title={t("breeding.clutch.createProfiles")}>
+      {(clutch) =>
+        clutch.status === "hatched" && clutch.missingProfileCount === 0 ? <ListingOffer clutch={clutch} /> : <HatchlingsForm clutch={clutch} />
+      }
+    </ClutchSheet>
+  );
+}
+
+function HatchlingsForm({ clutch }: { clutch: ClutchDetail }): ReactElement {
+  const { t } = useTranslation();
+  const form = useHatchlingsForm(clutch);
+  const today = useToday();
+  const kind = getClutchKind(clutch);
+  const { mating, missingProfileCount } = clutch;
+
+  return (
+    <FormSheet form={form} title={t(`breeding.${kind}.createProfiles`)} subtitle={getClutchTitle(clutch)} submitLabel={t("breeding.hatchlings.submit", { count: missingProfileCount })}>
+      <ListGroup>
+        <ListRow leading={<ParentPhotos mating={mating} />} title={getPairName(mating)} subtitle={t("breeding.hatchlings.inherited")} />
+      </ListGroup>
+      <DateField name="hatchDate" label={t(`breeding.${kind}.hatchDate`)} maximumDate={today} />
+      <TextField name="namePrefix" label={t("breeding.hatchlings.prefix")} hint={t("breeding.hatchlings.prefixHint")} autoCapitalize="characters" autoCorrect={false} />
+      <TextField name="morph" label={t("breeding.hatchlings.morph")} autoCorrect={false} />
+      <TextField name="enclosure" label={t("breeding.hatchlings.enclosure")} />
+    </FormSheet>
+  );
+}
+
+function ListingOffer({ clutch }: { clutch: ClutchDetail }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const { hatchlings, canList, isCopying, listNextHatchling } = useHatchlings(clutch, router.replace);
+
+  return (
+    <Sheet
+      title={getClutchTitle(clutch)}
+      footer={
+        <>
+          <Button label={t("breeding.hatchlings.listNow")} icon="tag-outline" disabled={!canList} isLoading={isCopying} onPress={listNextHatchling} />
+          <Button label={t("breeding.hatchlings.listLater")} variant="ghost" onPress={goBack} />
+        </>
+      }
+    >
+      <ScreenIntro
+        illustration={getAnimalIllustration(clutch.mating)}
+        title={t("breeding.hatchlings.created", { count: clutch.hatchlingIds.length })}
+        message={t("breeding.hatchlings.offer")}
+      />
+      <View style={styles.names}>
+        {hatchlings.map(({ animal }) => (
+          <Pill key={animal.id} label={animal.name} tone="success" icon="check" />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  names: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.sm },
+});

@@ -1,0 +1,47 @@
+import { ParentPhotos } from "./parent-photos";
+import { EmptyState } from "@/components/ui/empty-state";
+import { FloatingActionButton } from "@/components/ui/floating-action-button";
+import { ListRow } from "@/components/ui/list-row";
+import { PagedList } from "@/components/ui/paged-list";
+import { Pill } from "@/components/ui/pill";
+import { useBreedingAccess } from "@/hooks/breeding/use-breeding-access";
+import { useMatings } from "@/hooks/breeding/use-breeding-queries";
+import { getAnimalSpeciesName } from "@/utils/animal";
+import { getOffspringKind, getPairName } from "@/utils/breeding";
+import { formatCalendarDate } from "@/utils/format-date";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+type MatingListProps = { header?: ReactNode; onSelect: (matingId: string) => void };
+
+/** The user's matings, with the button that adds one. */
+export function MatingList({ header, onSelect }: MatingListProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useMatings();
+  const { openNewMating } = useBreedingAccess();
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        header={header}
+        isGrouped
+        hasFloatingButton
+        renderItem={(mating) => (
+          <ListRow
+            leading={<ParentPhotos mating={mating} />}
+            title={getPairName(mating)}
+            subtitle={`${getAnimalSpeciesName(mating)}\n${formatCalendarDate(mating.date)}`}
+            trailing={mating.clutchCount > 0 && (
+              <Pill label={t(`breeding.${getOffspringKind(mating)}.total`, { count: mating.clutchCount })} />
+            )}
+            hasChevron
+            onPress={() => onSelect(mating.id)}
+          />
+        )}
+        emptyState={<EmptyState illustration="egg" title={t("breeding.empty.title")} message={t("breeding.empty.message")} />}
+      />
+      <FloatingActionButton label={t("breeding.mating.title")} onPress={openNewMating} />
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import { MatingList } from "./mating-list";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+/** The first step of a new clutch whose mating is not known yet. */
+export function SelectMatingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("breeding.form.selectMating")} backIcon="close" />
+      <MatingList onSelect={(matingId) => router.setParams({ matingId })} />
+    </Screen>
+  );
+}

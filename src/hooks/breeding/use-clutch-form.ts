@@ -1,0 +1,72 @@
+import { useRouter } from "expo-router";
+import Joi from "joi";
+import { useTranslation } from "react-i18next";
+
+import { createClutch, updateClutch, type ClutchContent, type ClutchDetail, type MatingDetail } from "@/api/generated";
+import { usePushPermissionPrompt } from "@/hooks/notifications/use-push-permission-prompt";
+import { useClientId } from "@/hooks/use-client-id";
+import { useForm } from "@/hooks/use-form";
+import { useGoBack } from "@/hooks/use-go-back";
+import { showToast } from "@/state/toast";
+import { getClutchKind, getOffspringKind, type ClutchKind } from "@/utils/breeding";
+import { getToday } from "@/utils/calendar-date";
+import { formatDecimalInput, parseDecimal } from "@/utils/parse-number";
+import { createDecimalSchema, createOptionalTextSchema } from "@/utils/validation";
+
+import { storeClutch } from "./breeding-cache";
+import { MAX_NOTE_LENGTH, MAX_TEMPERATURE_C } from "./input-limits";
+
+// The form asks for the infertile eggs, so that a fully fertile clutch needs only one count.
+const schema = Joi.object({
+  eggs: Joi.number(),
+  infertile: Joi.number().max(Joi.ref("eggs")),
+  temperature: createDecimalSchema({ max: MAX_TEMPERATURE_C }).allow(""),
+  note: createOptionalTextSchema(MAX_NOTE_LENGTH),
+});
+
+function getInitialValues(clutch?: ClutchDetail) {
+  const eggs = clutch?.eggs ?? 1;
+  return {
+    laidDate: clutch?.laidDate ?? getToday(),
+    eggs,
+    infertile: eggs - (clutch?.fertile ?? eggs),
+    temperature: formatDecimalInput(clutch?.incubTempC),
+    bornCount: clutch?.hatchedCount ?? 1,
+    note: clutch?.note ?? "",
+  };
+}
+
+function buildContent(values: ReturnType<typeof getInitialValues>, kind: ClutchKind): ClutchContent {
+  const { laidDate, eggs, infertile, temperature, bornCount, note } = values;
+  if (kind === "litter") return { laidDate, bornCount, note };
+  return { laidDate, eggs, fertile: eggs - infertile, incubTempC: parseDecimal(temperature), note };
+}
+
+/** Edits `clutch`, or adds a clutch to `mating` without one. */
+export function useClutchForm(mating: MatingDetail, clutch?: ClutchDetail) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const { getClientId } = useClientId();
+  const promptForPush = usePushPermissionPrompt();
+  const kind = clutch ? getClutchKind(clutch) : getOffspringKind(mating);
+
+  const form = useForm({
+    initialValues: getInitialValues(clutch),
+    schema,
+    fieldAliases: { fertile: "infertile", incubTempC: "temperature" },
+    onSubmit: async (values) => {
+      const body = buildContent(values, kind);
+      const { data } = clutch
+        ? await updateClutch({ path: { clutch_id: clutch.id }, body })
+        : await createClutch({ body: { ...body, matingId: mating.id, clientId: getClientId() } });
+      storeClutch(data);
+      showToast(t(`breeding.${kind}.saved`));
+      if (clutch) goBack();
+      else router.replace({ pathname: "/clutches/[id]", params: { id: data.id } });
+      if (data.reminderDate) void promptForPush("clutch");
+    },
+  });
+
+  return { form, kind };
+}

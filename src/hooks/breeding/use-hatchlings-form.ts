@@ -1,0 +1,34 @@
+import Joi from "joi";
+
+import { createHatchlings, type ClutchDetail } from "@/api/generated";
+import { syncAnimals } from "@/hooks/animals/animal-sync";
+import { useForm } from "@/hooks/use-form";
+import { getToday } from "@/utils/calendar-date";
+import { createOptionalTextSchema, createRequiredTextSchema } from "@/utils/validation";
+
+import { storeClutch } from "./breeding-cache";
+import { MAX_NAME_PREFIX_LENGTH, MAX_TEXT_LENGTH } from "./input-limits";
+
+const schema = Joi.object({
+  namePrefix: createRequiredTextSchema(MAX_NAME_PREFIX_LENGTH),
+  morph: createOptionalTextSchema(MAX_TEXT_LENGTH),
+  enclosure: createOptionalTextSchema(MAX_TEXT_LENGTH),
+});
+
+export function useHatchlingsForm(clutch: ClutchDetail) {
+  return useForm({
+    initialValues: {
+      hatchDate: clutch.hatchDate ?? getToday(),
+      namePrefix: clutch.suggestedNamePrefix,
+      morph: "",
+      enclosure: "",
+    },
+    schema,
+    fieldAliases: { birthDate: "hatchDate", laidDate: "hatchDate" },
+    onSubmit: async (body) => {
+      const { data } = await createHatchlings({ path: { clutch_id: clutch.id }, body });
+      await syncAnimals();
+      storeClutch(data);
+    },
+  });
+}

@@ -1,0 +1,43 @@
+import type { HatchWindow } from "@/api/generated";
+import { recordColors, type Tone } from "@/constants/theme";
+import { i18n } from "@/i18n";
+
+import { convertToEpochDay } from "./epoch-day";
+import { formatDayAndMonth } from "./format-date";
+
+export const HATCH_WINDOW_COLOR = recordColors.diary;
+
+/** Fractions of the time from laying to the end of the hatch window. */
+export type HatchProgress = { elapsed: number; windowStart: number };
+
+export function countDays(startDate: string, endDate: string): number {
+  return convertToEpochDay(endDate) - convertToEpochDay(startDate);
+}
+
+export function getHatchProgress(laidDate: string, hatchWindow: HatchWindow, today: string): HatchProgress {
+  const totalDays = countDays(laidDate, hatchWindow.end);
+  return {
+    elapsed: Math.min(1, Math.max(0, countDays(laidDate, today) / totalDays)),
+    windowStart: countDays(laidDate, hatchWindow.start) / totalDays,
+  };
+}
+
+/** "noch 12–22 Tage", "jederzeit so weit" or "2 Tage überfällig" */
+export function formatCountdown({ start, end }: HatchWindow, today: string): string {
+  const minDays = countDays(today, start);
+  const maxDays = countDays(today, end);
+  if (maxDays < 0) return i18n.t("breeding.countdown.overdue", { count: -maxDays });
+  if (minDays <= 0) return i18n.t("breeding.countdown.open");
+  if (minDays === maxDays) return i18n.t("breeding.countdown.exact", { count: minDays });
+  return i18n.t("breeding.countdown.range", { minDays, maxDays });
+}
+
+/** "26. Juli – 5. August" */
+export function formatHatchWindow({ start, end }: HatchWindow, formatDate = formatDayAndMonth): string {
+  return `${formatDate(start)} – ${formatDate(end)}`;
+}
+
+export function getCountdownTone({ start, end }: HatchWindow, today: string): Tone {
+  if (today > end) return "danger";
+  return today >= start ? "success" : "accent";
+}
