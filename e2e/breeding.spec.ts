@@ -1,9 +1,18 @@
 import { confirmAdult, listAnimals } from "@/api/generated";
 
-import { BREEDING_PATH, createBreeder, createHatchlingProfiles, recordClutch, recordHatch, recordMating } from "./support/breeding";
+import {
+  BREEDING_PATH,
+  createBreeder,
+  createHatchlingProfiles,
+  recordClutch,
+  recordHatch,
+  recordMating,
+} from "./support/breeding";
 import { expect, test } from "./support/fixtures";
 
-test("a clutch laid on 1 June with 55 to 65 days hatches from 26 July to 5 August", async ({ openApp }) => {
+test("a clutch laid on 1 June with 55 to 65 days hatches from 26 July to 5 August", async ({
+  openApp,
+}) => {
   const { breeder } = await createBreeder();
   const page = await openApp(breeder, BREEDING_PATH);
   await recordMating(page);
@@ -25,7 +34,9 @@ test("4 hatched eggs become 4 animals with both parents linked", async ({ openAp
   await page.getByRole("button", { name: "Später" }).click();
   await expect(page.getByRole("button", { name: /^KP-26-/ })).toHaveCount(4);
   const { data } = await listAnimals({ client: breeder.client });
-  const offspring = data.items.filter(({ fatherId, motherId }) => fatherId === father.id && motherId === mother.id);
+  const offspring = data.items.filter(
+    ({ fatherId, motherId }) => fatherId === father.id && motherId === mother.id,
+  );
   expect(offspring).toHaveLength(4);
 });
 

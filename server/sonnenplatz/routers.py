@@ -4,6 +4,7 @@ from sonnenplatz.accounts.settings_router import router as accounts_settings_rou
 from sonnenplatz.animals.router import router as animals_router
 from sonnenplatz.billing.router import router as billing_router
 from sonnenplatz.blocks.router import router as blocks_router
+from sonnenplatz.breeding.router import router as breeding_router
 from sonnenplatz.channels.moderation_router import router as channels_moderation_router
 from sonnenplatz.chat.router import router as chat_router
 from sonnenplatz.community.router import router as community_router
@@ -41,6 +42,7 @@ ROUTERS = [
     animals_router,
     billing_router,
     blocks_router,
+    breeding_router,
     channels_moderation_router,
     chat_router,
     community_router,

@@ -14,7 +14,11 @@ export function countDays(startDate: string, endDate: string): number {
   return convertToEpochDay(endDate) - convertToEpochDay(startDate);
 }
 
-export function getHatchProgress(laidDate: string, hatchWindow: HatchWindow, today: string): HatchProgress {
+export function getHatchProgress(
+  laidDate: string,
+  hatchWindow: HatchWindow,
+  today: string,
+): HatchProgress {
   const totalDays = countDays(laidDate, hatchWindow.end);
   return {
     elapsed: Math.min(1, Math.max(0, countDays(laidDate, today) / totalDays)),
@@ -33,7 +37,10 @@ export function formatCountdown({ start, end }: HatchWindow, today: string): str
 }
 
 /** "26. Juli – 5. August" */
-export function formatHatchWindow({ start, end }: HatchWindow, formatDate = formatDayAndMonth): string {
+export function formatHatchWindow(
+  { start, end }: HatchWindow,
+  formatDate = formatDayAndMonth,
+): string {
   return `${formatDate(start)} – ${formatDate(end)}`;
 }
 

@@ -1,6 +1,7 @@
 from dev.seed.accounts import seed_accounts
 from dev.seed.animals import seed_animals
 from dev.seed.billing import seed_billing
+from dev.seed.breeding import seed_breeding
 from dev.seed.chat import seed_chat
 from dev.seed.community import seed_community
 from dev.seed.context import SeedContext
@@ -22,6 +23,7 @@ SEED_FUNCTIONS = [
     seed_listings,
     seed_animals,
     seed_pedigrees,
+    seed_breeding,
     seed_chat,
     seed_ratings,
     seed_favorites,

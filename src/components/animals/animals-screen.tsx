@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { AccountButton } from "@/components/account/account-button";
+import { BreedingSegment } from "@/components/breeding/breeding-segment";
 import { IconButton } from "@/components/ui/icon-button";
 import { PageHeader } from "@/components/ui/page-header";
 import { QueryFallback } from "@/components/ui/query-fallback";
@@ -21,7 +22,9 @@ import { formatDecimal } from "@/utils/format-number";
 import { AnimalList } from "./animal-list";
 import { DueList } from "./due-list";
 
-export function AnimalsScreen({ segment }: { segment: "animals" | "due" }): ReactElement {
+type AnimalsScreenProps = { segment: "animals" | "due" | "breeding" };
+
+export function AnimalsScreen({ segment }: AnimalsScreenProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { animals, query } = useScheduledAnimals();
@@ -50,12 +53,13 @@ export function AnimalsScreen({ segment }: { segment: "animals" | "due" }): Reac
             value: "due",
             label: joinDetails(t("animals.segments.due"), dueCount > 0 && formatDecimal(dueCount)),
           },
+          { value: "breeding", label: t("breeding.segment") },
         ]}
         value={segment}
         onChange={(value) => router.setParams({ segment: value })}
         style={styles.segments}
       />
-      {!animals && (
+      {!animals && segment !== "breeding" && (
         <ScrollContent>
           <QueryFallback
             query={query}
@@ -67,6 +71,7 @@ export function AnimalsScreen({ segment }: { segment: "animals" | "due" }): Reac
         <AnimalList animals={activeAnimals} archivedCount={animals.length - activeAnimals.length} />
       )}
       {animals && segment === "due" && <DueList animals={activeAnimals} />}
+      {segment === "breeding" && <BreedingSegment />}
     </Screen>
   );
 }

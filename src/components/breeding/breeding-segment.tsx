@@ -1,6 +1,8 @@
-import { BreedingUpgrade } from "./breeding-upgrade";
-import { ClutchList } from "./clutch-list";
-import { MatingList } from "./mating-list";
+import { useRouter } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
 import { Chip } from "@/components/ui/chip";
 import { ChipRow } from "@/components/ui/chip-row";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -11,10 +13,10 @@ import { SkeletonList } from "@/components/ui/skeleton-list";
 import { spacing } from "@/constants/theme";
 import { useBreedingAccess } from "@/hooks/breeding/use-breeding-access";
 import { useMatings } from "@/hooks/breeding/use-breeding-queries";
-import { useRouter } from "expo-router";
-import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+
+import { BreedingUpgrade } from "./breeding-upgrade";
+import { ClutchList } from "./clutch-list";
+import { MatingList } from "./mating-list";
 
 const VIEWS = ["incubating", "finished", "matings"] as const;
 
@@ -64,12 +66,20 @@ function BreedingLists(): ReactElement {
       <View style={styles.views}>
         <ChipRow>
           {VIEWS.map((name) => (
-            <Chip key={name} label={t(`breeding.views.${name}`)} isSelected={name === view} onPress={() => setView(name)} />
+            <Chip
+              key={name}
+              label={t(`breeding.views.${name}`)}
+              isSelected={name === view}
+              onPress={() => setView(name)}
+            />
           ))}
         </ChipRow>
       </View>
       {view === "matings" ? (
-        <MatingList header={downgradeNotice} onSelect={(id) => router.push({ pathname: "/matings/[id]", params: { id } })} />
+        <MatingList
+          header={downgradeNotice}
+          onSelect={(id) => router.push({ pathname: "/matings/[id]", params: { id } })}
+        />
       ) : (
         <ClutchList key={view} stage={view} header={downgradeNotice} />
       )}

@@ -1,4 +1,7 @@
-import { HatchRing } from "./hatch-ring";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { IconDisc } from "@/components/ui/icon-disc";
@@ -13,9 +16,8 @@ import { useBreedingAccess } from "@/hooks/breeding/use-breeding-access";
 import { joinDetails } from "@/utils/animal";
 import { countDays, formatCountdown, getHatchProgress } from "@/utils/hatch-progress";
 import { formatPlanPrice } from "@/utils/plans";
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+
+import { HatchRing } from "./hatch-ring";
 
 const EXAMPLE = {
   laidDate: "2026-06-01",
@@ -45,7 +47,9 @@ export function BreedingUpgrade(): ReactElement {
           title={t("breeding.detail.day", { day: countDays(laidDate, today) })}
           subtitle={formatCountdown(hatchWindow, today)}
         />
-        <AppText role="heading" variant="title" align="center">{t("breeding.upgrade.title")}</AppText>
+        <AppText role="heading" variant="title" align="center">
+          {t("breeding.upgrade.title")}
+        </AppText>
         <AppText variant="secondary" align="center">
           {joinDetails(t("billing.upgrade.breeding.title"), plan && formatPlanPrice(plan))}
         </AppText>
@@ -53,7 +57,12 @@ export function BreedingUpgrade(): ReactElement {
       </Panel>
       <ListGroup>
         {BENEFITS.map(({ name, icon }) => (
-          <ListRow key={name} leading={<IconDisc icon={icon} />} title={t(`breeding.upgrade.${name}.title`)} subtitle={t(`breeding.upgrade.${name}.message`)} />
+          <ListRow
+            key={name}
+            leading={<IconDisc icon={icon} />}
+            title={t(`breeding.upgrade.${name}.title`)}
+            subtitle={t(`breeding.upgrade.${name}.message`)}
+          />
         ))}
       </ListGroup>
     </ScrollContent>

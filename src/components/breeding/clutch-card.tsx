@@ -1,6 +1,9 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
 import type { ClutchItem } from "@/api/generated";
-import { HatchBar } from "./hatch-bar";
-import { ParentPhotos } from "./parent-photos";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Panel } from "@/components/ui/panel";
@@ -10,22 +13,32 @@ import { useToday } from "@/hooks/use-today";
 import { getAnimalSpeciesName, joinDetails } from "@/utils/animal";
 import { formatOutcome, getClutchBadge, getClutchTitle, getPairName } from "@/utils/breeding";
 import { formatCalendarDate, formatShortDayAndMonth } from "@/utils/format-date";
-import { countDays, formatCountdown, formatHatchWindow, getCountdownTone, getHatchProgress } from "@/utils/hatch-progress";
-import { useRouter } from "expo-router";
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import {
+  countDays,
+  formatCountdown,
+  formatHatchWindow,
+  getCountdownTone,
+  getHatchProgress,
+} from "@/utils/hatch-progress";
+
+import { HatchBar } from "./hatch-bar";
+import { ParentPhotos } from "./parent-photos";
 
 export function ClutchCard({ clutch }: { clutch: ClutchItem }): ReactElement {
   const router = useRouter();
   const { id, mating, status } = clutch;
 
   return (
-    <Panel isPadded={false} onPress={() => router.push({ pathname: "/clutches/[id]", params: { id } })}>
+    <Panel
+      isPadded={false}
+      onPress={() => router.push({ pathname: "/clutches/[id]", params: { id } })}
+    >
       <View style={styles.header}>
         <ParentPhotos mating={mating} />
         <View style={styles.names}>
-          <AppText variant="bodyStrong" numberOfLines={2}>{getPairName(mating)}</AppText>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {getPairName(mating)}
+          </AppText>
           <AppText variant="secondary" numberOfLines={2}>
             {joinDetails(getClutchTitle(clutch), getAnimalSpeciesName(mating))}
           </AppText>
@@ -60,8 +73,13 @@ function Incubation({ clutch }: { clutch: ClutchItem }): ReactElement {
   return (
     <>
       <View style={styles.line}>
-        <AppText variant="figureSmall" color="text">{formatHatchWindow(hatchWindow, formatShortDayAndMonth)}</AppText>
-        <Pill label={formatCountdown(hatchWindow, today)} tone={getCountdownTone(hatchWindow, today)} />
+        <AppText variant="figureSmall" color="text">
+          {formatHatchWindow(hatchWindow, formatShortDayAndMonth)}
+        </AppText>
+        <Pill
+          label={formatCountdown(hatchWindow, today)}
+          tone={getCountdownTone(hatchWindow, today)}
+        />
       </View>
       <HatchBar {...getHatchProgress(laidDate, hatchWindow, today)} />
       <AppText variant="secondary">{summary}</AppText>
@@ -73,7 +91,10 @@ function Outcome({ clutch }: { clutch: ClutchItem }): ReactElement {
   return (
     <View style={styles.line}>
       <AppText variant="secondary">
-        {joinDetails(formatOutcome(clutch), formatCalendarDate(clutch.hatchDate ?? clutch.laidDate))}
+        {joinDetails(
+          formatOutcome(clutch),
+          formatCalendarDate(clutch.hatchDate ?? clutch.laidDate),
+        )}
       </AppText>
       <Pill {...getClutchBadge(clutch)} />
     </View>
@@ -84,5 +105,11 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
   names: { flex: 1 },
   body: { gap: spacing.sm, paddingHorizontal: spacing.rowInset, paddingBottom: spacing.md },
-  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", gap: spacing.sm },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
 });

@@ -1,3 +1,6 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
 import type { ClutchDetail } from "@/api/generated";
 import { Columns } from "@/components/ui/columns";
 import { FactTile } from "@/components/ui/fact-tile";
@@ -6,8 +9,6 @@ import { ListRow } from "@/components/ui/list-row";
 import { getClutchKind } from "@/utils/breeding";
 import { formatCalendarDate } from "@/utils/format-date";
 import { formatDecimal, formatTemperature } from "@/utils/format-number";
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 export function ClutchFacts({ clutch }: { clutch: ClutchDetail }): ReactElement {
   const { t } = useTranslation();
@@ -23,11 +24,26 @@ export function ClutchFacts({ clutch }: { clutch: ClutchDetail }): ReactElement 
         </Columns>
       )}
       <ListGroup>
-        <ListRow icon={isLitter ? "calendar-star" : "egg-outline"} title={t(`breeding.${getClutchKind(clutch)}.laid`)} value={formatCalendarDate(laidDate)} valueVariant="figure" />
+        <ListRow
+          icon={isLitter ? "calendar-star" : "egg-outline"}
+          title={t(`breeding.${getClutchKind(clutch)}.laid`)}
+          value={formatCalendarDate(laidDate)}
+          valueVariant="figure"
+        />
         {incubTempC !== null && (
-          <ListRow icon="thermometer" title={t("breeding.detail.temperature")} value={formatTemperature(incubTempC)} valueVariant="figure" />
+          <ListRow
+            icon="thermometer"
+            title={t("breeding.detail.temperature")}
+            value={formatTemperature(incubTempC)}
+            valueVariant="figure"
+          />
         )}
-        <ListRow icon="heart-outline" title={t("breeding.mating.title")} value={formatCalendarDate(mating.date)} valueVariant="figure" />
+        <ListRow
+          icon="heart-outline"
+          title={t("breeding.mating.title")}
+          value={formatCalendarDate(mating.date)}
+          valueVariant="figure"
+        />
       </ListGroup>
     </>
   );

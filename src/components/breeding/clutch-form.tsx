@@ -1,3 +1,6 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
 import type { ClutchDetail, MatingDetail } from "@/api/generated";
 import { DateField } from "@/components/form/date-field";
 import { FormScreen } from "@/components/form/form-screen";
@@ -10,8 +13,6 @@ import { useClutchForm } from "@/hooks/breeding/use-clutch-form";
 import { useToday } from "@/hooks/use-today";
 import { getAnimalSpeciesName, joinDetails } from "@/utils/animal";
 import { getClutchTitle, getPairName } from "@/utils/breeding";
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 export function NewClutchScreen({ matingId }: { matingId: string }): ReactElement {
   const query = useMating(matingId);
@@ -20,7 +21,11 @@ export function NewClutchScreen({ matingId }: { matingId: string }): ReactElemen
 
 export function EditClutchScreen({ clutchId }: { clutchId: string }): ReactElement {
   const query = useClutch(clutchId);
-  return <QueryScreen query={query}>{(clutch) => <ClutchForm mating={clutch.mating} clutch={clutch} />}</QueryScreen>;
+  return (
+    <QueryScreen query={query}>
+      {(clutch) => <ClutchForm mating={clutch.mating} clutch={clutch} />}
+    </QueryScreen>
+  );
 }
 
 type ClutchFormProps = { mating: MatingDetail; clutch?: ClutchDetail };
@@ -31,18 +36,39 @@ function ClutchForm({ mating, clutch }: ClutchFormProps): ReactElement {
   const today = useToday();
 
   return (
-    <FormScreen form={form} title={clutch ? getClutchTitle(clutch) : t(`breeding.${kind}.add`)} subtitle={joinDetails(getPairName(mating), getAnimalSpeciesName(mating))} backIcon="close">
+    <FormScreen
+      form={form}
+      title={clutch ? getClutchTitle(clutch) : t(`breeding.${kind}.add`)}
+      subtitle={joinDetails(getPairName(mating), getAnimalSpeciesName(mating))}
+      backIcon="close"
+    >
       <DateField name="laidDate" label={t(`breeding.${kind}.laidDate`)} maximumDate={today} />
       {kind === "litter" ? (
         <StepperField name="bornCount" label={t("breeding.form.bornCount")} max={MAX_CLUTCH_SIZE} />
       ) : (
         <>
           <StepperField name="eggs" label={t("breeding.form.eggs")} min={1} max={MAX_CLUTCH_SIZE} />
-          <StepperField name="infertile" label={t("breeding.form.infertile")} hint={t("breeding.form.infertileHint")} max={form.values.eggs} />
-          <TextField name="temperature" label={t("breeding.form.temperature")} inputMode="decimal" suffix="°C" isFigure />
+          <StepperField
+            name="infertile"
+            label={t("breeding.form.infertile")}
+            hint={t("breeding.form.infertileHint")}
+            max={form.values.eggs}
+          />
+          <TextField
+            name="temperature"
+            label={t("breeding.form.temperature")}
+            inputMode="decimal"
+            suffix="°C"
+            isFigure
+          />
         </>
       )}
-      <TextField name="note" label={t("breeding.form.note")} multiline maxLength={MAX_NOTE_LENGTH} />
+      <TextField
+        name="note"
+        label={t("breeding.form.note")}
+        multiline
+        maxLength={MAX_NOTE_LENGTH}
+      />
     </FormScreen>
   );
 }

@@ -1,12 +1,14 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
 import type { ClutchStage } from "@/api/generated";
-import { ClutchCard } from "./clutch-card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { FloatingActionButton } from "@/components/ui/floating-action-button";
 import { PagedList } from "@/components/ui/paged-list";
 import { useBreedingAccess } from "@/hooks/breeding/use-breeding-access";
 import { useClutches } from "@/hooks/breeding/use-breeding-queries";
-import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
+import { ClutchCard } from "./clutch-card";
 
 type ClutchListProps = { stage: ClutchStage; header: ReactNode };
 
@@ -22,7 +24,13 @@ export function ClutchList({ stage, header }: ClutchListProps): ReactElement {
         header={header}
         hasFloatingButton
         renderItem={(clutch) => <ClutchCard clutch={clutch} />}
-        emptyState={<EmptyState illustration="egg" title={t(`breeding.empty.${stage}.title`)} message={t(`breeding.empty.${stage}.message`)} />}
+        emptyState={
+          <EmptyState
+            illustration="egg"
+            title={t(`breeding.empty.${stage}.title`)}
+            message={t(`breeding.empty.${stage}.message`)}
+          />
+        }
       />
       <FloatingActionButton label={t("breeding.addClutch")} onPress={openMatingSelection} />
     </>

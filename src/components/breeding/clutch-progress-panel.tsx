@@ -1,5 +1,8 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
 import type { ClutchDetail } from "@/api/generated";
-import { HatchRing } from "./hatch-ring";
 import { Illustration } from "@/components/illustrations/illustration";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
@@ -9,15 +12,23 @@ import { useToday } from "@/hooks/use-today";
 import { getAnimalIllustration, joinDetails } from "@/utils/animal";
 import { formatOutcome } from "@/utils/breeding";
 import { formatDayAndMonth, formatLongDate } from "@/utils/format-date";
-import { countDays, formatCountdown, formatHatchWindow, getHatchProgress } from "@/utils/hatch-progress";
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import {
+  countDays,
+  formatCountdown,
+  formatHatchWindow,
+  getHatchProgress,
+} from "@/utils/hatch-progress";
+
+import { HatchRing } from "./hatch-ring";
 
 export function ClutchProgressPanel({ clutch }: { clutch: ClutchDetail }): ReactElement {
   return (
     <Panel accessible style={styles.panel}>
-      {clutch.status === "incubating" ? <Incubation clutch={clutch} /> : <Outcome clutch={clutch} />}
+      {clutch.status === "incubating" ? (
+        <Incubation clutch={clutch} />
+      ) : (
+        <Outcome clutch={clutch} />
+      )}
     </Panel>
   );
 }
@@ -33,13 +44,19 @@ function Incubation({ clutch }: { clutch: ClutchDetail }): ReactElement {
       <HatchRing
         progress={hatchWindow && getHatchProgress(laidDate, hatchWindow, today)}
         title={t("breeding.detail.day", { day: countDays(laidDate, today) })}
-        subtitle={hatchWindow ? formatCountdown(hatchWindow, today) : t("breeding.detail.sinceLaying")}
+        subtitle={
+          hatchWindow ? formatCountdown(hatchWindow, today) : t("breeding.detail.sinceLaying")
+        }
       />
       <View style={styles.footer}>
         <AppText variant="figure" align="center">
           {hatchWindow ? formatHatchWindow(hatchWindow) : t("breeding.detail.noPrediction")}
         </AppText>
-        {!hatchWindow && <AppText variant="secondary" align="center">{t("breeding.clutch.noPredictionReason")}</AppText>}
+        {!hatchWindow && (
+          <AppText variant="secondary" align="center">
+            {t("breeding.clutch.noPredictionReason")}
+          </AppText>
+        )}
         {!!reminderDate && (
           <View style={styles.reminder}>
             <Icon name="bell-outline" size={15} color="textSecondary" />
@@ -61,17 +78,25 @@ function Outcome({ clutch }: { clutch: ClutchDetail }): ReactElement {
   return (
     <>
       <Illustration name={status === "failed" ? "terrarium" : successIllustration} size={132} />
-      <AppText variant="detailTitle" align="center">{formatOutcome(clutch)}</AppText>
+      <AppText variant="detailTitle" align="center">
+        {formatOutcome(clutch)}
+      </AppText>
       <View style={styles.footer}>
         {!!hatchDate && !isLitter && (
           <AppText variant="secondary" align="center">
-            {t("breeding.detail.hatchedAfter", { date: formatLongDate(hatchDate), count: countDays(laidDate, hatchDate) })}
+            {t("breeding.detail.hatchedAfter", {
+              date: formatLongDate(hatchDate),
+              count: countDays(laidDate, hatchDate),
+            })}
           </AppText>
         )}
         <AppText variant="secondary" align="center">
           {hatchWindow
             ? t("breeding.detail.predicted", { window: formatHatchWindow(hatchWindow) })
-            : joinDetails(isLitter && t("breeding.litter.liveBearing"), t("breeding.detail.noPrediction"))}
+            : joinDetails(
+                isLitter && t("breeding.litter.liveBearing"),
+                t("breeding.detail.noPrediction"),
+              )}
         </AppText>
       </View>
     </>

@@ -1,9 +1,9 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { isNotFoundError } from "@/api/errors";
 import type { ClutchDetail } from "@/api/generated";
-import { ClutchFacts } from "./clutch-facts";
-import { ClutchProgressPanel } from "./clutch-progress-panel";
-import { HatchlingsSection } from "./hatchlings-section";
-import { NoteSection } from "./note-section";
-import { ParentPhotos } from "./parent-photos";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button, type ButtonAction } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
@@ -21,10 +21,12 @@ import { useClutchActions } from "@/hooks/breeding/use-clutch-actions";
 import { useHatchlings } from "@/hooks/breeding/use-hatchlings";
 import { getAnimalSpeciesName } from "@/utils/animal";
 import { getClutchBadge, getClutchKind, getClutchTitle, getPairName } from "@/utils/breeding";
-import { useRouter } from "expo-router";
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { isNotFoundError } from "@/api/errors";
+
+import { ClutchFacts } from "./clutch-facts";
+import { ClutchProgressPanel } from "./clutch-progress-panel";
+import { HatchlingsSection } from "./hatchlings-section";
+import { NoteSection } from "./note-section";
+import { ParentPhotos } from "./parent-photos";
 
 export function ClutchScreen({ clutchId }: { clutchId: string }): ReactElement {
   const query = useClutch(clutchId);
@@ -33,7 +35,12 @@ export function ClutchScreen({ clutchId }: { clutchId: string }): ReactElement {
     <Screen>
       {(!query.data || isNotFoundError(query.error)) && <ScreenHeader />}
       <QueryView query={query}>
-        {(clutch) => <ClutchOverview clutch={clutch} onRefresh={() => Promise.all([query.refetch(), syncAnimals()])} />}
+        {(clutch) => (
+          <ClutchOverview
+            clutch={clutch}
+            onRefresh={() => Promise.all([query.refetch(), syncAnimals()])}
+          />
+        )}
       </QueryView>
     </Screen>
   );
@@ -45,13 +52,21 @@ function ClutchOverview({ clutch, onRefresh }: ClutchOverviewProps): ReactElemen
   const { t } = useTranslation();
   const router = useRouter();
   const { showMenu, openHatchSheet, openHatchlingsSheet, openMating } = useClutchActions(clutch);
-  const { hatchlings, canList, hasListedSibling, isCopying, listNextHatchling } = useHatchlings(clutch, router.push);
+  const { hatchlings, canList, hasListedSibling, isCopying, listNextHatchling } = useHatchlings(
+    clutch,
+    router.push,
+  );
   const { mating } = clutch;
 
   function getNextStep(): ButtonAction | null {
-    if (clutch.status === "incubating") return { label: t("breeding.hatch.title"), onPress: openHatchSheet };
+    if (clutch.status === "incubating")
+      return { label: t("breeding.hatch.title"), onPress: openHatchSheet };
     if (clutch.actions.includes("create_profiles")) {
-      return { label: t(`breeding.${getClutchKind(clutch)}.createProfiles`), icon: "family-tree", onPress: openHatchlingsSheet };
+      return {
+        label: t(`breeding.${getClutchKind(clutch)}.createProfiles`),
+        icon: "family-tree",
+        onPress: openHatchlingsSheet,
+      };
     }
     if (!canList) return null;
     return {
@@ -65,7 +80,10 @@ function ClutchOverview({ clutch, onRefresh }: ClutchOverviewProps): ReactElemen
 
   return (
     <>
-      <ScreenHeader title={getClutchTitle(clutch)} actions={<IconButton icon="dots-horizontal" label={t("common.more")} onPress={showMenu} />} />
+      <ScreenHeader
+        title={getClutchTitle(clutch)}
+        actions={<IconButton icon="dots-horizontal" label={t("common.more")} onPress={showMenu} />}
+      />
       <ScrollContent gap={spacing.md} onRefresh={onRefresh}>
         <ListGroup>
           <ListRow

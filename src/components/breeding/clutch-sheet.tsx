@@ -1,11 +1,16 @@
+import type { ReactElement } from "react";
+
 import type { ClutchDetail } from "@/api/generated";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { Sheet } from "@/components/ui/sheet";
 import { SkeletonList } from "@/components/ui/skeleton-list";
 import { useClutch } from "@/hooks/breeding/use-breeding-queries";
-import type { ReactElement } from "react";
 
-type ClutchSheetProps = { clutchId: string; title: string; children: (clutch: ClutchDetail) => ReactElement };
+type ClutchSheetProps = {
+  clutchId: string;
+  title: string;
+  children: (clutch: ClutchDetail) => ReactElement;
+};
 
 /** Loads the clutch for `children`, which render their own `Sheet`. */
 export function ClutchSheet({ clutchId, title, children }: ClutchSheetProps): ReactElement {

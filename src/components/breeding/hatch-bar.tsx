@@ -1,8 +1,9 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
 import { radii } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 import { HATCH_WINDOW_COLOR, type HatchProgress } from "@/utils/hatch-progress";
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 /** The linear form of `HatchRing`. The text beside it says the same to screen readers. */
 export function HatchBar({ elapsed, windowStart }: HatchProgress): ReactElement {
@@ -10,8 +11,15 @@ export function HatchBar({ elapsed, windowStart }: HatchProgress): ReactElement 
 
   return (
     <View style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
-      <View style={[StyleSheet.absoluteFill, { left: `${windowStart * 100}%`, backgroundColor: HATCH_WINDOW_COLOR }]} />
-      <View style={[styles.track, { width: `${elapsed * 100}%`, backgroundColor: colors.accent }]} />
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          { left: `${windowStart * 100}%`, backgroundColor: HATCH_WINDOW_COLOR },
+        ]}
+      />
+      <View
+        style={[styles.track, { width: `${elapsed * 100}%`, backgroundColor: colors.accent }]}
+      />
     </View>
   );
 }

@@ -1,10 +1,11 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Circle, Svg } from "react-native-svg";
+
 import { AppText } from "@/components/ui/app-text";
 import { spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 import { HATCH_WINDOW_COLOR, type HatchProgress } from "@/utils/hatch-progress";
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { Circle, Svg } from "react-native-svg";
 
 const SIZE = 184;
 const STROKE_WIDTH = 14;
@@ -44,7 +45,12 @@ export function HatchRing({ progress, title, subtitle }: HatchRingProps): ReactE
         {progress && <Arc start={progress.windowStart} end={1} color={HATCH_WINDOW_COLOR} />}
         {progress && <Arc start={0} end={progress.elapsed} color={colors.accent} isRounded />}
       </Svg>
-      <AppText variant="pageTitle" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText
+        variant="pageTitle"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {title}
       </AppText>
       <AppText variant="secondary" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -55,5 +61,12 @@ export function HatchRing({ progress, title, subtitle }: HatchRingProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: "center", justifyContent: "center", padding: STROKE_WIDTH + spacing.sm, marginVertical: spacing.xs },
+  ring: {
+    width: SIZE,
+    height: SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: STROKE_WIDTH + spacing.sm,
+    marginVertical: spacing.xs,
+  },
 });

@@ -1,5 +1,7 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
 import type { ClutchDetail } from "@/api/generated";
-import { ClutchSheet } from "./clutch-sheet";
 import { DateField } from "@/components/form/date-field";
 import { FormSheet } from "@/components/form/form-sheet";
 import { StepperField } from "@/components/form/stepper-field";
@@ -8,8 +10,8 @@ import { useHatchForm } from "@/hooks/breeding/use-hatch-form";
 import { useToday } from "@/hooks/use-today";
 import { joinDetails } from "@/utils/animal";
 import { getClutchTitle, getPairName } from "@/utils/breeding";
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+
+import { ClutchSheet } from "./clutch-sheet";
 
 export function HatchSheet({ clutchId }: { clutchId: string }): ReactElement {
   const { t } = useTranslation();
@@ -27,10 +29,29 @@ function HatchForm({ clutch }: { clutch: ClutchDetail }): ReactElement {
   const today = useToday();
 
   return (
-    <FormSheet form={form} title={t("breeding.hatch.title")} subtitle={joinDetails(getClutchTitle(clutch), getPairName(clutch.mating))}>
-      <ScreenIntro illustration="egg" title={t("breeding.hatch.question")} message={t("breeding.hatch.message")} />
-      <StepperField name="hatchedCount" label={t("breeding.hatch.count")} hint={t("breeding.hatch.fertileCount", { count: clutch.fertile ?? 0 })} min={1} max={maxCount} />
-      <DateField name="hatchDate" label={t("breeding.clutch.hatchDate")} minimumDate={clutch.laidDate} maximumDate={today} />
+    <FormSheet
+      form={form}
+      title={t("breeding.hatch.title")}
+      subtitle={joinDetails(getClutchTitle(clutch), getPairName(clutch.mating))}
+    >
+      <ScreenIntro
+        illustration="egg"
+        title={t("breeding.hatch.question")}
+        message={t("breeding.hatch.message")}
+      />
+      <StepperField
+        name="hatchedCount"
+        label={t("breeding.hatch.count")}
+        hint={t("breeding.hatch.fertileCount", { count: clutch.fertile ?? 0 })}
+        min={1}
+        max={maxCount}
+      />
+      <DateField
+        name="hatchDate"
+        label={t("breeding.clutch.hatchDate")}
+        minimumDate={clutch.laidDate}
+        maximumDate={today}
+      />
     </FormSheet>
   );
 }

@@ -1,6 +1,9 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
 import type { ClutchDetail } from "@/api/generated";
-import { ClutchSheet } from "./clutch-sheet";
-import { ParentPhotos } from "./parent-photos";
 import { DateField } from "@/components/form/date-field";
 import { FormSheet } from "@/components/form/form-sheet";
 import { TextField } from "@/components/form/text-field";
@@ -17,10 +20,9 @@ import { useGoBack } from "@/hooks/use-go-back";
 import { useToday } from "@/hooks/use-today";
 import { getAnimalIllustration } from "@/utils/animal";
 import { getClutchKind, getClutchTitle, getPairName } from "@/utils/breeding";
-import { useRouter } from "expo-router";
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+
+import { ClutchSheet } from "./clutch-sheet";
+import { ParentPhotos } from "./parent-photos";
 
 export function HatchlingsSheet({ clutchId }: { clutchId: string }): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +30,11 @@ export function HatchlingsSheet({ clutchId }: { clutchId: string }): ReactElemen
   return (
     <ClutchSheet clutchId={clutchId} title={t("breeding.clutch.createProfiles")}>
       {(clutch) =>
-        clutch.status === "hatched" && clutch.missingProfileCount === 0 ? <ListingOffer clutch={clutch} /> : <HatchlingsForm clutch={clutch} />
+        clutch.status === "hatched" && clutch.missingProfileCount === 0 ? (
+          <ListingOffer clutch={clutch} />
+        ) : (
+          <HatchlingsForm clutch={clutch} />
+        )
       }
     </ClutchSheet>
   );
@@ -42,12 +48,27 @@ function HatchlingsForm({ clutch }: { clutch: ClutchDetail }): ReactElement {
   const { mating, missingProfileCount } = clutch;
 
   return (
-    <FormSheet form={form} title={t(`breeding.${kind}.createProfiles`)} subtitle={getClutchTitle(clutch)} submitLabel={t("breeding.hatchlings.submit", { count: missingProfileCount })}>
+    <FormSheet
+      form={form}
+      title={t(`breeding.${kind}.createProfiles`)}
+      subtitle={getClutchTitle(clutch)}
+      submitLabel={t("breeding.hatchlings.submit", { count: missingProfileCount })}
+    >
       <ListGroup>
-        <ListRow leading={<ParentPhotos mating={mating} />} title={getPairName(mating)} subtitle={t("breeding.hatchlings.inherited")} />
+        <ListRow
+          leading={<ParentPhotos mating={mating} />}
+          title={getPairName(mating)}
+          subtitle={t("breeding.hatchlings.inherited")}
+        />
       </ListGroup>
       <DateField name="hatchDate" label={t(`breeding.${kind}.hatchDate`)} maximumDate={today} />
-      <TextField name="namePrefix" label={t("breeding.hatchlings.prefix")} hint={t("breeding.hatchlings.prefixHint")} autoCapitalize="characters" autoCorrect={false} />
+      <TextField
+        name="namePrefix"
+        label={t("breeding.hatchlings.prefix")}
+        hint={t("breeding.hatchlings.prefixHint")}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <TextField name="morph" label={t("breeding.hatchlings.morph")} autoCorrect={false} />
       <TextField name="enclosure" label={t("breeding.hatchlings.enclosure")} />
     </FormSheet>
@@ -58,14 +79,23 @@ function ListingOffer({ clutch }: { clutch: ClutchDetail }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();
-  const { hatchlings, canList, isCopying, listNextHatchling } = useHatchlings(clutch, router.replace);
+  const { hatchlings, canList, isCopying, listNextHatchling } = useHatchlings(
+    clutch,
+    router.replace,
+  );
 
   return (
     <Sheet
       title={getClutchTitle(clutch)}
       footer={
         <>
-          <Button label={t("breeding.hatchlings.listNow")} icon="tag-outline" disabled={!canList} isLoading={isCopying} onPress={listNextHatchling} />
+          <Button
+            label={t("breeding.hatchlings.listNow")}
+            icon="tag-outline"
+            disabled={!canList}
+            isLoading={isCopying}
+            onPress={listNextHatchling}
+          />
           <Button label={t("breeding.hatchlings.listLater")} variant="ghost" onPress={goBack} />
         </>
       }

@@ -1,3 +1,6 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
 import type { MatingDetail } from "@/api/generated";
 import { DateField } from "@/components/form/date-field";
 import { FieldFrame } from "@/components/form/field-frame";
@@ -14,8 +17,6 @@ import { MALE_SOURCES, useMatingForm } from "@/hooks/breeding/use-mating-form";
 import { useFormField } from "@/hooks/use-form-field";
 import { useToday } from "@/hooks/use-today";
 import { openAnimalPicker } from "@/state/animal-picker";
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 export function EditMatingScreen({ matingId }: { matingId: string }): ReactElement {
   const query = useMating(matingId);
@@ -29,31 +30,60 @@ export function MatingForm({ mating }: { mating?: MatingDetail }): ReactElement 
   const { maleSource, maleId, femaleId } = form.values;
 
   return (
-    <FormScreen form={form} title={t(mating ? "breeding.mating.edit" : "breeding.mating.add")} backIcon="close">
+    <FormScreen
+      form={form}
+      title={t(mating ? "breeding.mating.edit" : "breeding.mating.add")}
+      backIcon="close"
+    >
       <FormSection title={t("breeding.mating.female")}>
-        <ParentField sex="female" partnerId={maleId} placeholder={mating?.femaleName} hint={t("breeding.mating.femaleHint")} />
+        <ParentField
+          sex="female"
+          partnerId={maleId}
+          placeholder={mating?.femaleName}
+          hint={t("breeding.mating.femaleHint")}
+        />
       </FormSection>
       <FormSection title={t("breeding.mating.male")}>
         <SegmentedControl
           label={t("breeding.mating.maleSource")}
-          options={MALE_SOURCES.map((value) => ({ value, label: t(`breeding.mating.maleSources.${value}`) }))}
+          options={MALE_SOURCES.map((value) => ({
+            value,
+            label: t(`breeding.mating.maleSources.${value}`),
+          }))}
           value={maleSource}
           onChange={(source) => void form.setFieldValue("maleSource", source)}
         />
         {maleSource === "own" && <ParentField sex="male" partnerId={femaleId} />}
         {maleSource === "external" && (
-          <TextField name="externalMale" label={t("pedigree.parent.name")} placeholder={t("pedigree.parent.namePlaceholder")} autoCapitalize="words" autoCorrect={false} />
+          <TextField
+            name="externalMale"
+            label={t("pedigree.parent.name")}
+            placeholder={t("pedigree.parent.namePlaceholder")}
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
         )}
       </FormSection>
       <FormSection title={t("breeding.mating.title")}>
         <DateField name="date" label={t("breeding.mating.date")} maximumDate={today} />
-        <TextField name="note" label={t("breeding.form.note")} placeholder={t("breeding.mating.notePlaceholder")} multiline maxLength={MAX_NOTE_LENGTH} />
+        <TextField
+          name="note"
+          label={t("breeding.form.note")}
+          placeholder={t("breeding.mating.notePlaceholder")}
+          multiline
+          maxLength={MAX_NOTE_LENGTH}
+        />
       </FormSection>
     </FormScreen>
   );
 }
 
-type ParentFieldProps = { sex: "male" | "female"; partnerId: string | null; placeholder?: string; hint?: string };
+type ParentFieldProps = {
+  sex: "male" | "female";
+  partnerId: string | null;
+  placeholder?: string;
+  hint?: string;
+};
 
 function ParentField({ sex, partnerId, placeholder, hint }: ParentFieldProps): ReactElement {
   const { t } = useTranslation();

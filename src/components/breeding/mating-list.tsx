@@ -1,4 +1,6 @@
-import { ParentPhotos } from "./parent-photos";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
 import { EmptyState } from "@/components/ui/empty-state";
 import { FloatingActionButton } from "@/components/ui/floating-action-button";
 import { ListRow } from "@/components/ui/list-row";
@@ -9,8 +11,8 @@ import { useMatings } from "@/hooks/breeding/use-breeding-queries";
 import { getAnimalSpeciesName } from "@/utils/animal";
 import { getOffspringKind, getPairName } from "@/utils/breeding";
 import { formatCalendarDate } from "@/utils/format-date";
-import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
+import { ParentPhotos } from "./parent-photos";
 
 type MatingListProps = { header?: ReactNode; onSelect: (matingId: string) => void };
 
@@ -32,14 +34,26 @@ export function MatingList({ header, onSelect }: MatingListProps): ReactElement 
             leading={<ParentPhotos mating={mating} />}
             title={getPairName(mating)}
             subtitle={`${getAnimalSpeciesName(mating)}\n${formatCalendarDate(mating.date)}`}
-            trailing={mating.clutchCount > 0 && (
-              <Pill label={t(`breeding.${getOffspringKind(mating)}.total`, { count: mating.clutchCount })} />
-            )}
+            trailing={
+              mating.clutchCount > 0 && (
+                <Pill
+                  label={t(`breeding.${getOffspringKind(mating)}.total`, {
+                    count: mating.clutchCount,
+                  })}
+                />
+              )
+            }
             hasChevron
             onPress={() => onSelect(mating.id)}
           />
         )}
-        emptyState={<EmptyState illustration="egg" title={t("breeding.empty.title")} message={t("breeding.empty.message")} />}
+        emptyState={
+          <EmptyState
+            illustration="egg"
+            title={t("breeding.empty.title")}
+            message={t("breeding.empty.message")}
+          />
+        }
       />
       <FloatingActionButton label={t("breeding.mating.title")} onPress={openNewMating} />
     </>

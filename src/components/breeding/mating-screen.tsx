@@ -1,7 +1,10 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { isNotFoundError } from "@/api/errors";
 import type { MatingDetail } from "@/api/generated";
 import { AnimalThumbnail } from "@/components/animals/animal-thumbnail";
-import { ClutchCard } from "./clutch-card";
-import { NoteSection } from "./note-section";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -21,10 +24,9 @@ import { useMatingMenu } from "@/hooks/breeding/use-mating-menu";
 import { getAnimalIllustration, getAnimalSpeciesName, joinDetails } from "@/utils/animal";
 import { getOffspringKind, getPairName } from "@/utils/breeding";
 import { formatCalendarDate } from "@/utils/format-date";
-import { useRouter } from "expo-router";
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { isNotFoundError } from "@/api/errors";
+
+import { ClutchCard } from "./clutch-card";
+import { NoteSection } from "./note-section";
 
 export function MatingScreen({ matingId }: { matingId: string }): ReactElement {
   const query = useMating(matingId);
@@ -32,7 +34,9 @@ export function MatingScreen({ matingId }: { matingId: string }): ReactElement {
   return (
     <Screen>
       {(!query.data || isNotFoundError(query.error)) && <ScreenHeader />}
-      <QueryView query={query}>{(mating) => <MatingOverview mating={mating} onRefresh={query.refetch} />}</QueryView>
+      <QueryView query={query}>
+        {(mating) => <MatingOverview mating={mating} onRefresh={query.refetch} />}
+      </QueryView>
     </Screen>
   );
 }
@@ -62,7 +66,12 @@ function MatingOverview({ mating, onRefresh }: MatingOverviewProps): ReactElemen
             <ListGroup>
               <ParentRow sex="male" animalId={mating.maleId} name={mating.maleName} />
               <ParentRow sex="female" animalId={mating.femaleId} name={mating.femaleName} />
-              <ListRow icon="heart-outline" title={t("breeding.mating.title")} value={formatCalendarDate(mating.date)} valueVariant="figure" />
+              <ListRow
+                icon="heart-outline"
+                title={t("breeding.mating.title")}
+                value={formatCalendarDate(mating.date)}
+                valueVariant="figure"
+              />
             </ListGroup>
             <NoteSection note={mating.note} />
             <Section caption={t(`breeding.${kind}.plural`)} />
@@ -78,7 +87,11 @@ function MatingOverview({ mating, onRefresh }: MatingOverviewProps): ReactElemen
         }
       />
       <BottomBar>
-        <Button label={t(`breeding.${kind}.add`)} icon="plus" onPress={() => openNewClutch(mating.id)} />
+        <Button
+          label={t(`breeding.${kind}.add`)}
+          icon="plus"
+          onPress={() => openNewClutch(mating.id)}
+        />
       </BottomBar>
     </>
   );
@@ -93,10 +106,23 @@ function ParentRow({ sex, animalId, name }: ParentRowProps): ReactElement {
 
   return (
     <ListRow
-      leading={animal ? <AnimalThumbnail animal={animal} /> : <IconDisc icon={`gender-${sex}`} tone="neutral" size={48} />}
+      leading={
+        animal ? (
+          <AnimalThumbnail animal={animal} />
+        ) : (
+          <IconDisc icon={`gender-${sex}`} tone="neutral" size={48} />
+        )
+      }
       title={name ?? t("breeding.mating.maleSources.unknown")}
-      subtitle={joinDetails(t(`breeding.mating.${sex}`), animal?.morph, animal?.archived && t("animals.status.archived"), !animalId && t("breeding.mating.withoutProfile"))}
-      onPress={animal && (() => router.push({ pathname: "/animals/[id]", params: { id: animal.id } }))}
+      subtitle={joinDetails(
+        t(`breeding.mating.${sex}`),
+        animal?.morph,
+        animal?.archived && t("animals.status.archived"),
+        !animalId && t("breeding.mating.withoutProfile"),
+      )}
+      onPress={
+        animal && (() => router.push({ pathname: "/animals/[id]", params: { id: animal.id } }))
+      }
     />
   );
 }

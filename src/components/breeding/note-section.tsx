@@ -1,8 +1,9 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
 import { AppText } from "@/components/ui/app-text";
 import { Panel } from "@/components/ui/panel";
 import { Section } from "@/components/ui/section";
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 /** Renders nothing for an empty `note`. */
 export function NoteSection({ note }: { note: string }): ReactElement | null {

@@ -1,11 +1,12 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
 import type { MatingDetail } from "@/api/generated";
 import { Photo } from "@/components/media/photo";
 import { radii } from "@/constants/theme";
 import { useAnimals } from "@/hooks/animals/use-animals";
 import { useTheme } from "@/hooks/use-theme";
 import { getAnimalIllustration } from "@/utils/animal";
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 const PHOTO_SIZE = 48;
 const PHOTO_OVERLAP = 16;
@@ -15,12 +16,17 @@ export function ParentPhotos({ mating }: { mating: MatingDetail }): ReactElement
   const { animals = [] } = useAnimals();
   const photoStyle = [styles.photo, { borderColor: colors.surface }];
   const illustration = getAnimalIllustration(mating);
-  const findPhotoId = (animalId: string | null) => animals.find(({ id }) => id === animalId)?.photoIds[0];
+  const findPhotoId = (animalId: string | null) =>
+    animals.find(({ id }) => id === animalId)?.photoIds[0];
 
   return (
     <View style={styles.row}>
       <Photo mediaId={findPhotoId(mating.maleId)} illustration={illustration} style={photoStyle} />
-      <Photo mediaId={findPhotoId(mating.femaleId)} illustration={illustration} style={[photoStyle, styles.overlapping]} />
+      <Photo
+        mediaId={findPhotoId(mating.femaleId)}
+        illustration={illustration}
+        style={[photoStyle, styles.overlapping]}
+      />
     </View>
   );
 }

@@ -1,9 +1,11 @@
-import { MatingList } from "./mating-list";
-import { Screen } from "@/components/ui/screen";
-import { ScreenHeader } from "@/components/ui/screen-header";
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+
+import { MatingList } from "./mating-list";
 
 /** The first step of a new clutch whose mating is not known yet. */
 export function SelectMatingScreen(): ReactElement {

@@ -10,6 +10,7 @@ import {
   updateAnimalMutation,
 } from "@/api/generated/@tanstack/react-query.gen";
 import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
+import { refreshBreedingQueries } from "@/hooks/breeding/breeding-cache";
 import { useGoBack } from "@/hooks/use-go-back";
 import type { MenuAction } from "@/services/dialogs";
 import { useServices } from "@/services/services-context";
@@ -54,6 +55,7 @@ export function useAnimalActions(animal: ScheduledAnimal): {
     onSuccess: () => {
       goBack();
       removeSnapshots((animalId) => animalId === id);
+      void refreshBreedingQueries();
       return syncAndShowToast(t("animals.actions.deleted", { name }));
     },
   });

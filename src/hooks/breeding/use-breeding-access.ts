@@ -17,7 +17,8 @@ export function useBreedingAccess() {
     isPro,
     openNewMating: () => openForm("/matings/new"),
     openMatingSelection: () => openForm("/clutches/new"),
-    openNewClutch: (matingId: string) => openForm({ pathname: "/clutches/new", params: { matingId } }),
+    openNewClutch: (matingId: string) =>
+      openForm({ pathname: "/clutches/new", params: { matingId } }),
     showProPlan: () => router.push({ pathname: "/account/subscription", params: { tier: "pro" } }),
   };
 }

@@ -1,7 +1,13 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 
 import type { ClutchStage } from "@/api/generated";
-import { getClutchOptions, getMatingOptions, listClutchesInfiniteOptions, listMatingClutchesInfiniteOptions, listMatingsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
+import {
+  getClutchOptions,
+  getMatingOptions,
+  listClutchesInfiniteOptions,
+  listMatingClutchesInfiniteOptions,
+  listMatingsInfiniteOptions,
+} from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination } from "@/api/pagination";
 
 export function useMatings() {
@@ -13,11 +19,17 @@ export function useMating(matingId: string) {
 }
 
 export function useMatingClutches(matingId: string) {
-  return useInfiniteQuery({ ...listMatingClutchesInfiniteOptions({ path: { mating_id: matingId } }), ...cursorPagination });
+  return useInfiniteQuery({
+    ...listMatingClutchesInfiniteOptions({ path: { mating_id: matingId } }),
+    ...cursorPagination,
+  });
 }
 
 export function useClutches(stage: ClutchStage) {
-  return useInfiniteQuery({ ...listClutchesInfiniteOptions({ query: { stage } }), ...cursorPagination });
+  return useInfiniteQuery({
+    ...listClutchesInfiniteOptions({ query: { stage } }),
+    ...cursorPagination,
+  });
 }
 
 export function useClutch(clutchId: string) {

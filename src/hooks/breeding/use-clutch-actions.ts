@@ -3,7 +3,11 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import type { ClutchDetail } from "@/api/generated";
-import { deleteClutchMutation, failClutchMutation, reopenClutchMutation } from "@/api/generated/@tanstack/react-query.gen";
+import {
+  deleteClutchMutation,
+  failClutchMutation,
+  reopenClutchMutation,
+} from "@/api/generated/@tanstack/react-query.gen";
 import { useGoBack } from "@/hooks/use-go-back";
 import type { MenuAction } from "@/services/dialogs";
 import { useServices } from "@/services/services-context";
@@ -61,11 +65,12 @@ export function useClutchActions(clutch: ClutchDetail) {
       icon: "pencil-outline",
       onSelect: () => router.push({ pathname: "/clutches/[id]/edit", params: { id } }),
     },
-    status === "hatched" && actions.includes("record_hatch") && {
-      label: t("breeding.hatch.correct"),
-      icon: "egg-outline",
-      onSelect: openHatchSheet,
-    },
+    status === "hatched" &&
+      actions.includes("record_hatch") && {
+        label: t("breeding.hatch.correct"),
+        icon: "egg-outline",
+        onSelect: openHatchSheet,
+      },
     actions.includes("fail") && {
       label: t("breeding.actions.fail"),
       icon: "egg-off-outline",
@@ -76,13 +81,20 @@ export function useClutchActions(clutch: ClutchDetail) {
       icon: "restore",
       onSelect: () => reopenMutation.mutate({ path }),
     },
-    { label: t("common.delete"), icon: "trash-can-outline", isDestructive: true, onSelect: confirmDeletion },
+    {
+      label: t("common.delete"),
+      icon: "trash-can-outline",
+      isDestructive: true,
+      onSelect: confirmDeletion,
+    },
   ];
 
   return {
-    showMenu: () => dialogs.showMenu({ title, actions: menuActions.filter((action) => action !== false) }),
+    showMenu: () =>
+      dialogs.showMenu({ title, actions: menuActions.filter((action) => action !== false) }),
     openHatchSheet,
-    openHatchlingsSheet: () => router.push({ pathname: "/sheets/hatchlings", params: { clutchId: id } }),
+    openHatchlingsSheet: () =>
+      router.push({ pathname: "/sheets/hatchlings", params: { clutchId: id } }),
     openMating: () => router.push({ pathname: "/matings/[id]", params: { id: clutch.matingId } }),
   };
 }

@@ -2,7 +2,13 @@ import { useRouter } from "expo-router";
 import Joi from "joi";
 import { useTranslation } from "react-i18next";
 
-import { createClutch, updateClutch, type ClutchContent, type ClutchDetail, type MatingDetail } from "@/api/generated";
+import {
+  createClutch,
+  updateClutch,
+  type ClutchContent,
+  type ClutchDetail,
+  type MatingDetail,
+} from "@/api/generated";
 import { usePushPermissionPrompt } from "@/hooks/notifications/use-push-permission-prompt";
 import { useClientId } from "@/hooks/use-client-id";
 import { useForm } from "@/hooks/use-form";
@@ -36,7 +42,10 @@ function getInitialValues(clutch?: ClutchDetail) {
   };
 }
 
-function buildContent(values: ReturnType<typeof getInitialValues>, kind: ClutchKind): ClutchContent {
+function buildContent(
+  values: ReturnType<typeof getInitialValues>,
+  kind: ClutchKind,
+): ClutchContent {
   const { laidDate, eggs, infertile, temperature, bornCount, note } = values;
   if (kind === "litter") return { laidDate, bornCount, note };
   return { laidDate, eggs, fertile: eggs - infertile, incubTempC: parseDecimal(temperature), note };

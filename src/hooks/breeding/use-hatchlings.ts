@@ -22,7 +22,9 @@ export function useHatchlings(clutch: ClutchDetail, navigate: (href: Href) => vo
       const listing = listedAnimals.find(({ animalId }) => animalId === animal.id);
       return { animal, listing, isPublished: !!listing && listing.status !== "draft" };
     });
-  const nextHatchling = hatchlings.find(({ animal, isPublished }) => !animal.archived && !isPublished);
+  const nextHatchling = hatchlings.find(
+    ({ animal, isPublished }) => !animal.archived && !isPublished,
+  );
   const templateId = hatchlings.find(({ isPublished }) => isPublished)?.listing?.listingId;
   const { data: template } = useQuery({
     ...getListingOptions({ path: { listing_id: templateId ?? "" } }),

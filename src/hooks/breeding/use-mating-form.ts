@@ -29,7 +29,10 @@ function createSchema(mating?: MatingDetail): Joi.ObjectSchema {
   return Joi.object({
     femaleId: isFemaleDeleted ? Joi.string().allow(null) : Joi.string(),
     maleId: Joi.when("maleSource", { is: "own", then: Joi.string() }),
-    externalMale: Joi.when("maleSource", { is: "external", then: createRequiredTextSchema(MAX_TEXT_LENGTH) }),
+    externalMale: Joi.when("maleSource", {
+      is: "external",
+      then: createRequiredTextSchema(MAX_TEXT_LENGTH),
+    }),
     note: createOptionalTextSchema(MAX_NOTE_LENGTH),
   });
 }

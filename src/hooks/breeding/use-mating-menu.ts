@@ -46,7 +46,12 @@ export function useMatingMenu(mating: MatingDetail): () => void {
           icon: "pencil-outline",
           onSelect: () => router.push({ pathname: "/matings/[id]/edit", params: { id } }),
         },
-        { label: t("common.delete"), icon: "trash-can-outline", isDestructive: true, onSelect: confirmDeletion },
+        {
+          label: t("common.delete"),
+          icon: "trash-can-outline",
+          isDestructive: true,
+          onSelect: confirmDeletion,
+        },
       ],
     });
 }

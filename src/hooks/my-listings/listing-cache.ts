@@ -14,6 +14,7 @@ export async function refreshListingQueries(changedListing?: ListingDetail): Pro
   void invalidateOperations(
     "listListings",
     "countListings",
+    "listListedAnimals",
     "getConversation",
     "listConversations",
   );

@@ -5,5 +5,7 @@ import { AnimalsScreen } from "@/components/animals/animals-screen";
 
 export default function AnimalsRoute(): ReactElement {
   const { segment } = useLocalSearchParams<{ segment?: string }>();
-  return <AnimalsScreen segment={segment === "due" ? segment : "animals"} />;
+  return (
+    <AnimalsScreen segment={segment === "due" || segment === "breeding" ? segment : "animals"} />
+  );
 }

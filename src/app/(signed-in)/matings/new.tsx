@@ -1,5 +1,6 @@
-import { MatingForm } from "@/components/breeding/mating-form";
 import type { ReactElement } from "react";
+
+import { MatingForm } from "@/components/breeding/mating-form";
 
 export default function NewMatingRoute(): ReactElement {
   return <MatingForm />;

@@ -66,15 +66,25 @@ test("saving an unchanged clutch sends its stored values", async () => {
   fireEvent.press(await screen.findByRole("button", { name: "Speichern" }));
 
   await waitFor(() => expect(apiMock.history.put).toHaveLength(1));
-  expect(JSON.parse(apiMock.history.put[0]?.data as string)).toEqual({ laidDate: "2026-06-01", eggs: 6, fertile: 5, incubTempC: 31.5, note: "" });
+  expect(JSON.parse(apiMock.history.put[0]?.data as string)).toEqual({
+    laidDate: "2026-06-01",
+    eggs: 6,
+    fertile: 5,
+    incubTempC: 31.5,
+    note: "",
+  });
 });
 
 test("profiles above the quota are refused with the reason", async () => {
   const clutch = mockClutch({ status: "hatched", hatchedCount: 4, missingProfileCount: 4 });
-  apiMock.onPost(`/clutches/${clutch.id}/hatchlings`).reply(409, { code: "animal_limit_reached", message: "" });
+  apiMock
+    .onPost(`/clutches/${clutch.id}/hatchlings`)
+    .reply(409, { code: "animal_limit_reached", message: "" });
   await renderApp(`/sheets/hatchlings?clutchId=${clutch.id}`);
 
   fireEvent.press(await screen.findByRole("button", { name: "4 Profile anlegen" }));
 
-  expect(await screen.findByText("Du hast das Tierlimit deines Tarifs erreicht.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Du hast das Tierlimit deines Tarifs erreicht."),
+  ).toBeOnTheScreen();
 });

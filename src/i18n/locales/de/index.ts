@@ -3,6 +3,7 @@ import animals from "./animals.json";
 import auth from "./auth.json";
 import billing from "./billing.json";
 import blocks from "./blocks.json";
+import breeding from "./breeding.json";
 import chat from "./chat.json";
 import common from "./common.json";
 import community from "./community.json";
@@ -38,6 +39,7 @@ export const de = {
   auth,
   billing,
   blocks,
+  breeding,
   chat,
   common,
   community,
@@ -72,6 +74,7 @@ export const de = {
     ...auth.errors,
     ...billing.errors,
     ...blocks.errors,
+    ...breeding.errors,
     ...chat.errors,
     ...common.errors,
     ...community.errors,

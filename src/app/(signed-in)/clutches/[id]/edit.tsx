@@ -1,6 +1,7 @@
-import { EditClutchScreen } from "@/components/breeding/clutch-form";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
+
+import { EditClutchScreen } from "@/components/breeding/clutch-form";
 
 export default function EditClutchRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

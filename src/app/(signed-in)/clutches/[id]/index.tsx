@@ -1,6 +1,7 @@
-import { ClutchScreen } from "@/components/breeding/clutch-screen";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
+
+import { ClutchScreen } from "@/components/breeding/clutch-screen";
 
 export default function ClutchRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
