@@ -48,7 +48,7 @@ export function BreedingSegment(): ReactElement {
 function BreedingLists(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { isPro, showProPlan } = useBreedingAccess();
+  const { isPro, openNewMating, showProPlan } = useBreedingAccess();
   const [view, setView] = useState<(typeof VIEWS)[number]>("incubating");
 
   const downgradeNotice = !isPro && (
@@ -78,6 +78,7 @@ function BreedingLists(): ReactElement {
       {view === "matings" ? (
         <MatingList
           header={downgradeNotice}
+          onAdd={openNewMating}
           onSelect={(id) => router.push({ pathname: "/matings/[id]", params: { id } })}
         />
       ) : (

@@ -6,13 +6,17 @@ import { DateField } from "@/components/form/date-field";
 import { FormScreen } from "@/components/form/form-screen";
 import { StepperField } from "@/components/form/stepper-field";
 import { TextField } from "@/components/form/text-field";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { MAX_CLUTCH_SIZE, MAX_NOTE_LENGTH } from "@/hooks/breeding/input-limits";
 import { useClutch, useMating } from "@/hooks/breeding/use-breeding-queries";
 import { useClutchForm } from "@/hooks/breeding/use-clutch-form";
 import { useToday } from "@/hooks/use-today";
-import { getAnimalSpeciesName, joinDetails } from "@/utils/animal";
+import { getAnimalSpeciesName } from "@/utils/animal";
 import { getClutchTitle, getPairName } from "@/utils/breeding";
+
+import { ParentPhotos } from "./parent-photos";
 
 export function NewClutchScreen({ matingId }: { matingId: string }): ReactElement {
   const query = useMating(matingId);
@@ -39,9 +43,15 @@ function ClutchForm({ mating, clutch }: ClutchFormProps): ReactElement {
     <FormScreen
       form={form}
       title={clutch ? getClutchTitle(clutch) : t(`breeding.${kind}.add`)}
-      subtitle={joinDetails(getPairName(mating), getAnimalSpeciesName(mating))}
       backIcon="close"
     >
+      <ListGroup>
+        <ListRow
+          leading={<ParentPhotos mating={mating} />}
+          title={getPairName(mating)}
+          subtitle={getAnimalSpeciesName(mating)}
+        />
+      </ListGroup>
       <DateField name="laidDate" label={t(`breeding.${kind}.laidDate`)} maximumDate={today} />
       {kind === "litter" ? (
         <StepperField name="bornCount" label={t("breeding.form.bornCount")} max={MAX_CLUTCH_SIZE} />

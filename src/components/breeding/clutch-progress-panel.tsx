@@ -49,7 +49,7 @@ function Incubation({ clutch }: { clutch: ClutchDetail }): ReactElement {
         }
       />
       <View style={styles.footer}>
-        <AppText variant="figure" align="center">
+        <AppText variant="figure" align="center" style={styles.window}>
           {hatchWindow ? formatHatchWindow(hatchWindow) : t("breeding.detail.noPrediction")}
         </AppText>
         {!hatchWindow && (
@@ -106,6 +106,7 @@ function Outcome({ clutch }: { clutch: ClutchDetail }): ReactElement {
 const styles = StyleSheet.create({
   panel: { alignItems: "center" },
   footer: { alignItems: "center", gap: 2 },
+  window: { fontSize: 18, lineHeight: 24 },
   reminder: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   reminderText: { flexShrink: 1 },
 });

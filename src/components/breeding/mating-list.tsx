@@ -6,7 +6,6 @@ import { FloatingActionButton } from "@/components/ui/floating-action-button";
 import { ListRow } from "@/components/ui/list-row";
 import { PagedList } from "@/components/ui/paged-list";
 import { Pill } from "@/components/ui/pill";
-import { useBreedingAccess } from "@/hooks/breeding/use-breeding-access";
 import { useMatings } from "@/hooks/breeding/use-breeding-queries";
 import { getAnimalSpeciesName } from "@/utils/animal";
 import { getOffspringKind, getPairName } from "@/utils/breeding";
@@ -14,13 +13,16 @@ import { formatCalendarDate } from "@/utils/format-date";
 
 import { ParentPhotos } from "./parent-photos";
 
-type MatingListProps = { header?: ReactNode; onSelect: (matingId: string) => void };
+type MatingListProps = {
+  header?: ReactNode;
+  onSelect: (matingId: string) => void;
+  onAdd: () => void;
+};
 
 /** The user's matings, with the button that adds one. */
-export function MatingList({ header, onSelect }: MatingListProps): ReactElement {
+export function MatingList({ header, onSelect, onAdd }: MatingListProps): ReactElement {
   const { t } = useTranslation();
   const query = useMatings();
-  const { openNewMating } = useBreedingAccess();
 
   return (
     <>
@@ -55,7 +57,7 @@ export function MatingList({ header, onSelect }: MatingListProps): ReactElement 
           />
         }
       />
-      <FloatingActionButton label={t("breeding.mating.title")} onPress={openNewMating} />
+      <FloatingActionButton label={t("breeding.mating.title")} onPress={onAdd} />
     </>
   );
 }

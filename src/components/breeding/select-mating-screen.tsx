@@ -15,7 +15,10 @@ export function SelectMatingScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t("breeding.form.selectMating")} backIcon="close" />
-      <MatingList onSelect={(matingId) => router.setParams({ matingId })} />
+      <MatingList
+        onAdd={() => router.replace("/matings/new")}
+        onSelect={(matingId) => router.setParams({ matingId })}
+      />
     </Screen>
   );
 }
