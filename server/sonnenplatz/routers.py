@@ -22,6 +22,8 @@ from sonnenplatz.pedigrees.pages import router as pedigrees_pages_router
 from sonnenplatz.pedigrees.router import router as pedigrees_router
 from sonnenplatz.photo_events.moderation_router import router as photo_events_moderation_router
 from sonnenplatz.photo_events.router import router as photo_events_router
+from sonnenplatz.proofs.pages import router as proofs_pages_router
+from sonnenplatz.proofs.router import router as proofs_router
 from sonnenplatz.ratings.router import router as ratings_router
 from sonnenplatz.records.router import router as records_router
 from sonnenplatz.reports.pages import router as reports_pages_router
@@ -32,6 +34,7 @@ from sonnenplatz.sellers.router import router as sellers_router
 from sonnenplatz.sharing.app_links import router as sharing_app_links_router
 from sonnenplatz.sharing.pages import router as sharing_pages_router
 from sonnenplatz.species.router import router as species_router
+from sonnenplatz.transfers.router import router as transfers_router
 from sonnenplatz.verification.review_router import router as verification_review_router
 from sonnenplatz.verification.router import router as verification_router
 
@@ -60,6 +63,8 @@ ROUTERS = [
     pedigrees_router,
     photo_events_moderation_router,
     photo_events_router,
+    proofs_pages_router,
+    proofs_router,
     ratings_router,
     records_router,
     reports_pages_router,
@@ -70,6 +75,7 @@ ROUTERS = [
     sharing_app_links_router,
     sharing_pages_router,
     species_router,
+    transfers_router,
     verification_review_router,
     verification_router,
 ]

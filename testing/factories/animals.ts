@@ -37,6 +37,8 @@ export function createAnimal(overrides: Partial<AnimalSnapshot> = {}): AnimalSna
     motherId: null,
     externalFather: null,
     externalMother: null,
+    fatherSnapshot: null,
+    motherSnapshot: null,
     createdAt: "2026-03-01T10:00:00Z",
     revision: 1,
     lastFedOn: null,

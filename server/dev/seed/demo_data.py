@@ -11,6 +11,7 @@ from dev.seed.listings import seed_listings
 from dev.seed.notifications import seed_notifications
 from dev.seed.pedigrees import seed_pedigrees
 from dev.seed.photo_events import seed_photo_events
+from dev.seed.proofs import seed_proofs
 from dev.seed.ratings import seed_ratings
 from dev.seed.records import seed_records
 from dev.seed.saved_searches import seed_saved_searches
@@ -28,6 +29,7 @@ SEED_FUNCTIONS = [
     seed_ratings,
     seed_favorites,
     seed_saved_searches,
+    seed_proofs,
     seed_community,
     seed_photo_events,
     seed_expos,

@@ -6,6 +6,7 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.service import lock_user
+from sonnenplatz.animals.ancestry import detach_snapshot_photos, drop_replaced_snapshots
 from sonnenplatz.animals.models import Animal
 from sonnenplatz.animals.parentage import check_parentage
 from sonnenplatz.animals.schemas import AnimalContent, CreateAnimalRequest, UpdateAnimalRequest
@@ -49,6 +50,7 @@ async def update_animal(
     if animal.is_brumating and not content.is_brumating:
         animal.brumation_ended_on = get_current_berlin_date()
     await _save_content(session, animal, content)
+    await drop_replaced_snapshots(session, animal=animal)
 
 
 def archive_animal(animal: Animal) -> None:
@@ -59,6 +61,7 @@ async def restore_animal(session: AsyncSession, *, animal: Animal) -> None:
     if animal.archived:
         await check_animal_limit(session, owner=animal.owner)
         animal.archived = False
+        animal.successor_id = None
 
 
 async def delete_animal(session: AsyncSession, *, animal: Animal) -> None:
@@ -74,6 +77,7 @@ async def delete_animal(session: AsyncSession, *, animal: Animal) -> None:
         .values(mother_id=None, external_mother=animal.name)
     )
     await detach_media(session, media_ids=animal.photo_ids)
+    await detach_snapshot_photos(session, animal.father_snapshot, animal.mother_snapshot)
     await session.delete(animal)
 
 

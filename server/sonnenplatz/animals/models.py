@@ -1,5 +1,6 @@
 from datetime import date
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -13,7 +14,7 @@ from sqlalchemy import (
     literal_column,
     text,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sonnenplatz.accounts.models import User
@@ -88,7 +89,14 @@ class Animal(Entity):
     mother_id: Mapped[UUID | None] = mapped_column(ForeignKey("animals.id"), index=True)
     external_father: Mapped[str | None]
     external_mother: Mapped[str | None]
+    # The external parents of a transferred animal as they stood, each a `PedigreeAnimal`.
+    father_snapshot: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    mother_snapshot: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     share_token: Mapped[str | None] = mapped_column(unique=True)
+    # The buyer's profile of a transferred animal, until this one is restored from the archive.
+    successor_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("animals.id", ondelete="SET NULL"), index=True
+    )
 
     owner: Mapped[User] = relationship(lazy="raise")
     species: Mapped[Species | None] = relationship(lazy="raise")

@@ -59,6 +59,25 @@ class UpdateAnimalRequest(AnimalContent):
     name: RequiredShortText = ""
 
 
+class PedigreeAnimal(ApiModel):
+    """All that others may read of an animal. An external parent has only a name and a sex.
+
+    Parent snapshots store it, so a new field needs a default.
+    """
+
+    name: str
+    sex: Sex
+    is_external: bool = False
+    species: SpeciesSummary | None = None
+    custom_species_name: str | None = None
+    morph: str | None = None
+    birth_date: date | None = None
+    birth_date_precision: DatePrecision | None = None
+    photo_id: UUID | None = None
+    father: "PedigreeAnimal | None" = None
+    mother: "PedigreeAnimal | None" = None
+
+
 class AnimalProfile(ApiModel):
     """What only the owner reads."""
 
@@ -86,4 +105,6 @@ class AnimalProfile(ApiModel):
     mother_id: UUID | None
     external_father: str | None
     external_mother: str | None
+    father_snapshot: PedigreeAnimal | None
+    mother_snapshot: PedigreeAnimal | None
     created_at: datetime

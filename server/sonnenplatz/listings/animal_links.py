@@ -6,11 +6,11 @@ from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.animals.models import Animal
+from sonnenplatz.animals.schemas import PedigreeAnimal
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.listings.errors import AnimalAlreadyListedError
 from sonnenplatz.listings.models import OPEN_LINKED_ROWS, Listing, ListingStatus
 from sonnenplatz.listings.schemas import ListedAnimal
-from sonnenplatz.pedigrees.schemas import PedigreeAnimal
 from sonnenplatz.pedigrees.tree import build_pedigree
 
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import Field, ValidationInfo, field_validator
 
 from sonnenplatz.accounts.schemas import UserSummary
+from sonnenplatz.animals.schemas import PedigreeAnimal
 from sonnenplatz.birth_dates import MIN_BIRTH_DATE, DatePrecision
 from sonnenplatz.geo.schemas import PostcodeText
 from sonnenplatz.listings.actions import ListingAction
@@ -17,7 +18,6 @@ from sonnenplatz.listings.models import (
     PauseReason,
 )
 from sonnenplatz.pagination import DEFAULT_PAGE_SIZE, MAX_CURSOR_LENGTH, MAX_PAGE_SIZE
-from sonnenplatz.pedigrees.schemas import PedigreeAnimal
 from sonnenplatz.schemas import ApiModel, LongText, OptionalShortText, ShortText
 from sonnenplatz.sex import Sex
 from sonnenplatz.species.models import ReproductionMode, SpeciesGroup

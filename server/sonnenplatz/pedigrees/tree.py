@@ -6,8 +6,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from sonnenplatz.animals.ancestry import parse_snapshot
 from sonnenplatz.animals.models import Animal
-from sonnenplatz.pedigrees.schemas import PedigreeAnimal
+from sonnenplatz.animals.schemas import PedigreeAnimal
 from sonnenplatz.sex import Sex
 from sonnenplatz.species.schemas import SpeciesSummary
 
@@ -52,8 +53,22 @@ def _build_node(
     if generation_count > 1:
         father = _build_node(animal.father_id, animals_by_id, generation_count=generation_count - 1)
         mother = _build_node(animal.mother_id, animals_by_id, generation_count=generation_count - 1)
+        father = father or _truncate_tree(
+            parse_snapshot(animal.father_snapshot), generation_count - 1
+        )
+        mother = mother or _truncate_tree(
+            parse_snapshot(animal.mother_snapshot), generation_count - 1
+        )
         node.father = father or _build_external_node(animal.external_father, Sex.MALE)
         node.mother = mother or _build_external_node(animal.external_mother, Sex.FEMALE)
+    return node
+
+
+def _truncate_tree(node: PedigreeAnimal | None, generation_count: int) -> PedigreeAnimal | None:
+    if node is None or generation_count == 0:
+        return None
+    node.father = _truncate_tree(node.father, generation_count - 1)
+    node.mother = _truncate_tree(node.mother, generation_count - 1)
     return node
 
 

@@ -138,9 +138,10 @@ class ProofVerification(ApiModel):
 
 
 class OwnProof(PublicProof):
-    """`animalId` is the reader's profile. `details` is null once the issuer is deleted."""
+    """`animalId` and `pdfId` are the reader's own. `details` is null once the issuer is deleted."""
 
     role: ProofRole
     url: str
     animal_id: UUID | None
+    pdf_id: UUID | None
     details: ProofDetails | None

@@ -17,6 +17,8 @@ from sonnenplatz.listings.previews import build_listing_preview
 from sonnenplatz.pagination import Page, PageRequest, fetch_page
 from sonnenplatz.ratings.models import Rating
 from sonnenplatz.ratings.schemas import OwnRating, Purchase
+from sonnenplatz.transfers.models import Transfer
+from sonnenplatz.transfers.responses import build_transfer_summary
 
 RATING_PERIOD = timedelta(days=60)
 
@@ -58,10 +60,19 @@ async def _build_purchases(session: AsyncSession, listings: Sequence[Listing]) -
         select(Rating).where(Rating.listing_id.in_(listing.id for listing in listings))
     )
     ratings_by_listing_id = {rating.listing_id: rating for rating in ratings}
-    return [_build_purchase(listing, ratings_by_listing_id.get(listing.id)) for listing in listings]
+    transfers = await session.scalars(
+        select(Transfer).where(Transfer.listing_id.in_(listing.id for listing in listings))
+    )
+    transfers_by_listing_id = {transfer.listing_id: transfer for transfer in transfers}
+    return [
+        _build_purchase(
+            listing, ratings_by_listing_id.get(listing.id), transfers_by_listing_id.get(listing.id)
+        )
+        for listing in listings
+    ]
 
 
-def _build_purchase(listing: Listing, rating: Rating | None) -> Purchase:
+def _build_purchase(listing: Listing, rating: Rating | None, transfer: Transfer | None) -> Purchase:
     sold_at = cast("datetime", listing.sold_at)
     rating_deadline = sold_at + RATING_PERIOD
     return Purchase(
@@ -70,6 +81,7 @@ def _build_purchase(listing: Listing, rating: Rating | None) -> Purchase:
         sold_at=sold_at,
         rating=OwnRating.model_validate(rating) if rating else None,
         rating_deadline=rating_deadline,
+        transfer=build_transfer_summary(transfer) if transfer else None,
         can_rate=(
             rating is None
             and get_current_time() <= rating_deadline

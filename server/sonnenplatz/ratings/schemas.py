@@ -8,6 +8,7 @@ from sonnenplatz.accounts.schemas import UserSummary
 from sonnenplatz.listings.previews import ListingPreview
 from sonnenplatz.ratings.models import MAX_STARS, MIN_STARS
 from sonnenplatz.schemas import ApiModel, constrain_text
+from sonnenplatz.transfers.schemas import TransferSummary
 
 MAX_RATING_TEXT_LENGTH = 1000
 
@@ -47,3 +48,4 @@ class Purchase(ApiModel):
     rating: OwnRating | None
     rating_deadline: datetime
     can_rate: bool
+    transfer: TransferSummary | None

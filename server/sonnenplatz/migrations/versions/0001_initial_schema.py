@@ -10,6 +10,7 @@ down_revision = None
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
     op.create_table(
         "channels",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -421,7 +422,18 @@ def upgrade() -> None:
         sa.Column("mother_id", sa.Uuid(), nullable=True),
         sa.Column("external_father", sa.Text(), nullable=True),
         sa.Column("external_mother", sa.Text(), nullable=True),
+        sa.Column(
+            "father_snapshot",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column(
+            "mother_snapshot",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
         sa.Column("share_token", sa.Text(), nullable=True),
+        sa.Column("successor_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "(birth_date IS NULL) = (birth_date_precision IS NULL)",
@@ -444,6 +456,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["mother_id"], ["animals.id"], name=op.f("fk_animals_mother_id")),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_animals_owner_id")),
         sa.ForeignKeyConstraint(["species_id"], ["species.id"], name=op.f("fk_animals_species_id")),
+        sa.ForeignKeyConstraint(
+            ["successor_id"],
+            ["animals.id"],
+            name=op.f("fk_animals_successor_id"),
+            ondelete="SET NULL",
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_animals")),
         sa.UniqueConstraint("owner_id", "client_id", name=op.f("uq_animals_owner_id_client_id")),
         sa.UniqueConstraint("share_token", name=op.f("uq_animals_share_token")),
@@ -466,6 +484,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_animals_owner_id_revision"), "animals", ["owner_id", "revision"], unique=False
     )
+    op.create_index(op.f("ix_animals_successor_id"), "animals", ["successor_id"], unique=False)
     op.create_table(
         "blocks",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -14,6 +14,7 @@ async function renderSheet(overrides: Partial<Purchase> = {}) {
     ratingDeadline: "2027-03-06T10:00:00Z",
     rating: null,
     canRate: true,
+    transfer: null,
     ...overrides,
   };
   apiMock.onGet("/account/purchases/listing-1").reply(200, purchase);

@@ -1,0 +1,123 @@
+"""Fills a new proof from the profile, its listings and the user's earlier proofs."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from sonnenplatz.animals.models import Animal, AnimalOrigin
+from sonnenplatz.listings.models import Listing
+from sonnenplatz.proofs.models import Proof
+from sonnenplatz.proofs.schemas import (
+    ProofDetails,
+    ProofDraft,
+    ProofFacts,
+    ProofParent,
+    ProofParty,
+    ProtectionStatus,
+)
+from sonnenplatz.proofs.service import select_animal_proofs
+from sonnenplatz.species.protection import Protection, derive_protection, resolve_legal_species
+
+RECENT_PROOF_COUNT = 8
+
+
+async def build_draft(session: AsyncSession, *, animal: Animal) -> ProofDraft:
+    """`animal` comes from `get_own_animal`."""
+    protection = await _find_protection(session, animal)
+    successor = await find_successor(session, animal=animal)
+    animal_details = await _list_details(session, select_animal_proofs(animal_id=animal.id))
+    issued_details = await _list_details(
+        session, select(Proof).filter_by(issuer_id=animal.owner_id)
+    )
+    earlier_fathers = [details.father for details in animal_details]
+    earlier_mothers = [details.mother for details in animal_details]
+    return ProofDraft(
+        facts=ProofFacts.model_validate(animal),
+        photo_id=next(iter(animal.photo_ids), None),
+        animal_name=animal.name,
+        subspecies=animal.subspecies,
+        protection_status=ProtectionStatus.from_protection(protection),
+        is_trade_prohibited=protection is not None and protection.is_trade_prohibited,
+        is_certificate_required=protection is not None and protection.is_certificate_required,
+        origin=animal.origin or (AnimalOrigin.OWN_BREEDING if animal.mother_id else None),
+        marking=animal.marking,
+        certificate_number=(
+            animal.certificate_number or await _find_listed_certificate_number(session, animal)
+        ),
+        father=await _build_parent(
+            session, animal.father_id, animal.external_father, earlier_fathers
+        ),
+        mother=await _build_parent(
+            session, animal.mother_id, animal.external_mother, earlier_mothers
+        ),
+        seller=(
+            issued_details[0].seller
+            if issued_details
+            else await _find_party_as_buyer(session, animal.owner_id)
+        ),
+        recent_buyers=_list_distinct_buyers(issued_details),
+        recipient_name=successor.owner.display_name if successor else None,
+    )
+
+
+async def find_successor(session: AsyncSession, *, animal: Animal) -> Animal | None:
+    """Return the buyer's profile of a transferred `animal`, with its `owner` loaded."""
+    if animal.successor_id is None:
+        return None
+    statement = select(Animal).where(Animal.id == animal.successor_id)
+    return (await session.scalars(statement.options(joinedload(Animal.owner)))).one_or_none()
+
+
+async def _find_protection(session: AsyncSession, animal: Animal) -> Protection | None:
+    if animal.species is None:
+        return None
+    return derive_protection(
+        await resolve_legal_species(session, species=animal.species, subspecies=animal.subspecies)
+    )
+
+
+async def _list_details(session: AsyncSession, statement: Select[Proof]) -> list[ProofDetails]:
+    """Return the newest first."""
+    proofs = await session.scalars(
+        statement.order_by(Proof.created_at.desc()).limit(RECENT_PROOF_COUNT)
+    )
+    return [ProofDetails.model_validate(proof.details) for proof in proofs if proof.details]
+
+
+async def _find_party_as_buyer(session: AsyncSession, user_id: UUID) -> ProofParty | None:
+    received_details = await _list_details(session, select(Proof).filter_by(recipient_id=user_id))
+    return received_details[0].buyer if received_details else None
+
+
+def _list_distinct_buyers(issued_details: list[ProofDetails]) -> list[ProofParty]:
+    buyers_by_name: dict[str, ProofParty] = {}
+    for details in issued_details:
+        buyers_by_name.setdefault(details.buyer.name, details.buyer)
+    return list(buyers_by_name.values())
+
+
+async def _find_listed_certificate_number(session: AsyncSession, animal: Animal) -> str | None:
+    return await session.scalar(
+        select(Listing.certificate_number)
+        .where(Listing.animal_id == animal.id, Listing.certificate_number.is_not(None))
+        .order_by(Listing.created_at.desc())
+        .limit(1)
+    )
+
+
+async def _build_parent(
+    session: AsyncSession,
+    parent_id: UUID | None,
+    external_name: str | None,
+    earlier_parents: list[ProofParent],
+) -> ProofParent:
+    parent = await session.get(Animal, parent_id) if parent_id else None
+    name = parent.name if parent else external_name
+    identifiers = [parent.marking, parent.certificate_number] if parent else []
+    earlier_identifiers = (
+        earlier.identifier for earlier in earlier_parents if earlier.name == name
+    )
+    identifier = ", ".join(filter(None, identifiers)) or next(earlier_identifiers, "")
+    return ProofParent(name=name, identifier=identifier)

@@ -1,0 +1,58 @@
+"""The fonts of the PDF, and the conversion of users' text into ReportLab's markup."""
+
+import unicodedata
+from functools import cache
+from pathlib import Path
+from xml.sax.saxutils import escape
+
+from reportlab.pdfbase.pdfmetrics import registerFont, registerFontFamily
+from reportlab.pdfbase.ttfonts import TTFont
+
+PACKAGE_DIRECTORY = Path(__file__).parents[1]
+
+BODY_FONT = "DejaVuSansCondensed"
+BOLD_FONT = "DejaVuSansCondensed-Bold"
+ITALIC_FONT = "DejaVuSansCondensed-Oblique"
+TITLE_FONT = "solway-800"
+
+# ReportLab would print these bidirectional classes in reverse order.
+RIGHT_TO_LEFT_CLASSES = {"R", "AL"}
+
+
+@cache
+def load_fonts() -> dict[str, TTFont]:
+    paths = [
+        *(PACKAGE_DIRECTORY / "proofs/fonts").glob("*.ttf"),
+        PACKAGE_DIRECTORY / f"web/static/fonts/{TITLE_FONT}.ttf",
+    ]
+    fonts = {path.stem: TTFont(path.stem, str(path)) for path in paths}
+    for font in fonts.values():
+        registerFont(font)
+    registerFontFamily(BODY_FONT, bold=BOLD_FONT, italic=ITALIC_FONT)
+    return fonts
+
+
+def find_unprintable_characters(text: str) -> list[str]:
+    return [character for character in _normalize_line(text) if not _is_printable(character)]
+
+
+def convert_to_markup(text: str) -> str:
+    """Escape `text` and keep its line breaks. An unprintable character becomes `[U+1F40D]`."""
+    lines = filter(None, map(_normalize_line, text.splitlines()))
+    return "<br/>".join(escape("".join(map(_convert_character, line))) for line in lines)
+
+
+def _normalize_line(text: str) -> str:
+    return " ".join(unicodedata.normalize("NFC", text).split())
+
+
+def _convert_character(character: str) -> str:
+    return character if _is_printable(character) else f"[U+{ord(character):04X}]"
+
+
+def _is_printable(character: str) -> bool:
+    fonts = load_fonts()
+    has_glyph = all(
+        ord(character) in fonts[name].face.charToGlyph for name in (BODY_FONT, BOLD_FONT)
+    )
+    return has_glyph and unicodedata.bidirectional(character) not in RIGHT_TO_LEFT_CLASSES
