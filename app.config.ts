@@ -7,9 +7,11 @@ const CAMERA_PERMISSION_TEXT =
   "Sonnenplatz nutzt die Kamera, um deine Tiere zu fotografieren und QR-Codes zu scannen.";
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-/** The API host also serves the `/share/` pages, whose links open the app. */
-const linkHosts = apiUrl ? [new URL(apiUrl).hostname] : [];
+/** The API host also serves the `/share/` pages, whose links open the app. That needs HTTPS. */
+const linkHosts = apiUrl?.startsWith("https://") ? [new URL(apiUrl).hostname] : undefined;
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+/** The plugin only uploads source maps and symbols, and fails the build if it has no token. */
+const sentryPlugins = process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : [];
 
 const config: ExpoConfig = {
   name: "Sonnenplatz",
@@ -34,9 +36,10 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APP_ID,
-    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    // With this entitlement, even as an empty list, a simulator build needs a signing team.
+    associatedDomains: linkHosts?.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: "de" },
+    infoPlist: { CFBundleDevelopmentRegion: "de", NSLocationDefaultAccuracyReduced: true },
   },
   android: {
     package: APP_ID,
@@ -48,10 +51,12 @@ const config: ExpoConfig = {
     },
     blockedPermissions: [
       "android.permission.ACCESS_FINE_LOCATION",
+      "android.permission.ACCESS_NOTIFICATION_POLICY",
       "android.permission.RECORD_AUDIO",
+      "android.permission.SCHEDULE_EXACT_ALARM",
       "android.permission.SYSTEM_ALERT_WINDOW",
     ],
-    intentFilters: linkHosts.map((host) => ({
+    intentFilters: linkHosts?.map((host) => ({
       action: "VIEW",
       autoVerify: true,
       category: ["BROWSABLE", "DEFAULT"],
@@ -64,7 +69,7 @@ const config: ExpoConfig = {
     "expo-font",
     "expo-image",
     "@react-native-community/datetimepicker",
-    "@sentry/react-native/expo",
+    ...sentryPlugins,
     ["expo-localization", { supportedLocales: ["de", "en"] }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["react-native-maps", { androidGoogleMapsApiKey: googleMapsApiKey }],
