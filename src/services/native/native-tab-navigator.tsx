@@ -1,6 +1,7 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { NativeTabs } from "expo-router/unstable-native-tabs";
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTheme } from "@/hooks/use-theme";
@@ -13,8 +14,8 @@ export function NativeTabNavigator({ tabs }: TabNavigatorProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
-  // On Android the tab bar consumes the bottom inset. On iOS each tab mounts its own provider,
-  // whose bottom inset includes the translucent tab bar.
+  // On Android, the automatic content inset ends a tab above the tab bar, so it has no bottom inset.
+  // On iOS, each tab mounts its own provider, whose bottom inset includes the translucent tab bar.
   return (
     <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
       <NativeTabs
@@ -31,7 +32,11 @@ export function NativeTabNavigator({ tabs }: TabNavigatorProps): ReactElement {
         disableTransparentOnScrollEdge
       >
         {tabs.map((tab) => (
-          <Trigger key={tab.routeName} name={tab.routeName} disableAutomaticContentInsets>
+          <Trigger
+            key={tab.routeName}
+            name={tab.routeName}
+            disableAutomaticContentInsets={Platform.OS === "ios"}
+          >
             <Trigger.Label>{tab.label}</Trigger.Label>
             <Trigger.Icon
               src={{
