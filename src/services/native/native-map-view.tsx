@@ -69,8 +69,9 @@ export function NativeMapView({
 }: MapViewProps): ReactElement {
   const colorScheme = useTheme().isDark ? "dark" : "light";
   const mapRef = useRef<MapView>(null);
-  const [isReady, setIsReady] = useState(false);
+  const [readyColorScheme, setReadyColorScheme] = useState<string | null>(null);
   const [camera, setCamera] = useState(targetCamera);
+  const isReady = readyColorScheme !== null;
   const { width } = size;
 
   useEffect(() => {
@@ -94,13 +95,14 @@ export function NativeMapView({
       userInterfaceStyle={colorScheme}
       customMapStyle={GOOGLE_MAP_STYLE}
       initialRegion={convertCameraToRegion(camera, width)}
-      mapPadding={{ ...insets, left: 0, right: 0 }}
+      // Android crashes if the padding is set between the layout of a map and its `onMapReady`.
+      mapPadding={readyColorScheme === colorScheme ? { ...insets, left: 0, right: 0 } : undefined}
       moveOnMarkerPress={false}
       pitchEnabled={false}
       rotateEnabled={false}
       showsPointsOfInterests={false}
       toolbarEnabled={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={() => setReadyColorScheme(colorScheme)}
       onRegionChangeComplete={handleRegionChange}
     >
       {markers.map((marker) => (

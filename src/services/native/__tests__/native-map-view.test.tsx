@@ -105,6 +105,23 @@ test("recreates the map at its last position for the dark style", () => {
   });
 });
 
+test("sets no padding until the map is ready", () => {
+  expect(getMap().props.mapPadding).toBeUndefined();
+
+  fireEvent(getMap(), "mapReady");
+
+  expect(getMap().props.mapPadding).toMatchObject(PROPS.insets);
+});
+
+test("sets no padding on a recreated map that is not ready", () => {
+  fireEvent(getMap(), "mapReady");
+
+  jest.mocked(useColorScheme).mockReturnValue("dark");
+  screen.rerender(<NativeMapView {...PROPS} />);
+
+  expect(getMap().props.mapPadding).toBeUndefined();
+});
+
 test("centers a marker on its coordinates", () => {
   expect(screen.UNSAFE_getByType(Marker).props).toMatchObject({
     coordinate: { latitude: 51, longitude: 7 },
