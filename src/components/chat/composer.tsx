@@ -1,23 +1,18 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { QuickInquiryChips } from "@/components/chat/quick-inquiry-chips";
 import { AppText } from "@/components/ui/app-text";
-import { AppTextInput } from "@/components/ui/app-text-input";
 import { BottomBar } from "@/components/ui/bottom-bar";
-import { IconButton } from "@/components/ui/icon-button";
+import { ComposerRow } from "@/components/ui/composer-row";
 import { Notice } from "@/components/ui/notice";
-import { sizes, spacing } from "@/constants/theme";
 import { useBlockUser } from "@/hooks/blocks/use-block-user";
 import { messageWrite } from "@/hooks/chat/message-write";
 import { getThreadKey, type Thread } from "@/hooks/chat/thread";
 import { useComposer } from "@/hooks/chat/use-composer";
-import { useTheme } from "@/hooks/use-theme";
 import { usePendingWrites } from "@/state/outbox";
 
 export function Composer({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { text, excessLength, canSend, changeText, sendText, sendPhotos } = useComposer(thread);
   const pendingMessages = usePendingWrites(messageWrite, getThreadKey(thread));
   const isEmptyThread = !thread.id && pendingMessages.length === 0;
@@ -32,31 +27,24 @@ export function Composer({ thread }: { thread: Thread }) {
           {t("chat.composer.tooLong", { excessLength })}
         </AppText>
       )}
-      <View style={styles.row}>
-        <IconButton
-          icon="image-outline"
-          label={t("chat.composer.sendPhoto")}
-          disabled={isDisabled}
-          onPress={sendPhotos}
-        />
-        <AppTextInput
-          multiline
-          aria-label={t("chat.composer.placeholder")}
-          aria-disabled={isDisabled}
-          placeholder={t(isDisabled ? "chat.composer.disabled" : "chat.composer.placeholder")}
-          editable={!isDisabled}
-          value={text}
-          onChangeText={changeText}
-          style={[styles.input, { backgroundColor: colors.surfaceMuted }]}
-        />
-        <IconButton
-          icon="arrow-up"
-          variant="accent"
-          label={t("chat.composer.send")}
-          disabled={isDisabled || !canSend}
-          onPress={sendText}
-        />
-      </View>
+      <ComposerRow
+        aria-label={t("chat.composer.placeholder")}
+        aria-disabled={isDisabled}
+        placeholder={t(isDisabled ? "chat.composer.disabled" : "chat.composer.placeholder")}
+        editable={!isDisabled}
+        value={text}
+        onChangeText={changeText}
+        photoAction={{
+          label: t("chat.composer.sendPhoto"),
+          disabled: isDisabled,
+          onPress: sendPhotos,
+        }}
+        sendAction={{
+          label: t("chat.composer.send"),
+          disabled: isDisabled || !canSend,
+          onPress: sendText,
+        }}
+      />
     </BottomBar>
   );
 }
@@ -76,16 +64,3 @@ function RestrictionNotice({ thread: { restriction, partner } }: { thread: Threa
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
-  input: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    maxHeight: 132,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
-    borderRadius: sizes.touchTarget / 2,
-  },
-});

@@ -1,13 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { isNotFoundError } from "@/api/errors";
 import { Composer } from "@/components/chat/composer";
 import { ConversationHeader } from "@/components/chat/conversation-header";
 import { MessageList, MessageSkeleton } from "@/components/chat/message-list";
 import { PinnedListing } from "@/components/chat/pinned-listing";
+import { KeyboardAvoidingContent } from "@/components/ui/keyboard-avoiding-content";
 import { NotFoundState } from "@/components/ui/not-found-state";
 import { Notice } from "@/components/ui/notice";
 import { QueryFallback } from "@/components/ui/query-fallback";
@@ -45,18 +44,11 @@ export function ConversationScreen(params: ThreadParams) {
 
 function Conversation({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   useActiveConversation(thread.id);
-  // The keyboard covers the home indicator, so it may also cover the composer's padding for it.
-  const keyboardOffset = -Math.max(0, insets.bottom - spacing.sm);
 
   return (
     <Screen>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={keyboardOffset}
-        style={styles.fill}
-      >
+      <KeyboardAvoidingContent>
         <ConversationHeader thread={thread} />
         <View style={styles.pinned}>
           <PinnedListing listing={thread.listing} />
@@ -69,12 +61,11 @@ function Conversation({ thread }: { thread: Thread }) {
         </View>
         <MessageList thread={thread} />
         <Composer thread={thread} />
-      </KeyboardAvoidingView>
+      </KeyboardAvoidingContent>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   pinned: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
 });

@@ -6,10 +6,10 @@ import { StyleSheet, View, type TextInput } from "react-native";
 import type { PostSummary } from "@/api/generated";
 import { QuotedReply } from "@/components/community/quoted-reply";
 import { PhotoThumbnail } from "@/components/media/photo-thumbnail";
-import { AppTextInput } from "@/components/ui/app-text-input";
+import { ComposerRow } from "@/components/ui/composer-row";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
-import { sizes, spacing } from "@/constants/theme";
+import { spacing } from "@/constants/theme";
 import {
   MAX_POST_PHOTO_COUNT,
   useReplyForm,
@@ -18,7 +18,6 @@ import {
 import { usePhotosField } from "@/hooks/media/use-photos-field";
 import type { SubmitFailure } from "@/hooks/use-form";
 import { useFormField } from "@/hooks/use-form-field";
-import { useTheme } from "@/hooks/use-theme";
 
 type ReplyComposerProps = {
   postId: string;
@@ -58,7 +57,6 @@ export function ReplyComposer({ postId, quotedReply, onQuoteCleared, onSent }: R
 
 function ReplyFields({ quotedId }: { quotedId?: string }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { status, isSubmitting, submitForm } = useFormikContext<PostFormValues>();
   const textField = useFormField<string>("text");
   const photosField = usePhotosField({
@@ -96,32 +94,25 @@ function ReplyFields({ quotedId }: { quotedId?: string }) {
           ))}
         </View>
       )}
-      <View style={styles.row}>
-        <IconButton
-          icon="image-outline"
-          label={t("media.field.add")}
-          disabled={photosField.isFull || isSubmitting}
-          onPress={photosField.addPhotos}
-        />
-        <AppTextInput
-          ref={inputRef}
-          multiline
-          aria-label={t("community.composer.placeholder")}
-          placeholder={t("community.composer.placeholder")}
-          readOnly={isSubmitting}
-          value={textField.value}
-          onChangeText={textField.setValue}
-          style={[styles.input, { backgroundColor: colors.surfaceMuted }]}
-        />
-        <IconButton
-          icon="arrow-up"
-          variant="accent"
-          label={t("community.composer.send")}
-          isLoading={isSubmitting}
-          disabled={textField.value.trim() === "" && photos.length === 0}
-          onPress={submitForm}
-        />
-      </View>
+      <ComposerRow
+        ref={inputRef}
+        aria-label={t("community.composer.placeholder")}
+        placeholder={t("community.composer.placeholder")}
+        readOnly={isSubmitting}
+        value={textField.value}
+        onChangeText={textField.setValue}
+        photoAction={{
+          label: t("media.field.add"),
+          disabled: photosField.isFull || isSubmitting,
+          onPress: photosField.addPhotos,
+        }}
+        sendAction={{
+          label: t("community.composer.send"),
+          isLoading: isSubmitting,
+          disabled: textField.value.trim() === "" && photos.length === 0,
+          onPress: submitForm,
+        }}
+      />
     </>
   );
 }
@@ -130,13 +121,4 @@ const styles = StyleSheet.create({
   quoteRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
   thumbnail: { flex: 1, maxWidth: 112 },
-  input: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    maxHeight: 132,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
-    borderRadius: sizes.touchTarget / 2,
-  },
 });

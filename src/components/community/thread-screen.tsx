@@ -2,9 +2,6 @@ import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { PostDetail, PostSummary } from "@/api/generated";
 import { getPostOptions } from "@/api/generated/@tanstack/react-query.gen";
@@ -14,6 +11,7 @@ import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
+import { KeyboardAvoidingContent } from "@/components/ui/keyboard-avoiding-content";
 import { Notice } from "@/components/ui/notice";
 import { PagedList } from "@/components/ui/paged-list";
 import { QueryView } from "@/components/ui/query-view";
@@ -21,7 +19,6 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Section } from "@/components/ui/section";
 import { SkeletonList } from "@/components/ui/skeleton-list";
-import { spacing } from "@/constants/theme";
 import { openChannel } from "@/hooks/community/community-routes";
 import { useReplies } from "@/hooks/community/use-replies";
 import { useGoBack } from "@/hooks/use-go-back";
@@ -35,19 +32,12 @@ function highlightReply(replyId: string | undefined): void {
 
 export function ThreadScreen({ postId, replyId }: ThreadScreenProps) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const query = useQuery({ ...getPostOptions({ path: { post_id: postId } }), staleTime: 0 });
   const channel = query.data?.channel;
-  // The keyboard covers the home indicator, so it may also cover the composer's padding for it.
-  const keyboardOffset = -Math.max(0, insets.bottom - spacing.sm);
 
   return (
     <Screen>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={keyboardOffset}
-        style={styles.fill}
-      >
+      <KeyboardAvoidingContent>
         <ScreenHeader
           title={t("community.thread.title")}
           subtitle={channel && getChannelName(channel)}
@@ -64,7 +54,7 @@ export function ThreadScreen({ postId, replyId }: ThreadScreenProps) {
         <QueryView query={query}>
           {(post) => <Thread post={post} replyId={replyId} onRefresh={query.refetch} />}
         </QueryView>
-      </KeyboardAvoidingView>
+      </KeyboardAvoidingContent>
     </Screen>
   );
 }
@@ -153,7 +143,3 @@ function Thread({ post, replyId, onRefresh }: ThreadProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});
