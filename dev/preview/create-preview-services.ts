@@ -1,3 +1,4 @@
+import { modalSheetPresenter } from "@/services/native/modal-sheet-presenter";
 import type { Services } from "@/services/services";
 
 import { getDevApiUrl } from "../api-url";
@@ -9,7 +10,6 @@ import { previewOutboxFiles } from "./preview-outbox-files";
 import { createPreviewPushService } from "./preview-push-service";
 import { previewQrScanner } from "./preview-qr-scanner";
 import { previewSharing } from "./preview-sharing";
-import { previewSheetPresenter } from "./preview-sheet-presenter";
 import { PreviewTabNavigator } from "./preview-tab-navigator";
 
 const CREDENTIALS_KEY = "credentials";
@@ -30,7 +30,7 @@ export function createPreviewServices(): Services {
     qrScanner: previewQrScanner,
     setColorScheme: () => undefined,
     sharing: previewSharing,
-    sheetPresenter: previewSheetPresenter,
+    sheetPresenter: modalSheetPresenter,
     tokenStorage: {
       read: () => localStorage.getItem(CREDENTIALS_KEY),
       write: (value) => localStorage.setItem(CREDENTIALS_KEY, value),

@@ -6,22 +6,24 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { spacing } from "@/constants/theme";
 import { InvalidFieldsContext, useInvalidFields } from "@/hooks/use-invalid-fields";
+import { useKeyboardOverlap } from "@/hooks/use-keyboard-overlap";
 
 type KeyboardScrollContentProps = {
   children: ReactNode;
   /** The content of a `BottomBar` below the scroll view. */
   footer?: ReactNode;
-  /** Whether the footer moves up with the keyboard. */
-  isFooterSticky?: boolean;
+  /** Set to false inside a `KeyboardAvoidingContent`, which already ends above the keyboard. */
+  isBehindKeyboard?: boolean;
 };
 
 /** Scrolling content that keeps the focused input and its hint above the keyboard and footer. */
 export function KeyboardScrollContent({
   children,
   footer,
-  isFooterSticky = true,
+  isBehindKeyboard = true,
 }: KeyboardScrollContentProps) {
   const insets = useSafeAreaInsets();
+  const keyboardOverlap = useKeyboardOverlap();
   const [footerHeight, setFooterHeight] = useState(0);
   const { scrollViewRef, contentRef, invalidFields } = useInvalidFields();
 
@@ -29,9 +31,9 @@ export function KeyboardScrollContent({
     <InvalidFieldsContext value={invalidFields}>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
+        enabled={isBehindKeyboard}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
-        nestedScrollEnabled
         style={styles.scrollView}
         contentContainerStyle={[
           styles.container,
@@ -43,10 +45,7 @@ export function KeyboardScrollContent({
         </View>
       </KeyboardAwareScrollView>
       {!!footer && (
-        <KeyboardStickyView
-          enabled={isFooterSticky}
-          offset={{ opened: Math.max(0, insets.bottom - spacing.sm) }}
-        >
+        <KeyboardStickyView enabled={isBehindKeyboard} offset={{ opened: keyboardOverlap }}>
           <BottomBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
           </BottomBar>

@@ -27,7 +27,7 @@ export type SheetProps = {
   children: ReactNode;
 };
 
-/** The content of a `formSheet` route with one fixed detent. */
+/** The content of a route in `sheets/` or `half-sheets/`. */
 export function Sheet({
   title,
   subtitle,
@@ -61,8 +61,8 @@ export function Sheet({
         </View>
       </View>
       {isScrollable ? (
-        // On Android the native sheet itself moves up with the keyboard, as far as it has room.
-        <KeyboardScrollContent footer={footer} isFooterSticky={Platform.OS === "ios"}>
+        // Only the iOS sheet extends behind the keyboard. The frame of any other ends above it.
+        <KeyboardScrollContent footer={footer} isBehindKeyboard={Platform.OS === "ios"}>
           {children}
         </KeyboardScrollContent>
       ) : (

@@ -1,8 +1,11 @@
+import { Platform } from "react-native";
+
 import { radii } from "@/constants/theme";
 
 import type { SheetPresenter } from "../sheet-presenter";
+import { modalSheetPresenter } from "./modal-sheet-presenter";
 
-export const nativeSheetPresenter: SheetPresenter = {
+const formSheetPresenter: SheetPresenter = {
   getScreenOptions: (heightRatio) => ({
     presentation: "formSheet",
     sheetAllowedDetents: [heightRatio],
@@ -11,3 +14,8 @@ export const nativeSheetPresenter: SheetPresenter = {
   }),
   Frame: ({ children }) => children,
 };
+
+// On Android, a `formSheet` ignores `usePreventRemove` when it is swiped away, which loses a form's
+// input, and a tall one keeps its footer behind the keyboard.
+export const nativeSheetPresenter =
+  Platform.OS === "ios" ? formSheetPresenter : modalSheetPresenter;
