@@ -1,9 +1,8 @@
-import { observable, ObservableHint } from "@legendapp/state";
-
 import type { AnimalSnapshot } from "@/api/generated";
 import { sortByText } from "@/utils/text-search";
 
 import { onSessionEnd } from "./session";
+import { createShallowObservable } from "./shallow-observable";
 import { storage } from "./storage";
 
 // Each animal has its own key, because the query cache is rewritten as a whole on every change.
@@ -21,17 +20,8 @@ function readSnapshots(): AnimalSnapshot[] {
     .map((json) => JSON.parse(json) as AnimalSnapshot);
 }
 
-/**
- * The signed-in user's animals, sorted by name. Screens read them through `useAnimals`. The array is
- * opaque, because Legend State would otherwise traverse every record after each change.
- */
-export const animalSnapshots$ = observable<AnimalSnapshot[]>(
-  ObservableHint.opaque(sortByName(readSnapshots())),
-);
-
-function publishSnapshots(snapshots: AnimalSnapshot[]): void {
-  animalSnapshots$.set(ObservableHint.opaque(snapshots));
-}
+/** The signed-in user's animals, sorted by name. Screens read them through `useAnimals`. */
+export const animalSnapshots$ = createShallowObservable(sortByName(readSnapshots()));
 
 /** Stores each of `snapshots`, unless a later revision of its animal is already stored. */
 export function saveSnapshots(snapshots: AnimalSnapshot[]): void {
@@ -46,7 +36,7 @@ export function saveSnapshots(snapshots: AnimalSnapshot[]): void {
     storage.set(KEY_PREFIX + snapshot.id, JSON.stringify(snapshot));
   }
   const allSnapshots = [...snapshotsById.values()];
-  publishSnapshots(hasNewName ? sortByName(allSnapshots) : allSnapshots);
+  animalSnapshots$.set(hasNewName ? sortByName(allSnapshots) : allSnapshots);
 }
 
 export function removeSnapshots(shouldRemove: (animalId: string) => boolean): void {
@@ -54,7 +44,7 @@ export function removeSnapshots(shouldRemove: (animalId: string) => boolean): vo
   for (const { id } of snapshots) {
     if (shouldRemove(id)) storage.remove(KEY_PREFIX + id);
   }
-  publishSnapshots(snapshots.filter(({ id }) => !shouldRemove(id)));
+  animalSnapshots$.set(snapshots.filter(({ id }) => !shouldRemove(id)));
 }
 
 onSessionEnd(() => removeSnapshots(() => true));

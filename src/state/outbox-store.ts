@@ -1,6 +1,5 @@
-import { observable } from "@legendapp/state";
-
 import { session$ } from "./session";
+import { createShallowObservable } from "./shallow-observable";
 import { storage } from "./storage";
 
 /** Raise it with any change to `OutboxEntry` or a payload, and convert older data when reading. */
@@ -40,7 +39,7 @@ function readEntries(userId: string): OutboxEntry[] {
 }
 
 /** The signed-in user's entries, oldest first. */
-export const outboxEntries$ = observable<OutboxEntry[]>([]);
+export const outboxEntries$ = createShallowObservable<OutboxEntry[]>([]);
 
 export function loadEntries(): void {
   const userId = session$.userId.peek();

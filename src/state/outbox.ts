@@ -1,5 +1,6 @@
-import { useValue } from "@legendapp/state/react";
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
+import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
 import type { Services } from "@/services/services";
@@ -20,6 +21,7 @@ export type { OutboxEntry, WriteKind };
 
 const PENDING_STATE = { status: "pending", errorCode: null, internalErrorCount: 0 } as const;
 
+const entriesByKindName = new Map<string, OutboxEntry[]>();
 let sender: OutboxSender | null = null;
 
 /** Loads and sends the entries of whoever is signed in. Returns a function that stops it. */
@@ -133,10 +135,21 @@ export function selectPendingWrites<Payload>(
   );
 }
 
-/** `selectPendingWrites` on the current outbox. */
+/** Returns the same array until an entry of `kindName` changes. */
+function getEntriesOfKind(kindName: string): OutboxEntry[] {
+  const entries = replaceEqualDeep(
+    entriesByKindName.get(kindName),
+    outboxEntries$.peek().filter((entry) => entry.kindName === kindName),
+  );
+  entriesByKindName.set(kindName, entries);
+  return entries;
+}
+
+/** `selectPendingWrites` on the current outbox. Entries of other kinds cause no render. */
 export function usePendingWrites<Payload>(
   kind: WriteKind<Payload>,
   queueKey?: string,
 ): OutboxEntry<Payload>[] {
-  return selectPendingWrites(useValue(outboxEntries$), kind, queueKey);
+  const entries = useSyncExternalStore(outboxEntries$.onChange, () => getEntriesOfKind(kind.name));
+  return selectPendingWrites(entries, kind, queueKey);
 }

@@ -88,6 +88,16 @@ describe("sending", () => {
     expect(result.current).toEqual([]);
   });
 
+  it("renders no reader of another kind", async () => {
+    const useOtherWrites = jest.fn(() => usePendingWrites({ ...kind, name: "other" }));
+    renderHook(useOtherWrites);
+
+    act(() => enqueueWrites(kind, ["a1", "b1"]));
+    await act(() => advanceTime());
+
+    expect(useOtherWrites).toHaveBeenCalledTimes(1);
+  });
+
   it("lets a slow entry delay only its own queue", async () => {
     createRow.mockReturnValueOnce(new Promise(() => undefined));
 
