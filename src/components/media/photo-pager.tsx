@@ -79,7 +79,7 @@ export function PhotoPager({
       {total > 1 && (
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={t("media.photos")}
           aria-valuetext={getPageLabel(currentIndex)}
           accessibilityActions={PAGING_ACTIONS}

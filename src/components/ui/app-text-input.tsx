@@ -1,5 +1,5 @@
 import type { Ref } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { useTheme } from "@/hooks/use-theme";
 
@@ -12,7 +12,9 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
   return (
     <TextInput
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.accent}
+      // Only iOS makes the highlight translucent by itself, which keeps selected text readable.
+      selectionColor={Platform.OS === "ios" ? colors.accent : `${colors.accent}66`}
+      selectionHandleColor={colors.accent}
       cursorColor={colors.accentText}
       keyboardAppearance={isDark ? "dark" : "light"}
       maxFontSizeMultiplier={2}

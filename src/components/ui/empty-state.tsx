@@ -5,6 +5,7 @@ import { Illustration } from "@/components/illustrations/illustration";
 import { AppText } from "@/components/ui/app-text";
 import { Button, type ButtonAction } from "@/components/ui/button";
 import { spacing } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 
 export type EmptyStateProps = {
   illustration?: ComponentProps<typeof Illustration>["name"];
@@ -24,9 +25,11 @@ export function EmptyState({
   secondaryAction,
   isCompact = false,
 }: EmptyStateProps) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={[styles.container, isCompact && styles.compact]}>
-      <Illustration name={illustration} size={isCompact ? 104 : 168} />
+      <Illustration name={illustration} size={isCompact || isLargeText ? 104 : 168} />
       <AppText role="heading" variant="title" align="center">
         {title}
       </AppText>
