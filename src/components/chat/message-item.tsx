@@ -10,6 +10,7 @@ import { spacing } from "@/constants/theme";
 import type { MessageRow } from "@/hooks/chat/message-rows";
 import type { PendingMessage } from "@/hooks/chat/message-write";
 import { useDiscardMessage } from "@/hooks/chat/use-discard-message";
+import { useNow } from "@/hooks/use-now";
 import { retryWrite } from "@/state/outbox";
 import { formatDayLabel } from "@/utils/format-date";
 
@@ -22,11 +23,7 @@ export function MessageItem({ row, partnerName }: MessageItemProps) {
 
   return (
     <View style={styles.item}>
-      {row.isFirstOfDay && (
-        <AppText role="heading" variant="caption" align="center" style={styles.day}>
-          {formatDayLabel(row.sentAt)}
-        </AppText>
-      )}
+      {row.isFirstOfDay && <DaySeparator sentAt={row.sentAt} />}
       <MessageBubble row={row} partnerName={partnerName} />
       {safetyNote && (
         <Notice
@@ -37,6 +34,16 @@ export function MessageItem({ row, partnerName }: MessageItemProps) {
       )}
       {row.pendingMessage?.status === "failed" && <FailureActions {...row.pendingMessage} />}
     </View>
+  );
+}
+
+function DaySeparator({ sentAt }: { sentAt: string }) {
+  const now = useNow();
+
+  return (
+    <AppText role="heading" variant="caption" align="center" style={styles.day}>
+      {formatDayLabel(sentAt, now)}
+    </AppText>
   );
 }
 

@@ -1,4 +1,4 @@
-import { isToday } from "date-fns/isToday";
+import { isSameDay } from "date-fns/isSameDay";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -17,12 +17,14 @@ import { getLatestRow } from "@/hooks/chat/message-rows";
 import { messageWrite } from "@/hooks/chat/message-write";
 import { getThreadKey } from "@/hooks/chat/thread";
 import { useAccount } from "@/hooks/use-account";
+import { useNow } from "@/hooks/use-now";
 import { usePendingWrites } from "@/state/outbox";
 import { formatDayLabel, formatTime } from "@/utils/format-date";
 import { getUserName } from "@/utils/user-name";
 
 export function ThreadRow({ conversation }: { conversation: ChatConversation }) {
   const { t } = useTranslation();
+  const now = useNow();
   const account = useAccount();
   const pendingMessages = usePendingWrites(messageWrite, getThreadKey(conversation));
   const { id, listing, partner, lastMessage, unreadCount } = conversation;
@@ -30,7 +32,7 @@ export function ThreadRow({ conversation }: { conversation: ChatConversation }) 
   const latestRow = getLatestRow(lastMessage, pendingMessages, account.id);
   const { status, sentAt } = latestRow;
   const isUnread = unreadCount > 0;
-  const time = isToday(sentAt) ? formatTime(sentAt) : formatDayLabel(sentAt);
+  const time = isSameDay(sentAt, now) ? formatTime(sentAt) : formatDayLabel(sentAt, now);
   const subject = [getListingStatusBadge(listing)?.label, listing.title]
     .filter(Boolean)
     .join(" · ");

@@ -15,6 +15,7 @@ import { UserName } from "@/components/users/user-name";
 import { sizes, spacing } from "@/constants/theme";
 import { openUserPage } from "@/hooks/community/community-routes";
 import { usePostMenu } from "@/hooks/community/use-post-menu";
+import { useNow } from "@/hooks/use-now";
 import { useTheme } from "@/hooks/use-theme";
 import { formatRelativeTime } from "@/utils/format-date";
 
@@ -78,7 +79,7 @@ type PostHeaderProps = Pick<PostCardProps, "post" | "onDeleted"> & { author: Use
 function PostHeader({ post, author, onDeleted }: PostHeaderProps) {
   const { t } = useTranslation();
   const showMenu = usePostMenu(post, onDeleted);
-  const time = formatRelativeTime(post.createdAt);
+  const time = formatRelativeTime(post.createdAt, useNow());
 
   return (
     <View style={styles.header}>

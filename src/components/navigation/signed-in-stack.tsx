@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
-import type { ReactElement } from "react";
+import { Fragment, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
 import { useServices } from "@/services/services-context";
 
@@ -18,6 +19,7 @@ export function isModalRoute(routeName: string): boolean {
 }
 
 export function SignedInStack(): ReactElement {
+  const { language } = useTranslation().i18n;
   const { getScreenOptions, Frame } = useServices().sheetPresenter;
 
   return (
@@ -33,7 +35,9 @@ export function SignedInStack(): ReactElement {
       }}
       screenLayout={({ route, children }) => {
         const heightRatio = getSheetHeightRatio(route.name);
-        return heightRatio ? <Frame heightRatio={heightRatio}>{children}</Frame> : children;
+        if (heightRatio) return <Frame heightRatio={heightRatio}>{children}</Frame>;
+        // The React Compiler caches formatted prices, dates and names until their screen remounts.
+        return <Fragment key={language}>{children}</Fragment>;
       }}
     />
   );

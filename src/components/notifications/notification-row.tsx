@@ -8,6 +8,7 @@ import { AppText } from "@/components/ui/app-text";
 import { IconDisc } from "@/components/ui/icon-disc";
 import { UserAvatar } from "@/components/users/user-avatar";
 import { radii, spacing } from "@/constants/theme";
+import { useNow } from "@/hooks/use-now";
 import { useTheme } from "@/hooks/use-theme";
 import { formatRelativeTime } from "@/utils/format-date";
 import { getNotificationContent } from "@/utils/notification-content";
@@ -20,7 +21,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { title, body, icon, tone } = getNotificationContent(notification);
-  const time = formatRelativeTime(notification.createdAt);
+  const time = formatRelativeTime(notification.createdAt, useNow());
   const isUnread = notification.readAt === null;
   const labelParts = [isUnread && t("notifications.unread"), title, body, time];
 

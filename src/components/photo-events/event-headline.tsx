@@ -11,15 +11,17 @@ import { ListRow } from "@/components/ui/list-row";
 import { Pill } from "@/components/ui/pill";
 import { spacing } from "@/constants/theme";
 import { openChannel } from "@/hooks/community/community-routes";
+import { useNow } from "@/hooks/use-now";
 import { getChannelName } from "@/utils/community";
 import { formatCalendarDate } from "@/utils/format-date";
 import { formatDecimal } from "@/utils/format-number";
 import { formatEventStatus } from "@/utils/photo-events";
 
 export function EventStatusPill({ event }: { event: PhotoEventSummary }) {
+  const now = useNow();
   const tonesByStatus = { open: "accent", judging: "info", decided: "success" } as const;
 
-  return <Pill tone={tonesByStatus[event.status]} label={formatEventStatus(event)} />;
+  return <Pill tone={tonesByStatus[event.status]} label={formatEventStatus(event, now)} />;
 }
 
 export function EventHeadline({ event }: { event: PhotoEventSummary }) {

@@ -9,12 +9,14 @@ import { AppText } from "@/components/ui/app-text";
 import { Pill } from "@/components/ui/pill";
 import { radii, spacing } from "@/constants/theme";
 import { openPhotoEvent } from "@/hooks/community/community-routes";
+import { useNow } from "@/hooks/use-now";
 import { useTheme } from "@/hooks/use-theme";
 import { getChannelName } from "@/utils/community";
 import { formatEventStatus } from "@/utils/photo-events";
 
 export function PhotoEventBanner({ event }: { event: PhotoEventSummary }) {
   const { t } = useTranslation();
+  const now = useNow();
   const { colors } = useTheme();
 
   return (
@@ -28,7 +30,7 @@ export function PhotoEventBanner({ event }: { event: PhotoEventSummary }) {
       <Pill
         tone="accentSolid"
         icon="camera"
-        label={t("photoEvents.bannerLabel", { status: formatEventStatus(event) })}
+        label={t("photoEvents.bannerLabel", { status: formatEventStatus(event, now) })}
         style={styles.pill}
       />
       <View>

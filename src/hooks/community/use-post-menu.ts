@@ -16,7 +16,8 @@ export function usePostMenu(post: PostSummary, onDeleted?: () => void): () => vo
   const kind = post.parentId ? "reply" : "post";
 
   const deletion = useMutation({
-    mutationFn: async () => {
+    // The id is an argument, because the list can recycle the row while its menu is open.
+    mutationFn: async (postId: string) => {
       const isConfirmed = await dialogs.confirm({
         title: t(`community.delete.${kind}.title`),
         message: t(`community.delete.${kind}.message`),
@@ -24,7 +25,7 @@ export function usePostMenu(post: PostSummary, onDeleted?: () => void): () => vo
         isDestructive: true,
       });
       if (!isConfirmed) return;
-      await deletePost({ path: { post_id: post.id } });
+      await deletePost({ path: { post_id: postId } });
       showToast(t(`community.delete.${kind}.result`));
       onDeleted?.();
       await refreshPostQueries();
@@ -42,7 +43,7 @@ export function usePostMenu(post: PostSummary, onDeleted?: () => void): () => vo
       label: t("common.delete"),
       icon: "trash-can-outline",
       isDestructive: true,
-      onSelect: () => deletion.mutate(),
+      onSelect: () => deletion.mutate(post.id),
     },
     report: {
       label: t("community.report"),
