@@ -1,6 +1,7 @@
 import {
   test as base,
   expect,
+  type Browser,
   type BrowserContext,
   type BrowserContextOptions,
   type Page,
@@ -28,21 +29,28 @@ function createStorageState(testUser: TestUser | null) {
   return { cookies: [], origins: [{ origin: APP_URL, localStorage }] };
 }
 
+/** Opens a blank page on a separate device, signed in as `user` unless that is `null`. */
+export async function openDevice(
+  browser: Browser,
+  user: TestUser | null,
+  options: BrowserContextOptions,
+) {
+  const context = await browser.newContext({ storageState: createStorageState(user), ...options });
+  const page = await context.newPage();
+  const devTools = await context.newCDPSession(page);
+  await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS });
+  return page;
+}
+
 export const test = base.extend<{ openApp: OpenApp }>({
   openApp: async ({ browser }, provideFixture) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
 
     await provideFixture(async (user, path = "/", options = {}) => {
-      const context = await browser.newContext({
-        storageState: createStorageState(user),
-        ...options,
-      });
-      contexts.push(context);
-      const page = await context.newPage();
+      const page = await openDevice(browser, user, options);
+      contexts.push(page.context());
       page.on("pageerror", (error) => uncaughtErrors.push(error));
-      const devTools = await context.newCDPSession(page);
-      await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS });
       await page.goto(path);
       return page;
     });

@@ -3,6 +3,7 @@ import { expect } from "@playwright/test";
 import { API_URL } from "./environment";
 
 interface ReceivedMail {
+  id: string;
   subject: string;
   text: string;
   links: string[];

@@ -8,7 +8,7 @@ import { uploadMedia, type UploadPurpose } from "@/api/generated";
 
 import type { TestUser } from "./users";
 
-const PHOTO_PATH = path.join(__dirname, "../../dev/pictures/snake-1.webp");
+export const PHOTO_PATH = path.join(__dirname, "../../dev/pictures/snake-1.webp");
 
 /** Picks a photo from the gallery, zooms in on the crop screen and confirms it. */
 export async function pickAndCropPhoto(page: Page, buttonName = "Fotos hinzufügen") {

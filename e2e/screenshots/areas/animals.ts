@@ -1,0 +1,88 @@
+import { getPedigreeShare } from "@/api/generated";
+
+import type { TestUser } from "../../support/users";
+import { findAnimalId } from "../demo-rows";
+import type { ScreenArea } from "../screen-entry";
+
+const ANIMAL_NAME = "KP-26-03";
+
+/** Replaces `[id]` in `url` with the id of a demo animal. */
+function createAnimalUrl(url: string) {
+  return async (user: TestUser) => url.replace("[id]", await findAnimalId(user, ANIMAL_NAME));
+}
+
+export const animalsArea: ScreenArea = {
+  name: "animals",
+  screens: [
+    { name: "list", route: "/animals", login: "pro", emptyState: "newUser" },
+    { name: "due", route: "/animals", login: "pro", url: "/animals?segment=due" },
+    { name: "archive", route: "/animals/archive", login: "pro", emptyState: "newUser" },
+    { name: "new", route: "/animals/new", login: "pro", isStatic: true },
+    { name: "detail", route: "/animals/[id]", login: "pro", url: createAnimalUrl("/animals/[id]") },
+    {
+      name: "edit",
+      route: "/animals/[id]/edit",
+      login: "pro",
+      url: createAnimalUrl("/animals/[id]/edit"),
+    },
+    {
+      name: "pedigree",
+      route: "/animals/[id]/pedigree",
+      login: "pro",
+      url: createAnimalUrl("/animals/[id]/pedigree"),
+    },
+    {
+      name: "share",
+      route: "/animals/[id]/share",
+      login: "pro",
+      url: createAnimalUrl("/animals/[id]/share"),
+    },
+    {
+      name: "parent",
+      route: "/half-sheets/parent",
+      login: "pro",
+      url: createAnimalUrl("/half-sheets/parent?animalId=[id]&role=mother"),
+    },
+    {
+      name: "add-record",
+      route: "/half-sheets/add-record",
+      login: "pro",
+      url: createAnimalUrl("/half-sheets/add-record?animalId=[id]"),
+    },
+    {
+      name: "new-record",
+      route: "/sheets/new-record",
+      login: "pro",
+      url: createAnimalUrl("/sheets/new-record?animalId=[id]&kind=feeding"),
+    },
+    {
+      name: "edit-record",
+      route: "/sheets/edit-record",
+      login: "pro",
+      url: createAnimalUrl("/animals/[id]"),
+      interact: async (page, texts) => {
+        await page.getByText(texts.animals.detail.tabs.shedding, { exact: true }).click();
+        await page.getByRole("button", { name: texts.records.shedding.complete }).first().click();
+      },
+    },
+    { name: "feeding-round", route: "/animals/feeding-round", login: "pro", emptyState: "newUser" },
+    {
+      name: "portion",
+      route: "/sheets/portion",
+      login: "pro",
+      url: "/animals/feeding-round",
+      interact: (page, texts) => page.getByText(texts.records.round.changeAll).click(),
+    },
+    { name: "scan", route: "/scan", login: "pro", isStatic: true },
+    {
+      name: "shared-pedigree",
+      route: "/share/pedigree/[token]",
+      login: "pro",
+      url: async (user) => {
+        const path = { animal_id: await findAnimalId(user, ANIMAL_NAME) };
+        const { data: share } = await getPedigreeShare({ client: user.client, path });
+        return `/share/pedigree/${share.token}`;
+      },
+    },
+  ],
+};

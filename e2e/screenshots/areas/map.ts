@@ -1,0 +1,30 @@
+import { listExpos } from "@/api/generated";
+
+import type { TestUser } from "../../support/users";
+import { findRow } from "../demo-rows";
+import type { ScreenArea } from "../screen-entry";
+
+export async function findExpoId({ client }: TestUser) {
+  return (await findRow(listExpos({ client }))).id;
+}
+
+export const mapArea: ScreenArea = {
+  name: "map",
+  screens: [
+    { name: "map", route: "/map", login: "free" },
+    {
+      name: "pins",
+      route: "/half-sheets/map-pins",
+      login: "free",
+      emptyState: "emptyPages",
+      url: "/half-sheets/map-pins?minLat=50.6&maxLat=51&minLng=6.8&maxLng=7.2",
+    },
+    { name: "expos", route: "/expos", login: "free", emptyState: "emptyPages" },
+    {
+      name: "expo",
+      route: "/expos/[id]",
+      login: "free",
+      url: async (user) => `/expos/${await findExpoId(user)}`,
+    },
+  ],
+};
