@@ -42,6 +42,15 @@ function createExternalNode(name: string, role: ParentRole): PedigreeNode {
   };
 }
 
+function truncateSnapshot(node: PedigreeAnimal | null, generation: number): PedigreeNode | null {
+  if (!node || generation > GENERATION_COUNT) return null;
+  return {
+    ...node,
+    father: truncateSnapshot(node.father, generation + 1),
+    mother: truncateSnapshot(node.mother, generation + 1),
+  };
+}
+
 /** Builds the tree of `root` from the locally stored `animals`, so that it works offline. */
 export function buildPedigree(root: OwnAnimal, animals: readonly OwnAnimal[]): PedigreeNode {
   function buildParent(child: OwnAnimal, role: ParentRole, generation: number) {
@@ -49,6 +58,8 @@ export function buildPedigree(root: OwnAnimal, animals: readonly OwnAnimal[]): P
     const { idField, nameField } = PARENT_FIELDS[role];
     const parent = animals.find(({ id }) => id === child[idField]);
     if (parent) return buildNode(parent, generation);
+    const snapshot = child[`${role}Snapshot`];
+    if (snapshot) return truncateSnapshot(snapshot, generation);
     const externalName = child[nameField];
     return externalName ? createExternalNode(externalName, role) : null;
   }

@@ -12,6 +12,8 @@ export function resolveShareLink(text: string, apiUrl: string): Href | null {
       return { pathname: "/listings/[id]", params: { id: key } };
     case "pedigree":
       return { pathname: "/share/pedigree/[token]", params: { token: key } };
+    case "proof":
+      return { pathname: "/share/proof/[token]", params: { token: key } };
     default:
       return null;
   }

@@ -63,6 +63,7 @@ export function AccountScreen(): ReactElement {
             title={t("account.links.purchases")}
             href="/account/purchases"
           />
+          <LinkRow icon="file-certificate-outline" title={t("proofs.list.title")} href="/proofs" />
         </LinkSection>
         <LinkSection caption={t("account.sections.membership")}>
           <LinkRow

@@ -1,8 +1,9 @@
 import { useRouter } from "expo-router";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { RecordKind } from "@/api/generated";
+import { AnimalProofsSection } from "@/components/proofs/animal-proofs-section";
 import { ScientificName } from "@/components/species/scientific-name";
 import { SpeciesThumbnail } from "@/components/species/species-thumbnail";
 import { Button } from "@/components/ui/button";
@@ -10,7 +11,6 @@ import { Columns } from "@/components/ui/columns";
 import { FactTile } from "@/components/ui/fact-tile";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
-import { Section } from "@/components/ui/section";
 import { formatDueDate } from "@/utils/animal-status";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 import { formatBirthDate, formatCalendarDate, formatRelativeDay } from "@/utils/format-date";
@@ -19,22 +19,7 @@ import { selectRecords } from "@/utils/records";
 import { formatSex } from "@/utils/sex";
 import { getSpeciesName } from "@/utils/species";
 
-type Fact = { title: string; value: string | null | undefined };
-
-function FactSection({ caption, facts }: { caption: string; facts: Fact[] }): ReactNode {
-  const knownFacts = facts.filter((fact) => fact.value);
-  if (knownFacts.length === 0) return null;
-
-  return (
-    <Section caption={caption}>
-      <ListGroup>
-        {knownFacts.map((fact) => (
-          <ListRow key={fact.title} {...fact} />
-        ))}
-      </ListGroup>
-    </Section>
-  );
-}
+import { FactSection } from "./fact-section";
 
 type AnimalDataTabProps = { animal: ScheduledAnimal; onOpenRecords: (kind: RecordKind) => void };
 
@@ -128,6 +113,7 @@ export function AnimalDataTab({ animal, onOpenRecords }: AnimalDataTabProps): Re
           { title: t("animals.fields.certificateNumber"), value: animal.certificateNumber },
         ]}
       />
+      <AnimalProofsSection animalId={animal.id} />
       {!animal.isReadOnly && (
         <Button
           variant="secondary"

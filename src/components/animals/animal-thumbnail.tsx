@@ -6,7 +6,9 @@ import { Photo } from "@/components/media/photo";
 import { radii } from "@/constants/theme";
 import { getAnimalIllustration } from "@/utils/animal";
 
-export function AnimalThumbnail({ animal }: { animal: AnimalProfile }): ReactElement {
+type AnimalThumbnailProps = { animal: Pick<AnimalProfile, "photoIds" | "species"> };
+
+export function AnimalThumbnail({ animal }: AnimalThumbnailProps): ReactElement {
   return (
     <Photo
       mediaId={animal.photoIds[0]}

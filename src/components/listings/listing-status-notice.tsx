@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import type { ListingDetail } from "@/api/generated";
@@ -30,11 +31,16 @@ export function ListingStatusNotice({ listing }: { listing: ListingDetail }) {
     status === "paused"
       ? t(`listings.statusNotice.paused.${ownerDetails?.pauseReason ?? "manual"}`)
       : t(`listings.statusNotice.${status}`);
+  const hasHandover = status === "sold" && listing.isOwn && !!listing.animalId;
+  const openHandover = () => router.push(`/listings/${listing.id}/handover`);
   return (
     <Notice
       {...STATUS_APPEARANCES[status]}
       title={t(`listings.statuses.${status}`)}
       message={message}
+      action={
+        hasHandover ? { label: t("transfers.handover.open"), onPress: openHandover } : undefined
+      }
     />
   );
 }

@@ -56,6 +56,13 @@ export function OwnListingCard({ listing, summary, actions }: OwnListingCardProp
       <Divider />
       <View style={styles.footer}>
         <View style={styles.buttons}>
+          {listing.status === "sold" && !!listing.animalId && (
+            <TextButton
+              icon="swap-horizontal"
+              label={t("transfers.handover.title")}
+              onPress={() => router.push(`/listings/${listing.id}/handover`)}
+            />
+          )}
           {buttonActions.map((action) => {
             const isDisabled = action === "boost" && areBoostsUsedUp;
             return (

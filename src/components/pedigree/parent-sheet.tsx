@@ -5,6 +5,7 @@ import { AnimalFallback } from "@/components/animals/animal-fallback";
 import { FieldFrame } from "@/components/form/field-frame";
 import { FormSheet } from "@/components/form/form-sheet";
 import { TextField } from "@/components/form/text-field";
+import { Notice } from "@/components/ui/notice";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Sheet } from "@/components/ui/sheet";
 import { SkeletonList } from "@/components/ui/skeleton-list";
@@ -45,6 +46,9 @@ function ParentForm({ child, parentRole }: ParentFormProps): ReactElement {
         hasParent ? { label: t("pedigree.parent.remove"), onPress: removeParent } : undefined
       }
     >
+      {child[`${parentRole}Snapshot`]?.isExternal === false && (
+        <Notice tone="accent" message={t("transfers.snapshotWarning")} />
+      )}
       <SegmentedControl
         label={t("pedigree.parent.source")}
         options={PARENT_SOURCES.map((value) => ({ value, label: t(`pedigree.parent.${value}`) }))}

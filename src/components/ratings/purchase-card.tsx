@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { Purchase } from "@/api/generated";
 import { ListingRow } from "@/components/listings/listing-row";
 import { RatingOutcome } from "@/components/ratings/rating-outcome";
+import { TransferRow } from "@/components/transfers/transfer-row";
 import { Button } from "@/components/ui/button";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
@@ -34,6 +35,7 @@ export function PurchaseCard({ purchase }: { purchase: Purchase }) {
         titleVariant="body"
         onPress={seller.isDeleted ? undefined : openSeller}
       />
+      {purchase.transfer && <TransferRow transfer={purchase.transfer} />}
       {purchase.canRate ? (
         <ListRow
           title={t("ratings.purchases.open")}

@@ -11,6 +11,7 @@ import {
 } from "@/api/generated/@tanstack/react-query.gen";
 import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
 import { refreshBreedingQueries } from "@/hooks/breeding/breeding-cache";
+import { openProofForm } from "@/hooks/proofs/proof-navigation";
 import { useGoBack } from "@/hooks/use-go-back";
 import type { MenuAction } from "@/services/dialogs";
 import { useServices } from "@/services/services-context";
@@ -84,6 +85,11 @@ export function useAnimalActions(animal: ScheduledAnimal): {
       label: t("animals.actions.createListing"),
       icon: "tag-outline",
       onSelect: () => router.push({ pathname: "/listings/new", params: { animalId: id } }),
+    },
+    {
+      label: t("proofs.create"),
+      icon: "file-certificate-outline",
+      onSelect: () => openProofForm(id),
     },
     acceptsRecords(animal) && {
       label: t(isBrumating ? "animals.actions.endBrumation" : "animals.actions.startBrumation"),

@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 import type { NotificationPayload } from "@/api/generated";
 import { invalidateOperations } from "@/api/query-client";
 import { useSocketConnect, useSocketEvent } from "@/api/socket";
+import { refreshTransferQueries } from "@/hooks/transfers/transfer-cache";
 import { useServices } from "@/services/services-context";
 import { activeConversationId$ } from "@/state/active-conversation";
 import { getNotificationContent } from "@/utils/notification-content";
@@ -13,6 +14,12 @@ const ACCOUNT_CHANGE_TYPES: NotificationPayload["type"][] = [
   "rating_received",
   "subscription_ended",
   "verification_decision",
+];
+
+const TRANSFER_TYPES: NotificationPayload["type"][] = [
+  "transfer_offer",
+  "transfer_answer",
+  "proof_update",
 ];
 
 function isOnScreen(payload: NotificationPayload): boolean {
@@ -34,6 +41,7 @@ export function useNotificationEvents(): void {
     void invalidateNotifications();
     if (ACCOUNT_CHANGE_TYPES.includes(payload.type)) void invalidateOperations("getAccount");
     if (payload.type === "verification_decision") void invalidateOperations("getOwnVerification");
+    if (TRANSFER_TYPES.includes(payload.type)) void refreshTransferQueries();
     if (isPushEnabled && !isOnScreen(payload)) {
       const { title, body } = getNotificationContent(notification);
       void push.display({ id, title, body, payload });

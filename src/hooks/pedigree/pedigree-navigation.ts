@@ -17,6 +17,8 @@ function openParentSheet(animalId: string, role: ParentRole): void {
 export function getOwnSlotAction({ child, role }: ParentSlot): (() => void) | undefined {
   const parent = child[role]?.ownAnimal;
   if (parent) return () => openPedigree(parent.id);
+  const isSnapshot = child[role]?.isExternal === false;
+  if (isSnapshot) return undefined;
 
   const animal = child.ownAnimal;
   return animal && !animal.isReadOnly ? () => openParentSheet(animal.id, role) : undefined;

@@ -22,6 +22,7 @@ import myListings from "./my-listings.json";
 import notifications from "./notifications.json";
 import pedigree from "./pedigree.json";
 import photoEvents from "./photo-events.json";
+import proofs from "./proofs.json";
 import ratings from "./ratings.json";
 import records from "./records.json";
 import reports from "./reports.json";
@@ -30,6 +31,7 @@ import savedSearches from "./saved-searches.json";
 import scanner from "./scanner.json";
 import sellers from "./sellers.json";
 import species from "./species.json";
+import transfers from "./transfers.json";
 import ui from "./ui.json";
 import verification from "./verification.json";
 
@@ -58,6 +60,7 @@ export const de = {
   notifications,
   pedigree,
   photoEvents,
+  proofs,
   ratings,
   records,
   reports,
@@ -66,6 +69,7 @@ export const de = {
   scanner,
   sellers,
   species,
+  transfers,
   ui,
   verification,
   errors: {
@@ -91,6 +95,7 @@ export const de = {
     ...myListings.errors,
     ...pedigree.errors,
     ...photoEvents.errors,
+    ...proofs.errors,
     ...ratings.errors,
     ...records.errors,
     ...reports.errors,
@@ -99,6 +104,7 @@ export const de = {
     ...scanner.errors,
     ...sellers.errors,
     ...species.errors,
+    ...transfers.errors,
     ...verification.errors,
   },
 };

@@ -1,0 +1,23 @@
+import { useQuery } from "@tanstack/react-query";
+import { Linking } from "react-native";
+
+import { getApiUrl } from "@/api/api-url";
+import { showErrorToast } from "@/api/errors";
+import { verifyProofOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { openReportSheet } from "@/state/report";
+import { session$ } from "@/state/session";
+
+export function useProofVerification(token: string) {
+  const query = useQuery({ ...verifyProofOptions({ path: { token } }), staleTime: 0 });
+  // A cached "valid" may have been revoked since.
+  const verification = query.isFetchedAfterMount && query.isSuccess ? query.data : undefined;
+
+  function reportProof(proofId: string): void {
+    if (session$.userId.peek()) return openReportSheet({ targetType: "proof", targetId: proofId });
+
+    const location = encodeURIComponent(`${getApiUrl()}/share/proof/${token}`);
+    Linking.openURL(`${getApiUrl()}/report?location=${location}`).catch(showErrorToast);
+  }
+
+  return { query, verification, reportProof };
+}

@@ -1,0 +1,32 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+
+import type { Handover } from "@/api/generated";
+import {
+  getHandoverOptions,
+  offerTransferMutation,
+  withdrawTransferMutation,
+} from "@/api/generated/@tanstack/react-query.gen";
+import { queryClient } from "@/api/query-client";
+
+import { refreshTransferQueries } from "./transfer-cache";
+
+export function useHandover(listingId: string) {
+  const request = { path: { listing_id: listingId } };
+  const options = getHandoverOptions(request);
+  const query = useQuery({ ...options, staleTime: 0 });
+
+  function handleSettled(handover: Handover | undefined): void {
+    if (handover) queryClient.setQueryData(options.queryKey, handover);
+    else void refreshTransferQueries();
+  }
+
+  const offer = useMutation({ ...offerTransferMutation(), onSettled: handleSettled });
+  const withdrawal = useMutation({ ...withdrawTransferMutation(), onSettled: handleSettled });
+
+  return {
+    query,
+    offerTransfer: () => offer.mutate(request),
+    withdrawTransfer: () => withdrawal.mutate(request),
+    isPending: offer.isPending || withdrawal.isPending,
+  };
+}
