@@ -5,6 +5,7 @@ from contextlib import contextmanager, suppress
 from io import BytesIO
 
 from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL.JpegImagePlugin import JpegImageFile
 
 from sonnenplatz.media.errors import (
     FileCorruptError,
@@ -16,11 +17,13 @@ from sonnenplatz.media.models import MediaSize
 # Largest first, because each size is scaled down from the previous one.
 MAX_EDGE_PIXELS = {MediaSize.LARGE: 2048, MediaSize.MEDIUM: 1280, MediaSize.SMALL: 560}
 MAX_PIXEL_COUNT = 110_000_000
+# Only a baseline JPEG is scaled down while it is decoded. The others take up to 12 bytes a pixel.
+MAX_FULLY_DECODED_PIXEL_COUNT = 25_000_000
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 WEBP_QUALITY = 80
 WEBP_METHOD = 2
 
-# Pillow's own limit warns from 89 megapixels; open_image enforces MAX_PIXEL_COUNT instead.
+# Pillow's own limit warns from 89 megapixels; open_image enforces the limits above instead.
 Image.MAX_IMAGE_PIXELS = None
 
 
@@ -56,12 +59,14 @@ def decode_photo(content: bytes) -> Image.Image:
 
 
 def open_image(content: bytes) -> Image.Image:
-    """Read the header only, and refuse an image over MAX_PIXEL_COUNT."""
+    """Read the header only, and refuse an image over the pixel limit of its format."""
     with translate_decoder_errors():
         image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
-    if image.width * image.height > MAX_PIXEL_COUNT:
+    is_baseline_jpeg = isinstance(image, JpegImageFile) and not image.info.get("progressive")
+    max_pixel_count = MAX_PIXEL_COUNT if is_baseline_jpeg else MAX_FULLY_DECODED_PIXEL_COUNT
+    if image.width * image.height > max_pixel_count:
         raise ImageTooLargeError(
-            f"file has {image.width}x{image.height} pixels; the limit is {MAX_PIXEL_COUNT}"
+            f"file has {image.width}x{image.height} pixels; the limit is {max_pixel_count}"
         )
     return image
 

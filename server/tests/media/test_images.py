@@ -121,6 +121,23 @@ def test_200_megapixel_header_is_refused():
 
 
 @pytest.mark.parametrize(
+    ("image_format", "save_options"),
+    [("PNG", {}), ("WEBP", {"method": 0}), ("JPEG", {"progressive": True})],
+)
+def test_fully_decoded_format_is_limited_to_25_megapixels(image_format, save_options):
+    content = encode_image(Image.new("L", (5001, 5000)), image_format, **save_options)
+
+    with pytest.raises(ImageTooLargeError):
+        render_photo_sizes(content)
+
+
+def test_108_megapixel_baseline_jpeg_is_accepted():
+    content = encode_image(Image.new("L", (12_000, 9000)))
+
+    assert render_photo(content).size == (2048, 1536)
+
+
+@pytest.mark.parametrize(
     "content",
     [b"", b"<svg/>", encode_image(Image.new("RGB", (4, 4)), "TIFF")],
     ids=["empty", "svg", "tiff"],
