@@ -1,0 +1,54 @@
+from uuid import uuid4
+
+import pytest
+
+from sonnenplatz.clock import get_current_time
+from sonnenplatz.errors import ServiceUnavailableError
+from sonnenplatz.media.models import Media
+from sonnenplatz.media.tasks import erase_deleted_media
+from tests.factories.media import build_jpeg, create_stored_photo
+from tests.faults.helpers import fetch_column
+from tests.faults.services import interrupt_media_store
+
+
+async def upload_photo(client, client_id):
+    fields = {"clientId": str(client_id), "purpose": "listing"}
+    return await client.post("/media", data=fields, files={"file": build_jpeg()})
+
+
+async def test_upload_answers_503(client, media_directory):
+    with interrupt_media_store(media_directory):
+        response = await upload_photo(client, uuid4())
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+
+
+async def test_retried_upload_is_stored_once(resources, client, media_directory):
+    client_id = uuid4()
+    with interrupt_media_store(media_directory):
+        await upload_photo(client, client_id)
+
+    (await upload_photo(client, client_id)).raise_for_status()
+
+    [media_id] = await fetch_column(resources, Media.id)
+    assert (await client.get(f"/media/{media_id}/small")).status_code == 200
+
+
+async def test_download_answers_503_only_during_the_outage(client, media_directory):
+    path = f"/media/{(await upload_photo(client, uuid4())).json()['id']}/small"
+
+    with interrupt_media_store(media_directory):
+        assert (await client.get(path)).status_code == 503
+
+    assert (await client.get(path)).status_code == 200
+
+
+async def test_erasure_is_completed_by_the_next_scan(resources, session, user, media_directory):
+    await create_stored_photo(session, resources, owner=user, deleted_at=get_current_time())
+    await session.commit()
+    with interrupt_media_store(media_directory), pytest.raises(ServiceUnavailableError):
+        await erase_deleted_media(resources)
+
+    await erase_deleted_media(resources)
+
+    assert await resources.media_store.list_async("files/").collect_async() == []

@@ -1,0 +1,43 @@
+import asyncio
+import os
+import signal
+import sys
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from pathlib import Path
+
+from sonnenplatz.clock import get_current_time
+from sonnenplatz.worker import get_task_name
+from tests.faults.services import wait_until
+from tests.support.api_processes import build_environment
+
+SERVER_DIRECTORY = Path(__file__).parents[2]
+
+
+@dataclass(frozen=True)
+class WorkerProcess:
+    log_file: Path
+
+    async def wait_for_log(self, text):
+        await wait_until(lambda: text in self.log_file.read_text())
+
+
+@asynccontextmanager
+async def run_worker_process(settings, *, scheduled_tasks, log_file):
+    """Run a worker and a scheduler of `scheduled_tasks`. Their clock starts at the test's time."""
+    with log_file.open("w") as log:
+        process = await asyncio.create_subprocess_exec(
+            *(sys.executable, "-m", "tests.faults.fast_worker", get_current_time().isoformat()),
+            *map(get_task_name, scheduled_tasks),
+            cwd=SERVER_DIRECTORY,
+            env=build_environment(settings),
+            stdout=log,
+            stderr=log,
+            start_new_session=True,
+        )
+    try:
+        yield WorkerProcess(log_file)
+    finally:
+        os.killpg(process.pid, signal.SIGKILL)
+        await process.wait()
+        sys.stderr.write(log_file.read_text())
