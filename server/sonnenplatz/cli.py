@@ -6,7 +6,6 @@ from typing import Annotated, Any
 
 import typer
 import uvicorn
-from uvicorn.config import LOGGING_CONFIG
 
 from sonnenplatz.accounts.models import Role
 from sonnenplatz.accounts.roles import grant_role
@@ -14,6 +13,7 @@ from sonnenplatz.accounts.tiers import Tier
 from sonnenplatz.billing.grants import grant_tier
 from sonnenplatz.config import Settings
 from sonnenplatz.errors import ApiError, NotFoundError
+from sonnenplatz.logs import build_api_log_config
 from sonnenplatz.migrations import upgrade_database
 from sonnenplatz.openapi import build_openapi_document
 from sonnenplatz.product_data import load_product_data
@@ -81,16 +81,17 @@ def export_openapi(output_file: Annotated[Path, typer.Argument()] = Path("openap
 @cli.command("serve")
 def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
     """Run the API."""
-    typer.echo(f"Starting {workers} API worker(s) on {host}:{port}.")
+    # Fails before uvicorn starts workers that would each fail on invalid settings.
+    Settings()
     uvicorn.run(
         "sonnenplatz.main:create_app_from_environment",
         factory=True,
         host=host,
         port=port,
         workers=workers,
-        log_config=LOGGING_CONFIG | {"root": {"handlers": ["default"], "level": "WARNING"}},
-        # At the info level, uvicorn logs the IP address of every socket.
-        log_level="warning",
+        log_config=build_api_log_config(),
+        # With the default of 5 seconds, a busy host kills each new worker while it still imports.
+        timeout_worker_healthcheck=60,
         **UVICORN_OPTIONS,
     )
 
