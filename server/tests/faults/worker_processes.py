@@ -1,5 +1,6 @@
 import asyncio
 import os
+import re
 import signal
 import sys
 from contextlib import asynccontextmanager
@@ -20,6 +21,13 @@ class WorkerProcess:
 
     async def wait_for_log(self, text):
         await wait_until(lambda: text in self.log_file.read_text())
+
+    def count_runs(self, task):
+        return len(re.findall(rf"{task.__name__}\[.+\] succeeded", self.log_file.read_text()))
+
+    async def wait_for_further_runs(self, task, *, run_count):
+        expected_count = self.count_runs(task) + run_count
+        await wait_until(lambda: self.count_runs(task) >= expected_count)
 
 
 @asynccontextmanager
