@@ -28,9 +28,6 @@ async def build_draft(session: AsyncSession, *, animal: Animal) -> ProofDraft:
     protection = await _find_protection(session, animal)
     successor = await find_successor(session, animal=animal)
     animal_details = await _list_details(session, select_animal_proofs(animal_id=animal.id))
-    issued_details = await _list_details(
-        session, select(Proof).filter_by(issuer_id=animal.owner_id)
-    )
     earlier_fathers = [details.father for details in animal_details]
     earlier_mothers = [details.mother for details in animal_details]
     return ProofDraft(
@@ -52,12 +49,8 @@ async def build_draft(session: AsyncSession, *, animal: Animal) -> ProofDraft:
         mother=await _build_parent(
             session, animal.mother_id, animal.external_mother, earlier_mothers
         ),
-        seller=(
-            issued_details[0].seller
-            if issued_details
-            else await _find_party_as_buyer(session, animal.owner_id)
-        ),
-        recent_buyers=_list_distinct_buyers(issued_details),
+        seller=await _find_own_party(session, animal.owner_id),
+        recent_buyers=await _list_recent_buyers(session, animal.owner_id),
         recipient_name=successor.owner.display_name if successor else None,
     )
 
@@ -86,14 +79,17 @@ async def _list_details(session: AsyncSession, statement: Select[Proof]) -> list
     return [ProofDetails.model_validate(proof.details) for proof in proofs if proof.details]
 
 
-async def _find_party_as_buyer(session: AsyncSession, user_id: UUID) -> ProofParty | None:
+async def _find_own_party(session: AsyncSession, user_id: UUID) -> ProofParty | None:
+    if issued_details := await _list_details(session, select(Proof).filter_by(issuer_id=user_id)):
+        return issued_details[0].seller
     received_details = await _list_details(session, select(Proof).filter_by(recipient_id=user_id))
     return received_details[0].buyer if received_details else None
 
 
-def _list_distinct_buyers(issued_details: list[ProofDetails]) -> list[ProofParty]:
+async def _list_recent_buyers(session: AsyncSession, issuer_id: UUID) -> list[ProofParty]:
+    valid_proofs = select(Proof).filter_by(issuer_id=issuer_id, revoked_at=None)
     buyers_by_name: dict[str, ProofParty] = {}
-    for details in issued_details:
+    for details in await _list_details(session, valid_proofs):
         buyers_by_name.setdefault(details.buyer.name, details.buyer)
     return list(buyers_by_name.values())
 

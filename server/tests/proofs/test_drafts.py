@@ -36,6 +36,12 @@ async def test_repeat_buyer_is_suggested_once(client, animal, proof):
     assert (await fetch_draft(client, animal))["recentBuyers"] == [BUYER]
 
 
+async def test_buyer_of_a_revoked_proof_is_not_suggested(client, animal, proof):
+    await client.post(f"/proofs/{proof['id']}/revoke")
+
+    assert (await fetch_draft(client, animal))["recentBuyers"] == []
+
+
 async def test_external_parent_identifier_is_remembered(client, animal, proof):
     assert (await fetch_draft(client, animal))["father"]["identifier"] == "Ring 7"
 

@@ -35,14 +35,22 @@ export function AnimalList({ animals, archivedCount }: AnimalListProps): ReactEl
   const { isGrid, searchText } = list;
   const readOnlyCount = animals.filter((animal) => animal.isReadOnly).length;
 
-  const archiveLink = archivedCount > 0 && (
+  const links = (
     <ListGroup>
       <ListRow
-        icon="archive-outline"
-        title={t("animals.archive.title")}
-        value={formatDecimal(archivedCount)}
-        onPress={() => router.push("/animals/archive")}
+        icon="file-certificate-outline"
+        title={t("proofs.list.title")}
+        titleVariant="body"
+        onPress={() => router.push("/proofs")}
       />
+      {archivedCount > 0 && (
+        <ListRow
+          icon="archive-outline"
+          title={t("animals.archive.title")}
+          value={formatDecimal(archivedCount)}
+          onPress={() => router.push("/animals/archive")}
+        />
+      )}
     </ListGroup>
   );
 
@@ -55,7 +63,7 @@ export function AnimalList({ animals, archivedCount }: AnimalListProps): ReactEl
           message={t("animals.list.emptyMessage")}
           action={{ label: t("animals.list.emptyAction"), icon: "plus", onPress: list.addAnimal }}
         />
-        {archiveLink}
+        {links}
       </ScrollContent>
     );
   }
@@ -125,7 +133,7 @@ export function AnimalList({ animals, archivedCount }: AnimalListProps): ReactEl
         columnCount={isGrid ? 2 : 1}
         isGrouped={!isGrid}
         header={header}
-        footer={archiveLink}
+        footer={links}
         emptyState={
           <EmptyState
             isCompact

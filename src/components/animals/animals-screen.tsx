@@ -38,11 +38,6 @@ export function AnimalsScreen({ segment }: AnimalsScreenProps): ReactElement {
         actions={
           <>
             <IconButton
-              icon="file-certificate-outline"
-              label={t("proofs.list.title")}
-              onPress={() => router.push("/proofs")}
-            />
-            <IconButton
               icon="qrcode-scan"
               label={t("animals.scan")}
               onPress={() => router.push("/scan")}

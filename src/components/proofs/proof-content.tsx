@@ -18,7 +18,7 @@ import { formatParents, formatProtection, listAnimalFacts } from "@/utils/proofs
 import { ProofAnimalRow } from "./proof-animal-row";
 import { ProofStatusPill } from "./proof-status-pill";
 
-const QR_CODE_SIZE = 184;
+const QR_CODE_SIZE = 176;
 
 export function ProofContent({ proof }: { proof: OwnProof }): ReactElement {
   const { t } = useTranslation();

@@ -15,12 +15,10 @@ export function SaleConfirmation({ listing }: { listing: ListingDetail }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const outcome = listing.ownerDetails?.buyerId ? "withBuyer" : "elsewhere";
+  const openHandover = () => router.replace(`/listings/${listing.id}/handover`);
   const footer = listing.animalId ? (
     <>
-      <Button
-        label={t("transfers.sale.continue")}
-        onPress={() => router.replace(`/listings/${listing.id}/handover`)}
-      />
+      <Button label={t("transfers.sale.continue")} onPress={openHandover} />
       <Button variant="ghost" label={t("transfers.sale.later")} onPress={goBack} />
     </>
   ) : (
@@ -40,12 +38,14 @@ export function SaleConfirmation({ listing }: { listing: ListingDetail }) {
             icon="file-certificate-outline"
             title={t("proofs.create")}
             subtitle={t("transfers.sale.proofDetail")}
+            onPress={openHandover}
           />
           {outcome === "withBuyer" && (
             <ListRow
               icon="swap-horizontal"
               title={t("transfers.handover.transferTitle")}
               subtitle={t("transfers.sale.transferDetail")}
+              onPress={openHandover}
             />
           )}
         </ListGroup>
