@@ -8,12 +8,16 @@ and a query filters that column with `build_search_conditions`.
 import re
 import unicodedata
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, or_
+from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Text, all_, bindparam
 
 UMLAUT_DIGRAPHS = str.maketrans({"ä": "ae", "ö": "oe", "ü": "ue"})
-DIGRAPH_PATTERN = re.compile(r"([aou])e")
+DIGRAPH_PATTERN = re.compile(r"([aou])e+")
+LIKE_METACHARACTER_PATTERN = re.compile(r"[%_\\]")
 # NUL is a separator because PostgreSQL rejects it in text values.
 TOKEN_PATTERN = re.compile(r"[^\s\x00,;:!?/()\"'\-\u2010-\u201f]+")
+
+# For `column.like(…)` in a cached statement, which is executed with `build_search_patterns`.
+ALL_QUERY_PATTERNS = all_(bindparam("query_patterns", type_=ARRAY(Text)))
 
 
 def build_search_text(*parts: str | None) -> str:
@@ -27,16 +31,22 @@ def build_search_conditions(
     column: SQLColumnExpression[str], query: str | None
 ) -> list[ColumnElement[bool]]:
     """Return one condition per token of `query`, for `statement.where(*conditions)`."""
-    return [
-        or_(*(column.contains(spelling, autoescape=True) for spelling in _list_spellings(token)))
-        for token in dict.fromkeys(split_search_tokens(query or ""))
-    ]
+    return [column.like(pattern) for pattern in build_search_patterns(query or "")]
 
 
 def build_search_patterns(query: str) -> list[str]:
-    """Return `build_search_conditions` as regular expressions, for a query that a row stores."""
-    tokens = dict.fromkeys(split_search_tokens(query))
-    return ["|".join(map(re.escape, _list_spellings(token))) for token in tokens]
+    """Return the LIKE patterns that a search text must all match."""
+    return [build_like_pattern(term) for term in list_search_terms(query)]
+
+
+def list_search_terms(query: str) -> list[str]:
+    """Return the distinct substrings that a search text must all contain."""
+    return list(dict.fromkeys(_build_search_term(token) for token in split_search_tokens(query)))
+
+
+def build_like_pattern(term: str) -> str:
+    escaped_term = LIKE_METACHARACTER_PATTERN.sub(r"\\\g<0>", term)
+    return f"%{escaped_term}%"
 
 
 def split_search_tokens(text: str) -> list[str]:
@@ -49,6 +59,13 @@ def split_search_tokens(text: str) -> list[str]:
 def normalize_text(text: str) -> str:
     """Return one form for all spellings of `text`, to compare two strings in Python."""
     return _collapse_digraphs(_strip_accents(" ".join(split_search_tokens(text))))
+
+
+def _build_search_term(token: str) -> str:
+    """Return the spelling of `token` without digraphs, which every search text stores."""
+    spellings = _list_spellings(token)
+    # In a compound such as "Geckoeierlöffel", that spelling also loses the "e" after the "o".
+    return spellings[1].lstrip("e") if len(spellings) > 1 else spellings[0]
 
 
 def _list_spellings(token: str) -> list[str]:

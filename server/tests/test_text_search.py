@@ -42,6 +42,10 @@ async def test_letters_that_only_resemble_an_umlaut_stay_searchable(session):
     assert await is_match(session, text="Geckoeier", query="eier")
 
 
+async def test_query_with_an_umlaut_matches_after_a_vowel_in_a_compound(session):
+    assert await is_match(session, text="Geckoeierlöffel", query="Eierlöffel")
+
+
 async def test_tokens_match_in_any_order(session):
     assert await is_match(session, text="Königspython Pastel", query=" pastel,  python ")
 

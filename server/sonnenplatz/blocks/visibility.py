@@ -1,16 +1,31 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, case, exists, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    bindparam,
+    case,
+    or_,
+    select,
+)
 from sqlalchemy.orm import aliased
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.blocks.models import Block
 
+ViewerId = UUID | SQLColumnExpression[UUID]
+
 # The alias keeps the condition valid in a statement that selects from `users` itself.
 VisibleUser = aliased(User, name="visible_user")
 
+# The viewer of a cached statement, which is executed with `{"viewer_id": …}`.
+VIEWER_ID = bindparam("viewer_id", type_=Uuid[UUID]())
 
-def select_blocked_user_ids(*, viewer_id: UUID | SQLColumnExpression[UUID]) -> Select[UUID]:
+
+def select_blocked_user_ids(*, viewer_id: ViewerId) -> Select[UUID]:
     """Select the users who have a block with the viewer, either way."""
     return select(
         case((Block.blocker_id == viewer_id, Block.blocked_id), else_=Block.blocker_id)
@@ -18,17 +33,16 @@ def select_blocked_user_ids(*, viewer_id: UUID | SQLColumnExpression[UUID]) -> S
 
 
 def build_visible_user_condition(
-    user_id: SQLColumnExpression[UUID], *, viewer_id: UUID | SQLColumnExpression[UUID]
+    user_id: SQLColumnExpression[UUID], *, viewer_id: ViewerId
 ) -> ColumnElement[bool]:
     """Match a user who is not suspended or deleted and has no block with the viewer, either way."""
-    is_active_account = exists().where(
-        VisibleUser.id == user_id,
-        VisibleUser.suspended_at.is_(None),
-        VisibleUser.deleted_at.is_(None),
+    # A scalar subquery is one index lookup per row. For EXISTS, PostgreSQL may read all of `users`.
+    is_active_account = (
+        select(and_(VisibleUser.suspended_at.is_(None), VisibleUser.deleted_at.is_(None)))
+        .where(VisibleUser.id == user_id)
+        .correlate_except(VisibleUser)
+        .scalar_subquery()
     )
     blocked_user_ids = select_blocked_user_ids(viewer_id=viewer_id)
     # PostgreSQL hashes a NOT IN subquery once; NOT EXISTS would probe `blocks` for every row.
-    return and_(
-        is_active_account.correlate_except(VisibleUser),
-        user_id.not_in(blocked_user_ids.correlate_except(Block)),
-    )
+    return and_(is_active_account, user_id.not_in(blocked_user_ids.correlate_except(Block)))

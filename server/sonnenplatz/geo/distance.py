@@ -4,7 +4,7 @@ import math
 from dataclasses import dataclass
 from typing import Protocol
 
-from sqlalchemy import ColumnElement, Double, SQLColumnExpression, and_, func
+from sqlalchemy import ColumnElement, Double, SQLColumnExpression, and_, bindparam, func
 
 EARTH_RADIUS_KM = 6371.0088
 # About 1 cm; keeps a point exactly on the circle inside the box despite rounding.
@@ -28,6 +28,14 @@ class Point:
 
 
 @dataclass(frozen=True)
+class SqlPoint:
+    """A position in columns or parameters."""
+
+    lat: SQLColumnExpression[float]
+    lng: SQLColumnExpression[float]
+
+
+@dataclass(frozen=True)
 class BoundingBox:
     min_lat: float
     max_lat: float
@@ -44,12 +52,15 @@ def calculate_distance_km(origin: Coordinates, target: Coordinates) -> float:
 
 
 def build_distance_km_expression(
-    origin: Coordinates, *, lat: SQLColumnExpression[float], lng: SQLColumnExpression[float]
+    origin: Coordinates | SqlPoint,
+    *,
+    lat: SQLColumnExpression[float],
+    lng: SQLColumnExpression[float],
 ) -> ColumnElement[float]:
     """Return `calculate_distance_km` from `origin` to the columns `lat` and `lng` as SQL."""
     lat_term = func.power(func.sin(func.radians(lat - origin.lat) * 0.5), 2)
     lng_term = func.power(func.sin(func.radians(lng - origin.lng) * 0.5), 2)
-    lng_scale = math.cos(math.radians(origin.lat)) * func.cos(func.radians(lat))
+    lng_scale = func.cos(func.radians(origin.lat)) * func.cos(func.radians(lat))
     haversine = func.least(1.0, lat_term + lng_scale * lng_term)
     return 2 * EARTH_RADIUS_KM * func.asin(func.sqrt(haversine), type_=Double)
 
@@ -68,6 +79,16 @@ def calculate_bounding_box(center: Coordinates, *, radius_km: float) -> Bounding
     if abs(center.lng) + lng_delta >= 180:
         return BoundingBox(min_lat, max_lat, -180, 180)
     return BoundingBox(min_lat, max_lat, center.lng - lng_delta, center.lng + lng_delta)
+
+
+def build_box_condition(
+    *, lat: SQLColumnExpression[float], lng: SQLColumnExpression[float]
+) -> ColumnElement[bool]:
+    """Match rows inside a box whose edges are parameters, named as the fields of `BoundingBox`."""
+    return and_(
+        lat.between(bindparam("min_lat"), bindparam("max_lat")),
+        lng.between(bindparam("min_lng"), bindparam("max_lng")),
+    )
 
 
 def build_radius_condition(

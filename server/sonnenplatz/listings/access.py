@@ -1,27 +1,27 @@
 """Who may read and change a listing. Every other listing answers 404."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from sonnenplatz.accounts.service import lock_user
-from sonnenplatz.blocks.visibility import build_visible_user_condition
+from sonnenplatz.blocks.visibility import VIEWER_ID, ViewerId, build_visible_user_condition
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.listings.models import Listing, ListingStatus
 
+IS_ACTIVE = and_(Listing.status == ListingStatus.ACTIVE, Listing.deleted_at.is_(None))
+HAS_LISTING_ID = Listing.id == bindparam("listing_id")
 
-def build_market_condition(*, viewer_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+
+def build_market_condition(*, viewer_id: ViewerId) -> ColumnElement[bool]:
     """Match the listings that the market offers to the viewer."""
-    return and_(
-        Listing.status == ListingStatus.ACTIVE,
-        Listing.deleted_at.is_(None),
-        build_visible_user_condition(Listing.seller_id, viewer_id=viewer_id),
-    )
+    return and_(IS_ACTIVE, build_visible_user_condition(Listing.seller_id, viewer_id=viewer_id))
 
 
-def select_visible_listings(*, viewer_id: UUID) -> Select[Listing]:
+def select_visible_listings(*, viewer_id: ViewerId) -> Select[Listing]:
     """Select the market's listings, and those that the viewer sells or has bought."""
     is_bought_by_viewer = and_(
         Listing.status == ListingStatus.SOLD,
@@ -50,13 +50,13 @@ def select_own_listings_for_update(*, seller_id: UUID) -> Select[Listing]:
 async def get_visible_listing(
     session: AsyncSession, *, viewer_id: UUID, listing_id: UUID
 ) -> Listing:
-    return await _get_listing(session, select_visible_listings(viewer_id=viewer_id), listing_id)
+    return await _get_listing(session, _select_visible_listing(), listing_id, viewer_id=viewer_id)
 
 
 async def lock_own_listing(session: AsyncSession, *, seller_id: UUID, listing_id: UUID) -> Listing:
     """Lock the seller and the listing. Every function that changes a listing expects both locks."""
     await lock_user(session, user_id=seller_id)
-    statement = select_own_listings_for_update(seller_id=seller_id)
+    statement = select_own_listings_for_update(seller_id=seller_id).where(HAS_LISTING_ID)
     return await _get_listing(session, statement, listing_id)
 
 
@@ -68,10 +68,15 @@ def _select_listings() -> Select[Listing]:
     )
 
 
+@cache
+def _select_visible_listing() -> Select[Listing]:
+    return select_visible_listings(viewer_id=VIEWER_ID).where(HAS_LISTING_ID)
+
+
 async def _get_listing(
-    session: AsyncSession, statement: Select[Listing], listing_id: UUID
+    session: AsyncSession, statement: Select[Listing], listing_id: UUID, **parameters: UUID
 ) -> Listing:
-    listing = await session.scalar(statement.where(Listing.id == listing_id))
+    listing = await session.scalar(statement, {"listing_id": listing_id, **parameters})
     if listing is None:
         raise NotFoundError(f"Listing {listing_id} does not exist")
     return listing

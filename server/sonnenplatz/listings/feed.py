@@ -1,5 +1,6 @@
-"""The market feed: one cached statement per page, read as rows instead of entities."""
+"""The market feed: cached statements, read as rows instead of entities."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from typing import Any, Generic, TypeVar
 from uuid import UUID
@@ -18,7 +19,7 @@ from sonnenplatz.listings.feed_statements import (
     build_count_statement,
     build_page_statement,
 )
-from sonnenplatz.listings.filters import build_filter_parameters, get_filter_shape
+from sonnenplatz.listings.filters import build_filter_parameters
 from sonnenplatz.listings.models import BOOST_DURATION
 from sonnenplatz.listings.origin import calculate_rounded_distance_km, get_origin
 from sonnenplatz.listings.schemas import (
@@ -29,9 +30,15 @@ from sonnenplatz.listings.schemas import (
     ListingSort,
     PriceCents,
 )
+from sonnenplatz.listings.search import build_search_parameters, get_index_condition
 from sonnenplatz.pagination import Page, decode_cursor, encode_cursor
 
 MAX_RESULT_COUNT = 1000
+# Covers the hidden sellers of almost every page.
+SPARE_KEY_COUNT = 10
+FIRST_SEARCH_KEY_LIMIT = 400
+# A text that needs more keys to fill a page is rare enough for the search index.
+MAX_SEARCH_KEY_LIMIT = 6000
 
 SortKeyT = TypeVar("SortKeyT")
 
@@ -60,14 +67,9 @@ async def fetch_feed_page(
     cursor = _decode_feed_cursor(request)
     now = get_current_time()
     first_page_at = min(cursor.first_page_at, now) if cursor else now
-    statement = build_page_statement(
-        get_filter_shape(request), request.sort, cursor.segment if cursor else None
-    )
-    parameters = build_filter_parameters(request, viewer=viewer)
+    parameters = _build_match_parameters(request, viewer)
     parameters |= _build_page_parameters(cursor, first_page_at=first_page_at, limit=request.limit)
-    # The connection skips the session's ORM result processing.
-    connection = await session.connection()
-    rows = (await connection.execute(statement, parameters)).all()
+    rows = await _fetch_rows(session, request, parameters, cursor.segment if cursor else None)
 
     origin = get_origin(viewer, postcode=request.postcode)
     cards = [_build_card(row, origin) for row in rows[: request.limit]]
@@ -87,11 +89,43 @@ async def fetch_feed_page(
 async def count_matches(
     session: AsyncSession, *, viewer: User, listing_filter: ListingFilter
 ) -> ListingCount:
-    statement = build_count_statement(get_filter_shape(listing_filter))
-    parameters = build_filter_parameters(listing_filter, viewer=viewer)
+    statement = build_count_statement(get_index_condition(listing_filter.query))
+    parameters = _build_match_parameters(listing_filter, viewer)
     parameters["row_limit"] = MAX_RESULT_COUNT + 1
     count = (await session.scalars(statement, parameters)).one()
     return ListingCount(count=min(count, MAX_RESULT_COUNT), is_capped=count > MAX_RESULT_COUNT)
+
+
+async def _fetch_rows(
+    session: AsyncSession,
+    request: FeedRequest,
+    parameters: dict[str, object],
+    cursor_segment: int | None,
+) -> Sequence[Row[*tuple[Any, ...]]]:
+    """Fill the page from the first keys, and repeat with more keys if those run out.
+
+    PostgreSQL cannot estimate how often a text occurs under a filter. Without a key limit, it
+    reads every listing in sort order for a text that it wrongly expects to find soon.
+    """
+    index_condition = get_index_condition(request.query)
+    is_search = index_condition is not None
+    key_limit = FIRST_SEARCH_KEY_LIMIT if is_search else request.limit + SPARE_KEY_COUNT
+    statement = build_page_statement(request.sort, cursor_segment, None)
+    # The connection skips the session's ORM result processing.
+    connection = await session.connection()
+    while not is_search or key_limit <= MAX_SEARCH_KEY_LIMIT:
+        rows = (await connection.execute(statement, parameters | {"key_limit": key_limit})).all()
+        if not rows or rows[-1].key_number < key_limit:
+            return rows
+        # Twice the keys that a page needs at this share of matches.
+        key_limit = 2 * key_limit * (request.limit + 1) // len(rows)
+    statement = build_page_statement(request.sort, cursor_segment, index_condition)
+    return (await connection.execute(statement, parameters | {"key_limit": None})).all()
+
+
+def _build_match_parameters(listing_filter: ListingFilter, viewer: User) -> dict[str, object]:
+    parameters = build_filter_parameters(listing_filter, viewer=viewer)
+    return parameters | build_search_parameters(listing_filter)
 
 
 def _decode_feed_cursor(request: FeedRequest) -> FeedCursor[Any] | None:

@@ -1,44 +1,37 @@
-"""A `ListingFilter` as SQL.
+"""A `ListingFilter` as SQL. Its statements are executed with `build_filter_parameters`.
 
-A filter splits into its shape, which decides the SQL text, and its parameters. The feed caches a
-statement per shape. Other callers use `apply_filter`, which joins the two.
+One condition serves every filter. PostgreSQL plans each execution with the parameters' values,
+and so drops the parts whose parameter is null.
 """
 
-from dataclasses import dataclass
-from typing import TypeVarTuple
+from collections.abc import Iterable
+from dataclasses import fields
 
-from sqlalchemy import ColumnElement, Select, String, and_, any_, bindparam
+from sqlalchemy import ColumnElement, Double, Integer, String, and_, any_, bindparam, or_
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from sonnenplatz.accounts.models import User
-from sonnenplatz.geo.distance import calculate_bounding_box
-from sonnenplatz.geo.models import Postcode
-from sonnenplatz.listings.access import build_market_condition
-from sonnenplatz.listings.models import Listing
-from sonnenplatz.listings.origin import (
-    build_origin_distance_km,
-    build_origin_parameters,
-    get_origin,
+from sonnenplatz.geo.distance import (
+    BoundingBox,
+    SqlPoint,
+    build_box_condition,
+    build_distance_km_expression,
+    calculate_bounding_box,
 )
+from sonnenplatz.geo.models import Postcode
+from sonnenplatz.listings.models import Listing
+from sonnenplatz.listings.origin import get_origin
 from sonnenplatz.listings.schemas import ListingFilter
-from sonnenplatz.text_search import build_search_conditions
 
-ColumnsT = TypeVarTuple("ColumnsT")
-
-
-@dataclass(frozen=True)
-class FilterShape:
-    """The keys of `CONDITIONS_BY_FIELD` that a filter sets, and its text query."""
-
-    fields: frozenset[str]
-    query: str
+ORIGIN = SqlPoint(bindparam("origin_lat", type_=Double), bindparam("origin_lng", type_=Double))
+UNSET_BOUNDING_BOX = {field.name: None for field in fields(BoundingBox)}
 
 
 def build_origin_radius_condition(model: type[Listing | Postcode]) -> ColumnElement[bool]:
+    distance_km = build_distance_km_expression(ORIGIN, lat=model.lat, lng=model.lng)
     return and_(
-        model.lat.between(bindparam("min_lat"), bindparam("max_lat")),
-        model.lng.between(bindparam("min_lng"), bindparam("max_lng")),
-        build_origin_distance_km(model.lat, model.lng) <= bindparam("radius_km"),
+        build_box_condition(lat=model.lat, lng=model.lng),
+        distance_km <= bindparam("radius_km", type_=Integer),
     )
 
 
@@ -56,39 +49,30 @@ CONDITIONS_BY_FIELD = {
 }
 
 
-def apply_filter(
-    statement: Select[*ColumnsT], listing_filter: ListingFilter, *, viewer: User
-) -> Select[*ColumnsT]:
-    """Narrow `statement` to the listings that the feed shows `viewer` for `listing_filter`.
-
-    The parameter names are fixed, so a statement and its subqueries hold one filter at most.
-    """
-    condition = build_shape_condition(get_filter_shape(listing_filter))
-    return statement.where(condition).params(build_filter_parameters(listing_filter, viewer=viewer))
+def build_optional_condition(field: str, condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    # `condition` comes first because PostgreSQL infers a parameter's type from its first use.
+    return or_(condition, bindparam(field).is_(None))
 
 
-def get_filter_shape(listing_filter: ListingFilter) -> FilterShape:
-    return FilterShape(frozenset(_get_field_values(listing_filter)), listing_filter.query)
-
-
-def build_shape_condition(shape: FilterShape) -> ColumnElement[bool]:
-    """Return a condition whose statement is executed with `build_filter_parameters`."""
+def build_filter_condition(field_names: Iterable[str]) -> ColumnElement[bool]:
     return and_(
-        build_market_condition(viewer_id=bindparam("viewer_id")),
-        *(CONDITIONS_BY_FIELD[field] for field in sorted(shape.fields)),
-        *build_search_conditions(Listing.search_text, shape.query),
+        *(build_optional_condition(name, CONDITIONS_BY_FIELD[name]) for name in sorted(field_names))
     )
 
 
 def build_filter_parameters(listing_filter: ListingFilter, *, viewer: User) -> dict[str, object]:
     origin = get_origin(viewer, postcode=listing_filter.postcode)
-    parameters = _get_field_values(listing_filter) | build_origin_parameters(origin)
-    parameters["viewer_id"] = viewer.id
+    parameters = _get_field_values(listing_filter) | UNSET_BOUNDING_BOX
+    parameters |= {"viewer_id": viewer.id, "origin_lat": origin.lat, "origin_lng": origin.lng}
     if listing_filter.radius_km:
         parameters |= vars(calculate_bounding_box(origin, radius_km=listing_filter.radius_km))
     return parameters
 
 
+def has_filter_values(listing_filter: ListingFilter) -> bool:
+    return any(value is not None for value in _get_field_values(listing_filter).values())
+
+
 def _get_field_values(listing_filter: ListingFilter) -> dict[str, object]:
     values = {field: getattr(listing_filter, field) for field in CONDITIONS_BY_FIELD}
-    return {field: value for field, value in values.items() if value not in (None, [])}
+    return values | {"groups": listing_filter.groups or None}

@@ -2,8 +2,20 @@ from datetime import date, datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Double, ForeignKey, Index, UniqueConstraint, Uuid, text
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import (
+    CheckConstraint,
+    Double,
+    ForeignKey,
+    Grouping,
+    Index,
+    Text,
+    UniqueConstraint,
+    Uuid,
+    cast,
+    func,
+    text,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, array
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sonnenplatz.accounts.models import User
@@ -94,7 +106,8 @@ class Listing(Entity):
             name="published_unless_draft",
         ),
         CheckConstraint(
-            "published_at IS NULL OR (title <> '' AND price_cents IS NOT NULL"
+            "published_at IS NULL OR deleted_at IS NOT NULL"
+            " OR (title <> '' AND price_cents IS NOT NULL"
             " AND (accessory_category IS NOT NULL OR num_nulls(species_id, sex) = 0))",
             name="complete_when_published",
         ),
@@ -129,18 +142,12 @@ class Listing(Entity):
         build_feed_index("price", "price_cents", "id"),
         build_feed_index("location", "lat", "lng"),
         build_feed_index("postcode", "postcode", "id"),
+        build_feed_index("species_postcode", "species_id", "postcode", "id"),
         build_feed_index(
             "featured",
             "featured_until",
             "id",
             predicate=f"{ACTIVE_ROWS} AND featured_until IS NOT NULL",
-        ),
-        Index(
-            "ix_listings_feed_search_text",
-            "search_text",
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
-            postgresql_where=text(ACTIVE_ROWS),
         ),
     )
 
@@ -197,6 +204,33 @@ class Listing(Entity):
     def is_featured(self) -> bool:
         is_boosted = self.featured_until is not None and self.featured_until > get_current_time()
         return is_boosted and self.status == ListingStatus.ACTIVE
+
+
+# The substrings of one and two characters: "abc" becomes "a a ab b bc c c".
+SHORT_SUBSTRINGS = func.string_to_array(
+    func.regexp_replace(Listing.search_text, ".", r"\& \& \&", "g"), " ", type_=ARRAY(Text)
+)
+# With these, the search index alone shows that a common word has no match in a category.
+CATEGORY_VALUES = array(
+    cast(column, Text)
+    for column in (
+        Listing.kind,
+        Listing.species_group,
+        Listing.species_id,
+        Listing.accessory_category,
+        Listing.sex,
+    )
+)
+
+Index(
+    "ix_listings_feed_search",
+    Listing.search_text,
+    SHORT_SUBSTRINGS,
+    Grouping(CATEGORY_VALUES),
+    postgresql_using="gin",
+    postgresql_ops={"search_text": "gin_trgm_ops"},
+    postgresql_where=text(ACTIVE_ROWS),
+)
 
 
 class Boost(Entity):

@@ -9,14 +9,14 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, all_, and_, func, or_, select
+from sqlalchemy import ColumnElement, all_, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 from sqlalchemy.sql.expression import BindParameter
 from sqlalchemy.sql.visitors import replacement_traverse
 
 from sonnenplatz.listings.access import build_market_condition
-from sonnenplatz.listings.filters import CONDITIONS_BY_FIELD
+from sonnenplatz.listings.filters import CONDITIONS_BY_FIELD, build_filter_condition
 from sonnenplatz.listings.models import Listing
 from sonnenplatz.saved_searches.models import SavedSearch
 
@@ -39,16 +39,12 @@ async def find_matches(
 
 @cache
 def _build_match_condition() -> ColumnElement[bool]:
-    field_conditions = [
-        or_(SEARCH_COLUMNS[field].is_(None), replacement_traverse(condition, {}, _get_column))
-        for field, condition in CONDITIONS_BY_FIELD.items()
-        if field != "seller_id"
-    ]
+    filter_condition = build_filter_condition(CONDITIONS_BY_FIELD.keys() - {"seller_id"})
     return and_(
         SavedSearch.created_at <= Listing.published_at,
         SavedSearch.user_id != Listing.seller_id,
-        *field_conditions,
-        Listing.search_text.regexp_match(all_(SavedSearch.query_patterns)),
+        replacement_traverse(filter_condition, {}, _get_column),
+        Listing.search_text.like(all_(SavedSearch.query_patterns)),
         build_market_condition(viewer_id=SavedSearch.user_id),
     )
 

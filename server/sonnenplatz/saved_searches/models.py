@@ -33,7 +33,6 @@ class SavedSearch(Entity):
     radius_km: Mapped[int | None]
     origin_lat: Mapped[float] = mapped_column(Double)
     origin_lng: Mapped[float] = mapped_column(Double)
-    origin_lat_cosine: Mapped[float] = mapped_column(Double)
     min_lat: Mapped[float | None] = mapped_column(Double)
     max_lat: Mapped[float | None] = mapped_column(Double)
     min_lng: Mapped[float | None] = mapped_column(Double)

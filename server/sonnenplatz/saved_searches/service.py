@@ -8,7 +8,7 @@ from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.service import lock_user
 from sonnenplatz.errors import InvalidValueError, NotFoundError
 from sonnenplatz.geo.service import get_postcode
-from sonnenplatz.listings.filters import build_filter_parameters, get_filter_shape
+from sonnenplatz.listings.filters import build_filter_parameters, has_filter_values
 from sonnenplatz.saved_searches.errors import SavedSearchEmptyError, SavedSearchLimitReachedError
 from sonnenplatz.saved_searches.models import SavedSearch
 from sonnenplatz.saved_searches.schemas import SaveSearchRequest, SearchCriteria
@@ -62,7 +62,7 @@ async def _build_saved_search(
     session: AsyncSession, user: User, request: SaveSearchRequest
 ) -> SavedSearch:
     query_patterns = build_search_patterns(request.query)
-    if not query_patterns and not get_filter_shape(request).fields:
+    if not query_patterns and not has_filter_values(request):
         raise SavedSearchEmptyError("A saved search needs a query or a filter")
 
     species = await session.get(Species, request.species_id) if request.species_id else None
@@ -71,7 +71,7 @@ async def _build_saved_search(
 
     postcode = (request.postcode or user.postcode) if request.radius_km else None
     parameters = build_filter_parameters(request, viewer=user)
-    del parameters["viewer_id"]
+    del parameters["viewer_id"], parameters["seller_id"]
     return SavedSearch(
         user_id=user.id,
         query=request.query,

@@ -1,5 +1,6 @@
 import pytest
 
+from sonnenplatz.listings import feed
 from tests.factories.accounts import create_user
 
 
@@ -13,3 +14,9 @@ def client(client, auth_headers):
 @pytest.fixture
 async def other_user(session):
     return await create_user(session, display_name="Rheinland Regius", postcode="53111")
+
+
+@pytest.fixture
+def search_index_only(monkeypatch):
+    """Answers every search as if its text were rare among many listings."""
+    monkeypatch.setattr(feed, "MAX_SEARCH_KEY_LIMIT", 0)

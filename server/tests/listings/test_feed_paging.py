@@ -60,6 +60,26 @@ async def test_pages_hold_each_listing_once_in_order(
     assert await fetch_all_ids(client, limit=limit, **params) == get_ids(*expected_listings)
 
 
+@pytest.mark.usefixtures("search_index_only")
+@pytest.mark.parametrize(
+    ("sort", "get_key", "is_descending"),
+    [
+        ("newest", get_newest_key, True),
+        ("price_asc", get_price_key, False),
+        ("price_desc", get_price_key, True),
+        ("distance", get_distance_key, False),
+    ],
+)
+async def test_pages_from_the_search_index_have_the_same_order(
+    client, listings, sort, get_key, is_descending
+):
+    expected_listings = sorted(listings, key=get_key, reverse=is_descending)
+
+    ids = await fetch_all_ids(client, limit=2, sort=sort, query="python")
+
+    assert ids == get_ids(*expected_listings)
+
+
 async def test_expired_boost_gives_no_priority(client, session, user):
     newer, older = await create_listings(session, seller=user, count=2)
     await update_row(session, older, featured_until=get_current_time())
