@@ -2,12 +2,13 @@ import base64
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cached_property
 from typing import Annotated, Generic, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
 from pydantic import AwareDatetime, BaseModel
-from sqlalchemy import Select, asc, desc, tuple_
+from sqlalchemy import Integer, Select, asc, bindparam, desc, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -61,6 +62,50 @@ def decode_cursor(encoded_cursor: str, cursor_class: type[CursorT]) -> CursorT:
         ) from error
 
 
+class PagedStatement(Generic[ItemT]):
+    """Pages through `statement`, by default newest first. A frequent read caches its instance.
+
+    `statement` must select no row whose `timestamp_column` is null.
+    """
+
+    def __init__(
+        self,
+        statement: Select[ItemT],
+        *,
+        timestamp_column: InstrumentedAttribute[datetime | None],
+        id_column: InstrumentedAttribute[UUID],
+        is_oldest_first: bool = False,
+    ) -> None:
+        self.key_columns = timestamp_column, id_column
+        self.is_oldest_first = is_oldest_first
+        direction = asc if is_oldest_first else desc
+        ordered_statement = statement.order_by(direction(timestamp_column), direction(id_column))
+        self.first_page = ordered_statement.limit(bindparam("row_limit", type_=Integer))
+
+    @cached_property
+    def later_page(self) -> Select[ItemT]:
+        key = tuple_(*self.key_columns)
+        last_key = tuple_(bindparam("cursor_timestamp"), bindparam("cursor_id"))
+        return self.first_page.where(key > last_key if self.is_oldest_first else key < last_key)
+
+    async def fetch_page(
+        self, session: AsyncSession, page: PageRequest, **parameters: object
+    ) -> tuple[Sequence[ItemT], str | None]:
+        """Return the rows of `page` and the next cursor."""
+        statement = self.first_page
+        if page.cursor:
+            cursor = decode_cursor(page.cursor, TimestampCursor)
+            parameters |= {"cursor_timestamp": cursor.timestamp, "cursor_id": cursor.id}
+            statement = self.later_page
+        rows = (await session.scalars(statement, parameters | {"row_limit": page.limit + 1})).all()
+        if len(rows) <= page.limit:
+            return rows, None
+        timestamp, row_id = (
+            getattr(rows[page.limit - 1], column.key) for column in self.key_columns
+        )
+        return rows[: page.limit], encode_cursor(TimestampCursor(timestamp=timestamp, id=row_id))
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: Select[ItemT],
@@ -70,21 +115,11 @@ async def fetch_page(
     page: PageRequest,
     is_oldest_first: bool = False,
 ) -> tuple[Sequence[ItemT], str | None]:
-    """Return one page of `statement`, by default newest first, and the next cursor.
-
-    `statement` must select no row whose `timestamp_column` is null.
-    """
-    if page.cursor:
-        cursor = decode_cursor(page.cursor, TimestampCursor)
-        key, last_key = tuple_(timestamp_column, id_column), (cursor.timestamp, cursor.id)
-        statement = statement.where(key > last_key if is_oldest_first else key < last_key)
-    direction = asc if is_oldest_first else desc
-    statement = statement.order_by(direction(timestamp_column), direction(id_column))
-    rows = (await session.scalars(statement.limit(page.limit + 1))).all()
-    if len(rows) <= page.limit:
-        return rows, None
-    last_row = rows[page.limit - 1]
-    next_cursor = TimestampCursor(
-        timestamp=getattr(last_row, timestamp_column.key), id=getattr(last_row, id_column.key)
+    """Do what `PagedStatement` does, for a statement that is built per request."""
+    paged_statement = PagedStatement(
+        statement,
+        timestamp_column=timestamp_column,
+        id_column=id_column,
+        is_oldest_first=is_oldest_first,
     )
-    return rows[: page.limit], encode_cursor(next_cursor)
+    return await paged_statement.fetch_page(session, page)

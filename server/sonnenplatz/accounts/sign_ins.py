@@ -1,7 +1,7 @@
-from functools import partial
+from functools import cache, partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, select
+from sqlalchemy import ColumnElement, Select, bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
@@ -29,7 +29,7 @@ async def authenticate_access_token(
 ) -> SignIn:
     """Return the sign-in of `access_token` with its user, in one query."""
     claims = decode_token(settings, access_token, TokenKind.ACCESS)
-    sign_in = await session.scalar(select_valid_sign_in(claims.sign_in_id))
+    sign_in = await find_valid_sign_in(session, sign_in_id=claims.sign_in_id)
     if sign_in is None:
         raise UnauthorizedError(f"Sign-in {claims.sign_in_id} is revoked")
     return sign_in
@@ -45,7 +45,7 @@ async def refresh_sign_in(
     """
     claims = decode_token(settings, refresh_token, TokenKind.REFRESH)
     sign_in = await session.scalar(
-        select_valid_sign_in(claims.sign_in_id).with_for_update(of=SignIn)
+        select_valid_sign_in().with_for_update(of=SignIn), {"id": claims.sign_in_id}
     )
     if sign_in is None:
         return None
@@ -70,10 +70,15 @@ async def revoke_sign_ins(session: AsyncSession, condition: ColumnElement[bool])
     )
 
 
-def select_valid_sign_in(sign_in_id: UUID) -> Select[SignIn]:
+async def find_valid_sign_in(session: AsyncSession, *, sign_in_id: UUID) -> SignIn | None:
+    return (await session.scalars(select_valid_sign_in(), {"id": sign_in_id})).one_or_none()
+
+
+@cache
+def select_valid_sign_in() -> Select[SignIn]:
     return (
         select(SignIn)
         .join(SignIn.user)
         .options(contains_eager(SignIn.user))
-        .where(SignIn.id == sign_in_id, User.suspended_at.is_(None), User.deleted_at.is_(None))
+        .where(SignIn.id == bindparam("id"), User.suspended_at.is_(None), User.deleted_at.is_(None))
     )

@@ -1,8 +1,9 @@
 from collections.abc import Collection
+from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import and_, delete, or_, select
+from sqlalchemy import ARRAY, Select, Uuid, and_, any_, bindparam, delete, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
@@ -50,15 +51,20 @@ async def find_block_pairs(
     session: AsyncSession, *, user_id: UUID, other_user_ids: Collection[UUID]
 ) -> set[BlockPair]:
     """Return the blocks between `user_id` and `other_user_ids`, in both directions."""
-    rows = await session.execute(
-        select(Block.blocker_id, Block.blocked_id).where(
-            or_(
-                and_(Block.blocker_id == user_id, Block.blocked_id.in_(other_user_ids)),
-                and_(Block.blocked_id == user_id, Block.blocker_id.in_(other_user_ids)),
-            )
+    parameters = {"user_id": user_id, "other_user_ids": list(other_user_ids)}
+    return {BlockPair(*row) for row in await session.execute(select_block_pairs(), parameters)}
+
+
+@cache
+def select_block_pairs() -> Select[UUID, UUID]:
+    user_id = bindparam("user_id", type_=Uuid)
+    any_other_id = any_(bindparam("other_user_ids", type_=ARRAY(Uuid)))
+    return select(Block.blocker_id, Block.blocked_id).where(
+        or_(
+            and_(Block.blocker_id == user_id, Block.blocked_id == any_other_id),
+            and_(Block.blocked_id == user_id, Block.blocker_id == any_other_id),
         )
     )
-    return {BlockPair(*row) for row in rows}
 
 
 async def fetch_blocked_users_page(

@@ -1,21 +1,26 @@
 """Reads a user's conversations. Those of other users answer 404."""
 
+from functools import cache
 from uuid import UUID
 
 from pydantic import BaseModel, Field
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from sonnenplatz.blocks.visibility import select_blocked_user_ids
+from sonnenplatz.blocks.visibility import VIEWER_ID, select_blocked_user_ids
 from sonnenplatz.chat.models import Conversation, ConversationMember, Message
 from sonnenplatz.chat.responses import build_conversations, build_message
 from sonnenplatz.chat.schemas import MAX_SEQUENCE, ChatConversation, ChatMessage, ChatSummary
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.listings.models import Listing
-from sonnenplatz.pagination import Page, PageRequest, decode_cursor, encode_cursor, fetch_page
+from sonnenplatz.pagination import Page, PagedStatement, PageRequest, decode_cursor, encode_cursor
 
 MAX_COUNTED_CONVERSATIONS = 100
+
+IS_OWN = ConversationMember.user_id == VIEWER_ID
+IS_IN_CONVERSATION = ConversationMember.conversation_id == bindparam("conversation_id")
+HAS_BLOCK = ConversationMember.partner_id.in_(select_blocked_user_ids(viewer_id=VIEWER_ID))
 
 
 class SequenceCursor(BaseModel):
@@ -25,13 +30,8 @@ class SequenceCursor(BaseModel):
 async def fetch_conversations_page(
     session: AsyncSession, *, user_id: UUID, is_blocked: bool, page: PageRequest
 ) -> Page[ChatConversation]:
-    has_block = ConversationMember.partner_id.in_(select_blocked_user_ids(viewer_id=user_id))
-    members, next_cursor = await fetch_page(
-        session,
-        _select_members(user_id).where(has_block if is_blocked else ~has_block),
-        timestamp_column=ConversationMember.last_message_at,
-        id_column=ConversationMember.id,
-        page=page,
+    members, next_cursor = await _build_member_pages(is_blocked=is_blocked).fetch_page(
+        session, page, viewer_id=user_id
     )
     items = await build_conversations(session, viewer_id=user_id, members=members)
     return Page[ChatConversation](items=items, next_cursor=next_cursor)
@@ -41,7 +41,7 @@ async def get_conversation(
     session: AsyncSession, *, user_id: UUID, conversation_id: UUID
 ) -> ChatConversation:
     member = await session.scalar(
-        _select_members(user_id).where(ConversationMember.conversation_id == conversation_id)
+        _select_member(), {"viewer_id": user_id, "conversation_id": conversation_id}
     )
     if member is None:
         raise NotFoundError(f"Conversation {conversation_id} does not exist")
@@ -73,14 +73,16 @@ async def get_partner_id(session: AsyncSession, *, user_id: UUID, conversation_i
 
 
 async def build_chat_summary(session: AsyncSession, *, user_id: UUID) -> ChatSummary:
-    is_own = ConversationMember.user_id == user_id
-    has_block = ConversationMember.partner_id.in_(select_blocked_user_ids(viewer_id=user_id))
+    parameters = {"viewer_id": user_id}
     unread_counts = await session.scalars(
         select(ConversationMember.unread_count)
-        .where(is_own, ~has_block, ConversationMember.unread_count > 0)
-        .limit(MAX_COUNTED_CONVERSATIONS)
+        .where(IS_OWN, ~HAS_BLOCK, ConversationMember.unread_count > 0)
+        .limit(MAX_COUNTED_CONVERSATIONS),
+        parameters,
     )
-    blocked_counts = await session.scalars(select(func.count()).where(is_own, has_block))
+    blocked_counts = await session.scalars(
+        select(func.count()).where(IS_OWN, HAS_BLOCK), parameters
+    )
     return ChatSummary(
         unread_count=sum(unread_counts), blocked_conversation_count=blocked_counts.one()
     )
@@ -103,10 +105,24 @@ async def fetch_messages_page(
     return Page[ChatMessage](items=items, next_cursor=next_cursor if has_older_messages else None)
 
 
-def _select_members(user_id: UUID) -> Select[ConversationMember]:
+@cache
+def _build_member_pages(*, is_blocked: bool) -> PagedStatement[ConversationMember]:
+    return PagedStatement(
+        _select_members().where(HAS_BLOCK if is_blocked else ~HAS_BLOCK),
+        timestamp_column=ConversationMember.last_message_at,
+        id_column=ConversationMember.id,
+    )
+
+
+@cache
+def _select_member() -> Select[ConversationMember]:
+    return _select_members().where(IS_IN_CONVERSATION)
+
+
+def _select_members() -> Select[ConversationMember]:
     return (
         select(ConversationMember)
-        .where(ConversationMember.user_id == user_id)
+        .where(IS_OWN)
         .options(
             joinedload(ConversationMember.partner, innerjoin=True),
             joinedload(ConversationMember.conversation, innerjoin=True).options(

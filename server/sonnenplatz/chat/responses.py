@@ -1,12 +1,15 @@
 """Builds conversations and messages as one of the two members may see them."""
 
 from collections.abc import Sequence
+from functools import cache
 from uuid import UUID
 
+from sqlalchemy import Select, any_, bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.schemas import UserSummary
 from sonnenplatz.blocks.service import find_block_pairs
+from sonnenplatz.blocks.visibility import VIEWER_ID
 from sonnenplatz.chat.models import ConversationMember, Message
 from sonnenplatz.chat.restrictions import find_restriction
 from sonnenplatz.chat.safety import find_safety_note
@@ -42,13 +45,9 @@ async def build_conversations(
     block_pairs = await find_block_pairs(
         session, user_id=viewer_id, other_user_ids={member.partner_id for member in members}
     )
-    viewable_listing_ids = set(
-        await session.scalars(
-            select_visible_listings(viewer_id=viewer_id)
-            .with_only_columns(Listing.id)
-            .where(Listing.id.in_({member.conversation.listing_id for member in members}))
-        )
-    )
+    listing_ids = [member.conversation.listing_id for member in members]
+    parameters = {"listing_ids": listing_ids, "viewer_id": viewer_id}
+    viewable_listing_ids = set(await session.scalars(_select_viewable_listing_ids(), parameters))
     return [
         ChatConversation(
             id=member.conversation_id,
@@ -70,11 +69,20 @@ async def build_conversations(
     ]
 
 
+@cache
+def _select_viewable_listing_ids() -> Select[UUID]:
+    return (
+        select_visible_listings(viewer_id=VIEWER_ID)
+        .with_only_columns(Listing.id)
+        .where(Listing.id == any_(bindparam("listing_ids")))
+    )
+
+
 def _build_listing(listing: Listing, *, viewer_id: UUID, is_viewable: bool) -> ConversationListing:
     has_cover_photo = bool(listing.photo_ids) and listing.status != ListingStatus.REMOVED
     has_actions = is_viewable and listing.seller_id == viewer_id
     return ConversationListing(
-        **dict(ListingSummary.model_validate(listing)),
+        **vars(ListingSummary.model_validate(listing)),
         status=listing.status,
         cover_photo_id=listing.photo_ids[0] if has_cover_photo else None,
         is_deleted=listing.deleted_at is not None,

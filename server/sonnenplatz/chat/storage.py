@@ -1,9 +1,10 @@
 """Writes conversations and messages. The caller has checked the permission to do so."""
 
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, case, select, update
+from sqlalchemy import DateTime, Select, Update, and_, bindparam, case, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -61,21 +62,29 @@ async def append_message(
     message.sequence = conversation.last_sequence
     message.created_at = sent_at
     session.add(message)
-
-    update_members = (
-        update(ConversationMember)
-        .where(ConversationMember.conversation_id == conversation.id)
-        .values(last_message_at=sent_at)
-    )
-    await session.execute(update_members.where(ConversationMember.user_id == message.sender_id))
     await session.execute(
-        update_members.where(ConversationMember.partner_id == message.sender_id).values(
-            unread_count=ConversationMember.unread_count + 1,
+        _update_members(),
+        {"target_id": conversation.id, "sender_id": message.sender_id, "sent_at": sent_at},
+    )
+
+
+@cache
+def _update_members() -> Update:
+    sent_at = bindparam("sent_at", type_=DateTime(timezone=True))
+    is_recipient = ConversationMember.partner_id == bindparam("sender_id")
+    is_first_unread = and_(is_recipient, ConversationMember.unread_count == 0)
+    return (
+        update(ConversationMember)
+        .where(ConversationMember.conversation_id == bindparam("target_id"))
+        .values(
+            last_message_at=sent_at,
+            unread_count=ConversationMember.unread_count + case((is_recipient, 1), else_=0),
             mail_due_at=case(
-                (ConversationMember.unread_count == 0, sent_at + UNREAD_MAIL_DELAY),
-                else_=ConversationMember.mail_due_at,
+                (is_first_unread, sent_at + UNREAD_MAIL_DELAY), else_=ConversationMember.mail_due_at
             ),
         )
+        # The statements that read members reload them.
+        .execution_options(synchronize_session=False)
     )
 
 

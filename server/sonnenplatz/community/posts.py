@@ -1,9 +1,11 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.models import User
+from sonnenplatz.blocks.visibility import VIEWER_ID
 from sonnenplatz.channels.models import Channel
 from sonnenplatz.channels.service import check_channel_is_writable
 from sonnenplatz.clock import get_current_time
@@ -22,27 +24,34 @@ from sonnenplatz.media.models import MediaPurpose
 from sonnenplatz.media.service import detach_media, replace_attached_media
 from sonnenplatz.notifications.payloads import PostReplyPayload
 from sonnenplatz.notifications.service import update_notification_excerpt, withdraw_notifications
-from sonnenplatz.pagination import Page, PageRequest, fetch_page
+from sonnenplatz.pagination import Page, PagedStatement, PageRequest
 
 
 async def fetch_thread_page(
     session: AsyncSession, *, channel: Channel, viewer_id: UUID, page: PageRequest
 ) -> Page[PostSummary]:
-    posts, next_cursor = await fetch_page(
-        session,
-        select_visible_posts(viewer_id=viewer_id).where(
-            Post.channel_id == channel.id, Post.parent_id.is_(None)
-        ),
-        timestamp_column=Post.created_at,
-        id_column=Post.id,
-        page=page,
+    posts, next_cursor = await build_thread_pages().fetch_page(
+        session, page, channel_id=channel.id, viewer_id=viewer_id
     )
     items = await build_post_summaries(session, posts=posts, viewer_id=viewer_id)
     return Page(items=items, next_cursor=next_cursor)
 
 
+@cache
+def build_thread_pages() -> PagedStatement[Post]:
+    threads = select_visible_posts(viewer_id=VIEWER_ID).where(
+        Post.channel_id == bindparam("channel_id"), Post.parent_id.is_(None)
+    )
+    return PagedStatement(threads, timestamp_column=Post.created_at, id_column=Post.id)
+
+
+@cache
+def select_visible_post() -> Select[Post]:
+    return select_visible_posts(viewer_id=VIEWER_ID).where(Post.id == bindparam("post_id"))
+
+
 async def get_visible_post(session: AsyncSession, *, post_id: UUID, viewer_id: UUID) -> Post:
-    post = await session.scalar(select_visible_posts(viewer_id=viewer_id).where(Post.id == post_id))
+    post = await session.scalar(select_visible_post(), {"post_id": post_id, "viewer_id": viewer_id})
     if post is None:
         raise NotFoundError(f"Post {post_id} does not exist")
     return post

@@ -1,10 +1,9 @@
 """Subqueries for excerpts and counts whose cost does not depend on the number of posts."""
 
-from uuid import UUID
-
 from sqlalchemy import ColumnElement, ScalarSelect, func, select
 from sqlalchemy.orm import aliased
 
+from sonnenplatz.blocks.visibility import ViewerId
 from sonnenplatz.community.models import Post
 from sonnenplatz.community.schemas import PostCount
 from sonnenplatz.community.visibility import build_readable_condition
@@ -26,7 +25,9 @@ def create_recent_post_alias(*conditions: ColumnElement[bool]) -> type[Post]:
     return aliased(Post, recent_posts.subquery())
 
 
-def select_latest_excerpt(*conditions: ColumnElement[bool], viewer_id: UUID) -> ScalarSelect[str]:
+def select_latest_excerpt(
+    *conditions: ColumnElement[bool], viewer_id: ViewerId
+) -> ScalarSelect[str]:
     post = create_recent_post_alias(*conditions)
     return (
         select(func.left(post.text, EXCERPT_LENGTH))
@@ -37,7 +38,7 @@ def select_latest_excerpt(*conditions: ColumnElement[bool], viewer_id: UUID) -> 
     )
 
 
-def select_post_count(*conditions: ColumnElement[bool], viewer_id: UUID) -> ScalarSelect[int]:
+def select_post_count(*conditions: ColumnElement[bool], viewer_id: ViewerId) -> ScalarSelect[int]:
     """Count up to `MAX_POST_COUNT + 1` readable posts, for `build_post_count`."""
     post = create_recent_post_alias(*conditions)
     counted_posts = (

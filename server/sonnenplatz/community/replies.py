@@ -1,9 +1,11 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Select, SQLColumnExpression, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.models import User
+from sonnenplatz.blocks.visibility import VIEWER_ID, ViewerId
 from sonnenplatz.community.errors import ThreadClosedError
 from sonnenplatz.community.models import Post, PostStatus
 from sonnenplatz.community.posts import find_replayed_post, get_visible_post, save_post_content
@@ -13,7 +15,7 @@ from sonnenplatz.community.visibility import select_readable_posts
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.notifications.payloads import PostReplyPayload
 from sonnenplatz.notifications.service import notify_users
-from sonnenplatz.pagination import PageRequest, TimestampCursor, decode_cursor, encode_cursor
+from sonnenplatz.pagination import PagedStatement, PageRequest, TimestampCursor, encode_cursor
 
 
 async def get_visible_thread(session: AsyncSession, *, post_id: UUID, viewer_id: UUID) -> Post:
@@ -23,8 +25,20 @@ async def get_visible_thread(session: AsyncSession, *, post_id: UUID, viewer_id:
     return post
 
 
-def select_replies(*, thread_id: UUID, viewer_id: UUID) -> Select[Post]:
+def select_replies(
+    *, thread_id: UUID | SQLColumnExpression[UUID], viewer_id: ViewerId
+) -> Select[Post]:
     return select_readable_posts(viewer_id=viewer_id).where(Post.parent_id == thread_id)
+
+
+@cache
+def build_reply_pages() -> PagedStatement[Post]:
+    return PagedStatement(
+        select_replies(thread_id=bindparam("thread_id"), viewer_id=VIEWER_ID),
+        timestamp_column=Post.created_at,
+        id_column=Post.id,
+        is_oldest_first=True,
+    )
 
 
 async def create_reply(
@@ -68,32 +82,30 @@ async def fetch_reply_page(
     reply_id: UUID | None,
 ) -> ReplyPage:
     """Return replies oldest first. The first page contains `reply_id` if that is readable."""
-    statement = select_replies(thread_id=thread.id, viewer_id=viewer_id)
-    cursor = None
-    if page.cursor:
-        cursor = decode_cursor(page.cursor, TimestampCursor)
-    elif reply_id:
-        cursor = await find_cursor_before(
-            session, statement, reply_id=reply_id, preceding_count=page.limit // 2
+    start_cursor = None
+    if reply_id and not page.cursor:
+        start_cursor = await find_cursor_before(
+            session,
+            select_replies(thread_id=thread.id, viewer_id=viewer_id),
+            reply_id=reply_id,
+            preceding_count=page.limit // 2,
         )
-    if cursor:
-        statement = statement.where(
-            tuple_(Post.created_at, Post.id) > (cursor.timestamp, cursor.id)
-        )
-    rows = list(
-        await session.scalars(statement.order_by(Post.created_at, Post.id).limit(page.limit + 1))
+    replies, next_cursor = await build_reply_pages().fetch_page(
+        session,
+        PageRequest(page.cursor or start_cursor, page.limit),
+        thread_id=thread.id,
+        viewer_id=viewer_id,
     )
-    replies = rows[: page.limit]
     return ReplyPage(
         items=await build_post_summaries(session, posts=replies, viewer_id=viewer_id),
-        next_cursor=encode_cursor(build_cursor(replies[-1])) if len(rows) > page.limit else None,
-        has_skipped_replies=cursor is not None and not page.cursor,
+        next_cursor=next_cursor,
+        has_skipped_replies=start_cursor is not None,
     )
 
 
 async def find_cursor_before(
     session: AsyncSession, replies: Select[Post], *, reply_id: UUID, preceding_count: int
-) -> TimestampCursor | None:
+) -> str | None:
     """Return the cursor of a page that has `preceding_count` replies before `reply_id`.
 
     None stands for the start of the thread.
@@ -110,5 +122,5 @@ async def find_cursor_before(
     return build_cursor(last_skipped_reply) if last_skipped_reply else None
 
 
-def build_cursor(reply: Post) -> TimestampCursor:
-    return TimestampCursor(timestamp=reply.created_at, id=reply.id)
+def build_cursor(reply: Post) -> str:
+    return encode_cursor(TimestampCursor(timestamp=reply.created_at, id=reply.id))

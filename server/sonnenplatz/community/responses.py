@@ -1,11 +1,13 @@
 from collections.abc import Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from sonnenplatz.accounts.schemas import UserSummary
+from sonnenplatz.blocks.visibility import VIEWER_ID
 from sonnenplatz.channels.schemas import ChannelSummary
 from sonnenplatz.community import previews
 from sonnenplatz.community.models import Post, PostStatus
@@ -73,12 +75,15 @@ async def count_replies(
     thread_ids = [post.id for post in posts if post.parent_id is None]
     if not thread_ids:
         return {}
+    parameters = {"thread_ids": thread_ids, "viewer_id": viewer_id}
+    return dict((await session.execute(select_reply_counts(), parameters)).all())
+
+
+@cache
+def select_reply_counts() -> Select[UUID, int]:
     thread = aliased(Post, name="thread")
-    reply_count = previews.select_post_count(Post.parent_id == thread.id, viewer_id=viewer_id)
-    rows = await session.execute(
-        select(thread.id, reply_count.label("reply_count")).where(thread.id.in_(thread_ids))
-    )
-    return {row.id: row.reply_count for row in rows}
+    reply_count = previews.select_post_count(Post.parent_id == thread.id, viewer_id=VIEWER_ID)
+    return select(thread.id, reply_count).where(thread.id == any_(bindparam("thread_ids")))
 
 
 async def find_quotes(

@@ -1,12 +1,15 @@
 """Lists the pins inside a rectangle, one layer after the other."""
 
+from functools import cache
+
 from pydantic import BaseModel
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import joinedload
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.schemas import UserSummary
+from sonnenplatz.blocks.visibility import VIEWER_ID
 from sonnenplatz.expos.models import Expo
 from sonnenplatz.expos.service import fetch_expo_page, select_upcoming_expos
 from sonnenplatz.geo.models import Postcode
@@ -25,7 +28,7 @@ from sonnenplatz.map.schemas import (
     MapPin,
     PinRequest,
 )
-from sonnenplatz.pagination import Page, PageRequest, decode_cursor, encode_cursor, fetch_page
+from sonnenplatz.pagination import Page, PagedStatement, PageRequest, decode_cursor, encode_cursor
 
 LayerPage = tuple[list[MapPin], str | None]
 
@@ -62,7 +65,7 @@ async def fetch_pin_page(
 async def _fetch_expo_pins(
     session: AsyncSession, viewer: User, bounds: MapBounds, page: PageRequest
 ) -> LayerPage:
-    statement = select_upcoming_expos().where(build_bounds_condition(Expo, bounds))
+    statement = select_upcoming_expos().where(build_bounds_condition(Expo)).params(vars(bounds))
     expo_page = await fetch_expo_page(session, statement, viewer=viewer, page=page)
     return [ExpoPin(expo=expo) for expo in expo_page.items], expo_page.next_cursor
 
@@ -70,12 +73,11 @@ async def _fetch_expo_pins(
 async def _fetch_breeder_pins(
     session: AsyncSession, viewer: User, bounds: MapBounds, page: PageRequest
 ) -> LayerPage:
-    statement = select_visible_breeders(viewer_id=viewer.id).where(
-        build_bounds_condition(Postcode, bounds)
+    users, next_cursor = await _build_breeder_pages().fetch_page(
+        session, page, viewer_id=viewer.id, **vars(bounds)
     )
-    users, next_cursor = await fetch_page(
-        session, statement, timestamp_column=User.created_at, id_column=User.id, page=page
-    )
+    if not users:
+        return [], None
     rows = await session.execute(
         select(User.id, Postcode).join(Postcode).where(User.id.in_([user.id for user in users]))
     )
@@ -84,6 +86,12 @@ async def _fetch_breeder_pins(
         BreederPin(breeder=_build_breeder(user, postcodes_by_user_id[user.id], viewer))
         for user in users
     ], next_cursor
+
+
+@cache
+def _build_breeder_pages() -> PagedStatement[User]:
+    statement = select_visible_breeders().where(build_bounds_condition(Postcode))
+    return PagedStatement(statement, timestamp_column=User.created_at, id_column=User.id)
 
 
 def _build_breeder(user: User, postcode: Postcode, viewer: User) -> MapBreeder:
@@ -99,20 +107,25 @@ def _build_breeder(user: User, postcode: Postcode, viewer: User) -> MapBreeder:
 async def _fetch_listing_pins(
     session: AsyncSession, viewer: User, bounds: MapBounds, page: PageRequest
 ) -> LayerPage:
-    statement = (
-        select(Listing)
-        .where(build_market_condition(viewer_id=viewer.id), build_bounds_condition(Listing, bounds))
-        .options(selectinload(Listing.seller), selectinload(Listing.species))
-    )
-    listings, next_cursor = await fetch_page(
-        session, statement, timestamp_column=Listing.published_at, id_column=Listing.id, page=page
+    listings, next_cursor = await _build_listing_pages().fetch_page(
+        session, page, viewer_id=viewer.id, **vars(bounds)
     )
     return [ListingPin(listing=_build_card(listing, viewer)) for listing in listings], next_cursor
 
 
+@cache
+def _build_listing_pages() -> PagedStatement[Listing]:
+    statement = (
+        select(Listing)
+        .where(build_market_condition(viewer_id=VIEWER_ID), build_bounds_condition(Listing))
+        .options(joinedload(Listing.seller, innerjoin=True), joinedload(Listing.species))
+    )
+    return PagedStatement(statement, timestamp_column=Listing.published_at, id_column=Listing.id)
+
+
 def _build_card(listing: Listing, viewer: User) -> ListingCard:
     return ListingCard(
-        **dict(ListingSummary.model_validate(listing)),
+        **vars(ListingSummary.model_validate(listing)),
         cover_photo_id=next(iter(listing.photo_ids), None),
         distance_km=calculate_rounded_distance_km(get_origin(viewer, postcode=None), listing),
         is_seller_verified=listing.seller.verified,

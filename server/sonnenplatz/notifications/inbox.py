@@ -1,21 +1,22 @@
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, Uuid, func, or_, select, type_coerce, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from sonnenplatz.blocks.visibility import build_visible_user_condition
+from sonnenplatz.blocks.visibility import VIEWER_ID, ViewerId, build_visible_user_condition
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.notifications.models import Notification
 from sonnenplatz.notifications.schemas import NotificationItem, NotificationsClearedEvent
-from sonnenplatz.pagination import Page, PageRequest, fetch_page
+from sonnenplatz.pagination import Page, PagedStatement, PageRequest
 from sonnenplatz.realtime.server import emit_to_user
 
 MAX_UNREAD_COUNT = 100
 
 
-def select_visible_notifications(user_id: UUID) -> Select[Notification]:
+def select_visible_notifications(user_id: ViewerId) -> Select[Notification]:
     return select(Notification).where(
         Notification.user_id == user_id,
         or_(
@@ -27,15 +28,20 @@ def select_visible_notifications(user_id: UUID) -> Select[Notification]:
     )
 
 
+@cache
+def build_notification_pages() -> PagedStatement[Notification]:
+    return PagedStatement(
+        select_visible_notifications(VIEWER_ID).options(joinedload(Notification.actor)),
+        timestamp_column=Notification.created_at,
+        id_column=Notification.id,
+    )
+
+
 async def list_notifications(
     session: AsyncSession, *, user_id: UUID, page: PageRequest
 ) -> Page[NotificationItem]:
-    notifications, next_cursor = await fetch_page(
-        session,
-        select_visible_notifications(user_id).options(joinedload(Notification.actor)),
-        timestamp_column=Notification.created_at,
-        id_column=Notification.id,
-        page=page,
+    notifications, next_cursor = await build_notification_pages().fetch_page(
+        session, page, viewer_id=user_id
     )
     items = [NotificationItem.model_validate(notification) for notification in notifications]
     return Page(items=items, next_cursor=next_cursor)

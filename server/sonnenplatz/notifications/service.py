@@ -1,16 +1,17 @@
 """How other domains reach a user. Blocks and the user's settings are applied here."""
 
 from collections.abc import Collection, Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import Executable, Select, any_, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.mails import queue_notification_mail
 from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.schemas import UserSummary
-from sonnenplatz.blocks.visibility import build_visible_user_condition
+from sonnenplatz.blocks.visibility import VIEWER_ID, build_visible_user_condition
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.mail.service import MailContent
 from sonnenplatz.notifications.inbox import mark_notifications_read
@@ -126,13 +127,22 @@ async def withdraw_notifications(session: AsyncSession, *, payload: Notification
 async def find_recipient_ids(
     session: AsyncSession, *, user_ids: Collection[UUID], actor: User | None
 ) -> Sequence[UUID]:
-    statement = select(User.id).where(User.id.in_(user_ids), User.deleted_at.is_(None))
-    if actor:
+    statement = select_recipient_ids(has_actor=actor is not None)
+    parameters = {"user_ids": list(user_ids), "viewer_id": actor.id if actor else None}
+    return (await session.scalars(statement, parameters)).all()
+
+
+@cache
+def select_recipient_ids(*, has_actor: bool) -> Select[UUID]:
+    statement = select(User.id).where(
+        User.id == any_(bindparam("user_ids")), User.deleted_at.is_(None)
+    )
+    if has_actor:
         statement = statement.where(
-            User.id != actor.id, build_visible_user_condition(User.id, viewer_id=actor.id)
+            User.id != VIEWER_ID, build_visible_user_condition(User.id, viewer_id=VIEWER_ID)
         )
     # A fixed order keeps parallel upserts from deadlocking.
-    return (await session.scalars(statement.order_by(User.id))).all()
+    return statement.order_by(User.id)
 
 
 async def store_notifications(
@@ -150,16 +160,20 @@ async def store_notifications(
         "created_at": get_current_time(),
         "read_at": None,
     }
+    notifications = await session.scalars(
+        build_upsert(tuple(values)), [{"user_id": user_id, **values} for user_id in user_ids]
+    )
+    return notifications.all()
+
+
+@cache
+def build_upsert(column_names: tuple[str, ...]) -> Executable:
     statement = insert(Notification)
     upsert = statement.on_conflict_do_update(
         index_elements=[Notification.payload, Notification.user_id],
-        set_={name: statement.excluded[name] for name in values},
+        set_={name: statement.excluded[name] for name in column_names},
     )
-    notifications = await session.scalars(
-        upsert.returning(Notification).execution_options(populate_existing=True),
-        [{"user_id": user_id, **values} for user_id in user_ids],
-    )
-    return notifications.all()
+    return upsert.returning(Notification).execution_options(populate_existing=True)
 
 
 def shorten_excerpt(text: str) -> str:

@@ -13,7 +13,7 @@ from sqlalchemy import ARRAY, Uuid, any_, literal, select
 
 from sonnenplatz import errors
 from sonnenplatz.accounts.models import SignIn
-from sonnenplatz.accounts.sign_ins import authenticate_access_token, select_valid_sign_in
+from sonnenplatz.accounts.sign_ins import authenticate_access_token, find_valid_sign_in
 from sonnenplatz.database import open_transaction
 from sonnenplatz.discovery import import_domain_modules
 from sonnenplatz.error_handlers import convert_validation_errors
@@ -90,7 +90,7 @@ class SocketGateway:
         payload = parse_payload(event.payload_class, data)
         sign_in_id = self.sign_in_ids_by_socket_id[socket_id]
         async with open_transaction(self.resources) as session:
-            sign_in = await session.scalar(select_valid_sign_in(sign_in_id))
+            sign_in = await find_valid_sign_in(session, sign_in_id=sign_in_id)
             if sign_in is None:
                 raise errors.UnauthorizedError(f"Sign-in {sign_in_id} is revoked")
             return await event.handler(EventContext(session, self.resources, sign_in.user), payload)

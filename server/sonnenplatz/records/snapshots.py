@@ -3,9 +3,10 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import func, select, true, union_all
+from sqlalchemy import Select, any_, bindparam, func, select, true, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -19,6 +20,8 @@ from sonnenplatz.records.schemas import AnimalChanges, AnimalSnapshot, RecordEnt
 from sonnenplatz.records.service import build_record_entry
 
 RECENT_RECORDS_PER_KIND = 6
+
+IS_REQUESTED_ANIMAL = Animal.id == any_(bindparam("animal_ids"))
 
 
 async def fetch_animal_changes(
@@ -60,7 +63,8 @@ async def _build_snapshots(
         return []
     animal_ids = [animal.id for animal in animals]
     records_by_animal_id = await _fetch_recent_records(session, animal_ids)
-    last_fed_dates = await _fetch_last_fed_dates(session, animal_ids)
+    last_fed_rows = await session.execute(_select_last_fed_dates(), {"animal_ids": animal_ids})
+    last_fed_dates = dict(last_fed_rows.all())
     return [
         AnimalSnapshot(
             **dict(AnimalProfile.model_validate(animal)),
@@ -75,6 +79,15 @@ async def _build_snapshots(
 async def _fetch_recent_records(
     session: AsyncSession, animal_ids: list[UUID]
 ) -> defaultdict[UUID, list[RecordEntry]]:
+    records = await session.scalars(_select_recent_records(), {"animal_ids": animal_ids})
+    records_by_animal_id = defaultdict(list)
+    for record in records:
+        records_by_animal_id[record.animal_id].append(build_record_entry(record))
+    return records_by_animal_id
+
+
+@cache
+def _select_recent_records() -> Select[Record]:
     # One index scan per animal and kind, however long the history is.
     statements = [
         select(Record)
@@ -85,24 +98,14 @@ async def _fetch_recent_records(
         for kind in RecordKind
     ]
     recent_record = aliased(Record, union_all(*statements).lateral())
-    records = await session.scalars(
-        select(recent_record)
-        .join_from(Animal, recent_record, true())
-        .where(Animal.id.in_(animal_ids))
-    )
-    records_by_animal_id = defaultdict(list)
-    for record in records:
-        records_by_animal_id[record.animal_id].append(build_record_entry(record))
-    return records_by_animal_id
+    return select(recent_record).join_from(Animal, recent_record, true()).where(IS_REQUESTED_ANIMAL)
 
 
-async def _fetch_last_fed_dates(
-    session: AsyncSession, animal_ids: list[UUID]
-) -> dict[UUID, date | None]:
+@cache
+def _select_last_fed_dates() -> Select[UUID, date]:
     last_fed_on = (
         select(func.max(Record.date))
         .where(Record.animal_id == Animal.id, Record.kind == RecordKind.FEEDING, ~Record.refused)
         .scalar_subquery()
     )
-    rows = await session.execute(select(Animal.id, last_fed_on).where(Animal.id.in_(animal_ids)))
-    return dict(rows.all())
+    return select(Animal.id, last_fed_on).where(IS_REQUESTED_ANIMAL)

@@ -120,10 +120,14 @@ async def test_new_post_count_is_capped(client, session, other_user):
     assert (await get_list_item(client))["newPostCount"] == {"value": 99, "isCapped": True}
 
 
-async def test_excerpt_scans_a_bounded_number_of_posts(client, session, other_user, monkeypatch):
-    monkeypatch.setattr(previews, "MAX_SCANNED_POST_COUNT", 2)
+async def test_excerpt_scans_a_bounded_number_of_posts(client, session, other_user):
     await create_post(session, author=other_user)
-    await create_posts(session, author=other_user, count=2, removed_at=get_current_time())
+    await create_posts(
+        session,
+        author=other_user,
+        count=previews.MAX_SCANNED_POST_COUNT,
+        removed_at=get_current_time(),
+    )
 
     assert (await get_list_item(client))["latestPostExcerpt"] is None
 
