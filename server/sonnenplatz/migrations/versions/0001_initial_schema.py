@@ -946,7 +946,6 @@ def upgrade() -> None:
         sa.Column("radius_km", sa.Integer(), nullable=True),
         sa.Column("origin_lat", sa.Double(), nullable=False),
         sa.Column("origin_lng", sa.Double(), nullable=False),
-        sa.Column("origin_lat_cosine", sa.Double(), nullable=False),
         sa.Column("min_lat", sa.Double(), nullable=True),
         sa.Column("max_lat", sa.Double(), nullable=True),
         sa.Column("min_lng", sa.Double(), nullable=True),
@@ -1257,7 +1256,7 @@ def upgrade() -> None:
             name=op.f("ck_listings_fields_match_kind"),
         ),
         sa.CheckConstraint(
-            "published_at IS NULL OR (title <> '' AND price_cents IS NOT NULL AND (accessory_category IS NOT NULL OR num_nulls(species_id, sex) = 0))",
+            "published_at IS NULL OR deleted_at IS NOT NULL OR (title <> '' AND price_cents IS NOT NULL AND (accessory_category IS NOT NULL OR num_nulls(species_id, sex) = 0))",
             name=op.f("ck_listings_complete_when_published"),
         ),
         sa.CheckConstraint(
@@ -1428,9 +1427,17 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
     )
     op.create_index(
-        "ix_listings_feed_search_text",
+        "ix_listings_feed_search",
         "listings",
-        ["search_text"],
+        [
+            "search_text",
+            sa.literal_column(
+                "string_to_array(regexp_replace(search_text, '.', '\\& \\& \\&', 'g'), ' ')"
+            ),
+            sa.literal_column(
+                "(ARRAY[CAST(kind AS TEXT), CAST(species_group AS TEXT), CAST(species_id AS TEXT), CAST(accessory_category AS TEXT), CAST(sex AS TEXT)])"
+            ),
+        ],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
@@ -1467,6 +1474,25 @@ def upgrade() -> None:
             "price_cents",
             "lat",
             "lng",
+            "featured_until",
+        ],
+        postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_listings_feed_species_postcode",
+        "listings",
+        ["species_id", "postcode", "id"],
+        unique=False,
+        postgresql_include=[
+            "seller_id",
+            "kind",
+            "species_group",
+            "accessory_category",
+            "sex",
+            "price_cents",
+            "lat",
+            "lng",
+            "published_at",
             "featured_until",
         ],
         postgresql_where=sa.text("status = 'active' AND deleted_at IS NULL"),
