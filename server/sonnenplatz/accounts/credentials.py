@@ -17,9 +17,10 @@ from sonnenplatz.clock import get_current_time
 from sonnenplatz.config import Settings
 
 
-async def verify_credentials(
+async def authenticate_user(
     session: AsyncSession, settings: Settings, *, email: str, password: str
 ) -> User:
+    """Return the locked user with `email` and `password`, who may be suspended."""
     user = await find_user_by_email(session, email=email)
     password_hash = user.password_hash if user else None
     is_password_correct = await verify_password(settings, password, password_hash)
@@ -29,6 +30,13 @@ async def verify_credentials(
     user = await lock_user(session, user_id=user.id)
     if user.password_hash != password_hash:
         raise InvalidCredentialsError("password was changed during the sign-in")
+    return user
+
+
+async def verify_credentials(
+    session: AsyncSession, settings: Settings, *, email: str, password: str
+) -> User:
+    user = await authenticate_user(session, settings, email=email, password=password)
     if user.suspended_at:
         raise AccountSuspendedError(f"User {user.id} is suspended")
     return user

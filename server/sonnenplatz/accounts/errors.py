@@ -11,6 +11,13 @@ class InvalidCredentialsError(ApiError):
     status_code = 401
 
 
+class AccountDeletedError(ApiError):
+    """Refuses a refresh, and tells the app to delete what it stored for the account."""
+
+    code = "account_deleted"
+    status_code = 401
+
+
 class AccountSuspendedError(ApiError):
     code = "account_suspended"
     status_code = 403

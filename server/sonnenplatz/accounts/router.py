@@ -1,6 +1,7 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
 from sonnenplatz.accounts import credentials, registration, service, sign_ins
+from sonnenplatz.accounts.attempt_limits import check_login_limits, check_password_reset_limits
 from sonnenplatz.accounts.dependencies import CurrentUser
 from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.schemas import (
@@ -14,7 +15,7 @@ from sonnenplatz.accounts.schemas import (
 )
 from sonnenplatz.database import SessionDependency, open_transaction
 from sonnenplatz.errors import UnauthorizedError
-from sonnenplatz.rate_limits import check_rate_limit, limit_by_address, limit_by_user
+from sonnenplatz.rate_limits import limit_by_address, limit_by_user
 from sonnenplatz.resources import ResourcesDependency
 
 router = APIRouter(tags=["accounts"])
@@ -31,11 +32,11 @@ async def register(
     return build_auth_response(tokens, user)
 
 
-@router.post("/auth/login", dependencies=[limit_by_address("login", "30/minute")])
+@router.post("/auth/login")
 async def login(
-    body: LoginRequest, session: SessionDependency, resources: ResourcesDependency
+    body: LoginRequest, request: Request, session: SessionDependency, resources: ResourcesDependency
 ) -> AuthResponse:
-    await check_rate_limit(resources, action="login", rate="10/5 minutes", key=body.email)
+    await check_login_limits(resources, request, email=body.email)
     user = await credentials.verify_credentials(
         session, resources.settings, email=body.email, password=body.password
     )
@@ -62,16 +63,15 @@ async def logout(
     await sign_ins.end_sign_in(session, resources.settings, refresh_token=body.refresh_token)
 
 
-@router.post(
-    "/auth/password-reset",
-    status_code=204,
-    dependencies=[limit_by_address("password_reset", "20/hour")],
-)
+@router.post("/auth/password-reset", status_code=204)
 async def request_password_reset(
-    body: PasswordResetRequest, session: SessionDependency, resources: ResourcesDependency
+    body: PasswordResetRequest,
+    request: Request,
+    session: SessionDependency,
+    resources: ResourcesDependency,
 ) -> None:
     """Answers alike for known and unknown addresses."""
-    await check_rate_limit(resources, action="password_reset", rate="5/hour", key=body.email)
+    await check_password_reset_limits(resources, request, email=body.email)
     await credentials.request_password_reset(session, resources.settings, email=body.email)
 
 

@@ -5,6 +5,7 @@ from sqlalchemy import ColumnElement, Select, bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
+from sonnenplatz.accounts.errors import AccountDeletedError
 from sonnenplatz.accounts.models import SignIn, User
 from sonnenplatz.accounts.schemas import TokenPair
 from sonnenplatz.accounts.tokens import TOKEN_LIFETIMES, TokenKind, decode_token, encode_token_pair
@@ -48,6 +49,9 @@ async def refresh_sign_in(
         select_valid_sign_in().with_for_update(of=SignIn), {"id": claims.sign_in_id}
     )
     if sign_in is None:
+        user = await session.get(User, claims.user_id)
+        if user and user.is_deleted:
+            raise AccountDeletedError(f"User {user.id} is deleted")
         return None
     if claims.refresh_count < sign_in.refresh_count - 1:
         await revoke_sign_ins(session, SignIn.id == sign_in.id)

@@ -26,6 +26,7 @@ TOKEN_LIFETIMES = {TokenKind.ACCESS: timedelta(minutes=15), TokenKind.REFRESH: t
 
 class TokenClaims(BaseModel):
     sign_in_id: UUID
+    user_id: UUID
     refresh_count: int
 
 
@@ -37,7 +38,9 @@ def encode_token_pair(settings: Settings, sign_in: SignIn) -> TokenPair:
 
 
 def encode_token(settings: Settings, sign_in: SignIn, kind: TokenKind) -> str:
-    claims = TokenClaims(sign_in_id=sign_in.id, refresh_count=sign_in.refresh_count)
+    claims = TokenClaims(
+        sign_in_id=sign_in.id, user_id=sign_in.user_id, refresh_count=sign_in.refresh_count
+    )
     expires_at = get_current_time() + TOKEN_LIFETIMES[kind]
     payload = {"aud": kind, "exp": expires_at, **claims.model_dump(mode="json")}
     return jwt.encode(payload, load_signing_key(settings), ALGORITHM)

@@ -42,12 +42,15 @@ def queue_mail(
     context = {"language": language, "content": content, "button_url": button_url}
     session.add(
         OutgoingMail(
-            # Many SMTP servers accept a domain with umlauts only in its ASCII form.
-            recipient=validate_email(recipient, check_deliverability=False).ascii_email
-            or recipient,
+            recipient=normalize_recipient(recipient),
             subject=" ".join(content.subject.split()),
             text_body=templates.get_template("layout.txt").render(context),
             html_body=templates.get_template("layout.html").render(context),
         )
     )
     enqueue_task(session, send_due_mails)
+
+
+def normalize_recipient(address: str) -> str:
+    """Many SMTP servers accept a domain with umlauts only in its ASCII form."""
+    return validate_email(address, check_deliverability=False).ascii_email or address

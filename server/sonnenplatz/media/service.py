@@ -111,9 +111,11 @@ async def delete_media(session: AsyncSession, *, media_ids: Collection[UUID]) ->
         await mark_media_deleted(session, Media.id.in_(media_ids))
 
 
-async def delete_owned_media(session: AsyncSession, *, owner_id: UUID) -> None:
-    """Delete all media of `owner_id`, as `delete_media` does. Other users' copies stay."""
-    await mark_media_deleted(session, Media.owner_id == owner_id)
+async def delete_owned_media(
+    session: AsyncSession, *, owner_id: UUID, excluded_ids: Collection[UUID] = ()
+) -> None:
+    """Delete the media of `owner_id` except `excluded_ids`. Other users' copies stay."""
+    await mark_media_deleted(session, Media.owner_id == owner_id, Media.id.not_in(excluded_ids))
 
 
 async def grant_media_access(session: AsyncSession, *, media_id: UUID, user_id: UUID) -> None:

@@ -5,9 +5,10 @@ Files are written before their row commits. Each write leaves a marker, by which
 """
 
 import logging
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterable, AsyncIterator, Iterator, Mapping
 from contextlib import contextmanager, suppress
 from datetime import datetime
+from pathlib import Path
 from uuid import UUID, uuid4
 
 from obstore.exceptions import BaseError
@@ -21,14 +22,15 @@ logger = logging.getLogger(__name__)
 MediaFiles = dict[MediaSize, bytes]
 
 MARKER_PREFIX = "write-markers/"
+STREAM_CHUNK_BYTES = 256 * 1024
 
 
 def build_file_key(media_id: UUID, size: MediaSize) -> str:
     return f"files/{media_id.hex[:2]}/{media_id}-{size}"
 
 
-async def write_files(store: MediaStore, files: MediaFiles) -> UUID:
-    """Write `files` under a new media id and return that id."""
+async def write_files(store: MediaStore, files: Mapping[MediaSize, bytes | Path]) -> UUID:
+    """Write `files` under a new media id and return that id. A path is read in chunks."""
     media_id = uuid4()
     # A write raises FileNotFoundError if the bucket is missing.
     with translate_store_outage(FileNotFoundError):
@@ -42,6 +44,11 @@ async def read_file(store: MediaStore, media_id: UUID, size: MediaSize) -> bytes
     with translate_store_outage():
         result = await store.get_async(build_file_key(media_id, size))
         return bytes(await result.bytes_async())
+
+
+async def stream_file(store: MediaStore, media_id: UUID, size: MediaSize) -> AsyncIterable[bytes]:
+    result = await store.get_async(build_file_key(media_id, size))
+    return result.stream(min_chunk_size=STREAM_CHUNK_BYTES)
 
 
 async def erase_files(store: MediaStore, media_id: UUID) -> None:

@@ -20,6 +20,7 @@ class NotificationCategory(StrEnum):
     BREEDING = "breeding"
     SUBSCRIPTION = "subscription"
     MODERATION = "moderation"
+    ACCOUNT = "account"
 
 
 class BasePayload(ApiModel):
@@ -147,6 +148,12 @@ class ReportReceiptPayload(BasePayload):
     report_id: UUID
 
 
+class ExportReadyPayload(BasePayload):
+    category = NotificationCategory.ACCOUNT
+
+    type: Literal["export_ready"] = "export_ready"
+
+
 NotificationPayload = TypeAliasType(
     "NotificationPayload",
     Annotated[
@@ -161,6 +168,7 @@ NotificationPayload = TypeAliasType(
         | PhotoEventWinPayload
         | HatchReminderPayload
         | SubscriptionEndedPayload
+        | ExportReadyPayload
         | VerificationDecisionPayload
         | ReportReceiptPayload,
         Field(discriminator="type"),

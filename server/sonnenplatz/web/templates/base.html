@@ -22,6 +22,7 @@
       <a href="/legal/terms">Nutzungsbedingungen</a>
       <a href="/legal/ranking">Ranking und Bewertungen</a>
       <a href="/report{% if page_url is defined %}?location={{ page_url | urlencode }}{% endif %}">Inhalt melden</a>
+      <a href="/delete-account">Konto löschen</a>
     </footer>
   </body>
 </html>

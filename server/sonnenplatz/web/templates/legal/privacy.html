@@ -45,7 +45,7 @@
 <p>Über Meldungen und Verifizierungen entscheiden Menschen. Automatisierte Entscheidungen nach Art. 22 DSGVO gibt es nicht.</p>
 
 <h2>5. Auf deinem Gerät</h2>
-<p>Die App speichert deine Anmeldung, Einstellungen, zuletzt geladene Inhalte und noch nicht gesendete Einträge, damit sie auch offline funktioniert (§ 25 Abs. 2 Nr. 2 TDDDG).</p>
+<p>Die App speichert deine Anmeldung, Einstellungen, zuletzt geladene Inhalte und noch nicht gesendete Einträge, damit sie auch offline funktioniert (§ 25 Abs. 2 Nr. 2 TDDDG). Nach dem Löschen deines Kontos entfernt jedes angemeldete Gerät deine Tiere, Entwürfe, ungesendeten Einträge und Erinnerungen, sobald es online ist.</p>
 <p>Nach Kamera, Standort und Mitteilungen fragt sie erst, wenn du die jeweilige Funktion nutzt. Deinen ungefähren Standort wandeln wir in eine Postleitzahl um, ohne ihn zu speichern. Ohne Freigabe gilt die Postleitzahl aus deinem Profil.</p>
 
 <h2>6. Wer Daten erhält</h2>
@@ -61,18 +61,14 @@
   <li>Konto und Inhalte: bis du dein Konto löschst. Eine gelöschte Anzeige ist sofort unsichtbar; ihre Chats und Bewertungen bleiben.</li>
   <li>Dokumente zur Verifizierung: bis zur Entscheidung.</li>
   <li>Hochgeladene Dateien, die du nirgends verwendest: 7 Tage.</li>
+  <li>Das Archiv eines Datenexports: 7 Tage.</li>
   <li>Anmeldungen: 90 Tage nach der letzten Nutzung.</li>
 </ul>
-<p>Löschst du dein Konto, entfernen wir Profil, Tiere, Anzeigen, Beiträge und Dateien. Das bleibt erhalten:</p>
-<ul>
-  <li>Deine Chatpartner behalten den Verlauf unter „Gelöschtes Konto“. Antworten anderer auf deine Beiträge bleiben stehen.</li>
-  <li>Von deinen Bewertungen bleiben die Sterne, ohne Namen und Text.</li>
-  <li>Herkunftsnachweise bleiben prüfbar, ohne Namen und Anschriften. Fotos und PDFs, die du mit einem Tier übergeben hast, bleiben bei der kaufenden Person.</li>
-  <li>Kopien gemeldeter Inhalte und das Moderationsprotokoll bewahren wir pseudonymisiert 6 Monate auf.</li>
-</ul>
+<p>Dein Konto löschst du in der App unter „Konto“ oder <a href="/delete-account">im Browser</a>, dort auch nach einer Sperrung. Profil, Tiere, Zucht, Anzeigen, Beiträge, erhaltene Bewertungen, Mitteilungen und Einstellungen entfernen wir sofort. Deine Dateien sind sofort unerreichbar und kurz darauf gelöscht. Vom Konto bleibt eine zufällige Kennung mit den Zeitpunkten von Registrierung, Zustimmung und Löschung. Außerdem bleibt erhalten:</p>
+{% include "privacy/retained_data.html" %}
 
 <h2>8. Deine Rechte</h2>
-<p>Du hast das Recht auf Auskunft, Berichtigung, Löschung, Einschränkung der Verarbeitung und Datenübertragbarkeit (Art. 15 bis 20 DSGVO). Vieles erledigst du in der App unter „Konto“; sonst schreib an <a href="mailto:{{ operator.email }}">{{ operator.email }}</a>.</p>
+<p>Du hast das Recht auf Auskunft, Berichtigung, Löschung, Einschränkung der Verarbeitung und Datenübertragbarkeit (Art. 15 bis 20 DSGVO). In der App unter „Konto“ änderst du deine Angaben, lädst deine Daten mit Fotos und PDFs als Archiv herunter und löschst dein Konto. Für alles Weitere schreib an <a href="mailto:{{ operator.email }}">{{ operator.email }}</a>.</p>
 <p><strong>Einer Verarbeitung aus berechtigtem Interesse kannst du aus Gründen deiner besonderen Situation jederzeit widersprechen (Art. 21 DSGVO).</strong></p>
 <p>Außerdem kannst du dich bei einer Datenschutzaufsichtsbehörde beschweren, etwa an deinem Wohnort (Art. 77 DSGVO).</p>
 {% endblock %}

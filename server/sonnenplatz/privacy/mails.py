@@ -1,0 +1,45 @@
+from sonnenplatz.languages import Language
+from sonnenplatz.mail.service import MailContent
+from sonnenplatz.privacy.models import EXPORT_LIFETIME
+
+EXPORT_READY_MAILS = {
+    Language.GERMAN: MailContent(
+        subject="Dein Datenexport ist fertig",
+        heading="Dein Archiv liegt bereit",
+        paragraphs=[
+            "Du lädst es in der App unter „Konto“ und „Daten exportieren“ herunter.",
+            f"Nach {EXPORT_LIFETIME.days} Tagen löschen wir es.",
+        ],
+        footnote="Du hast keinen Export angefordert? Dann ändere bitte dein Passwort.",
+    ),
+    Language.ENGLISH: MailContent(
+        subject="Your data export is ready",
+        heading="Your archive is ready",
+        paragraphs=[
+            "Download it in the app under “Account” and “Export data”.",
+            f"We delete it after {EXPORT_LIFETIME.days} days.",
+        ],
+        footnote="If you did not ask for an export, please change your password.",
+    ),
+}
+
+ACCOUNT_DELETED_MAILS = {
+    Language.GERMAN: MailContent(
+        subject="Dein Konto ist gelöscht",
+        heading="Danke für deine Zeit bei uns",
+        paragraphs=[
+            "Wir haben dein Profil, deine Tiere, Anzeigen, Beiträge und Dateien gelöscht.",
+            "Mit dieser Adresse kannst du dich jederzeit neu registrieren.",
+        ],
+        footnote="Ein laufendes Abo musst du selbst im App Store oder bei Google Play kündigen.",
+    ),
+    Language.ENGLISH: MailContent(
+        subject="Your account is deleted",
+        heading="Thank you for your time with us",
+        paragraphs=[
+            "We have deleted your profile, animals, listings, posts and files.",
+            "You can sign up again with this address at any time.",
+        ],
+        footnote="If you have a subscription, cancel it in the App Store or on Google Play.",
+    ),
+}
