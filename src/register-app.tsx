@@ -6,6 +6,7 @@ import { connectQueryManagers } from "@/api/query-managers";
 import { onSocketConnect, startSocket } from "@/api/socket";
 import { AppRoot } from "@/app-root";
 import type { Services } from "@/services/services";
+import { startAccountCleanup } from "@/state/account-cleanup";
 import { flushOutbox, startOutbox } from "@/state/outbox";
 import { WRITE_KINDS } from "@/state/outbox-kinds";
 import { onSessionEnd, restoreSession, session$ } from "@/state/session";
@@ -22,6 +23,7 @@ export function registerApp(services: Services): void {
   });
   restoreSession(services.tokenStorage);
   startOutbox(WRITE_KINDS, services);
+  startAccountCleanup(services);
   onSocketConnect(() => void flushOutbox());
   startSocket();
   registerRootComponent(() => <AppRoot services={services} />);

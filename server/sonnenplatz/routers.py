@@ -22,6 +22,8 @@ from sonnenplatz.pedigrees.pages import router as pedigrees_pages_router
 from sonnenplatz.pedigrees.router import router as pedigrees_router
 from sonnenplatz.photo_events.moderation_router import router as photo_events_moderation_router
 from sonnenplatz.photo_events.router import router as photo_events_router
+from sonnenplatz.privacy.pages import router as privacy_pages_router
+from sonnenplatz.privacy.router import router as privacy_router
 from sonnenplatz.proofs.pages import router as proofs_pages_router
 from sonnenplatz.proofs.router import router as proofs_router
 from sonnenplatz.ratings.router import router as ratings_router
@@ -63,6 +65,8 @@ ROUTERS = [
     pedigrees_router,
     photo_events_moderation_router,
     photo_events_router,
+    privacy_pages_router,
+    privacy_router,
     proofs_pages_router,
     proofs_router,
     ratings_router,

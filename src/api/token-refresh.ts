@@ -1,6 +1,6 @@
-import { endSession, session$ } from "@/state/session";
+import { endDeletedAccountSession, endSession, session$ } from "@/state/session";
 
-import { getErrorStatus } from "./errors";
+import { getErrorCode, getErrorStatus } from "./errors";
 import { refreshTokens } from "./generated";
 
 let pendingRefresh: Promise<void> | null = null;
@@ -14,7 +14,9 @@ async function requestTokens(): Promise<void> {
     const { data: tokens } = await refreshTokens({ body: { refreshToken } });
     session$.assign(tokens);
   } catch (error) {
-    if (getErrorStatus(error) === 401) {
+    if (getErrorCode(error) === "account_deleted") {
+      endDeletedAccountSession();
+    } else if (getErrorStatus(error) === 401) {
       endSession();
     }
     throw error;

@@ -13,3 +13,10 @@ export function writeDraft(userId: string, threadKey: string, text: string): voi
   if (text) storage.set(key, text);
   else storage.remove(key);
 }
+
+export function deleteDrafts(userId: string): void {
+  const keyPrefix = getStorageKey(userId, "");
+  for (const key of storage.getAllKeys()) {
+    if (key.startsWith(keyPrefix)) storage.remove(key);
+  }
+}

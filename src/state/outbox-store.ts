@@ -56,6 +56,13 @@ export function saveEntries(entries: OutboxEntry[]): void {
   outboxEntries$.set(entries);
 }
 
+/** Deletes the outbox of the signed-out `userId` and returns its entries. */
+export function deleteOutbox(userId: string): OutboxEntry[] {
+  const entries = readEntries(userId);
+  storage.remove(getStorageKey(userId));
+  return entries;
+}
+
 export function findEntry(clientId: string): OutboxEntry | undefined {
   return outboxEntries$.peek().find((entry) => entry.clientId === clientId);
 }

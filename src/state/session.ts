@@ -40,6 +40,15 @@ export function endSession(): void {
   session$.set(createEmptySession());
 }
 
+/** The latest user whose account turned out to be deleted. */
+export const deletedUserId$ = observable<string | null>(null);
+
+export function endDeletedAccountSession(): void {
+  const userId = session$.userId.peek();
+  endSession();
+  deletedUserId$.set(userId);
+}
+
 /** Registers a `listener` that discards state belonging to the user who signed out. */
 export function onSessionEnd(listener: () => void): void {
   session$.userId.onChange(({ getPrevious }) => {

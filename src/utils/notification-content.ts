@@ -86,6 +86,13 @@ export function getNotificationContent({
         icon: "egg-outline",
         tone: "accent",
       };
+    case "export_ready":
+      return {
+        title: t("exportReady.title"),
+        body: t("exportReady.body"),
+        icon: "folder-zip-outline",
+        tone: "success",
+      };
     case "subscription_ended":
       return {
         title: t("subscriptionEnded.title"),

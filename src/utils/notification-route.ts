@@ -63,6 +63,8 @@ export function getNotificationRoute(value: unknown): RouteTarget | null {
         tab: "/animals?segment=breeding",
         screen: `/clutches/${payload.clutchId}`,
       });
+    case "export_ready":
+      return { tab: "/", screen: "/account/export" };
     case "subscription_ended":
       return { tab: "/", screen: "/account/subscription" };
     case "verification_decision":

@@ -109,6 +109,18 @@ export function AccountScreen(): ReactElement {
             href="/account/blocked-users"
           />
         </LinkSection>
+        <LinkSection caption={t("privacy.section")}>
+          <LinkRow
+            icon="tray-arrow-down"
+            title={t("privacy.export.title")}
+            href="/account/export"
+          />
+          <LinkRow
+            icon="trash-can-outline"
+            title={t("privacy.deletion.title")}
+            href="/account/delete"
+          />
+        </LinkSection>
         <LinkSection caption={t("account.sections.legal")}>
           <LinkRow
             icon="information-outline"

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { ConversationListing } from "@/api/generated";
@@ -12,7 +13,10 @@ import { spacing } from "@/constants/theme";
 import { formatListingPrice } from "@/utils/listing";
 
 export function PinnedListing({ listing }: { listing: ConversationListing }) {
-  const price = formatListingPrice(listing);
+  const { t } = useTranslation();
+  // The listing of a deleted account has neither a title nor a price.
+  const title = listing.title || t("listings.removedTitle");
+  const price = listing.priceCents === null ? null : formatListingPrice(listing);
   const badge = getListingStatusBadge(listing);
   const openListing = () =>
     router.navigate({ pathname: "/listings/[id]", params: { id: listing.id } });
@@ -20,7 +24,7 @@ export function PinnedListing({ listing }: { listing: ConversationListing }) {
   return (
     <Panel
       accessible
-      aria-label={[listing.title, price, badge?.label].filter(Boolean).join(", ")}
+      aria-label={[title, price, badge?.label].filter(Boolean).join(", ")}
       isPadded={false}
       onPress={listing.isViewable ? openListing : undefined}
       style={styles.panel}
@@ -28,12 +32,14 @@ export function PinnedListing({ listing }: { listing: ConversationListing }) {
       <ListingThumbnail listing={listing} size={48} />
       <View style={styles.content}>
         <AppText variant="bodyStrong" numberOfLines={1}>
-          {listing.title}
+          {title}
         </AppText>
         <View style={styles.details}>
-          <AppText variant="figureSmall" color="text">
-            {price}
-          </AppText>
+          {price !== null && (
+            <AppText variant="figureSmall" color="text">
+              {price}
+            </AppText>
+          )}
           {badge && <Pill {...badge} />}
         </View>
       </View>

@@ -26,6 +26,7 @@ const CATEGORY_ICONS: Record<NotificationCategory, IconName> = {
   breeding: "egg-outline",
   subscription: "crown-outline",
   moderation: "shield-check-outline",
+  account: "account-outline",
 };
 
 export function NotificationSettingsScreen(): ReactElement {

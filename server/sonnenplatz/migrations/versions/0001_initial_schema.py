@@ -706,6 +706,7 @@ def upgrade() -> None:
                 "breeding",
                 "subscription",
                 "moderation",
+                "account",
                 name="notificationcategory",
                 native_enum=False,
                 create_constraint=True,
@@ -1074,6 +1075,53 @@ def upgrade() -> None:
         "verification_requests",
         ["status", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "account_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "ready",
+                "failed",
+                name="exportstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("archive_id", sa.Uuid(), nullable=True),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(archive_id, size_bytes, expires_at) = CASE status WHEN 'ready' THEN 3 ELSE 0 END",
+            name=op.f("ck_account_exports_archive_when_ready"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["archive_id"], ["media.id"], name=op.f("fk_account_exports_archive_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_account_exports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_account_exports")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_account_exports_user_id")),
+    )
+    op.create_index(
+        op.f("ix_account_exports_expires_at"), "account_exports", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_account_exports_next_attempt_at"),
+        "account_exports",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
         "dismissed_species_requests",

@@ -22,6 +22,7 @@ import myListings from "./my-listings.json";
 import notifications from "./notifications.json";
 import pedigree from "./pedigree.json";
 import photoEvents from "./photo-events.json";
+import privacy from "./privacy.json";
 import proofs from "./proofs.json";
 import ratings from "./ratings.json";
 import records from "./records.json";
@@ -60,6 +61,7 @@ export const de = {
   notifications,
   pedigree,
   photoEvents,
+  privacy,
   proofs,
   ratings,
   records,
@@ -95,6 +97,7 @@ export const de = {
     ...myListings.errors,
     ...pedigree.errors,
     ...photoEvents.errors,
+    ...privacy.errors,
     ...proofs.errors,
     ...ratings.errors,
     ...records.errors,

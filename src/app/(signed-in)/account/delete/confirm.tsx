@@ -1,0 +1,1 @@
+export { DeletionConfirmationScreen as default } from "@/components/privacy/deletion-confirmation-screen";
