@@ -19,7 +19,7 @@ export function getHatchProgress(
   hatchWindow: HatchWindow,
   today: string,
 ): HatchProgress {
-  const totalDays = countDays(laidDate, hatchWindow.end);
+  const totalDays = Math.max(1, countDays(laidDate, hatchWindow.end));
   return {
     elapsed: Math.min(1, Math.max(0, countDays(laidDate, today) / totalDays)),
     windowStart: countDays(laidDate, hatchWindow.start) / totalDays,

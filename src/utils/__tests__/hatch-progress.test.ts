@@ -24,3 +24,12 @@ test.each([
 test("the change to summer time loses no day", () => {
   expect(countDays("2026-03-28", "2026-03-30")).toBe(2);
 });
+
+test("a window that ends on the day of laying has a finite progress", () => {
+  const hatchWindow = { start: LAID_DATE, end: LAID_DATE };
+
+  expect(getHatchProgress(LAID_DATE, hatchWindow, LAID_DATE)).toEqual({
+    elapsed: 0,
+    windowStart: 0,
+  });
+});
