@@ -73,6 +73,10 @@ function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
+async function hasPermission(): Promise<boolean> {
+  return isAuthorized(await notifee.getNotificationSettings());
+}
+
 /** Call it while the bundle loads, because Android reports a background tap before any render. */
 export function createNotifeePushService(): PushService {
   let openHandler: ((push: OpenedPush) => void) | null = null;
@@ -104,7 +108,7 @@ export function createNotifeePushService(): PushService {
 
   return {
     register: async () => isAuthorized(await notifee.requestPermission()),
-    hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
+    hasPermission,
     onOpen(handler) {
       openHandler = handler;
       if (unhandledPush) handler(unhandledPush);
@@ -115,6 +119,8 @@ export function createNotifeePushService(): PushService {
       };
     },
     async display(message) {
+      // iOS can reject a notification that the user has not permitted.
+      if (!(await hasPermission())) return;
       await notifee.displayNotification(await prepareNotification(message));
     },
     dismiss: (ids) => notifee.cancelDisplayedNotifications(ids),

@@ -61,6 +61,13 @@ it("reports a denied permission", async () => {
   expect(await createNotifeePushService().register()).toBe(false);
 });
 
+it("displays nothing without the permission", async () => {
+  const settings = { authorizationStatus: AuthorizationStatus.DENIED };
+  notifeeMock.getNotificationSettings.mockResolvedValueOnce(settings as never);
+
+  expect(await displayMessage()).toBeUndefined();
+});
+
 it("reports a tap in the foreground", () => {
   const handler = jest.fn();
   createNotifeePushService().onOpen(handler);
