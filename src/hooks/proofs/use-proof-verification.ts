@@ -4,16 +4,24 @@ import { Linking } from "react-native";
 import { getApiUrl } from "@/api/api-url";
 import { showErrorToast } from "@/api/errors";
 import { verifyProofOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { openReportSheet } from "@/state/report";
+import { useGoBack } from "@/hooks/use-go-back";
+import { openRouteWhenSignedIn } from "@/state/pending-route";
 import { session$ } from "@/state/session";
 
 export function useProofVerification(token: string) {
+  const goBack = useGoBack();
   const query = useQuery({ ...verifyProofOptions({ path: { token } }), staleTime: 0 });
   // A cached "valid" may have been revoked since.
   const verification = query.isFetchedAfterMount && query.isSuccess ? query.data : undefined;
 
   function reportProof(proofId: string): void {
-    if (session$.userId.peek()) return openReportSheet({ targetType: "proof", targetId: proofId });
+    if (session$.userId.peek()) {
+      // A push from this route would mount a second signed-in navigator with the sheet as its root.
+      goBack();
+      const params = { targetType: "proof", targetId: proofId };
+      openRouteWhenSignedIn({ tab: "/", screen: { pathname: "/sheets/report", params } });
+      return;
+    }
 
     const location = encodeURIComponent(`${getApiUrl()}/share/proof/${token}`);
     Linking.openURL(`${getApiUrl()}/report?location=${location}`).catch(showErrorToast);

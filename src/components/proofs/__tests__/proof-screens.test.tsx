@@ -3,6 +3,7 @@ import { router } from "expo-router";
 
 import { verifyProofQueryKey } from "@/api/generated/@tanstack/react-query.gen";
 import { queryClient } from "@/api/query-client";
+import { SignedInStack } from "@/components/navigation/signed-in-stack";
 import { apiMock } from "@/testing/api-mock";
 import { createProof, createProofDraft, PROOF_DETAILS } from "@/testing/factories/proofs";
 import { renderApp } from "@/testing/render-app";
@@ -26,6 +27,17 @@ describe("a scan", () => {
 
     await screen.findByRole("button", { name: /versuchen/ });
     expect(screen.queryByText(/Gültig|unbekannt/)).toBeNull();
+  });
+
+  test("opens the report sheet in the running navigator", async () => {
+    apiMock.onGet("/public/proof/token-1").reply(200, { status: "valid", proof: createProof() });
+    await renderApp("/account/about");
+    await act(async () => router.push("/share/proof/token-1"));
+
+    fireEvent.press(await screen.findByRole("button", { name: /melden/i }));
+
+    await screen.findAllByRole("radio");
+    expect(screen.UNSAFE_getAllByType(SignedInStack).length).toBe(1);
   });
 });
 
