@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { ChatConversation, ChatMessage, SendMessageRequest } from "@/api/generated";
 import { messageWrite } from "@/hooks/chat/message-write";
@@ -7,14 +7,8 @@ import { apiMock } from "./api-mock";
 import { createAccount } from "./factories/account";
 import { CONVERSATION_ID, createConversation, createMessage } from "./factories/chat";
 import { startTestOutbox } from "./outbox";
-import { renderApp } from "./render-app";
+import { renderApp, runAndSettle } from "./render-app";
 import { socketMock } from "./socket-mock";
-
-/** Runs `action`, and then the requests and renders that it causes. */
-export async function runAndSettle(action: () => unknown) {
-  act(() => void action());
-  await act(() => jest.advanceTimersByTimeAsync(50));
-}
 
 export function mockMessages(items: ChatMessage[]) {
   apiMock

@@ -7,5 +7,6 @@ console.error = console.warn = (...parts) => void messages.push(format(...parts)
 
 afterEach(() => {
   const output = messages.splice(0).join("\n\n");
-  if (output) throw new Error(`The test logged a warning or an error:\n\n${output}`);
+  if (output)
+    throw new Error(`This test, or the cleanup of the previous one, logged:\n\n${output}`);
 });

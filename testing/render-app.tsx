@@ -34,3 +34,9 @@ export async function renderApp(
   await act(() => jest.advanceTimersByTimeAsync(0));
   return { services };
 }
+
+/** Runs `action`, and then the requests and renders that it causes. */
+export async function runAndSettle(action: () => unknown) {
+  act(() => void action());
+  await act(() => jest.advanceTimersByTimeAsync(50));
+}

@@ -1,5 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
 
+import "./console-guard";
+
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );

@@ -12,10 +12,14 @@ import { openAnimalPicker } from "@/state/animal-picker";
 import { openSpeciesPicker } from "@/state/species-picker";
 import { createExample, EXAMPLE_ID, mockExampleResponses } from "@/testing/api-examples";
 import { apiMock } from "@/testing/api-mock";
-import "@/testing/console-guard";
 import { createAccount } from "@/testing/factories/account";
 import { createAnimal } from "@/testing/factories/animals";
 import { createListingDetail, createOwnerDetails } from "@/testing/factories/listings";
+import {
+  findInaccessiblePressables,
+  findTextOutsideText,
+  fireLayoutEvents,
+} from "@/testing/native-tree";
 import { renderApp } from "@/testing/render-app";
 import { scheduleAnimal } from "@/utils/feeding-schedule";
 
@@ -82,7 +86,7 @@ async function settleRequests() {
   for (let depth = 0; depth < 4; depth++) await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
-test.each(routeFiles)("%s shows its content without a warning", async (routeFile) => {
+test.each(routeFiles)("%s renders its content as a valid native tree", async (routeFile) => {
   const pathname = getPathname(routeFile);
   const openRoute = OPENERS_BY_PATHNAME[pathname];
   apiMock.onGet("/account").reply(200, MODERATOR);
@@ -96,10 +100,14 @@ test.each(routeFiles)("%s shows its content without a warning", async (routeFile
   await settleRequests();
   act(() => void openRoute?.());
   await settleRequests();
+  fireLayoutEvents();
+  await settleRequests();
 
   expect(screen).toHavePathname(REDIRECTS[pathname] ?? pathname);
   expect(screen.queryAllByLabelText("Wird geladen").length).toBe(0);
   expect(screen.queryByText(/^(Erneut versuchen|Zur vorigen Seite)$/)).not.toBeOnTheScreen();
+  expect(findTextOutsideText()).toEqual([]);
+  expect(findInaccessiblePressables()).toEqual([]);
 });
 
 test("an unknown route shows the not-found state", async () => {

@@ -4,7 +4,7 @@ import { Linking } from "react-native";
 import { settings$ } from "@/state/settings";
 import { apiMock } from "@/testing/api-mock";
 import { createAccount } from "@/testing/factories/account";
-import { renderApp } from "@/testing/render-app";
+import { renderApp, runAndSettle } from "@/testing/render-app";
 
 beforeEach(() => settings$.set({ appearance: "system", language: "system" }));
 
@@ -12,7 +12,8 @@ test("a commercial seller cannot save without an imprint", async () => {
   await renderApp("/account/profile");
 
   fireEvent.press(await screen.findByRole("radio", { name: "Gewerblich" }));
-  fireEvent.press(await screen.findByRole("button", { name: "Speichern" }));
+  const button = await screen.findByRole("button", { name: "Speichern" });
+  await runAndSettle(() => fireEvent.press(button));
 
   await waitFor(() =>
     expect(screen.getByLabelText("Impressum")).toHaveProp("accessibilityHint", expect.any(String)),

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { apiMock } from "@/testing/api-mock";
-import { renderApp } from "@/testing/render-app";
+import { renderApp, runAndSettle } from "@/testing/render-app";
 
 async function submitCredentials(password = "terrarium-2027") {
   await renderApp("/sign-up", { account: null });
@@ -14,7 +14,8 @@ async function submitProfile({ hasConsent }) {
   fireEvent.changeText(await screen.findByLabelText("Anzeigename"), "Lena");
   fireEvent.changeText(await screen.findByLabelText("Postleitzahl"), "01067");
   if (hasConsent) fireEvent.press(await screen.findByRole("checkbox"));
-  fireEvent.press(await screen.findByRole("button", { name: "Konto erstellen" }));
+  const button = await screen.findByRole("button", { name: "Konto erstellen" });
+  await runAndSettle(() => fireEvent.press(button));
 }
 
 test("a short password is explained in the first step", async () => {

@@ -2,9 +2,10 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { apiMock } from "@/testing/api-mock";
-import { mockMessages, renderConversation, runAndSettle } from "@/testing/chat";
+import { mockMessages, renderConversation } from "@/testing/chat";
 import { createAccount } from "@/testing/factories/account";
 import { CONVERSATION_ID, createMessage, PARTNER_ID } from "@/testing/factories/chat";
+import { runAndSettle } from "@/testing/render-app";
 import { socketMock } from "@/testing/socket-mock";
 
 const [first, second, third] = [

@@ -2,17 +2,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { flushOutbox } from "@/state/outbox";
 import { apiMock } from "@/testing/api-mock";
-import {
-  mockAcknowledgement,
-  mockMessages,
-  renderConversation,
-  runAndSettle,
-  sendText,
-} from "@/testing/chat";
+import { mockAcknowledgement, mockMessages, renderConversation, sendText } from "@/testing/chat";
 import { createAccount } from "@/testing/factories/account";
 import { createMessage } from "@/testing/factories/chat";
 import { createListingDetail } from "@/testing/factories/listings";
-import { renderApp } from "@/testing/render-app";
+import { renderApp, runAndSettle } from "@/testing/render-app";
 import { socketMock } from "@/testing/socket-mock";
 
 const BLOCKED_ACKNOWLEDGEMENT = { error: "blocked", status: 403, message: "", fields: {} };
