@@ -9,7 +9,9 @@ from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
+from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.schemas import UserSummary
+from sonnenplatz.blocks.visibility import build_visible_user_condition
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.listings.models import Listing
@@ -29,7 +31,7 @@ async def get_purchase(session: AsyncSession, *, buyer_id: UUID, listing_id: UUI
     )
     if listing is None:
         raise NotFoundError(f"Listing {listing_id} is not a purchase of the user")
-    [purchase] = await _build_purchases(session, [listing])
+    [purchase] = await _build_purchases(session, [listing], buyer_id)
     return purchase
 
 
@@ -43,7 +45,9 @@ async def fetch_purchases_page(
         id_column=Listing.id,
         page=page,
     )
-    return Page[Purchase](items=await _build_purchases(session, listings), next_cursor=next_cursor)
+    return Page[Purchase](
+        items=await _build_purchases(session, listings, buyer_id), next_cursor=next_cursor
+    )
 
 
 def _select_bought_listings(buyer_id: UUID) -> Select[Listing]:
@@ -55,7 +59,9 @@ def _select_bought_listings(buyer_id: UUID) -> Select[Listing]:
     )
 
 
-async def _build_purchases(session: AsyncSession, listings: Sequence[Listing]) -> list[Purchase]:
+async def _build_purchases(
+    session: AsyncSession, listings: Sequence[Listing], buyer_id: UUID
+) -> list[Purchase]:
     ratings = await session.scalars(
         select(Rating).where(Rating.listing_id.in_(listing.id for listing in listings))
     )
@@ -64,20 +70,34 @@ async def _build_purchases(session: AsyncSession, listings: Sequence[Listing]) -
         select(Transfer).where(Transfer.listing_id.in_(listing.id for listing in listings))
     )
     transfers_by_listing_id = {transfer.listing_id: transfer for transfer in transfers}
+    visible_seller_ids = set(
+        await session.scalars(
+            select(User.id).where(
+                User.id.in_(listing.seller_id for listing in listings),
+                build_visible_user_condition(User.id, viewer_id=buyer_id),
+            )
+        )
+    )
     return [
         _build_purchase(
-            listing, ratings_by_listing_id.get(listing.id), transfers_by_listing_id.get(listing.id)
+            listing,
+            ratings_by_listing_id.get(listing.id),
+            transfers_by_listing_id.get(listing.id),
+            is_seller_visible=listing.seller_id in visible_seller_ids,
         )
         for listing in listings
     ]
 
 
-def _build_purchase(listing: Listing, rating: Rating | None, transfer: Transfer | None) -> Purchase:
+def _build_purchase(
+    listing: Listing, rating: Rating | None, transfer: Transfer | None, *, is_seller_visible: bool
+) -> Purchase:
     sold_at = cast("datetime", listing.sold_at)
     rating_deadline = sold_at + RATING_PERIOD
     return Purchase(
         listing=build_listing_preview(listing),
         seller=UserSummary.model_validate(listing.seller),
+        is_seller_visible=is_seller_visible,
         sold_at=sold_at,
         rating=OwnRating.model_validate(rating) if rating else None,
         rating_deadline=rating_deadline,

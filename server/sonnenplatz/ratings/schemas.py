@@ -42,8 +42,11 @@ class StarCount(ApiModel):
 
 
 class Purchase(ApiModel):
+    """Without `isSellerVisible`, the listing and the seller's page answer 404."""
+
     listing: ListingPreview
     seller: UserSummary
+    is_seller_visible: bool
     sold_at: datetime
     rating: OwnRating | None
     rating_deadline: datetime

@@ -98,6 +98,16 @@ async def test_blocked_buyer_can_rate(client, session, user, seller, purchase):
     assert (await post_rating(client, purchase.id)).status_code == 201
 
 
+async def test_seller_of_a_purchase_is_visible(client, purchase):
+    assert (await fetch_json(client, f"/account/purchases/{purchase.id}"))["isSellerVisible"]
+
+
+async def test_block_hides_the_seller_of_a_purchase(client, session, user, seller, purchase):
+    await create_block(session, blocker=seller, blocked=user)
+
+    assert not (await fetch_json(client, f"/account/purchases/{purchase.id}"))["isSellerVisible"]
+
+
 async def test_deleted_listing_can_be_rated(client, session, purchase):
     await update_row(session, purchase, deleted_at=get_current_time())
 

@@ -14,7 +14,7 @@ import { getUserName } from "@/utils/user-name";
 
 export function PurchaseCard({ purchase }: { purchase: Purchase }) {
   const { t } = useTranslation();
-  const { listing, seller } = purchase;
+  const { listing, seller, isSellerVisible } = purchase;
   const openListing = () =>
     router.navigate({ pathname: "/listings/[id]", params: { id: listing.id } });
   const openSeller = () => router.navigate({ pathname: "/users/[id]", params: { id: seller.id } });
@@ -27,13 +27,14 @@ export function PurchaseCard({ purchase }: { purchase: Purchase }) {
         listing={listing}
         photoId={listing.coverPhotoId}
         subtitle={t("ratings.purchases.boughtOn", { date: formatCalendarDate(purchase.soldAt) })}
-        onPress={listing.availability === "deleted" ? undefined : openListing}
+        onPress={isSellerVisible && listing.availability !== "deleted" ? openListing : undefined}
       />
       <ListRow
         leading={<UserAvatar user={seller} size={28} />}
         title={getUserName(seller)}
         titleVariant="body"
-        onPress={seller.isDeleted ? undefined : openSeller}
+        subtitle={isSellerVisible ? undefined : t("sellers.notFound.title")}
+        onPress={isSellerVisible ? openSeller : undefined}
       />
       {purchase.transfer && <TransferRow transfer={purchase.transfer} />}
       {purchase.canRate ? (

@@ -2,22 +2,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { Purchase } from "@/api/generated";
 import { apiMock } from "@/testing/api-mock";
-import { createUserSummary } from "@/testing/factories/account";
-import { createListingCard } from "@/testing/factories/listings";
+import { createPurchase } from "@/testing/factories/ratings";
 import { renderApp } from "@/testing/render-app";
 
 async function renderSheet(overrides: Partial<Purchase> = {}) {
-  const purchase: Purchase = {
-    listing: { ...createListingCard(), availability: "sold" },
-    seller: createUserSummary(),
-    soldAt: "2027-01-05T10:00:00Z",
-    ratingDeadline: "2027-03-06T10:00:00Z",
-    rating: null,
-    canRate: true,
-    transfer: null,
-    ...overrides,
-  };
-  apiMock.onGet("/account/purchases/listing-1").reply(200, purchase);
+  apiMock.onGet("/account/purchases/listing-1").reply(200, createPurchase(overrides));
   await renderApp("/sheets/rate-purchase?listingId=listing-1");
 }
 
