@@ -8,7 +8,7 @@ from sonnenplatz.listings.responses import build_own_listing_detail
 from sonnenplatz.listings.schemas import ListingDetail
 from sonnenplatz.pagination import Page, PageDependency
 from sonnenplatz.sales import service
-from sonnenplatz.sales.schemas import BuyerCandidate, SellListingRequest
+from sonnenplatz.sales.schemas import BuyerCandidate, ListingStatistics, SellListingRequest
 
 router = APIRouter(tags=["sales"])
 
@@ -18,6 +18,13 @@ async def list_buyer_candidates(
     listing: LockedOwnListing, session: SessionDependency, page: PageDependency
 ) -> Page[BuyerCandidate]:
     return await service.fetch_buyer_candidates_page(session, listing=listing, page=page)
+
+
+@router.get("/listings/{listing_id}/statistics")
+async def get_listing_statistics(
+    listing: LockedOwnListing, session: SessionDependency
+) -> ListingStatistics:
+    return await service.fetch_listing_statistics(session, listing=listing)
 
 
 @router.post("/listings/{listing_id}/sell")

@@ -14,3 +14,10 @@ class SellListingRequest(ApiModel):
 class BuyerCandidate(ApiModel):
     buyer: UserSummary
     last_message_at: datetime
+
+
+class ListingStatistics(ApiModel):
+    """How many users have the listing as a favorite, and how many wrote about it."""
+
+    favorite_count: int
+    conversation_count: int

@@ -1,15 +1,17 @@
 from uuid import UUID
 
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.chat.models import Conversation
 from sonnenplatz.chat.partners import is_chat_partner, select_listing_conversations
+from sonnenplatz.favorites.models import Favorite
 from sonnenplatz.listings.lifecycle import mark_listing_sold
 from sonnenplatz.listings.models import Listing, ListingStatus
 from sonnenplatz.pagination import Page, PageRequest, fetch_page
 from sonnenplatz.ratings.requests import request_rating
 from sonnenplatz.sales.errors import BuyerNotChatPartnerError
-from sonnenplatz.sales.schemas import BuyerCandidate
+from sonnenplatz.sales.schemas import BuyerCandidate, ListingStatistics
 
 
 async def sell_listing(session: AsyncSession, *, listing: Listing, buyer_id: UUID | None) -> None:
@@ -38,3 +40,13 @@ async def fetch_buyer_candidates_page(
     )
     items = [BuyerCandidate.model_validate(conversation) for conversation in conversations]
     return Page[BuyerCandidate](items=items, next_cursor=next_cursor)
+
+
+async def fetch_listing_statistics(session: AsyncSession, *, listing: Listing) -> ListingStatistics:
+    favorites = select(func.count()).where(Favorite.listing_id == listing.id)
+    conversations = select(func.count()).where(Conversation.listing_id == listing.id)
+    result = await session.execute(
+        select(favorites.scalar_subquery(), conversations.scalar_subquery())
+    )
+    favorite_count, conversation_count = result.one()
+    return ListingStatistics(favorite_count=favorite_count, conversation_count=conversation_count)
