@@ -27,6 +27,8 @@ REDIS_TIMEOUT_SECONDS = 2
 S3_TIMEOUT = timedelta(seconds=10)
 # Holds a message of 5,000 characters even if JSON escapes each one as a surrogate pair.
 MAX_SOCKET_MESSAGE_BYTES = 128 * 1024
+# In `AsyncSession.info`, so that a service can put links into the mails that it queues.
+PUBLIC_URL_KEY = "public_url"
 
 MediaStore = LocalStore | S3Store
 
@@ -51,7 +53,9 @@ def create_resources(settings: Settings) -> Resources:
     return Resources(
         settings=settings,
         engine=engine,
-        session_factory=async_sessionmaker(engine, expire_on_commit=False),
+        session_factory=async_sessionmaker(
+            engine, expire_on_commit=False, info={PUBLIC_URL_KEY: settings.public_url}
+        ),
         redis=redis,
         rate_limiter=create_rate_limiter(settings, redis),
         celery=create_celery(settings),

@@ -17,6 +17,7 @@ from sonnenplatz.legal.pages import router as legal_pages_router
 from sonnenplatz.listings.router import router as listings_router
 from sonnenplatz.map.router import router as map_router
 from sonnenplatz.media.router import router as media_router
+from sonnenplatz.notifications.links import router as notifications_links_router
 from sonnenplatz.notifications.router import router as notifications_router
 from sonnenplatz.pedigrees.pages import router as pedigrees_pages_router
 from sonnenplatz.pedigrees.router import router as pedigrees_router
@@ -60,6 +61,7 @@ ROUTERS = [
     listings_router,
     map_router,
     media_router,
+    notifications_links_router,
     notifications_router,
     pedigrees_pages_router,
     pedigrees_router,

@@ -50,7 +50,10 @@ async def rollback_resources(process_resources):
     async with process_resources.engine.connect() as connection:
         await connection.begin()
         session_factory = async_sessionmaker(
-            connection, expire_on_commit=False, join_transaction_mode="create_savepoint"
+            connection,
+            expire_on_commit=False,
+            join_transaction_mode="create_savepoint",
+            info=process_resources.session_factory.kw["info"],
         )
         yield replace(process_resources, session_factory=session_factory)
         await connection.rollback()

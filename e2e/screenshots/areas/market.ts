@@ -14,7 +14,10 @@ async function getSellerUrl() {
 
 export const marketArea: ScreenArea = {
   name: "market",
-  skipReasonsByRoute: { "/share/listing/[id]": "Redirects to /listings/[id]." },
+  skipReasonsByRoute: {
+    "/share/listing/[id]": "Redirects to /listings/[id].",
+    "/share/notification": "Redirects to the screen of a notification.",
+  },
   screens: [
     { name: "feed", route: "/", login: "free", emptyState: "emptyPages" },
     { name: "filter", route: "/sheets/market-filter", login: "free" },

@@ -8,8 +8,8 @@ SUBSCRIPTION_ENDED_MAILS = {
         paragraphs=[
             "Wir haben nichts gelöscht. Anzeigen über dem Limit deines jetzigen Tarifs sind "
             "pausiert, und Tierprofile über dem Limit bleiben lesbar.",
-            "Deinen Tarif findest du in der App in deinem Konto.",
         ],
+        button_label="Tarif ansehen",
     ),
     Language.ENGLISH: MailContent(
         subject="Your subscription has ended",
@@ -17,7 +17,7 @@ SUBSCRIPTION_ENDED_MAILS = {
         paragraphs=[
             "Nothing was deleted. Listings over the limit of your current plan are paused, and "
             "animal profiles over the limit stay readable.",
-            "The app shows your plan in your account.",
         ],
+        button_label="View your plan",
     ),
 }

@@ -13,9 +13,9 @@ def build_reminder_mail(clutch: Clutch, window: HatchWindow, language: Language)
             paragraphs=[
                 f"Clutch {clutch.code} from {female_name} is expected to hatch between "
                 f"{window.start:%d/%m/%Y} and {window.end:%d/%m/%Y}.",
-                "Now is a good time to prepare the rearing boxes. You record the hatch in the app "
-                "under “My animals”, “Breeding”.",
+                "Now is a good time to prepare the rearing boxes.",
             ],
+            button_label="View the clutch",
             footnote="The dates are an estimate. Temperature and humidity can move them.",
         )
     return MailContent(
@@ -24,8 +24,8 @@ def build_reminder_mail(clutch: Clutch, window: HatchWindow, language: Language)
         paragraphs=[
             f"Das Gelege {clutch.code} von {female_name} schlüpft voraussichtlich zwischen dem "
             f"{window.start:%d.%m.%Y} und dem {window.end:%d.%m.%Y}.",
-            "Jetzt ist ein guter Zeitpunkt, die Aufzuchtboxen vorzubereiten. Den Schlupf trägst du "
-            "in der App unter „Meine Tiere“, „Zucht“ ein.",
+            "Jetzt ist ein guter Zeitpunkt, die Aufzuchtboxen vorzubereiten.",
         ],
+        button_label="Gelege ansehen",
         footnote="Die Daten sind eine Schätzung. Temperatur und Feuchte können sie verschieben.",
     )

@@ -11,7 +11,8 @@ from sonnenplatz.clock import get_current_time
 from sonnenplatz.database import open_transaction
 from sonnenplatz.languages import Language
 from sonnenplatz.mail.service import MailContent
-from sonnenplatz.notifications.payloads import NotificationCategory
+from sonnenplatz.notifications.links import build_notification_url
+from sonnenplatz.notifications.payloads import ChatPayload
 from sonnenplatz.notifications.service import send_notification_mail
 from sonnenplatz.resources import Resources
 from sonnenplatz.worker import register_task
@@ -56,8 +57,13 @@ async def _mail_member(session: AsyncSession, member: ConversationMember) -> Non
         sender_name=member.partner.display_name,
         listing_title=member.conversation.listing.title,
     )
+    payload = ChatPayload(conversation_id=member.conversation_id)
     await send_notification_mail(
-        session, user=member.user, category=NotificationCategory.CHAT, content=content
+        session,
+        user=member.user,
+        category=payload.category,
+        content=content,
+        button_url=build_notification_url(session, payload),
     )
 
 
@@ -67,18 +73,14 @@ def _build_mail(language: Language, *, sender_name: str, listing_title: str) -> 
         return MailContent(
             subject=f"New message from {sender_name}",
             heading="You have a new message",
-            paragraphs=[
-                f"{sender_name} wrote to you about “{listing_title}”.",
-                "Open the Chats tab in the Sonnenplatz app to reply.",
-            ],
+            paragraphs=[f"{sender_name} wrote to you about “{listing_title}”."],
+            button_label="Read the message",
             footnote="You can turn these e-mails off in the app's notification settings.",
         )
     return MailContent(
         subject=f"Neue Nachricht von {sender_name}",
         heading="Du hast eine neue Nachricht",
-        paragraphs=[
-            f"{sender_name} hat dir zu „{listing_title}“ geschrieben.",
-            "Öffne die Chats in der Sonnenplatz-App, um zu antworten.",
-        ],
-        footnote="Diese E-Mails kannst du in der App unter Benachrichtigungen abschalten.",
+        paragraphs=[f"{sender_name} hat dir zu „{listing_title}“ geschrieben."],
+        button_label="Nachricht lesen",
+        footnote="Diese E-Mails kannst du in deinem Konto unter „Mitteilungen“ abschalten.",
     )

@@ -8,6 +8,7 @@ from sonnenplatz.accounts.models import User
 from sonnenplatz.languages import Language
 from sonnenplatz.listings.models import Listing
 from sonnenplatz.mail.service import MailContent
+from sonnenplatz.notifications.links import build_notification_url
 from sonnenplatz.notifications.payloads import RatingRequestPayload
 from sonnenplatz.notifications.service import notify_user, send_notification_mail
 from sonnenplatz.ratings.purchases import RATING_PERIOD
@@ -20,7 +21,13 @@ async def request_rating(session: AsyncSession, *, listing: Listing, buyer_id: U
         session, user_id=buyer.id, payload=payload, actor=listing.seller, excerpt=listing.title
     )
     content = _build_mail_content(listing, buyer.language)
-    await send_notification_mail(session, user=buyer, category=payload.category, content=content)
+    await send_notification_mail(
+        session,
+        user=buyer,
+        category=payload.category,
+        content=content,
+        button_url=build_notification_url(session, payload),
+    )
 
 
 def _build_mail_content(listing: Listing, language: Language) -> MailContent:
@@ -31,8 +38,9 @@ def _build_mail_content(listing: Listing, language: Language) -> MailContent:
             heading="Rate your purchase",
             paragraphs=[
                 f"{seller_name} marked “{listing.title}” as sold to you.",
-                "Your rating helps other keepers. You find it in the app under “My purchases”.",
+                "Your rating helps other keepers to know whom they can trust.",
             ],
+            button_label="Rate the purchase",
             footnote=f"You can rate for {RATING_PERIOD.days} days.",
         )
     return MailContent(
@@ -40,7 +48,8 @@ def _build_mail_content(listing: Listing, language: Language) -> MailContent:
         heading="Bewerte deinen Kauf",
         paragraphs=[
             f"{seller_name} hat „{listing.title}“ als an dich verkauft markiert.",
-            "Deine Bewertung hilft anderen. Du gibst sie in der App unter „Meine Käufe“ ab.",
+            "Deine Bewertung zeigt anderen Haltern, wem sie vertrauen können.",
         ],
+        button_label="Kauf bewerten",
         footnote=f"Du hast dafür {RATING_PERIOD.days} Tage Zeit.",
     )

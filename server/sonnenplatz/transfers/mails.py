@@ -10,8 +10,8 @@ def build_offer_mail(seller_name: str, animal_name: str, language: Language) -> 
             paragraphs=[
                 f"{seller_name} offers you the profile of “{animal_name}”,"
                 " with photos, history and pedigree.",
-                "You can accept it in the app under “My purchases”.",
             ],
+            button_label="View the profile",
         )
     return MailContent(
         subject="Ein Tierprofil wartet auf dich",
@@ -19,6 +19,6 @@ def build_offer_mail(seller_name: str, animal_name: str, language: Language) -> 
         paragraphs=[
             f"{seller_name} übergibt dir das Profil von „{animal_name}“,"
             " mit Fotos, Verlauf und Stammbaum.",
-            "Du nimmst es in der App unter „Meine Käufe“ an.",
         ],
+        button_label="Profil ansehen",
     )

@@ -11,6 +11,7 @@ from sonnenplatz.animals.models import Animal
 from sonnenplatz.blocks.visibility import build_visible_user_condition
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.listings.models import Listing, ListingStatus
+from sonnenplatz.notifications.links import build_notification_url
 from sonnenplatz.notifications.payloads import TransferOfferPayload
 from sonnenplatz.notifications.service import (
     notify_user,
@@ -85,19 +86,24 @@ async def offer_transfer(session: AsyncSession, *, listing: Listing) -> None:
     seller = await session.get_one(User, listing.seller_id)
     buyer = await session.get_one(User, listing.buyer_id)
     animal = await session.get_one(Animal, listing.animal_id)
+    is_first_offer = transfer is None
     if transfer is None:
         transfer = Transfer(
             listing_id=listing.id, seller=seller, buyer_id=buyer.id, animal_id=animal.id
         )
         session.add(transfer)
-        content = build_offer_mail(seller.display_name, animal.name, buyer.language)
-        await send_notification_mail(
-            session, user=buyer, category=TransferOfferPayload.category, content=content
-        )
     transfer.status = TransferStatus.OFFERED
     await session.flush()
     payload = TransferOfferPayload(transfer_id=transfer.id)
     await notify_user(session, user_id=buyer.id, payload=payload, actor=seller, excerpt=animal.name)
+    if is_first_offer:
+        await send_notification_mail(
+            session,
+            user=buyer,
+            category=payload.category,
+            content=build_offer_mail(seller.display_name, animal.name, buyer.language),
+            button_url=build_notification_url(session, payload),
+        )
 
 
 async def withdraw_transfer(session: AsyncSession, *, listing: Listing) -> None:

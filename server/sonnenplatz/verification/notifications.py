@@ -4,6 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.languages import Language
 from sonnenplatz.mail.service import MailContent
+from sonnenplatz.notifications.links import build_notification_url
 from sonnenplatz.notifications.payloads import VerificationDecisionPayload
 from sonnenplatz.notifications.service import notify_user, send_notification_mail
 from sonnenplatz.verification.models import VerificationRequest, VerificationStatus
@@ -50,15 +51,24 @@ DECISION_MAILS = {
     ),
 }
 
+BUTTON_LABELS = {Language.GERMAN: "Verifizierung ansehen", Language.ENGLISH: "View verification"}
 NOTE_LABELS = {Language.GERMAN: "Hinweis der Moderation", Language.ENGLISH: "Moderator's note"}
 
 
 async def notify_applicant(session: AsyncSession, *, request: VerificationRequest) -> None:
     user = request.user
     payload = VerificationDecisionPayload.model_validate(request)
-    content = DECISION_MAILS[request.status, user.language]
+    content = replace(
+        DECISION_MAILS[request.status, user.language], button_label=BUTTON_LABELS[user.language]
+    )
     if request.note:
         note_paragraph = f"{NOTE_LABELS[user.language]}: {request.note}"
         content = replace(content, paragraphs=[*content.paragraphs, note_paragraph])
     await notify_user(session, user_id=user.id, payload=payload, excerpt=request.note)
-    await send_notification_mail(session, user=user, category=payload.category, content=content)
+    await send_notification_mail(
+        session,
+        user=user,
+        category=payload.category,
+        content=content,
+        button_url=build_notification_url(session, payload),
+    )

@@ -32,6 +32,12 @@ async def test_recipient_is_mailed_after_ten_unread_minutes(run_job):
     assert "Pastel het. Clown" in mail.text
 
 
+async def test_mail_links_to_the_conversation(run_job):
+    [mail] = await run_job(after_minutes=10)
+
+    assert "/share/notification?type=chat&conversationId=" in mail.links[0]
+
+
 async def test_no_mail_is_sent_earlier(run_job):
     assert await run_job(after_minutes=9) == []
 

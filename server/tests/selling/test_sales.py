@@ -1,5 +1,6 @@
 import pytest
 
+from sonnenplatz.favorites.models import Favorite
 from tests.factories.accounts import create_user
 from tests.factories.chat import create_conversation
 from tests.factories.listings import create_listing
@@ -95,3 +96,29 @@ async def test_another_users_buyer_candidates_are_not_found(client, session, sel
     listing = await create_listing(session, seller=seller)
 
     assert (await client.get(f"/listings/{listing.id}/buyer-candidates")).status_code == 404
+
+
+async def test_mail_links_to_the_rating_of_the_purchase(client, listing, buyer, deliver_mails):
+    await post_sale(client, listing, buyer)
+
+    [mail] = await deliver_mails()
+
+    assert mail.links == [
+        f"https://sonnenplatz.example/share/notification?type=rating_request&listingId={listing.id}"
+    ]
+
+
+async def test_statistics_count_favorites_and_conversations(client, session, listing, buyer):
+    for user in (buyer, await create_user(session)):
+        session.add(Favorite(user_id=user.id, listing_id=listing.id))
+    await session.flush()
+
+    statistics = await fetch_json(client, f"/listings/{listing.id}/statistics")
+
+    assert statistics == {"favoriteCount": 2, "conversationCount": 1}
+
+
+async def test_statistics_of_another_users_listing_are_hidden(client, session, seller):
+    listing = await create_listing(session, seller=seller)
+
+    assert (await client.get(f"/listings/{listing.id}/statistics")).status_code == 404

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { useSharedListingLink } from "@/hooks/listings/use-shared-listing-link";
+import { useLinkRedirect } from "@/hooks/use-link-redirect";
 
 export default function SharedListingRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  useSharedListingLink(id);
+  useLinkRedirect({ tab: "/", screen: { pathname: "/listings/[id]", params: { id } } });
 
   return null;
 }
