@@ -69,6 +69,7 @@ const MOCKS_BY_PATHNAME: Record<string, () => void> = {
 };
 
 const REDIRECTS: Record<string, string> = {
+  "/share/notification": "/notifications",
   [`/share/listing/${EXAMPLE_ID}`]: `/listings/${EXAMPLE_ID}`,
 };
 
