@@ -74,6 +74,17 @@ class LogEntry(Entity):
     affected_user: Mapped[User | None] = relationship(foreign_keys=affected_user_id, lazy="raise")
     undone_by: Mapped[User | None] = relationship(foreign_keys=undone_by_id, lazy="raise")
 
+    @property
+    def reference(self) -> str:
+        """The short id that an objection quotes."""
+        return self.id.hex[:8].upper()
+
+    def get_target_id(self) -> UUID:
+        """Return `target_id`, which only a reordering and a species request lack."""
+        if self.target_id is None:
+            raise ValueError(f"Log entry {self.id} with the action {self.action} has no target_id")
+        return self.target_id
+
 
 class ReportDecision(Base):
     """Links a report to each log entry that decided it."""

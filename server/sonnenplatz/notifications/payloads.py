@@ -154,6 +154,35 @@ class ExportReadyPayload(BasePayload):
     type: Literal["export_ready"] = "export_ready"
 
 
+class ReportOutcomePayload(BasePayload):
+    """The excerpt is the reason of a dismissal, and empty after a measure."""
+
+    category = NotificationCategory.MODERATION
+
+    type: Literal["report_outcome"] = "report_outcome"
+    report_id: UUID
+    has_measure: bool
+
+
+class MeasurePayload(BasePayload):
+    """The excerpt is the reason of the measure or of its undo."""
+
+    category = NotificationCategory.MODERATION
+
+    type: Literal["measure"] = "measure"
+    measure_id: UUID
+    is_undone: bool
+
+
+class ListingPausedPayload(BasePayload):
+    """A change of the species' legal status paused a listing. The excerpt is its title."""
+
+    category = NotificationCategory.MODERATION
+
+    type: Literal["listing_paused"] = "listing_paused"
+    listing_id: UUID
+
+
 NotificationPayload = TypeAliasType(
     "NotificationPayload",
     Annotated[
@@ -170,6 +199,9 @@ NotificationPayload = TypeAliasType(
         | SubscriptionEndedPayload
         | ExportReadyPayload
         | VerificationDecisionPayload
+        | ReportOutcomePayload
+        | MeasurePayload
+        | ListingPausedPayload
         | ReportReceiptPayload,
         Field(discriminator="type"),
     ],

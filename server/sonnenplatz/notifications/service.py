@@ -112,13 +112,17 @@ async def update_notification_excerpt(
     )
 
 
-async def withdraw_notifications(session: AsyncSession, *, payload: NotificationPayload) -> None:
-    """Delete every user's notification about `payload`, because its target was removed."""
-    deleted_rows = await session.execute(
-        delete(Notification)
-        .where(Notification.payload == payload.model_dump(mode="json"))
-        .returning(Notification.id, Notification.user_id)
-    )
+async def withdraw_notifications(
+    session: AsyncSession, *, payload: NotificationPayload, actor_id: UUID | None = None
+) -> None:
+    """Delete every user's notification about `payload`, because its target was removed.
+
+    `actor_id` limits it to the notifications that this user caused.
+    """
+    statement = delete(Notification).where(Notification.payload == payload.model_dump(mode="json"))
+    if actor_id:
+        statement = statement.where(Notification.actor_id == actor_id)
+    deleted_rows = await session.execute(statement.returning(Notification.id, Notification.user_id))
     for notification_id, user_id in deleted_rows:
         event = NotificationsClearedEvent(notification_ids=[notification_id])
         emit_to_user(session, user_id=user_id, event=event)

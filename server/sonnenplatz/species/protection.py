@@ -85,7 +85,7 @@ async def resolve_legal_species(
         return species
     matches = [
         candidate
-        for candidate in await _list_related_species(session, species)
+        for candidate in await list_related_species(session, species)
         if _is_named_in(candidate, subspecies)
         and _get_level_index(candidate) >= _get_level_index(species)
     ]
@@ -96,7 +96,7 @@ async def resolve_legal_species(
     )
 
 
-async def _list_related_species(session: AsyncSession, species: Species) -> list[Species]:
+async def list_related_species(session: AsyncSession, species: Species) -> list[Species]:
     """Return the rows that share a binomial with `species`, in a current name or a synonym."""
     binomials = _collect_binomials(species)
     has_same_genus = or_(

@@ -7,6 +7,8 @@ from sonnenplatz.accounts.dependencies import CurrentModerator
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.expos import service
 from sonnenplatz.expos.schemas import CreateExpoRequest, ExpoContent, ExpoDetail
+from sonnenplatz.moderation.log import record_action
+from sonnenplatz.moderation.models import ModerationAction
 from sonnenplatz.pagination import Page, PageDependency
 
 router = APIRouter(prefix="/moderation/expos", tags=["moderation"])
@@ -31,6 +33,14 @@ async def create_expo(
     session: SessionDependency, moderator: CurrentModerator, body: CreateExpoRequest
 ) -> ExpoDetail:
     expo = await service.create_expo(session, request=body)
+    await record_action(
+        session,
+        ModerationAction.CREATE_EXPO,
+        moderator=moderator,
+        target_id=expo.id,
+        target_label=expo.name,
+        client_id=body.client_id,
+    )
     return service.build_expo_detail(expo, viewer=moderator)
 
 
@@ -47,12 +57,31 @@ async def update_expo(
     session: SessionDependency, moderator: CurrentModerator, expo_id: UUID, body: ExpoContent
 ) -> ExpoDetail:
     expo = await service.get_any_expo(session, expo_id=expo_id)
+    previous_state = ExpoContent.model_validate(expo)
     await service.update_expo(session, expo=expo, content=body)
+    if body != previous_state:
+        await record_action(
+            session,
+            ModerationAction.UPDATE_EXPO,
+            moderator=moderator,
+            target_id=expo.id,
+            target_label=expo.name,
+            previous_state=previous_state,
+        )
     return service.build_expo_detail(expo, viewer=moderator)
 
 
 @router.delete("/{expo_id}", status_code=204)
 async def delete_expo(
-    session: SessionDependency, _moderator: CurrentModerator, expo_id: UUID
+    session: SessionDependency, moderator: CurrentModerator, expo_id: UUID
 ) -> None:
-    await session.delete(await service.get_any_expo(session, expo_id=expo_id))
+    expo = await service.get_any_expo(session, expo_id=expo_id)
+    await record_action(
+        session,
+        ModerationAction.DELETE_EXPO,
+        moderator=moderator,
+        target_id=expo.id,
+        target_label=expo.name,
+        previous_state=ExpoContent.model_validate(expo),
+    )
+    await session.delete(expo)

@@ -1,12 +1,17 @@
 from uuid import UUID
 
 from fastapi import APIRouter
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.dependencies import CurrentModerator
+from sonnenplatz.accounts.models import User
 from sonnenplatz.database import SessionDependency
+from sonnenplatz.moderation.errors import OwnCaseError
+from sonnenplatz.moderation.log import record_action
+from sonnenplatz.moderation.models import ModerationAction
 from sonnenplatz.pagination import Page, PageDependency
 from sonnenplatz.verification import review
-from sonnenplatz.verification.models import VerificationStatus
+from sonnenplatz.verification.models import VerificationRequest, VerificationStatus
 from sonnenplatz.verification.schemas import (
     VerificationApproval,
     VerificationRefusal,
@@ -42,10 +47,16 @@ async def get_verification(
 async def approve_verification(
     request_id: UUID,
     body: VerificationApproval,
-    _moderator: CurrentModerator,
+    moderator: CurrentModerator,
     session: SessionDependency,
 ) -> VerificationReview:
-    request = await review.approve_request(session, request_id=request_id, note=body.note)
+    request = await review.get_request(session, request_id=request_id)
+    if request.user_id == moderator.id:
+        raise OwnCaseError(f"Verification request {request_id} is the moderator's own")
+    await review.approve_request(session, request_id=request_id, note=body.note)
+    await log_decision(
+        session, ModerationAction.APPROVE_VERIFICATION, moderator=moderator, request=request
+    )
     return VerificationReview.model_validate(request)
 
 
@@ -53,10 +64,13 @@ async def approve_verification(
 async def reject_verification(
     request_id: UUID,
     body: VerificationRefusal,
-    _moderator: CurrentModerator,
+    moderator: CurrentModerator,
     session: SessionDependency,
 ) -> VerificationReview:
     request = await review.reject_request(session, request_id=request_id, note=body.note)
+    await log_decision(
+        session, ModerationAction.REJECT_VERIFICATION, moderator=moderator, request=request
+    )
     return VerificationReview.model_validate(request)
 
 
@@ -64,8 +78,28 @@ async def reject_verification(
 async def withdraw_verification(
     request_id: UUID,
     body: VerificationRefusal,
-    _moderator: CurrentModerator,
+    moderator: CurrentModerator,
     session: SessionDependency,
 ) -> VerificationReview:
     request = await review.withdraw_badge(session, request_id=request_id, note=body.note)
+    await log_decision(
+        session, ModerationAction.WITHDRAW_BADGE, moderator=moderator, request=request
+    )
     return VerificationReview.model_validate(request)
+
+
+async def log_decision(
+    session: AsyncSession,
+    action: ModerationAction,
+    *,
+    moderator: User,
+    request: VerificationRequest,
+) -> None:
+    await record_action(
+        session,
+        action,
+        moderator=moderator,
+        target_id=request.id,
+        affected_user_id=request.user_id,
+        reason=request.note,
+    )

@@ -1,0 +1,172 @@
+import pytest
+
+from sonnenplatz.media.service import grant_media_access
+from tests.factories.chat import create_conversation, create_message
+from tests.factories.community import create_post, create_winning_entry
+from tests.factories.listings import create_listing, create_listings
+from tests.factories.media import create_stored_photo
+from tests.factories.ratings import create_rating
+
+
+@pytest.fixture
+async def photo(session, resources, author):
+    return await create_stored_photo(session, resources, owner=author, reference_count=1)
+
+
+@pytest.fixture
+async def message(session, user, author, listing, photo):
+    photo.purpose = "message"
+    conversation = await create_conversation(session, listing=listing, buyer=user)
+    return await create_message(
+        session, conversation=conversation, sender=author, image_id=photo.id
+    )
+
+
+@pytest.fixture
+def get_photo_status(client, photo):
+    async def get_photo_status(headers=None):
+        return (await client.get(f"/media/{photo.id}/small", headers=headers)).status_code
+
+    return get_photo_status
+
+
+@pytest.fixture
+def restore_listing(session, undo_entry):
+    async def restore_listing(listing):
+        await session.flush()
+        await undo_entry()
+        await session.refresh(listing)
+        return listing.status, listing.pause_reason
+
+    return restore_listing
+
+
+async def test_removed_listing_is_hidden_until_the_undo(
+    client, auth_headers, report_and_decide, restore_listing, listing
+):
+    await report_and_decide("listing", listing, "remove_listing")
+
+    assert (await client.get(f"/listings/{listing.id}", headers=auth_headers)).status_code == 404
+    assert await restore_listing(listing) == ("active", None)
+
+
+async def test_restored_listing_respects_the_quota(
+    session, report_and_decide, restore_listing, author, listing
+):
+    await report_and_decide("listing", listing, "remove_listing")
+    await create_listings(session, seller=author, count=20)
+
+    assert await restore_listing(listing) == ("paused", "quota")
+
+
+async def test_restored_listing_respects_a_vacation(
+    report_and_decide, restore_listing, author, listing
+):
+    await report_and_decide("listing", listing, "remove_listing")
+    author.vacation = True
+
+    assert await restore_listing(listing) == ("paused", "vacation")
+
+
+async def test_restored_listing_respects_a_trade_prohibition(
+    session, report_and_decide, restore_listing, author
+):
+    listing = await create_listing(session, seller=author, scientific_name="Trachemys scripta")
+    await report_and_decide("listing", listing, "remove_listing")
+
+    assert await restore_listing(listing) == ("paused", "manual")
+
+
+async def test_restored_sold_listing_stays_sold(
+    session, report_and_decide, restore_listing, user, author
+):
+    listing = await create_listing(session, seller=author, status="sold", buyer_id=user.id)
+    await report_and_decide("listing", listing, "remove_listing")
+
+    assert await restore_listing(listing) == ("sold", None)
+
+
+async def test_removed_photo_is_not_public_until_the_undo(
+    session, report_and_decide, undo_entry, get_photo_status, author, photo
+):
+    listing = await create_listing(session, seller=author, photo_ids=[photo.id])
+    await report_and_decide("listing", listing, "remove_listing")
+    assert await get_photo_status() == 404
+
+    await undo_entry()
+
+    assert await get_photo_status() == 200
+
+
+async def test_photo_shared_with_an_open_listing_stays_public(
+    session, report_and_decide, get_photo_status, author, photo
+):
+    listing, _ = await create_listings(session, seller=author, count=2, photo_ids=[photo.id])
+
+    await report_and_decide("listing", listing, "remove_listing")
+
+    assert await get_photo_status() == 200
+
+
+async def test_moderator_reads_a_chat_image_only_once_it_is_reported(
+    send_report, get_photo_status, moderator_headers, message
+):
+    assert await get_photo_status(moderator_headers) == 404
+
+    await send_report("message", message)
+
+    assert await get_photo_status(moderator_headers) == 200
+
+
+async def test_recipient_cannot_read_a_removed_image(
+    session, report_and_decide, get_photo_status, user, auth_headers, message
+):
+    await grant_media_access(session, media_id=message.image_id, user_id=user.id)
+
+    await report_and_decide("message", message, "remove_message")
+
+    assert await get_photo_status(auth_headers) == 404
+
+
+async def test_removed_message_updates_both_open_chats(
+    report_and_decide, emitted_events, user, author, message
+):
+    await report_and_decide("message", message, "remove_message")
+
+    recipient_ids = {event.user_id for event in emitted_events if event.name == "message:changed"}
+    assert recipient_ids == {user.id, author.id}
+
+
+async def test_removed_rating_does_not_count_until_the_undo(
+    client, session, auth_headers, report_and_decide, undo_entry, user, author
+):
+    await report_and_decide(
+        "rating", await create_rating(session, seller=user, buyer=author), "remove_rating"
+    )
+    assert (await client.get("/account", headers=auth_headers)).json()["ratingCount"] == 0
+
+    await undo_entry()
+
+    assert (await client.get("/account", headers=auth_headers)).json()["ratingCount"] == 1
+
+
+async def test_removed_post_is_hidden_until_the_undo(
+    client, session, auth_headers, report_and_decide, undo_entry, author
+):
+    post = await create_post(session, author=author)
+    await report_and_decide("post", post, "remove_post")
+    assert (await client.get(f"/posts/{post.id}", headers=auth_headers)).status_code == 404
+
+    await undo_entry()
+
+    assert (await client.get(f"/posts/{post.id}", headers=auth_headers)).status_code == 200
+
+
+async def test_removed_event_photo_leaves_the_entry_count(
+    session, report_and_decide, list_items, author
+):
+    await report_and_decide(
+        "event_entry", await create_winning_entry(session, user=author), "remove_event_entry"
+    )
+
+    assert [event["entryCount"] for event in await list_items("/photo-events")] == [0]
