@@ -23,7 +23,7 @@ test("an approved application gives the badge and the map opt-in", async ({
   await page.getByRole("button", { name: "Antrag senden" }).click();
   await expect(page.getByText("Wir prüfen deinen Antrag")).toBeVisible();
 
-  const moderatorPage = await openApp(await signInDemoUser("moderator"), "/account");
+  const moderatorPage = await openApp(await signInDemoUser("moderator"), "/moderation");
   await moderatorPage.getByRole("button", { name: "Verifizierungen prüfen" }).click();
   await moderatorPage.getByRole("button", { name: breeder.user.displayName }).click();
   await expect(moderatorPage.getByRole("button", { name: "Seite 1 von 1" })).toBeVisible();

@@ -19,6 +19,9 @@ const MAX_PAGE_COUNT = 2;
 /** Query `meta` that exempts a query from the size limits of the offline cache. */
 export const ALWAYS_PERSISTED = { isAlwaysPersisted: true };
 
+/** Query `meta` that keeps a query out of the offline cache. */
+export const NEVER_PERSISTED = { isNeverPersisted: true };
+
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === "object" && data !== null && "pageParams" in data;
 }
@@ -82,7 +85,10 @@ export const persistOptions: PersistQueryClientProviderProps["persistOptions"] =
   maxAge: Infinity,
   // Response shapes can differ between app versions.
   buster: Constants.expoConfig?.version,
-  dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+  dehydrateOptions: {
+    shouldDehydrateQuery: (query) =>
+      query.state.data !== undefined && !query.meta?.isNeverPersisted,
+  },
 };
 
 onSessionEnd(() => storage.remove(STORAGE_KEY));

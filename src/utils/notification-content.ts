@@ -114,6 +114,27 @@ export function getNotificationContent({
         icon: "flag-outline",
         tone: "info",
       };
+    case "report_outcome":
+      return {
+        title: i18n.t("moderation.notifications.outcome"),
+        body: payload.hasMeasure ? i18n.t("moderation.notifications.outcomeMeasure") : excerpt,
+        icon: "flag-checkered",
+        tone: payload.hasMeasure ? "success" : "neutral",
+      };
+    case "measure":
+      return {
+        title: i18n.t(`moderation.notifications.${payload.isUndone ? "measureUndone" : "measure"}`),
+        body: excerpt,
+        icon: payload.isUndone ? "shield-check-outline" : "shield-alert-outline",
+        tone: payload.isUndone ? "success" : "danger",
+      };
+    case "listing_paused":
+      return {
+        title: i18n.t("moderation.notifications.listingPaused"),
+        body: i18n.t("moderation.notifications.listingPausedBody", { title: excerpt }),
+        icon: "pause-circle-outline",
+        tone: "accent",
+      };
     default:
       // A newer server can send a type that this version of the app does not know.
       payload satisfies never;

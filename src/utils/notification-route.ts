@@ -43,6 +43,7 @@ export function getNotificationRoute(value: unknown): RouteTarget | null {
         tab: "/animals",
         screen: `/proofs/${payload.proofId}`,
       });
+    case "listing_paused":
     case "saved_search_match":
       return requireIds([payload.listingId], {
         tab: "/",
@@ -71,6 +72,13 @@ export function getNotificationRoute(value: unknown): RouteTarget | null {
       return { tab: "/", screen: "/account/verification" };
     case "report_receipt":
       return { tab: "/", screen: "/notifications" };
+    case "report_outcome":
+      return requireIds([payload.reportId], { tab: "/", screen: `/reports/${payload.reportId}` });
+    case "measure":
+      return requireIds([payload.measureId], {
+        tab: "/",
+        screen: `/measures/${payload.measureId}`,
+      });
     case "feeding_reminder":
       return { tab: "/animals?segment=due" };
     default:

@@ -8,6 +8,7 @@ from dev.seed.context import SeedContext
 from dev.seed.expos import seed_expos
 from dev.seed.favorites import seed_favorites
 from dev.seed.listings import seed_listings
+from dev.seed.moderation import seed_moderation
 from dev.seed.notifications import seed_notifications
 from dev.seed.pedigrees import seed_pedigrees
 from dev.seed.photo_events import seed_photo_events
@@ -34,6 +35,7 @@ SEED_FUNCTIONS = [
     seed_photo_events,
     seed_expos,
     seed_verification,
+    seed_moderation,
     seed_notifications,
     seed_records,
 ]

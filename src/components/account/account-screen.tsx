@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { invalidateOperations } from "@/api/query-client";
 import { LegalRow } from "@/components/legal/legal-row";
+import { ModerationHubRow } from "@/components/moderation/moderation-row";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow, type ListRowProps } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
@@ -28,26 +29,7 @@ export function AccountScreen(): ReactElement {
         <EmailConfirmationNotice />
         {account.role === "moderator" && (
           <LinkSection caption={t("account.sections.moderation")}>
-            <LinkRow
-              icon="clipboard-check-outline"
-              title={t("verification.queue.title")}
-              href="/moderation/verifications"
-            />
-            <LinkRow
-              icon="camera-outline"
-              title={t("communityModeration.events.title")}
-              href="/moderation/photo-events"
-            />
-            <LinkRow
-              icon="forum-outline"
-              title={t("communityModeration.channels.title")}
-              href="/moderation/channels"
-            />
-            <LinkRow
-              icon="calendar-star"
-              title={t("expos.manage.title")}
-              href="/moderation/expos"
-            />
+            <ModerationHubRow />
           </LinkSection>
         )}
         <LinkSection caption={t("account.sections.market")}>

@@ -11,6 +11,7 @@ export function useChatUpdates(): void {
     // A message often follows a change of the pinned listing, which has no event of its own.
     void invalidateOperations("getConversation");
   });
+  useSocketEvent("message:changed", refreshChatQueries);
   useSocketEvent("read", cacheReadReceipt);
   useSocketEvent("block:changed", () => void refreshAfterBlockChange());
   useSocketConnect(refreshChatQueries);

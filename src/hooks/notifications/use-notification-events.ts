@@ -4,6 +4,7 @@ import type { NotificationPayload } from "@/api/generated";
 import { invalidateOperations } from "@/api/query-client";
 import { useSocketConnect, useSocketEvent } from "@/api/socket";
 import { refreshTransferQueries } from "@/hooks/transfers/transfer-cache";
+import { refreshAfterModeration } from "@/hooks/moderation/moderation-cache";
 import { useServices } from "@/services/services-context";
 import { activeConversationId$ } from "@/state/active-conversation";
 import { getNotificationContent } from "@/utils/notification-content";
@@ -20,6 +21,12 @@ const TRANSFER_TYPES: NotificationPayload["type"][] = [
   "transfer_offer",
   "transfer_answer",
   "proof_update",
+];
+
+const MODERATION_TYPES: NotificationPayload["type"][] = [
+  "listing_paused",
+  "measure",
+  "report_outcome",
 ];
 
 function isOnScreen(payload: NotificationPayload): boolean {
@@ -42,6 +49,7 @@ export function useNotificationEvents(): void {
     if (ACCOUNT_CHANGE_TYPES.includes(payload.type)) void invalidateOperations("getAccount");
     if (payload.type === "verification_decision") void invalidateOperations("getOwnVerification");
     if (TRANSFER_TYPES.includes(payload.type)) void refreshTransferQueries();
+    if (MODERATION_TYPES.includes(payload.type)) refreshAfterModeration();
     if (isPushEnabled && !isOnScreen(payload)) {
       const { title, body } = getNotificationContent(notification);
       void push.display({ id, title, body, payload });

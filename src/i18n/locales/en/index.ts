@@ -32,6 +32,7 @@ import savedSearches from "./saved-searches.json";
 import scanner from "./scanner.json";
 import sellers from "./sellers.json";
 import species from "./species.json";
+import speciesModeration from "./species-moderation.json";
 import transfers from "./transfers.json";
 import ui from "./ui.json";
 import verification from "./verification.json";
@@ -71,6 +72,7 @@ export const en = {
   scanner,
   sellers,
   species,
+  speciesModeration,
   transfers,
   ui,
   verification,
@@ -107,6 +109,7 @@ export const en = {
     ...scanner.errors,
     ...sellers.errors,
     ...species.errors,
+    ...speciesModeration.errors,
     ...transfers.errors,
     ...verification.errors,
   },

@@ -5,12 +5,8 @@ import type { SpeciesGroup } from "@/api/generated";
 import { listSpeciesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination } from "@/api/pagination";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
-import { speciesPickerRequest } from "@/state/species-picker";
 
-const { useRequest } = speciesPickerRequest;
-
-export function useSpeciesPicker() {
-  const request = useRequest();
+export function useSpeciesSearch() {
   const [searchText, setSearchText] = useState("");
   const [group, setGroup] = useState<SpeciesGroup | null>(null);
   const query = useDebouncedValue(searchText.trim());
@@ -21,5 +17,5 @@ export function useSpeciesPicker() {
     placeholderData: keepPreviousData,
   });
 
-  return { request, searchText, setSearchText, group, setGroup, speciesQuery };
+  return { searchText, setSearchText, group, setGroup, speciesQuery };
 }

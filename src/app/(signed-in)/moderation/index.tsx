@@ -1,0 +1,1 @@
+export { ModerationHubScreen as default } from "@/components/moderation/moderation-hub-screen";

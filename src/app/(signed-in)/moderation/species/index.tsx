@@ -1,0 +1,1 @@
+export { SpeciesTableScreen as default } from "@/components/species-moderation/species-table-screen";

@@ -1,0 +1,1 @@
+export { SpeciesRequestsScreen as default } from "@/components/species-moderation/species-requests-screen";

@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { LogEntryDetail } from "@/api/generated";
+import { IconDisc } from "@/components/ui/icon-disc";
+import { ListRow } from "@/components/ui/list-row";
+import { formatRelativeTime } from "@/utils/format-date";
+import { ACTION_STYLES, getTargetLabel } from "@/utils/moderation";
+import { getUserName } from "@/utils/user-name";
+
+export function LogEntryRow({ entry }: { entry: LogEntryDetail }): ReactElement {
+  const { t } = useTranslation();
+  const status = [
+    formatRelativeTime(entry.createdAt),
+    entry.undoneAt && t("moderation.log.undone"),
+  ];
+  const target = [entry.affectedUser && getUserName(entry.affectedUser), getTargetLabel(entry)];
+
+  return (
+    <ListRow
+      leading={
+        entry.undoneAt ? (
+          <IconDisc icon="undo" tone="neutral" />
+        ) : (
+          <IconDisc {...ACTION_STYLES[entry.action]} />
+        )
+      }
+      title={t(`moderation.actions.${entry.action}`)}
+      titleColor={entry.undoneAt ? "textSecondary" : "text"}
+      subtitle={[status, target]
+        .map((parts) => parts.filter(Boolean).join(" · "))
+        .join("\n")
+        .trim()}
+      subtitleLineCount={3}
+      onPress={() => router.push(`/moderation/log/${entry.id}`)}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { SpeciesSearch } from "@/components/species/species-search";
+import { FloatingActionButton } from "@/components/ui/floating-action-button";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+
+export function SpeciesTableScreen(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("speciesModeration.title")} />
+      <SpeciesSearch
+        hasChevrons
+        hasFloatingButton
+        onSelect={({ id }) => router.push(`/moderation/species/${id}`)}
+      />
+      <FloatingActionButton
+        label={t("speciesModeration.new")}
+        onPress={() => router.push("/moderation/species/new")}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from "react-i18next";
+
+import { createSpecies, updateSpecies, type ManagedSpecies } from "@/api/generated";
+import { refreshAfterModeration } from "@/hooks/moderation/moderation-cache";
+import { useClientId } from "@/hooks/use-client-id";
+import { useForm } from "@/hooks/use-form";
+import { useGoBack } from "@/hooks/use-go-back";
+import { useServices } from "@/services/services-context";
+import { showToast } from "@/state/toast";
+
+import {
+  convertToContent,
+  convertToFormValues,
+  EMPTY_SPECIES_VALUES,
+  speciesSchema,
+  type SpeciesFormValues,
+} from "./species-form-values";
+
+/** Without `species`, the form adds one, which resolves the keepers' request `requestedName`. */
+export type SpeciesFormOptions = { species?: ManagedSpecies; requestedName?: string };
+
+function isTradeNewlyRestricted(species: ManagedSpecies, values: SpeciesFormValues): boolean {
+  const isNewlyProhibited = !species.tradeProhibitionBasis && !!values.tradeProhibitionBasis;
+  return isNewlyProhibited || (species.euAnnex !== "A" && values.euAnnex === "A");
+}
+
+export function useSpeciesForm({ species, requestedName }: SpeciesFormOptions) {
+  const { t } = useTranslation();
+  const { dialogs } = useServices();
+  const { getClientId } = useClientId();
+  const goBack = useGoBack();
+
+  const confirmRestriction = () =>
+    dialogs.confirm({
+      title: t("speciesModeration.restriction.title"),
+      message: t("speciesModeration.restriction.message"),
+      confirmLabel: t("speciesModeration.restriction.confirm"),
+      isDestructive: true,
+    });
+
+  return useForm<SpeciesFormValues>({
+    initialValues: species ? convertToFormValues(species) : EMPTY_SPECIES_VALUES,
+    schema: speciesSchema,
+    onSubmit: async (values) => {
+      if (!values.group) return false;
+      const body = convertToContent(values, values.group);
+      if (species) {
+        if (isTradeNewlyRestricted(species, values) && !(await confirmRestriction())) return false;
+        await updateSpecies({ path: { species_id: species.id }, body });
+      } else {
+        await createSpecies({ body: { ...body, clientId: getClientId(), requestedName } });
+      }
+      refreshAfterModeration();
+      showToast(t("speciesModeration.saved"));
+      goBack();
+      return true;
+    },
+  });
+}

@@ -1,0 +1,62 @@
+import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import {
+  decideSpeciesRequestMutation,
+  listSpeciesRequestsInfiniteOptions,
+} from "@/api/generated/@tanstack/react-query.gen";
+import { cursorPagination } from "@/api/pagination";
+import { refreshAfterModeration } from "@/hooks/moderation/moderation-cache";
+import { useServices } from "@/services/services-context";
+import { openSpeciesPicker } from "@/state/species-picker";
+import { showToast } from "@/state/toast";
+
+export function useSpeciesRequests() {
+  const { t } = useTranslation();
+  const { dialogs } = useServices();
+  const query = useInfiniteQuery({
+    ...listSpeciesRequestsInfiniteOptions(),
+    ...cursorPagination,
+    staleTime: 0,
+  });
+  const { mutate: decideRequest } = useMutation({
+    ...decideSpeciesRequestMutation(),
+    onSuccess: (_data, { body }) => {
+      const action = body.speciesId ? "resolve_species_request" : "dismiss_species_request";
+      refreshAfterModeration();
+      showToast(t(`moderation.actions.${action}`));
+    },
+  });
+
+  const linkExistingSpecies = async (name: string) => {
+    const species = await openSpeciesPicker();
+    if (species) decideRequest({ body: { name, speciesId: species.id } });
+  };
+
+  const showRequestMenu = (name: string) =>
+    dialogs.showMenu({
+      title: name,
+      actions: [
+        {
+          label: t("speciesModeration.requests.add"),
+          icon: "plus",
+          onSelect: () =>
+            router.push({ pathname: "/moderation/species/new", params: { requestedName: name } }),
+        },
+        {
+          label: t("speciesModeration.requests.link"),
+          icon: "link-variant",
+          onSelect: () => void linkExistingSpecies(name),
+        },
+        {
+          label: t("speciesModeration.requests.dismiss"),
+          icon: "close",
+          isDestructive: true,
+          onSelect: () => decideRequest({ body: { name, speciesId: null } }),
+        },
+      ],
+    });
+
+  return { query, showRequestMenu };
+}
