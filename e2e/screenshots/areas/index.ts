@@ -7,6 +7,7 @@ import { communityArea } from "./community";
 import { mapArea } from "./map";
 import { marketArea } from "./market";
 import { moderationArea } from "./moderation";
+import { proofsArea } from "./proofs";
 import { sellingArea } from "./selling";
 
 export const AREAS = [
@@ -19,5 +20,6 @@ export const AREAS = [
   mapArea,
   marketArea,
   moderationArea,
+  proofsArea,
   sellingArea,
 ];

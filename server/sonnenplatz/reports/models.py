@@ -57,7 +57,7 @@ class SnapshotItem(Entity):
 class Report(Entity):
     """A notice about content, from a user or, without `reporter_id`, from the web form.
 
-    A web report has a target only if its `location` is the link of a public listing.
+    A web report has a target only if its `location` is the link of a public listing or a proof.
     """
 
     __tablename__ = "reports"
