@@ -24,7 +24,7 @@ from sonnenplatz.config import Settings
 from sonnenplatz.database_errors import redact_row_values
 
 REDIS_TIMEOUT_SECONDS = 2
-S3_TIMEOUT = timedelta(seconds=10)
+S3_RETRY_TIMEOUT = timedelta(seconds=10)
 # Holds a message of 5,000 characters even if JSON escapes each one as a surrogate pair.
 MAX_SOCKET_MESSAGE_BYTES = 128 * 1024
 # In `AsyncSession.info`, so that a service can put links into the mails that it queues.
@@ -142,8 +142,7 @@ def create_media_store(settings: Settings) -> MediaStore:
     # The default retries for 3 minutes, long after the app's request has timed out.
     return S3Store.from_url(
         settings.media_store_url,
-        client_options={"timeout": S3_TIMEOUT},
-        retry_config={"max_retries": 2, "retry_timeout": S3_TIMEOUT},
+        retry_config={"max_retries": 2, "retry_timeout": S3_RETRY_TIMEOUT},
     )
 
 

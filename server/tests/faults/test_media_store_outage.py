@@ -1,11 +1,16 @@
+from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
+from aiohttp.test_utils import RawTestServer
+from aiohttp.web import Response
 
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.errors import ServiceUnavailableError
 from sonnenplatz.media.models import Media
+from sonnenplatz.media.storage import write_files
 from sonnenplatz.media.tasks import erase_deleted_media
+from sonnenplatz.resources import create_media_store
 from tests.factories.media import build_jpeg, create_stored_photo
 from tests.faults.helpers import fetch_column
 from tests.faults.services import interrupt_media_store
@@ -52,3 +57,21 @@ async def test_erasure_is_completed_by_the_next_scan(resources, session, user, m
     await erase_deleted_media(resources)
 
     assert await resources.media_store.list_async("files/").collect_async() == []
+
+
+@pytest.mark.parametrize(("status", "expected_request_count"), [(500, 3), (403, 1), (404, 1)])
+async def test_refusal_by_an_s3_server_is_an_outage(
+    settings, monkeypatch, status, expected_request_count
+):
+    handler = AsyncMock(side_effect=lambda _request: Response(status=status))
+    async with RawTestServer(handler) as server:
+        monkeypatch.setenv("AWS_ENDPOINT", f"http://127.0.0.1:{server.port}")
+        monkeypatch.setenv("AWS_ALLOW_HTTP", "true")
+        monkeypatch.setenv("AWS_ACCESS_KEY_ID", "key")
+        monkeypatch.setenv("AWS_SECRET_ACCESS_KEY", "secret")
+        store = create_media_store(settings.model_copy(update={"media_store_url": "s3://media"}))
+
+        with pytest.raises(ServiceUnavailableError):
+            await write_files(store, {})
+
+    assert handler.await_count == expected_request_count
