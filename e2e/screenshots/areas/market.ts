@@ -29,6 +29,13 @@ export const marketArea: ScreenArea = {
       url: (user) => getListingUrl(user, "UV-Set"),
     },
     {
+      name: "sold-listing",
+      route: "/listings/[id]",
+      login: "free",
+      url: "/account/favorites",
+      interact: (page) => page.getByText(/^(Verkauft|Sold)$/).click(),
+    },
+    {
       name: "photo-viewer",
       route: "/photo-viewer",
       login: "free",

@@ -18,6 +18,9 @@ export function PinnedListing({ listing }: { listing: ConversationListing }) {
   const title = listing.title || t("listings.removedTitle");
   const price = listing.priceCents === null ? null : formatListingPrice(listing);
   const badge = getListingStatusBadge(listing);
+  // The listing screen explains a pause or a sale, and suggests similar listings.
+  const isPausedOrSold = listing.status === "paused" || listing.status === "sold";
+  const canOpen = listing.isViewable || (isPausedOrSold && !listing.isDeleted);
   const openListing = () =>
     router.navigate({ pathname: "/listings/[id]", params: { id: listing.id } });
 
@@ -26,7 +29,7 @@ export function PinnedListing({ listing }: { listing: ConversationListing }) {
       accessible
       aria-label={[title, price, badge?.label].filter(Boolean).join(", ")}
       isPadded={false}
-      onPress={listing.isViewable ? openListing : undefined}
+      onPress={canOpen ? openListing : undefined}
       style={styles.panel}
     >
       <ListingThumbnail listing={listing} size={48} />
@@ -43,7 +46,7 @@ export function PinnedListing({ listing }: { listing: ConversationListing }) {
           {badge && <Pill {...badge} />}
         </View>
       </View>
-      {listing.isViewable && <Icon name="chevron-right" size={20} color="textSecondary" />}
+      {canOpen && <Icon name="chevron-right" size={20} color="textSecondary" />}
     </Panel>
   );
 }

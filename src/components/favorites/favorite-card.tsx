@@ -24,7 +24,7 @@ export function FavoriteCard({ listing }: { listing: ListingPreview }) {
           photoId={listing.coverPhotoId}
           subtitle={`${getListingSubtitle(listing)} · ${listing.city}`}
           isUnavailable={!isAvailable}
-          onPress={isAvailable ? openListing : undefined}
+          onPress={availability === "deleted" ? undefined : openListing}
           badge={
             isAvailable ? (
               listing.isReserved && <Pill tone="info" label={t("listings.reserved")} />

@@ -1,5 +1,3 @@
-import { useTranslation } from "react-i18next";
-
 import { ListingContactBar } from "@/components/chat/listing-contact-bar";
 import { FavoriteButton } from "@/components/favorites/favorite-button";
 import { ListingActionBar } from "@/components/listings/listing-action-bar";
@@ -9,7 +7,8 @@ import { ListingSafetyActions } from "@/components/listings/listing-safety-actio
 import { ListingSections } from "@/components/listings/listing-sections";
 import { PhotoHeaderLayout } from "@/components/listings/photo-header-layout";
 import { ShareListingButton } from "@/components/listings/share-listing-button";
-import { NotFoundState } from "@/components/ui/not-found-state";
+import { SimilarListings } from "@/components/listings/similar-listings";
+import { UnavailableListing } from "@/components/listings/unavailable-listing";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -18,7 +17,6 @@ import { useListingDetail } from "@/hooks/listings/use-listing-detail";
 import { getListingIllustration, getListingTitle } from "@/utils/listing";
 
 export function ListingDetailScreen({ listingId }: { listingId: string }) {
-  const { t } = useTranslation();
   const { listingQuery, listing, summary, photoIds } = useListingDetail(listingId);
 
   if (!summary) {
@@ -29,12 +27,7 @@ export function ListingDetailScreen({ listingId }: { listingId: string }) {
           <QueryFallback
             query={listingQuery}
             skeleton={<ListingDetailSkeleton hasHeadline />}
-            notFound={
-              <NotFoundState
-                title={t("listings.detail.notFound.title")}
-                message={t("listings.detail.notFound.message")}
-              />
-            }
+            notFound={<UnavailableListing listingId={listingId} />}
           />
         </ScrollContent>
       </Screen>
@@ -66,7 +59,12 @@ export function ListingDetailScreen({ listingId }: { listingId: string }) {
         ) : (
           <QueryFallback query={listingQuery} skeleton={<ListingDetailSkeleton />} />
         )}
-        {listing && !listing.isOwn && <ListingSafetyActions listing={listing} />}
+        {listing && !listing.isOwn && (
+          <>
+            <SimilarListings listing={listing} />
+            <ListingSafetyActions listing={listing} />
+          </>
+        )}
       </PhotoHeaderLayout>
       {listing?.isOwn && <ListingActionBar listing={listing} />}
       {listing && !listing.isOwn && <ListingContactBar listing={listing} />}

@@ -13,8 +13,12 @@ import {
   getListingTitle,
 } from "@/utils/listing";
 
+/** A longer title would push the price below the fold in the large type. */
+const MAX_LARGE_TITLE_LENGTH = 44;
+
 export function ListingHeadline({ listing }: { listing: ListingCard | ListingDetail }) {
   const { t } = useTranslation();
+  const title = getListingTitle(listing);
   const subtitle = getListingSubtitle(listing);
   const locationParts = [`${listing.postcode} ${listing.city}`, formatListingDistance(listing)];
   const hasNegotiableSuffix = listing.isNegotiable && !!listing.priceCents;
@@ -24,8 +28,11 @@ export function ListingHeadline({ listing }: { listing: ListingCard | ListingDet
       {listing.isFeatured && (
         <Pill tone="accent" label={t("listings.featured")} style={styles.pill} />
       )}
-      <AppText role="heading" variant="detailTitle">
-        {getListingTitle(listing)}
+      <AppText
+        role="heading"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? "title" : "detailTitle"}
+      >
+        {title}
       </AppText>
       {!!subtitle && (
         <AppText color="textSecondary">

@@ -47,7 +47,9 @@ export function ListingRow({
         <AppText variant="bodyStrong" numberOfLines={2}>
           {listing.title || t("listings.removedTitle")}
         </AppText>
-        <AppText variant="secondary">{subtitle ?? getListingSubtitle(listing)}</AppText>
+        <AppText variant="secondary" numberOfLines={2}>
+          {subtitle ?? getListingSubtitle(listing)}
+        </AppText>
         <View style={styles.priceRow}>
           <AppText variant="figure">{formatListingPrice(listing)}</AppText>
           {badge}

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import type { ListingDetail } from "@/api/generated";
 import { ListingAttributes } from "@/components/listings/listing-attributes";
+import { ListingStatistics } from "@/components/listings/listing-statistics";
 import { ListingStatusNotice } from "@/components/listings/listing-status-notice";
 import { ProtectionNotice } from "@/components/listings/protection-notice";
 import { SellerCard } from "@/components/listings/seller-card";
@@ -22,6 +23,7 @@ export function ListingSections({ listing }: { listing: ListingDetail }) {
   return (
     <>
       <ListingStatusNotice listing={listing} />
+      {listing.isOwn && <ListingStatistics listingId={listing.id} />}
       {!!(sex || birthDate) && (
         <Columns>
           {!!sex && <FactTile label={t("listings.detail.sex")} value={formatSex(sex)} />}

@@ -1,0 +1,54 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { ListingDetailSkeleton } from "@/components/listings/listing-detail-skeleton";
+import { ListingRow } from "@/components/listings/listing-row";
+import { SimilarListings } from "@/components/listings/similar-listings";
+import { Button } from "@/components/ui/button";
+import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
+import { NotFoundState } from "@/components/ui/not-found-state";
+import { ScreenIntro } from "@/components/ui/screen-intro";
+import { useUnavailableListing } from "@/hooks/listings/use-unavailable-listing";
+
+/** Says why a listing left the market, if the user wrote about it or keeps it as a favourite. */
+export function UnavailableListing({ listingId }: { listingId: string }) {
+  const { t } = useTranslation();
+  const { isPending, preview, conversationId } = useUnavailableListing(listingId);
+  const browseAction = { label: t("market.browse"), onPress: () => router.dismissTo("/") };
+
+  if (isPending) return <ListingDetailSkeleton hasHeadline />;
+  if (preview?.availability !== "paused" && preview?.availability !== "sold") {
+    return (
+      <NotFoundState
+        title={t("listings.detail.notFound.title")}
+        message={t("listings.detail.notFound.message")}
+        action={browseAction}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ScreenIntro
+        illustration="sun"
+        title={t(`listings.unavailable.${preview.availability}.title`)}
+        message={t(`listings.unavailable.${preview.availability}.message`)}
+      />
+      <ListGroup>
+        <ListingRow listing={preview} photoId={preview.coverPhotoId} />
+        {!!conversationId && (
+          <ListRow
+            icon="chat-outline"
+            title={t("listings.unavailable.openChat")}
+            onPress={() =>
+              router.dismissTo({ pathname: "/chats/[id]", params: { id: conversationId } })
+            }
+          />
+        )}
+      </ListGroup>
+      <SimilarListings listing={preview} />
+      <Button {...browseAction} variant="secondary" />
+    </>
+  );
+}
