@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Illustration } from "@/components/illustrations/illustration";
 import { LegalLinks } from "@/components/legal/legal-links";
@@ -19,14 +19,18 @@ const FEATURES = [
   { key: "breeding", illustration: "egg" },
 ] as const;
 
+/** Below this height, the buttons stay on the first screen only with a smaller introduction. */
+const MIN_FULL_LAYOUT_HEIGHT = 780;
+
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
 
   return (
     <Screen>
-      <ScrollContent gap={spacing.xl}>
+      <ScrollContent gap={isCompact ? spacing.md : spacing.xl}>
         <View style={styles.brand}>
-          <Illustration name="mark" size={190} />
+          <Illustration name="mark" size={isCompact ? 104 : 190} />
           <AppText role="heading" variant="pageTitle">
             {t("common.appName")}
           </AppText>
@@ -38,9 +42,9 @@ export function WelcomeScreen(): ReactElement {
           {FEATURES.map(({ key, illustration }) => (
             <ListRow
               key={key}
-              leading={<Illustration name={illustration} size={64} />}
+              leading={<Illustration name={illustration} size={isCompact ? 36 : 64} />}
               title={t(`auth.welcome.${key}.title`)}
-              subtitle={t(`auth.welcome.${key}.message`)}
+              subtitle={isCompact ? undefined : t(`auth.welcome.${key}.message`)}
             />
           ))}
         </ListGroup>
@@ -65,7 +69,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: spacing.sm,
     paddingTop: spacing.lg,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.sm,
   },
   actions: { gap: spacing.sm },
 });

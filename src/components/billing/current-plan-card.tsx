@@ -31,7 +31,7 @@ export function CurrentPlanCard({ entitlement }: { entitlement: Entitlement }): 
             : t("billing.current.free")}
         </AppText>
       </View>
-      {!isLargeText && <Illustration name="sun" size={104} />}
+      {!isLargeText && <Illustration name="sun" size={80} />}
     </View>
   );
 }

@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     borderWidth: sizes.hairline,
   },
-  checkmark: { position: "absolute", top: 6, right: 6, padding: 3, borderRadius: radii.pill },
+  checkmark: { position: "absolute", top: -6, right: -4, padding: 3, borderRadius: radii.pill },
 });

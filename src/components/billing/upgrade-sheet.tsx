@@ -39,7 +39,7 @@ export function UpgradeSheet(): ReactElement {
 
   return (
     <Sheet
-      title={t(`billing.upgrade.${limit}.title`)}
+      title={t(`billing.upgrade.${limit}.title`, { count: allowance ?? 0 })}
       footer={
         nextTier ? (
           <Button label={t("billing.upgrade.compare")} onPress={() => openSubscription(nextTier)} />

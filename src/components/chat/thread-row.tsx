@@ -56,7 +56,7 @@ export function ThreadRow({ conversation }: { conversation: ChatConversation }) 
       <View style={styles.fill}>
         <View style={styles.line}>
           <View style={styles.fill}>
-            <UserName user={partner} />
+            <UserName user={partner} hasTierBadge={false} />
           </View>
           <AppText variant="secondary" color={isUnread ? "accentText" : "textSecondary"}>
             {time}

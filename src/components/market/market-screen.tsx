@@ -38,6 +38,11 @@ export function MarketScreen() {
         title={t("common.tabs.market")}
         actions={
           <>
+            <IconButton
+              icon="heart-outline"
+              label={t("favorites.title")}
+              onPress={() => router.navigate("/account/favorites")}
+            />
             <NotificationBell />
             <AccountButton />
           </>

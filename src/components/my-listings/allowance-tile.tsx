@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -11,18 +12,20 @@ type AllowanceTileProps = { label: string; count: number; limit: number | null; 
 
 export function AllowanceTile({ label, count, limit, hint }: AllowanceTileProps): ReactElement {
   return (
-    <Panel accessible style={styles.tile}>
+    <Panel accessible onPress={() => router.navigate("/account/subscription")} style={styles.tile}>
       <AppText variant="caption">{label}</AppText>
-      <AppText variant="figureLarge" style={styles.figure}>
+      <AppText variant="figureLarge">
         {limit === null ? formatDecimal(count) : `${count}/${limit}`}
       </AppText>
       {limit !== null && <ProgressBar label={label} progress={count / limit} />}
-      <AppText variant="secondary">{hint}</AppText>
+      <AppText variant="secondary" style={limit === null && styles.hint}>
+        {hint}
+      </AppText>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: spacing.xs, padding: spacing.rowInset },
-  figure: { flexGrow: 1 },
+  hint: { marginTop: "auto" },
 });

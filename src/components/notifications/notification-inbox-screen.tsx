@@ -35,7 +35,7 @@ export function NotificationInboxScreen(): ReactElement {
         header={
           unreadCount > 0 && (
             <Section
-              caption={t("notifications.new")}
+              caption={t("notifications.unreadCount", { unreadCount })}
               action={{
                 label: t("notifications.markAllRead"),
                 onPress: markAllRead,

@@ -14,6 +14,9 @@ import { spacing } from "@/constants/theme";
 import { formatShortMonth } from "@/utils/format-date";
 import { formatRating } from "@/utils/format-number";
 
+/** A longer name would break inside its words in the large type. */
+const MAX_LARGE_NAME_LENGTH = 18;
+
 export function SellerOverview({ seller }: { seller: SellerProfile }) {
   const { t } = useTranslation();
   const { ratingAvg, createdAt } = seller;
@@ -27,7 +30,10 @@ export function SellerOverview({ seller }: { seller: SellerProfile }) {
       <View style={styles.identity}>
         <UserAvatar user={seller} size={76} />
         <View style={styles.name}>
-          <AppText role="heading" variant="detailTitle">
+          <AppText
+            role="heading"
+            variant={seller.displayName.length > MAX_LARGE_NAME_LENGTH ? "title" : "detailTitle"}
+          >
             {seller.displayName}
           </AppText>
           <View style={styles.badges}>

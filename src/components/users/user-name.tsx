@@ -7,10 +7,10 @@ import { TierBadge } from "@/components/ui/tier-badge";
 import { VerifiedSeal } from "@/components/ui/verified-seal";
 import { spacing, type TextVariant } from "@/constants/theme";
 
-type UserNameProps = { user: UserSummary; variant?: TextVariant };
+type UserNameProps = { user: UserSummary; variant?: TextVariant; hasTierBadge?: boolean };
 
 /** The display name with the verified seal and the tier badge. */
-export function UserName({ user, variant = "bodyStrong" }: UserNameProps) {
+export function UserName({ user, variant = "bodyStrong", hasTierBadge = true }: UserNameProps) {
   const { t } = useTranslation();
 
   if (user.isDeleted) {
@@ -27,7 +27,7 @@ export function UserName({ user, variant = "bodyStrong" }: UserNameProps) {
         {user.displayName}
       </AppText>
       {user.verified && <VerifiedSeal />}
-      <TierBadge tier={user.tier} />
+      {hasTierBadge && <TierBadge tier={user.tier} />}
     </View>
   );
 }

@@ -67,7 +67,7 @@ test("boosting without a paid tier shows the upgrade prompt", async () => {
 
   fireEvent.press(screen.getByRole("button", { name: "Boosten" }));
 
-  expect(await screen.findByText(/Dein Tarif enthält keine Boosts/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Boosts gibt es mit Plus und Pro/)).toBeOnTheScreen();
 });
 
 test("a declined confirmation deletes nothing", async () => {
