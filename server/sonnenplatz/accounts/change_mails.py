@@ -57,7 +57,7 @@ PASSWORD_CHANGED_MAILS = {
         heading="Passwort geändert",
         paragraphs=[
             "Dein Sonnenplatz-Konto hat ein neues Passwort. Alle anderen Geräte sind abgemeldet.",
-            "Du warst das nicht? Tippe in der App auf „Passwort vergessen?“ und schreib uns.",
+            "Du warst das nicht? Tipp in der App auf „Passwort vergessen?“ und schreib uns.",
         ],
         button_label="Kontakt aufnehmen",
     ),

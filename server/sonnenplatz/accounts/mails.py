@@ -26,9 +26,9 @@ CONFIRMATION_MAILS = {
 
 PASSWORD_RESET_MAILS = {
     Language.GERMAN: MailContent(
-        subject="Setze dein Passwort zurück",
+        subject="Setz dein Passwort zurück",
         heading="Passwort vergessen?",
-        paragraphs=["Kein Problem. Wähle ein neues Passwort für dein Sonnenplatz-Konto."],
+        paragraphs=["Kein Problem. Wähl ein neues Passwort für dein Sonnenplatz-Konto."],
         button_label="Neues Passwort wählen",
         footnote="Der Link gilt eine Stunde. Du warst das nicht? Dann ignoriere diese E-Mail.",
     ),

@@ -1,7 +1,7 @@
 {% extends "dialog.html" %}
 
 {% block title %}Neues Passwort{% endblock %}
-{% block message %}Wähle ein neues Passwort für <strong>{{ email }}</strong>.{% endblock %}
+{% block message %}Wähl ein neues Passwort für <strong>{{ email }}</strong>.{% endblock %}
 {% block english_message %}Choose a new password for your account.{% endblock %}
 
 {% block action %}

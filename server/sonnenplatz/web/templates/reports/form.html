@@ -31,7 +31,7 @@ id="{{ name }}" name="{{ name }}" aria-describedby="{{ name }}-hint" aria-invali
   {% if is_rate_limited %}
   <p class="hint" role="alert">Das waren zu viele Meldungen. Versuch es in einer Stunde noch einmal <span lang="en">Too many reports. Try again in an hour</span></p>
   {% elif invalid_fields %}
-  <p class="hint" role="alert">Bitte prüfe die markierten Angaben <span lang="en">Please check the marked fields</span></p>
+  <p class="hint" role="alert">Bitte prüf die markierten Angaben <span lang="en">Please check the marked fields</span></p>
   {% endif %}
   <input type="hidden" name="client_id" value="{{ client_id }}">
 
@@ -46,7 +46,7 @@ id="{{ name }}" name="{{ name }}" aria-describedby="{{ name }}-hint" aria-invali
     <option value="{{ reason }}"{% if values.get("reason") == reason %} selected{% endif %}>{{ reason_labels[reason] }}</option>
     {% endfor %}
   </select>
-  {{ render_hint("reason", "Wähle, was am besten passt", "Choose the closest match") }}
+  {{ render_hint("reason", "Wähl, was am besten passt", "Choose the closest match") }}
 
   <label for="details">Begründung <span lang="en">Explanation</span></label>
   <textarea {{ render_attributes("details") }} rows="5" required>{{ values.get("details", "") }}</textarea>
