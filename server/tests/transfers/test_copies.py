@@ -4,8 +4,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from sonnenplatz.animals.ancestry import list_nodes
-from sonnenplatz.media.service import delete_owned_media
 from sonnenplatz.pedigrees.tree import build_pedigree
+from sonnenplatz.privacy.erasure import erase_user_content
 from sonnenplatz.records.models import Record
 from tests.factories.animals import create_animal
 from tests.factories.listings import create_listing
@@ -73,10 +73,10 @@ async def test_pedigree_stays_as_it_stood(seller_client, session, animal, receiv
     assert names == ["Kira", "Balu", "Odin", "Nala"]
 
 
-async def test_photos_survive_the_deletion_of_the_sellers_media(
+async def test_pedigree_and_photos_survive_the_sellers_deletion(
     client, session, seller, received_animal
 ):
-    await delete_owned_media(session, owner_id=seller.id)
+    await erase_user_content(session, user_id=seller.id)
 
     nodes = await list_pedigree_nodes(session, received_animal["id"])
     names = [node.name for node in nodes if await is_photo_readable(client, node.photo_id)]

@@ -3,8 +3,7 @@ from datetime import timedelta
 import pytest
 
 from sonnenplatz.clock import get_current_time
-from sonnenplatz.media.service import delete_owned_media
-from sonnenplatz.proofs.lifecycle import anonymize_issued_proofs
+from sonnenplatz.privacy.erasure import erase_user_content
 from tests.factories.proofs import BUYER, post_proof, read_pdf_text
 from tests.selling.helpers import list_payloads
 from tests.transfers.helpers import list_received_proofs
@@ -67,8 +66,7 @@ async def test_proof_older_than_the_listing_is_not_delivered(
 
 
 async def test_buyers_pdf_survives_the_sellers_deletion(client, session, seller, received_proof):
-    await anonymize_issued_proofs(session, issuer_id=seller.id)
-    await delete_owned_media(session, owner_id=seller.id)
+    await erase_user_content(session, user_id=seller.id)
 
     [anonymized_proof] = await list_received_proofs(client)
     assert "Katrin Vogt" in await read_pdf_text(client, anonymized_proof)
