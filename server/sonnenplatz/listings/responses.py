@@ -27,7 +27,7 @@ async def build_listing_detail(
 ) -> ListingDetail:
     is_own = listing.seller_id == viewer.id
     return ListingDetail(
-        **dict(ListingAttributes.model_validate(listing)),
+        **dict(_build_attributes(listing)),
         seller=UserSummary.model_validate(listing.seller),
         protection=await find_protection(session, listing=listing),
         reproduction_mode=listing.species.reproduction_mode if listing.species else None,
@@ -53,7 +53,7 @@ async def fetch_own_listings_page(
     )
     items = [
         OwnListing(
-            **dict(ListingAttributes.model_validate(listing)),
+            **dict(_build_attributes(listing)),
             owner_details=_build_owner_details(listing),
         )
         for listing in listings
@@ -72,6 +72,14 @@ async def build_own_listings_summary(session: AsyncSession, *, seller: User) -> 
         boosts_reset_at=get_boost_reset_date(),
         vacation=seller.vacation,
     )
+
+
+def _build_attributes(listing: Listing) -> ListingAttributes:
+    attributes = ListingAttributes.model_validate(listing)
+    if listing.status == ListingStatus.REMOVED:
+        # Only moderators can download the photos of a removed listing.
+        attributes.photo_ids = []
+    return attributes
 
 
 def _build_owner_details(listing: Listing) -> ListingOwnerDetails:

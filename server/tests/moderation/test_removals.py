@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from sonnenplatz.media.service import grant_media_access
@@ -170,3 +172,11 @@ async def test_removed_event_photo_leaves_the_entry_count(
     )
 
     assert [event["entryCount"] for event in await list_items("/photo-events")] == [0]
+
+
+async def test_seller_gets_no_photo_ids_of_a_removed_listing(client, session, user, auth_headers):
+    listing = await create_listing(session, seller=user, status="removed", photo_ids=[uuid4()])
+
+    response = await client.get(f"/listings/{listing.id}", headers=auth_headers)
+
+    assert response.json()["photoIds"] == []
