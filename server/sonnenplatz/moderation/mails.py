@@ -20,6 +20,7 @@ class MailTexts:
     reason: str
     basis: str
     objection: str
+    button_label: str
 
 
 GERMAN_TEXTS = MailTexts(
@@ -43,6 +44,7 @@ GERMAN_TEXTS = MailTexts(
     outcome_heading="Wir haben deine Meldung {reference} geprüft",
     undo_heading="Wir haben eine Maßnahme aufgehoben",
     undone_measure="Unsere Mitteilung „{heading}“ gilt nicht mehr.",
+    button_label="Entscheidung ansehen",
     target="Es geht um: „{label}“",
     reason="Begründung: {reason}",
     basis="Das hat ein Mensch nach einer Meldung entschieden, auf Grundlage unserer"
@@ -73,6 +75,7 @@ ENGLISH_TEXTS = MailTexts(
     outcome_heading="We have reviewed your report {reference}",
     undo_heading="We have lifted a measure",
     undone_measure="Our notice “{heading}” no longer applies.",
+    button_label="View decision",
     target="This is about: “{label}”",
     reason="Reason: {reason}",
     basis="A person decided this after a report, under our terms of use."
@@ -94,6 +97,7 @@ def build_measure_mail(notice: DecisionNotice, language: Language) -> MailConten
         return MailContent(
             subject=texts.undo_heading,
             heading=texts.undo_heading,
+            button_label=texts.button_label,
             paragraphs=[
                 texts.undone_measure.format(heading=heading),
                 *target,
@@ -103,6 +107,7 @@ def build_measure_mail(notice: DecisionNotice, language: Language) -> MailConten
     return MailContent(
         subject=heading,
         heading=heading,
+        button_label=texts.button_label,
         paragraphs=[*target, texts.reason.format(reason=notice.reason), texts.basis],
         footnote=texts.objection.format(email=notice.objection_email, reference=notice.reference),
     )
@@ -115,6 +120,7 @@ def build_outcome_mail(notice: DecisionNotice, language: Language) -> MailConten
     return MailContent(
         subject=heading,
         heading=heading,
+        button_label=texts.button_label,
         paragraphs=[texts.outcomes.get(notice.action, texts.removal_outcome), *reason],
         footnote=texts.objection.format(email=notice.objection_email, reference=notice.reference),
     )
