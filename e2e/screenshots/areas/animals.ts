@@ -1,15 +1,37 @@
-import { getPedigreeShare } from "@/api/generated";
+import { getPedigreeShare, RecordKind } from "@/api/generated";
 
 import type { TestUser } from "../../support/users";
 import { findAnimalId } from "../demo-rows";
-import type { ScreenArea } from "../screen-entry";
+import type { ScreenArea, ScreenEntry } from "../screen-entry";
 
 const ANIMAL_NAME = "KP-26-03";
 
 /** Replaces `[id]` in `url` with the id of a demo animal. */
-function createAnimalUrl(url: string) {
-  return async (user: TestUser) => url.replace("[id]", await findAnimalId(user, ANIMAL_NAME));
+function createAnimalUrl(url: string, animalName = ANIMAL_NAME) {
+  return async (user: TestUser) => url.replace("[id]", await findAnimalId(user, animalName));
 }
+
+const TAB_SCREENS = [...Object.values(RecordKind), "pedigree" as const].map(
+  (tab): ScreenEntry => ({
+    name: `detail-${tab}`,
+    route: "/animals/[id]",
+    login: "pro",
+    url: createAnimalUrl("/animals/[id]", "Nala"),
+    interact: (page, texts) =>
+      page.getByRole("tab", { name: texts.animals.detail.tabs[tab] }).click(),
+  }),
+);
+
+const NEW_RECORD_SCREENS = Object.values(RecordKind).map(
+  (kind): ScreenEntry => ({
+    name: `new-${kind}`,
+    route: "/sheets/new-record",
+    login: "pro",
+    url: createAnimalUrl(`/sheets/new-record?animalId=[id]&kind=${kind}`),
+    // All kinds share their loading, error and offline states.
+    isStatic: kind !== "feeding",
+  }),
+);
 
 export const animalsArea: ScreenArea = {
   name: "animals",
@@ -19,6 +41,14 @@ export const animalsArea: ScreenArea = {
     { name: "archive", route: "/animals/archive", login: "pro", emptyState: "newUser" },
     { name: "new", route: "/animals/new", login: "pro", isStatic: true },
     { name: "detail", route: "/animals/[id]", login: "pro", url: createAnimalUrl("/animals/[id]") },
+    ...TAB_SCREENS,
+    {
+      name: "detail-archived",
+      route: "/animals/[id]",
+      login: "pro",
+      url: createAnimalUrl("/animals/[id]", "Simba"),
+      isStatic: true,
+    },
     {
       name: "edit",
       route: "/animals/[id]/edit",
@@ -49,12 +79,7 @@ export const animalsArea: ScreenArea = {
       login: "pro",
       url: createAnimalUrl("/half-sheets/add-record?animalId=[id]"),
     },
-    {
-      name: "new-record",
-      route: "/sheets/new-record",
-      login: "pro",
-      url: createAnimalUrl("/sheets/new-record?animalId=[id]&kind=feeding"),
-    },
+    ...NEW_RECORD_SCREENS,
     {
       name: "edit-record",
       route: "/sheets/edit-record",

@@ -2,7 +2,7 @@ import { listClutches, type ClutchStage } from "@/api/generated";
 
 import type { TestUser } from "../../support/users";
 import { findRow } from "../demo-rows";
-import type { ScreenArea } from "../screen-entry";
+import type { ScreenArea, ScreenEntry } from "../screen-entry";
 
 /** Replaces `[clutchId]` and `[matingId]` in `url` with the ids of a demo clutch in `stage`. */
 function createClutchUrl(url: string, stage: ClutchStage = "incubating") {
@@ -22,6 +22,15 @@ export const breedingArea: ScreenArea = {
       url: "/animals?segment=breeding",
       emptyState: "emptyPages",
     },
+    ...(["finished", "matings"] as const).map(
+      (view): ScreenEntry => ({
+        name: view,
+        route: "/animals",
+        login: "pro",
+        url: "/animals?segment=breeding",
+        interact: (page, texts) => page.getByText(texts.breeding.views[view], { exact: true }).click(),
+      }),
+    ),
     { name: "locked", route: "/animals", login: "free", url: "/animals?segment=breeding" },
     { name: "new-mating", route: "/matings/new", login: "pro", isStatic: true },
     {
@@ -55,6 +64,13 @@ export const breedingArea: ScreenArea = {
       route: "/clutches/[id]",
       login: "pro",
       url: createClutchUrl("/clutches/[clutchId]"),
+    },
+    {
+      name: "finished-clutch",
+      route: "/clutches/[id]",
+      login: "pro",
+      url: createClutchUrl("/clutches/[clutchId]", "finished"),
+      isStatic: true,
     },
     {
       name: "edit-clutch",
