@@ -6,10 +6,18 @@ import { ChipRow } from "@/components/ui/chip-row";
 import { spacing } from "@/constants/theme";
 import { useFormField } from "@/hooks/use-form-field";
 
-type SuggestionChipsProps = { name: string; suggestions: string[] };
+type SuggestionChipsProps = {
+  name: string;
+  suggestions: string[];
+  formatLabel?: (suggestion: string) => string;
+};
 
 /** Goes below the text field `name`, and fills it with one tap. */
-export function SuggestionChips({ name, suggestions }: SuggestionChipsProps): ReactNode {
+export function SuggestionChips({
+  name,
+  suggestions,
+  formatLabel,
+}: SuggestionChipsProps): ReactNode {
   const { value, setValue } = useFormField<string>(name);
   if (suggestions.length === 0) return null;
 
@@ -18,7 +26,7 @@ export function SuggestionChips({ name, suggestions }: SuggestionChipsProps): Re
       {suggestions.map((suggestion) => (
         <Chip
           key={suggestion}
-          label={suggestion}
+          label={formatLabel?.(suggestion) ?? suggestion}
           isSelected={suggestion === value}
           onPress={() => setValue(suggestion)}
         />

@@ -1,9 +1,10 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { spacing } from "@/constants/theme";
 
 type ChipRowProps = {
+  ref?: Ref<ScrollView>;
   children: ReactNode;
   /** Wraps onto several lines instead of scrolling. */
   isWrapping?: boolean;
@@ -11,11 +12,12 @@ type ChipRowProps = {
 };
 
 /** Belongs in a parent with the gutter: the row scrolls through it to the screen's edges. */
-export function ChipRow({ children, isWrapping = false, style }: ChipRowProps) {
+export function ChipRow({ ref, children, isWrapping = false, style }: ChipRowProps) {
   if (isWrapping) return <View style={[styles.wrapping, style]}>{children}</View>;
 
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -2,12 +2,18 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Panel } from "@/components/ui/panel";
-import { spacing } from "@/constants/theme";
+import { spacing, type ColorName } from "@/constants/theme";
 
-type FactTileProps = { label: string; value: string; detail?: string; onPress?: () => void };
+type FactTileProps = {
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  detail?: string;
+  onPress?: () => void;
+};
 
 /** A labelled figure. Put two or three in `Columns`. */
-export function FactTile({ label, value, detail, onPress }: FactTileProps) {
+export function FactTile({ label, value, valueColor, detail, onPress }: FactTileProps) {
   return (
     <Panel
       accessible
@@ -18,7 +24,9 @@ export function FactTile({ label, value, detail, onPress }: FactTileProps) {
       <AppText variant="caption" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </AppText>
-      <AppText variant="figure">{value}</AppText>
+      <AppText variant="figure" color={valueColor}>
+        {value}
+      </AppText>
       {!!detail && <AppText variant="secondary">{detail}</AppText>}
     </Panel>
   );

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { ReactNode, Ref } from "react";
 import { StyleSheet, View, type ScrollViewProps } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
 import { radii, sizes, spacing } from "@/constants/theme";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useRefreshControl } from "@/hooks/use-refresh-control";
@@ -18,6 +19,8 @@ export type ItemListProps<Item> = {
   getItemKey?: (item: Item) => string;
   /** Names the recycling pool of an item, in lists with several kinds of rows. */
   getItemType?: (item: Item) => string;
+  /** In a one-column list, starts a section wherever it differs from the previous item's. */
+  getSectionTitle?: (item: Item) => string;
   /** Scrolls with the items and stays in every state. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -43,6 +46,7 @@ export function ItemList<Item extends object>({
   renderItem,
   getItemKey,
   getItemType,
+  getSectionTitle,
   header,
   footer,
   emptyState,
@@ -58,11 +62,15 @@ export function ItemList<Item extends object>({
   const paddingBottom = useScrollPadding(hasFloatingButton);
   const refreshControl = useRefreshControl(onRefresh);
 
+  const sectionTitles = getSectionTitle ? items.map(getSectionTitle) : [];
+  const isSectionStart = (index: number) =>
+    index === 0 || sectionTitles[index] !== sectionTitles[index - 1];
+
   const getGroupedRowStyle = (index: number) => [
     styles.groupedRow,
     { backgroundColor: colors.surface, borderColor: colors.border },
-    index === 0 && styles.firstGroupedRow,
-    index === items.length - 1 && styles.lastGroupedRow,
+    isSectionStart(index) && styles.firstGroupedRow,
+    (index === items.length - 1 || isSectionStart(index + 1)) && styles.lastGroupedRow,
   ];
 
   return (
@@ -73,9 +81,16 @@ export function ItemList<Item extends object>({
       getItemType={getItemType}
       numColumns={isLargeText ? 1 : columnCount}
       renderItem={({ item, index }) => (
-        <View style={isGrouped ? getGroupedRowStyle(index) : styles.cell}>
-          {renderItem(item, index)}
-        </View>
+        <>
+          {isSectionStart(index) && !!sectionTitles[index] && (
+            <AppText role="heading" variant="caption" style={styles.sectionTitle}>
+              {sectionTitles[index]}
+            </AppText>
+          )}
+          <View style={isGrouped ? getGroupedRowStyle(index) : styles.cell}>
+            {renderItem(item, index)}
+          </View>
+        </>
       )}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -99,6 +114,7 @@ const styles = StyleSheet.create({
   cell: { flexGrow: 1, paddingHorizontal: CELL_GAP / 2, paddingBottom: CELL_GAP },
   header: { gap: CELL_GAP, paddingHorizontal: CELL_GAP / 2, paddingBottom: CELL_GAP },
   footer: { gap: CELL_GAP, paddingHorizontal: CELL_GAP / 2 },
+  sectionTitle: { paddingHorizontal: CELL_GAP / 2, paddingVertical: spacing.sm },
   groupedRow: {
     marginHorizontal: CELL_GAP / 2,
     borderWidth: sizes.hairline,
