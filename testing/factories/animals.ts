@@ -39,6 +39,7 @@ export function createAnimal(overrides: Partial<AnimalSnapshot> = {}): AnimalSna
     externalMother: null,
     fatherSnapshot: null,
     motherSnapshot: null,
+    shareToken: null,
     createdAt: "2026-03-01T10:00:00Z",
     revision: 1,
     lastFedOn: null,

@@ -22,6 +22,7 @@ def check_not_future(value: date) -> date:
 
 
 PastDate = Annotated[date, Field(ge=MIN_BIRTH_DATE), AfterValidator(check_not_future)]
+FeedingIntervalDays = Annotated[int, Field(ge=1, le=MAX_FEEDING_INTERVAL_DAYS)]
 
 
 class AnimalContent(ApiModel):
@@ -37,7 +38,7 @@ class AnimalContent(ApiModel):
     birth_date_precision: DatePrecision | None = None
     photo_ids: list[UUID] = Field(default=[], max_length=MAX_ANIMAL_PHOTOS)
     enclosure: OptionalShortText = None
-    feeding_interval_days: Annotated[int, Field(ge=1, le=MAX_FEEDING_INTERVAL_DAYS)] | None = None
+    feeding_interval_days: FeedingIntervalDays | None = None
     is_brumating: bool = False
     origin: AnimalOrigin | None = None
     acquisition_date: PastDate | None = None
@@ -107,4 +108,5 @@ class AnimalProfile(ApiModel):
     external_mother: str | None
     father_snapshot: PedigreeAnimal | None
     mother_snapshot: PedigreeAnimal | None
+    share_token: str | None
     created_at: datetime

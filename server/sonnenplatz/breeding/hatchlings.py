@@ -106,6 +106,7 @@ def _build_content(mating: Mating, request: CreateHatchlingsRequest, *, name: st
         morph=request.morph,
         birth_date=request.hatch_date,
         enclosure=request.enclosure,
+        feeding_interval_days=request.feeding_interval_days,
         origin=AnimalOrigin.OWN_BREEDING,
         father_id=mating.male_id,
         external_father=mating.external_male,

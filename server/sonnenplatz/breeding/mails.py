@@ -27,5 +27,5 @@ def build_reminder_mail(clutch: Clutch, window: HatchWindow, language: Language)
             "Jetzt ist ein guter Zeitpunkt, die Aufzuchtboxen vorzubereiten.",
         ],
         button_label="Gelege ansehen",
-        footnote="Die Daten sind eine Schätzung. Temperatur und Feuchte können sie verschieben.",
+        footnote="Der Zeitraum ist geschätzt. Temperatur und Feuchtigkeit können ihn verschieben.",
     )

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from sonnenplatz.animals.schemas import PastDate
+from sonnenplatz.animals.schemas import FeedingIntervalDays, PastDate
 from sonnenplatz.breeding.models import ClutchStatus
 from sonnenplatz.schemas import ApiModel, LongText, OptionalShortText, constrain_text
 from sonnenplatz.species.schemas import SpeciesSummary
@@ -79,6 +79,7 @@ class CreateHatchlingsRequest(ApiModel):
     name_prefix: Annotated[str, constrain_text(max_length=MAX_NAME_PREFIX_LENGTH)] = ""
     morph: OptionalShortText = None
     enclosure: OptionalShortText = None
+    feeding_interval_days: FeedingIntervalDays | None = None
 
 
 class ClutchStage(StrEnum):

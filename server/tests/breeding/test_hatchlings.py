@@ -22,6 +22,12 @@ async def test_hatch_date_becomes_the_birth_date(client, session, hatched_clutch
     assert {child.birth_date for child in await list_offspring(session)} == {date(2026, 7, 30)}
 
 
+async def test_each_profile_gets_the_feeding_interval(client, session, hatched_clutch):
+    await post_hatchlings(client, hatched_clutch, feedingIntervalDays=7)
+
+    assert {child.feeding_interval_days for child in await list_offspring(session)} == {7}
+
+
 async def test_hatch_date_is_required(client, hatched_clutch):
     response = await client.post(f"/clutches/{hatched_clutch.id}/hatchlings", json={})
 

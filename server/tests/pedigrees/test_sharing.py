@@ -25,6 +25,20 @@ async def test_shared_link_opens_without_a_sign_in(client, create_own_animal, re
     assert "Stammbaum von Balu" in (await client.get(share["url"])).text
 
 
+async def test_token_reaches_the_owner_with_the_next_sync(
+    client, auth_headers, create_own_animal, request_share
+):
+    animal = await create_own_animal()
+    [snapshot] = (await client.get("/animals", headers=auth_headers)).json()["items"]
+    share = (await request_share("PUT", animal)).json()
+
+    response = await client.get(
+        "/animals", params={"afterRevision": snapshot["revision"]}, headers=auth_headers
+    )
+
+    assert [item["shareToken"] for item in response.json()["items"]] == [share["token"]]
+
+
 async def test_sharing_twice_keeps_the_link(create_own_animal, request_share):
     animal = await create_own_animal()
     first_share = (await request_share("PUT", animal)).json()
