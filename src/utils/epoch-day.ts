@@ -8,3 +8,11 @@ export function convertToEpochDay(calendarDate: string): number {
 export function convertFromEpochDay(epochDay: number): string {
   return new Date(epochDay * millisecondsInDay).toISOString().slice(0, "YYYY-MM-DD".length);
 }
+
+export function countDays(startDate: string, endDate: string): number {
+  return convertToEpochDay(endDate) - convertToEpochDay(startDate);
+}
+
+export function addCalendarDays(calendarDate: string, dayCount: number): string {
+  return convertFromEpochDay(convertToEpochDay(calendarDate) + dayCount);
+}

@@ -61,3 +61,15 @@ export function sortByDueDate(animals: ScheduledAnimal[]): ScheduledAnimal[] {
   const getSortKey = (animal: ScheduledAnimal) => animal.daysUntilDue ?? Number.MAX_SAFE_INTEGER;
   return [...animals].sort((first, second) => getSortKey(first) - getSortKey(second));
 }
+
+export const DUE_GROUPS = ["overdue", "today", "upcoming", "unscheduled", "brumating"] as const;
+
+export function getDueGroup({
+  isBrumating,
+  daysUntilDue,
+}: ScheduledAnimal): (typeof DUE_GROUPS)[number] {
+  if (isBrumating) return "brumating";
+  if (daysUntilDue === null) return "unscheduled";
+  if (daysUntilDue === 0) return "today";
+  return daysUntilDue < 0 ? "overdue" : "upcoming";
+}

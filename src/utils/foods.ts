@@ -18,6 +18,17 @@ export function getLastPortion(animal: ScheduledAnimal): Portion | null {
   return feeding ? { food: feeding.food, count: feeding.count } : null;
 }
 
+/** Adds up the counts of each food, ignoring letter case. The largest total comes first. */
+export function sumPortions(portions: Portion[]): Portion[] {
+  const totalsByKey = new Map<string, Portion>();
+  for (const { food, count } of portions) {
+    const key = food.toLowerCase();
+    const total = totalsByKey.get(key) ?? { food, count: 0 };
+    totalsByKey.set(key, { ...total, count: total.count + count });
+  }
+  return [...totalsByKey.values()].sort((first, second) => second.count - first.count);
+}
+
 function listCommonFoodKeys(group: SpeciesGroup | undefined) {
   if (group === "snake") return ["mouse", "rat", "pinky"] as const;
   if (group === "tortoise") return ["herbs", "hay"] as const;

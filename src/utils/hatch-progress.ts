@@ -2,17 +2,13 @@ import type { HatchWindow } from "@/api/generated";
 import { recordColors, type Tone } from "@/constants/theme";
 import { i18n } from "@/i18n";
 
-import { convertToEpochDay } from "./epoch-day";
+import { countDays } from "./epoch-day";
 import { formatDayAndMonth } from "./format-date";
 
 export const HATCH_WINDOW_COLOR = recordColors.diary;
 
 /** Fractions of the time from laying to the end of the hatch window. */
 export type HatchProgress = { elapsed: number; windowStart: number };
-
-export function countDays(startDate: string, endDate: string): number {
-  return convertToEpochDay(endDate) - convertToEpochDay(startDate);
-}
 
 export function getHatchProgress(
   laidDate: string,
@@ -26,7 +22,7 @@ export function getHatchProgress(
   };
 }
 
-/** "noch 12–22 Tage", "jederzeit so weit" or "2 Tage überfällig" */
+/** "noch 12–22 Tage", "Schlupf jederzeit" or "2 Tage überfällig" */
 export function formatCountdown({ start, end }: HatchWindow, today: string): string {
   const minDays = countDays(today, start);
   const maxDays = countDays(today, end);

@@ -1,5 +1,6 @@
 import type { RecordEntry, RecordKind } from "@/api/generated";
 
+import { countDays } from "./epoch-day";
 import { compareStrings } from "./text-search";
 
 type OmitFromEach<Union, Key extends PropertyKey> = Union extends unknown
@@ -29,4 +30,12 @@ export function selectRecords<Kind extends RecordKind>(
     (first, second) =>
       compareStrings(second.date, first.date) || compareStrings(second.createdAt, first.createdAt),
   );
+}
+
+/** The mean number of days between `records`, which are newest first. Needs two different dates. */
+export function getMeanIntervalDays(records: { date: string }[]): number | null {
+  const [newestDate, ...olderDates] = new Set(records.map((record) => record.date));
+  const oldestDate = olderDates.at(-1);
+  if (!newestDate || !oldestDate) return null;
+  return Math.round(countDays(oldestDate, newestDate) / olderDates.length);
 }

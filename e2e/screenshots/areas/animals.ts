@@ -11,33 +11,61 @@ function createAnimalUrl(url: string, animalName = ANIMAL_NAME) {
   return async (user: TestUser) => url.replace("[id]", await findAnimalId(user, animalName));
 }
 
-const TAB_SCREENS = [...Object.values(RecordKind), "pedigree" as const].map(
-  (tab): ScreenEntry => ({
-    name: `detail-${tab}`,
-    route: "/animals/[id]",
-    login: "pro",
-    url: createAnimalUrl("/animals/[id]", "Nala"),
-    interact: (page, texts) =>
-      page.getByRole("tab", { name: texts.animals.detail.tabs[tab] }).click(),
-  }),
-);
+const TAB_SCREENS = [...Object.values(RecordKind), "pedigree" as const].map((tab): ScreenEntry => ({
+  name: `detail-${tab}`,
+  route: "/animals/[id]",
+  login: "pro",
+  url: createAnimalUrl("/animals/[id]", "Nala"),
+  interact: (page, texts) =>
+    page.getByRole("tab", { name: texts.animals.detail.tabs[tab] }).click(),
+}));
 
-const NEW_RECORD_SCREENS = Object.values(RecordKind).map(
-  (kind): ScreenEntry => ({
-    name: `new-${kind}`,
-    route: "/sheets/new-record",
-    login: "pro",
-    url: createAnimalUrl(`/sheets/new-record?animalId=[id]&kind=${kind}`),
-    // All kinds share their loading, error and offline states.
-    isStatic: kind !== "feeding",
-  }),
-);
+const NEW_RECORD_SCREENS = Object.values(RecordKind).map((kind): ScreenEntry => ({
+  name: `new-${kind}`,
+  route: "/sheets/new-record",
+  login: "pro",
+  url: createAnimalUrl(`/sheets/new-record?animalId=[id]&kind=${kind}`),
+  // All kinds share their loading, error and offline states.
+  isStatic: kind !== "feeding",
+}));
 
 export const animalsArea: ScreenArea = {
   name: "animals",
   screens: [
     { name: "list", route: "/animals", login: "pro", emptyState: "newUser" },
-    { name: "due", route: "/animals", login: "pro", url: "/animals?segment=due" },
+    {
+      name: "due",
+      route: "/animals",
+      login: "pro",
+      url: "/animals?segment=due",
+      emptyState: "newUser",
+    },
+    {
+      name: "first-animal",
+      route: "/animals/[id]",
+      login: "newUser",
+      url: "/animals/new",
+      interact: async (page, texts) => {
+        await page.getByRole("textbox", { name: texts.animals.fields.name }).fill("Mango");
+        await page.getByRole("button", { name: new RegExp(`^${texts.species.label}`) }).click();
+        await page.getByRole("button", { name: /Eublepharis macularius/ }).click();
+        await page.getByRole("button", { name: texts.common.save }).click();
+        await page.getByRole("button", { name: texts.records.add }).waitFor();
+      },
+    },
+    {
+      name: "first-schedule",
+      route: "/animals",
+      login: "newUser",
+      url: "/animals?segment=due",
+      isStatic: true,
+    },
+    {
+      name: "feeding-schedule",
+      route: "/half-sheets/feeding-schedule",
+      login: "pro",
+      url: createAnimalUrl("/half-sheets/feeding-schedule?animalId=[id]"),
+    },
     { name: "archive", route: "/animals/archive", login: "pro", emptyState: "newUser" },
     { name: "new", route: "/animals/new", login: "pro", isStatic: true },
     { name: "detail", route: "/animals/[id]", login: "pro", url: createAnimalUrl("/animals/[id]") },

@@ -22,15 +22,14 @@ export const breedingArea: ScreenArea = {
       url: "/animals?segment=breeding",
       emptyState: "emptyPages",
     },
-    ...(["finished", "matings"] as const).map(
-      (view): ScreenEntry => ({
-        name: view,
-        route: "/animals",
-        login: "pro",
-        url: "/animals?segment=breeding",
-        interact: (page, texts) => page.getByText(texts.breeding.views[view], { exact: true }).click(),
-      }),
-    ),
+    ...(["finished", "matings"] as const).map((view): ScreenEntry => ({
+      name: view,
+      route: "/animals",
+      login: "pro",
+      url: "/animals?segment=breeding",
+      interact: (page, texts) =>
+        page.getByText(texts.breeding.views[view], { exact: true }).click(),
+    })),
     { name: "locked", route: "/animals", login: "free", url: "/animals?segment=breeding" },
     { name: "new-mating", route: "/matings/new", login: "pro", isStatic: true },
     {

@@ -1,13 +1,13 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Photo } from "@/components/media/photo";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { Pill } from "@/components/ui/pill";
 import { radii, spacing } from "@/constants/theme";
+import { openAnimal } from "@/hooks/animals/animal-navigation";
 import { useTheme } from "@/hooks/use-theme";
 import { getAnimalIllustration, getAnimalSpeciesName } from "@/utils/animal";
 import { describeAnimal, getAnimalStatus } from "@/utils/animal-status";
@@ -15,17 +15,20 @@ import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 
 import { AnimalName } from "./animal-name";
 
+/** The screen width that each character of a name needs to fit a card in the title face. */
+const SCREEN_WIDTH_PER_CHARACTER = 43;
+
 export function AnimalCard({ animal }: { animal: ScheduledAnimal }): ReactElement {
-  const router = useRouter();
   const { colors } = useTheme();
   const status = getAnimalStatus(animal);
   const [photoId] = animal.photoIds;
+  const isNameLong = animal.name.length * SCREEN_WIDTH_PER_CHARACTER > useWindowDimensions().width;
   const textColor = photoId ? "onPhoto" : "text";
 
   return (
     <AppPressable
       aria-label={describeAnimal(animal)}
-      onPress={() => router.push(`/animals/${animal.id}`)}
+      onPress={() => openAnimal(animal.id)}
       style={[styles.card, { backgroundColor: colors.surfaceMuted }]}
     >
       <Photo
@@ -44,7 +47,12 @@ export function AnimalCard({ animal }: { animal: ScheduledAnimal }): ReactElemen
             style={StyleSheet.absoluteFill}
           />
         )}
-        <AnimalName animal={animal} variant="title" color={textColor} />
+        <AnimalName
+          animal={animal}
+          variant={isNameLong ? "bodyStrong" : "title"}
+          lineCount={isNameLong ? 2 : 1}
+          color={textColor}
+        />
         <AppText variant="secondary" color={textColor} numberOfLines={1}>
           {getAnimalSpeciesName(animal)}
         </AppText>

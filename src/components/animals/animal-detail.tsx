@@ -1,24 +1,22 @@
 import { useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { invalidateOperations } from "@/api/query-client";
 import { PhotoHeader } from "@/components/media/photo-header";
 import { PedigreeTab } from "@/components/pedigree/pedigree-tab";
 import { RecordRow } from "@/components/records/record-row";
+import { FeedingSummary, SheddingSummary } from "@/components/records/record-summaries";
 import { RecordsEmptyState } from "@/components/records/records-empty-state";
 import { WeightPanel } from "@/components/records/weight-panel";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
-import { Chip } from "@/components/ui/chip";
-import { ChipRow } from "@/components/ui/chip-row";
 import { IconButton } from "@/components/ui/icon-button";
 import { ItemList } from "@/components/ui/item-list";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { SkeletonList } from "@/components/ui/skeleton-list";
-import { spacing } from "@/constants/theme";
+import { openRecordForm } from "@/hooks/animals/animal-navigation";
 import { useAnimalActions } from "@/hooks/animals/use-animal-actions";
 import { usePhotoHeader } from "@/hooks/media/use-photo-header";
 import { recordEditRequest } from "@/hooks/records/record-requests";
@@ -28,19 +26,23 @@ import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 
 import { AnimalDataTab } from "./animal-data-tab";
 import { AnimalHero } from "./animal-hero";
-import { ReadOnlyNotice } from "./read-only-notice";
-
-const TABS = ["data", "weight", "shedding", "feeding", "diary", "pedigree"] as const;
+import { AnimalLimitNotice } from "./animal-limit-notice";
+import { AnimalTabs, type AnimalTab } from "./animal-tabs";
 
 export function AnimalDetail({ animal }: { animal: ScheduledAnimal }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const [tab, setTab] = useState<(typeof TABS)[number]>("data");
+  const [tab, setTab] = useState<AnimalTab>("data");
   const kind = tab === "data" || tab === "pedigree" ? null : tab;
   const { records, historyQuery, loadNextPage } = useRecordHistory(animal, kind);
   const actions = useAnimalActions(animal);
   const { isCollapsed, onScroll } = usePhotoHeader();
   const isWritable = acceptsRecords(animal);
+
+  function addRecord(): void {
+    if (kind) openRecordForm(animal.id, kind);
+    else router.navigate({ pathname: "/half-sheets/add-record", params: { animalId: animal.id } });
+  }
 
   const header = (
     <>
@@ -50,25 +52,18 @@ export function AnimalDetail({ animal }: { animal: ScheduledAnimal }): ReactElem
           tone="neutral"
           icon="archive-outline"
           title={t("animals.status.archived")}
+          message={t("animals.archive.hint")}
           action={{ label: t("animals.actions.restore"), onPress: actions.restoreAnimal }}
         />
       )}
       {animal.isReadOnly && !animal.archived && (
-        <ReadOnlyNotice message={t("animals.detail.readOnlyMessage")} />
+        <AnimalLimitNotice message={t("animals.detail.readOnlyMessage")} />
       )}
-      <ChipRow style={styles.tabs}>
-        {TABS.map((name) => (
-          <Chip
-            key={name}
-            role="tab"
-            label={t(`animals.detail.tabs.${name}`)}
-            isSelected={name === tab}
-            onPress={() => setTab(name)}
-          />
-        ))}
-      </ChipRow>
+      <AnimalTabs value={tab} onChange={setTab} />
       {tab === "data" && <AnimalDataTab animal={animal} onOpenRecords={setTab} />}
       {tab === "weight" && <WeightPanel animal={animal} />}
+      {tab === "shedding" && <SheddingSummary animal={animal} />}
+      {tab === "feeding" && <FeedingSummary animal={animal} />}
       {tab === "pedigree" && <PedigreeTab animalId={animal.id} />}
     </>
   );
@@ -108,7 +103,7 @@ export function AnimalDetail({ animal }: { animal: ScheduledAnimal }): ReactElem
         isGrouped
         header={header}
         footer={footer}
-        emptyState={kind && <RecordsEmptyState animal={animal} kind={kind} />}
+        emptyState={kind && <RecordsEmptyState kind={kind} />}
         onRefresh={() => invalidateOperations("listAnimals", "listRecords", "listWeightPoints")}
         onEndReached={loadNextPage}
         onScroll={onScroll}
@@ -136,17 +131,11 @@ export function AnimalDetail({ animal }: { animal: ScheduledAnimal }): ReactElem
         <BottomBar>
           <Button
             icon="plus"
-            label={t("records.add")}
-            onPress={() =>
-              router.push({ pathname: "/half-sheets/add-record", params: { animalId: animal.id } })
-            }
+            label={t(kind ? `records.${kind}.add` : "records.add")}
+            onPress={addRecord}
           />
         </BottomBar>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { marginVertical: -spacing.xs },
-});

@@ -1,35 +1,31 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AnimalOrigin, Sex, type AnimalProfile } from "@/api/generated";
+import { AnimalOrigin, Sex } from "@/api/generated";
 import { BirthDateField } from "@/components/form/birth-date-field";
 import { ChipsField } from "@/components/form/chips-field";
 import { DateField } from "@/components/form/date-field";
 import { FormScreen } from "@/components/form/form-screen";
 import { FormSection } from "@/components/form/form-section";
 import { SegmentedField } from "@/components/form/segmented-field";
-import { SuggestionChips } from "@/components/form/suggestion-chips";
-import { SwitchField } from "@/components/form/switch-field";
 import { TextField } from "@/components/form/text-field";
 import { PhotosField } from "@/components/media/photos-field";
 import { SpeciesField } from "@/components/species/species-field";
-import { Columns } from "@/components/ui/columns";
 import { MAX_ANIMAL_PHOTO_COUNT } from "@/hooks/animals/animal-form-values";
-import { useAnimalForm } from "@/hooks/animals/use-animal-form";
-import { useAnimals } from "@/hooks/animals/use-animals";
-import { listEnclosures } from "@/utils/animal";
+import { useAnimalForm, type AnimalFormOptions } from "@/hooks/animals/use-animal-form";
 import { getToday } from "@/utils/calendar-date";
 
-/** Edits `animal`, or creates an animal without it. */
-export function AnimalForm({ animal }: { animal?: AnimalProfile }): ReactElement {
+import { BrumationField, EnclosureField, FeedingIntervalField } from "./husbandry-fields";
+
+export function AnimalForm({ animal, template }: AnimalFormOptions): ReactElement {
   const { t } = useTranslation();
-  const form = useAnimalForm(animal);
-  const { animals = [] } = useAnimals();
+  const form = useAnimalForm({ animal, template });
 
   return (
     <FormScreen
       form={form}
       title={t(animal ? "animals.form.editTitle" : "animals.form.newTitle")}
+      subtitle={animal ? undefined : t("animals.form.requiredHint")}
       backIcon="close"
     >
       <FormSection>
@@ -49,22 +45,20 @@ export function AnimalForm({ animal }: { animal?: AnimalProfile }): ReactElement
         <SpeciesField name="species" label={t("species.label")} isTypedNameAllowed />
       </FormSection>
       <FormSection title={t("animals.sections.profile")}>
-        <Columns>
-          <TextField
-            name="subspecies"
-            label={t("animals.fields.subspecies")}
-            placeholder={t("animals.form.optional")}
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-          <TextField
-            name="morph"
-            label={t("animals.fields.morph")}
-            placeholder={t("animals.form.optional")}
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
-        </Columns>
+        <TextField
+          name="subspecies"
+          label={t("animals.fields.subspecies")}
+          placeholder={t("animals.form.optional")}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <TextField
+          name="morph"
+          label={t("animals.fields.morph")}
+          placeholder={t("animals.form.morphPlaceholder")}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
         <SegmentedField
           name="sex"
           label={t("animals.fields.sex")}
@@ -72,27 +66,13 @@ export function AnimalForm({ animal }: { animal?: AnimalProfile }): ReactElement
         />
         <BirthDateField name="birthDate" label={t("animals.fields.birthDate")} />
       </FormSection>
-      <FormSection title={t("animals.sections.husbandry")}>
-        <TextField
-          name="enclosure"
-          label={t("animals.fields.enclosure")}
-          placeholder={t("animals.form.enclosurePlaceholder")}
-        />
-        <SuggestionChips name="enclosure" suggestions={listEnclosures(animals)} />
-        <TextField
-          name="feedingIntervalDays"
-          label={t("animals.fields.feedingInterval")}
-          hint={t("animals.form.intervalHint")}
-          inputMode="numeric"
-          suffix={t("animals.form.days")}
-          isFigure
-        />
-        <SwitchField
-          name="isBrumating"
-          icon="snowflake"
-          label={t("animals.status.brumating")}
-          hint={t("animals.form.brumationHint")}
-        />
+      <FormSection
+        title={t("animals.sections.husbandry")}
+        description={t("animals.form.husbandryHint")}
+      >
+        <EnclosureField />
+        <FeedingIntervalField />
+        <BrumationField />
       </FormSection>
       <FormSection
         title={t("animals.sections.documents")}

@@ -10,6 +10,8 @@ import { formatAge } from "@/utils/format-date";
 
 import { AnimalName } from "./animal-name";
 
+const MAX_LARGE_NAME_LENGTH = 16;
+
 /** The photos and the headline. It belongs in a parent with the gutter, which the photos cover. */
 export function AnimalHero({ animal }: { animal: AnimalProfile }): ReactElement {
   const { birthDate, birthDatePrecision } = animal;
@@ -25,7 +27,11 @@ export function AnimalHero({ animal }: { animal: AnimalProfile }): ReactElement 
         />
       </View>
       <View accessible role="heading">
-        <AnimalName animal={animal} variant="pageTitle" lineCount={2} />
+        <AnimalName
+          animal={animal}
+          variant={animal.name.length > MAX_LARGE_NAME_LENGTH ? "detailTitle" : "pageTitle"}
+          lineCount={3}
+        />
         <AppText color="textSecondary">
           {joinDetails(
             getAnimalSpeciesName(animal),

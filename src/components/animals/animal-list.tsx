@@ -22,9 +22,10 @@ import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 import { formatDecimal } from "@/utils/format-number";
 
 import { AnimalCard } from "./animal-card";
+import { AnimalLimitNotice } from "./animal-limit-notice";
 import { AnimalQuota } from "./animal-quota";
 import { AnimalRow } from "./animal-row";
-import { ReadOnlyNotice } from "./read-only-notice";
+import { NoAnimalsState } from "./no-animals-state";
 
 type AnimalListProps = { animals: ScheduledAnimal[]; archivedCount: number };
 
@@ -57,11 +58,10 @@ export function AnimalList({ animals, archivedCount }: AnimalListProps): ReactEl
   if (animals.length === 0) {
     return (
       <ScrollContent onRefresh={syncAnimals}>
-        <EmptyState
+        <NoAnimalsState
           illustration="gecko"
           title={t("animals.list.emptyTitle")}
           message={t("animals.list.emptyMessage")}
-          action={{ label: t("animals.list.emptyAction"), icon: "plus", onPress: list.addAnimal }}
         />
         {links}
       </ScrollContent>
@@ -79,11 +79,7 @@ export function AnimalList({ animals, archivedCount }: AnimalListProps): ReactEl
           onPress={() => list.setSearchText(searchText === null ? "" : null)}
         />
         <IconButton icon="sort" label={t("animals.list.sort")} onPress={list.showSortMenu} />
-        <IconButton
-          icon={isGrid ? "format-list-bulleted" : "view-grid-outline"}
-          label={t(isGrid ? "animals.list.show.list" : "animals.list.show.grid")}
-          onPress={list.toggleLayout}
-        />
+        <IconButton icon="dots-horizontal" label={t("common.more")} onPress={list.showMenu} />
       </View>
       {searchText !== null && (
         <SearchField
@@ -112,7 +108,7 @@ export function AnimalList({ animals, archivedCount }: AnimalListProps): ReactEl
       )}
       <UnsentRecordsNotice />
       {readOnlyCount > 0 && (
-        <ReadOnlyNotice message={t("animals.list.overLimit", { count: readOnlyCount })} />
+        <AnimalLimitNotice message={t("animals.list.overLimit", { count: readOnlyCount })} />
       )}
     </>
   );

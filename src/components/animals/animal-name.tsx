@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { AnimalProfile } from "@/api/generated";
 import { AppText } from "@/components/ui/app-text";
-import { Icon } from "@/components/ui/icon";
+import { SexIcon } from "@/components/ui/sex-icon";
 import { spacing, typography, type ColorName, type TextVariant } from "@/constants/theme";
 
 const ICON_SCALE = 0.9;
@@ -26,18 +26,16 @@ export function AnimalName({
       <AppText variant={variant} color={color} numberOfLines={lineCount} style={styles.name}>
         {animal.name}
       </AppText>
-      {animal.sex !== "unknown" && (
-        <Icon
-          name={`gender-${animal.sex}`}
-          size={Math.round(typography[variant].fontSize * ICON_SCALE)}
-          color={color ?? "textSecondary"}
-        />
-      )}
+      <SexIcon
+        sex={animal.sex}
+        size={Math.round(typography[variant].fontSize * ICON_SCALE)}
+        color={color}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

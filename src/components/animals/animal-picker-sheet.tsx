@@ -54,6 +54,7 @@ export function AnimalPickerSheet(): ReactElement {
               `${SEX_NOTATIONS[animal.sex]} ${getAnimalSpeciesName(animal)}`,
               animal.morph,
             )}
+            subtitleLineCount={2}
             trailing={animal.archived && <Pill label={t("animals.status.archived")} />}
             hasChevron={false}
             onPress={() => request.complete(animal)}

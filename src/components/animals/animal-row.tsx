@@ -1,11 +1,11 @@
-import { useRouter } from "expo-router";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { Pill } from "@/components/ui/pill";
 import { spacing } from "@/constants/theme";
+import { openAnimal } from "@/hooks/animals/animal-navigation";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { getAnimalSpeciesName, joinDetails } from "@/utils/animal";
 import { describeAnimal, type AnimalStatus } from "@/utils/animal-status";
@@ -14,17 +14,21 @@ import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 import { AnimalName } from "./animal-name";
 import { AnimalThumbnail } from "./animal-thumbnail";
 
-type AnimalRowProps = { animal: ScheduledAnimal; status?: AnimalStatus | null };
+type AnimalRowProps = {
+  animal: ScheduledAnimal;
+  status?: AnimalStatus | null;
+  /** Replaces the species, enclosure and morph. */
+  subtitle?: ReactNode;
+};
 
-export function AnimalRow({ animal, status }: AnimalRowProps): ReactElement {
-  const router = useRouter();
+export function AnimalRow({ animal, status, subtitle }: AnimalRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   const pill = status && <Pill {...status} />;
 
   return (
     <AppPressable
       aria-label={describeAnimal(animal)}
-      onPress={() => router.push(`/animals/${animal.id}`)}
+      onPress={() => openAnimal(animal.id)}
       style={styles.row}
     >
       <AnimalThumbnail animal={animal} />
@@ -36,7 +40,7 @@ export function AnimalRow({ animal, status }: AnimalRowProps): ReactElement {
           {!isLargeText && pill}
         </View>
         <AppText variant="secondary" numberOfLines={1}>
-          {joinDetails(getAnimalSpeciesName(animal), animal.enclosure, animal.morph)}
+          {subtitle ?? joinDetails(getAnimalSpeciesName(animal), animal.enclosure, animal.morph)}
         </AppText>
         {isLargeText && pill}
       </View>

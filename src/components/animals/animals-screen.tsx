@@ -15,7 +15,7 @@ import { SkeletonGrid } from "@/components/ui/skeleton-grid";
 import { SkeletonList } from "@/components/ui/skeleton-list";
 import { spacing } from "@/constants/theme";
 import { useScheduledAnimals } from "@/hooks/animals/use-scheduled-animals";
-import { joinDetails } from "@/utils/animal";
+import { acceptsRecords, joinDetails } from "@/utils/animal";
 import { isDue } from "@/utils/feeding-schedule";
 import { formatDecimal } from "@/utils/format-number";
 
@@ -70,7 +70,7 @@ export function AnimalsScreen({ segment }: AnimalsScreenProps): ReactElement {
       {animals && segment === "animals" && (
         <AnimalList animals={activeAnimals} archivedCount={animals.length - activeAnimals.length} />
       )}
-      {animals && segment === "due" && <DueList animals={activeAnimals} />}
+      {animals && segment === "due" && <DueList animals={animals.filter(acceptsRecords)} />}
       {segment === "breeding" && <BreedingSegment />}
     </Screen>
   );

@@ -19,9 +19,7 @@ export function ArchiveScreen(): ReactElement {
   const { animals, query } = useScheduledAnimals();
   const [searchText, setSearchText] = useState("");
   const archivedAnimals = animals?.filter((animal) => animal.archived) ?? [];
-  const emptyTitle = t(
-    archivedAnimals.length > 0 ? "animals.list.noMatchTitle" : "animals.archive.emptyTitle",
-  );
+  const isEmpty = archivedAnimals.length === 0;
 
   return (
     <Screen>
@@ -31,18 +29,24 @@ export function ArchiveScreen(): ReactElement {
         renderItem={(animal) => <AnimalRow animal={animal} />}
         isGrouped
         header={
-          <>
-            <SearchField
-              placeholder={t("animals.list.searchPlaceholder")}
-              value={searchText}
-              onChangeText={setSearchText}
-            />
-            <AppText variant="secondary">{t("animals.archive.hint")}</AppText>
-          </>
+          !isEmpty && (
+            <>
+              <SearchField
+                placeholder={t("animals.list.searchPlaceholder")}
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+              <AppText variant="secondary">{t("animals.archive.hint")}</AppText>
+            </>
+          )
         }
         emptyState={
           animals ? (
-            <EmptyState illustration="tortoise" title={emptyTitle} />
+            <EmptyState
+              illustration="tortoise"
+              title={t(isEmpty ? "animals.archive.emptyTitle" : "animals.list.noMatchTitle")}
+              message={t(isEmpty ? "animals.archive.emptyMessage" : "animals.list.noMatchMessage")}
+            />
           ) : (
             <QueryFallback query={query} skeleton={<SkeletonList />} />
           )

@@ -2,50 +2,77 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { FoodTotals } from "@/components/records/food-totals";
 import { UnsentRecordsNotice } from "@/components/records/unsent-records-notice";
 import { EmptyState } from "@/components/ui/empty-state";
 import { FloatingActionButton } from "@/components/ui/floating-action-button";
 import { ItemList } from "@/components/ui/item-list";
-import { Section } from "@/components/ui/section";
 import { syncAnimals } from "@/hooks/animals/animal-sync";
-import { acceptsRecords } from "@/utils/animal";
-import { getDueStatus } from "@/utils/animal-status";
-import { isDue, sortByDueDate, type ScheduledAnimal } from "@/utils/feeding-schedule";
+import { joinDetails } from "@/utils/animal";
+import {
+  DUE_GROUPS,
+  getDueGroup,
+  isDue,
+  sortByDueDate,
+  type ScheduledAnimal,
+} from "@/utils/feeding-schedule";
+import { getLastPortion } from "@/utils/foods";
+import { formatDecimal } from "@/utils/format-number";
 
-import { AnimalRow } from "./animal-row";
+import { DueRow } from "./due-row";
+import { NoAnimalsState } from "./no-animals-state";
 import { ReminderSettings } from "./reminder-settings";
 
+/** Groups `animals`, which all accept records, by their next feeding. */
 export function DueList({ animals }: { animals: ScheduledAnimal[] }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const scheduledAnimals = sortByDueDate(animals.filter((animal) => animal.daysUntilDue !== null));
-  const isEveryAnimalFed = scheduledAnimals.length > 0 && !animals.some((animal) => isDue(animal));
+  const dueAnimals = animals.filter((animal) => isDue(animal));
+  const hasSchedule = animals.some((animal) => animal.daysUntilDue !== null);
+  const rows = DUE_GROUPS.flatMap((group) => {
+    const members = animals.filter((animal) => getDueGroup(animal) === group);
+    const sectionTitle = joinDetails(
+      t(`animals.due.groups.${group}`),
+      formatDecimal(members.length),
+    );
+    return sortByDueDate(members).map((animal) => ({ animal, sectionTitle }));
+  });
+
+  const header = (
+    <>
+      <UnsentRecordsNotice />
+      {!hasSchedule && animals.some((animal) => !animal.isBrumating) && (
+        <EmptyState
+          isCompact
+          illustration="feeder-insect"
+          title={t("animals.due.emptyTitle")}
+          message={t("animals.due.noScheduleMessage")}
+        />
+      )}
+      {hasSchedule && dueAnimals.length === 0 && (
+        <EmptyState
+          isCompact
+          illustration="agama"
+          title={t("animals.due.doneTitle")}
+          message={t("animals.due.doneMessage")}
+        />
+      )}
+      <FoodTotals portions={dueAnimals.flatMap((animal) => getLastPortion(animal) ?? [])} />
+      {hasSchedule && <ReminderSettings />}
+    </>
+  );
 
   return (
     <>
       <ItemList
-        items={scheduledAnimals}
-        renderItem={(animal) => <AnimalRow animal={animal} status={getDueStatus(animal)} />}
+        items={rows}
+        getItemKey={(row) => row.animal.id}
+        getSectionTitle={(row) => row.sectionTitle}
+        renderItem={(row) => <DueRow animal={row.animal} />}
         isGrouped
-        header={
-          <>
-            <UnsentRecordsNotice />
-            {scheduledAnimals.length > 0 && <ReminderSettings />}
-            {isEveryAnimalFed && (
-              <>
-                <EmptyState
-                  isCompact
-                  illustration="agama"
-                  title={t("animals.due.doneTitle")}
-                  message={t("animals.due.doneMessage")}
-                />
-                <Section caption={t("animals.due.upcoming")} />
-              </>
-            )}
-          </>
-        }
+        header={header}
         emptyState={
-          <EmptyState
+          <NoAnimalsState
             illustration="feeder-insect"
             title={t("animals.due.emptyTitle")}
             message={t("animals.due.emptyMessage")}
@@ -54,11 +81,11 @@ export function DueList({ animals }: { animals: ScheduledAnimal[] }): ReactEleme
         hasFloatingButton
         onRefresh={syncAnimals}
       />
-      {animals.some(acceptsRecords) && (
+      {animals.length > 0 && (
         <FloatingActionButton
           icon="silverware-fork-knife"
           label={t("records.round.title")}
-          onPress={() => router.push("/animals/feeding-round")}
+          onPress={() => router.navigate("/animals/feeding-round")}
         />
       )}
     </>

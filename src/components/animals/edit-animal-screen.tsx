@@ -8,7 +8,7 @@ import { useAnimal } from "@/hooks/animals/use-animals";
 
 import { AnimalFallback } from "./animal-fallback";
 import { AnimalForm } from "./animal-form";
-import { ReadOnlyNotice } from "./read-only-notice";
+import { AnimalLimitNotice } from "./animal-limit-notice";
 
 export function EditAnimalScreen({ animalId }: { animalId: string }): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function EditAnimalScreen({ animalId }: { animalId: string }): ReactEleme
       <ScreenHeader title={t("animals.form.editTitle")} backIcon="close" />
       <ScrollContent>
         {animal ? (
-          <ReadOnlyNotice message={t("animals.detail.readOnlyMessage")} />
+          <AnimalLimitNotice message={t("animals.detail.readOnlyMessage")} />
         ) : (
           <AnimalFallback />
         )}

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { NoAnimalsState } from "@/components/animals/no-animals-state";
 import { Chip } from "@/components/ui/chip";
 import { ChipRow } from "@/components/ui/chip-row";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -11,6 +12,7 @@ import { QueryView } from "@/components/ui/query-view";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { SkeletonList } from "@/components/ui/skeleton-list";
 import { spacing } from "@/constants/theme";
+import { useAnimals } from "@/hooks/animals/use-animals";
 import { useBreedingAccess } from "@/hooks/breeding/use-breeding-access";
 import { useMatings } from "@/hooks/breeding/use-breeding-queries";
 
@@ -24,6 +26,7 @@ export function BreedingSegment(): ReactElement {
   const { t } = useTranslation();
   const { isPro, openNewMating } = useBreedingAccess();
   const matingsQuery = useMatings();
+  const { animals } = useAnimals();
   const hasMatings = matingsQuery.data?.pages.some(({ items }) => items.length > 0);
 
   if (hasMatings) return <BreedingLists />;
@@ -32,14 +35,22 @@ export function BreedingSegment(): ReactElement {
   return (
     <ScrollContent onRefresh={matingsQuery.refetch}>
       <QueryView query={matingsQuery} skeleton={<SkeletonList />}>
-        {() => (
-          <EmptyState
-            illustration="egg"
-            title={t("breeding.empty.title")}
-            message={t("breeding.empty.message")}
-            action={{ label: t("breeding.mating.add"), icon: "plus", onPress: openNewMating }}
-          />
-        )}
+        {() =>
+          animals?.length === 0 ? (
+            <NoAnimalsState
+              illustration="egg"
+              title={t("breeding.empty.title")}
+              message={t("breeding.empty.noAnimals")}
+            />
+          ) : (
+            <EmptyState
+              illustration="egg"
+              title={t("breeding.empty.title")}
+              message={t("breeding.empty.message")}
+              action={{ label: t("breeding.mating.add"), icon: "plus", onPress: openNewMating }}
+            />
+          )
+        }
       </QueryView>
     </ScrollContent>
   );
@@ -68,6 +79,7 @@ function BreedingLists(): ReactElement {
           {VIEWS.map((name) => (
             <Chip
               key={name}
+              role="radio"
               label={t(`breeding.views.${name}`)}
               isSelected={name === view}
               onPress={() => setView(name)}

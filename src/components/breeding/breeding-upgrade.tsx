@@ -14,7 +14,8 @@ import { spacing } from "@/constants/theme";
 import { usePlans } from "@/hooks/billing/use-plans";
 import { useBreedingAccess } from "@/hooks/breeding/use-breeding-access";
 import { joinDetails } from "@/utils/animal";
-import { countDays, formatCountdown, getHatchProgress } from "@/utils/hatch-progress";
+import { countDays } from "@/utils/epoch-day";
+import { formatCountdown, getHatchProgress } from "@/utils/hatch-progress";
 import { formatPlanPrice } from "@/utils/plans";
 
 import { HatchRing } from "./hatch-ring";
@@ -70,7 +71,7 @@ export function BreedingUpgrade(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: "center", gap: spacing.xs },
+  hero: { alignItems: "center", gap: spacing.xs, paddingTop: spacing.xl },
   exampleLabel: { position: "absolute", top: spacing.md, left: spacing.md },
   button: { alignSelf: "stretch", marginTop: spacing.sm },
 });

@@ -12,9 +12,9 @@ import { spacing } from "@/constants/theme";
 import { useToday } from "@/hooks/use-today";
 import { getAnimalSpeciesName, joinDetails } from "@/utils/animal";
 import { formatOutcome, getClutchBadge, getClutchTitle, getPairName } from "@/utils/breeding";
+import { countDays } from "@/utils/epoch-day";
 import { formatCalendarDate, formatShortDayAndMonth } from "@/utils/format-date";
 import {
-  countDays,
   formatCountdown,
   formatHatchWindow,
   getCountdownTone,
@@ -24,7 +24,13 @@ import {
 import { HatchBar } from "./hatch-bar";
 import { ParentPhotos } from "./parent-photos";
 
-export function ClutchCard({ clutch }: { clutch: ClutchItem }): ReactElement {
+type ClutchCardProps = {
+  clutch: ClutchItem;
+  /** Set to false on a screen that already shows the parents. */
+  hasParents?: boolean;
+};
+
+export function ClutchCard({ clutch, hasParents = true }: ClutchCardProps): ReactElement {
   const router = useRouter();
   const { id, mating, status } = clutch;
 
@@ -34,14 +40,16 @@ export function ClutchCard({ clutch }: { clutch: ClutchItem }): ReactElement {
       onPress={() => router.push({ pathname: "/clutches/[id]", params: { id } })}
     >
       <View style={styles.header}>
-        <ParentPhotos mating={mating} />
+        {hasParents && <ParentPhotos mating={mating} />}
         <View style={styles.names}>
           <AppText variant="bodyStrong" numberOfLines={2}>
-            {getPairName(mating)}
+            {hasParents ? getPairName(mating) : getClutchTitle(clutch)}
           </AppText>
-          <AppText variant="secondary" numberOfLines={2}>
-            {joinDetails(getClutchTitle(clutch), getAnimalSpeciesName(mating))}
-          </AppText>
+          {hasParents && (
+            <AppText variant="secondary" numberOfLines={2}>
+              {joinDetails(getClutchTitle(clutch), getAnimalSpeciesName(mating))}
+            </AppText>
+          )}
         </View>
         <Icon name="chevron-right" size={20} color="textSecondary" />
       </View>
@@ -102,7 +110,13 @@ function Outcome({ clutch }: { clutch: ClutchItem }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.rowInset,
+    paddingVertical: spacing.md,
+  },
   names: { flex: 1 },
   body: { gap: spacing.sm, paddingHorizontal: spacing.rowInset, paddingBottom: spacing.md },
   line: {

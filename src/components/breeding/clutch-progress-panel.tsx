@@ -11,13 +11,9 @@ import { spacing } from "@/constants/theme";
 import { useToday } from "@/hooks/use-today";
 import { getAnimalIllustration, joinDetails } from "@/utils/animal";
 import { formatOutcome } from "@/utils/breeding";
+import { countDays } from "@/utils/epoch-day";
 import { formatDayAndMonth, formatLongDate } from "@/utils/format-date";
-import {
-  countDays,
-  formatCountdown,
-  formatHatchWindow,
-  getHatchProgress,
-} from "@/utils/hatch-progress";
+import { formatCountdown, formatHatchWindow, getHatchProgress } from "@/utils/hatch-progress";
 
 import { HatchRing } from "./hatch-ring";
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { isNotFoundError } from "@/api/errors";
 import type { ClutchDetail } from "@/api/generated";
+import { AnimalLimitNotice } from "@/components/animals/animal-limit-notice";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button, type ButtonAction } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
@@ -16,6 +17,7 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { spacing } from "@/constants/theme";
 import { syncAnimals } from "@/hooks/animals/animal-sync";
+import { useAnimalQuota } from "@/hooks/animals/use-animal-quota";
 import { useClutch } from "@/hooks/breeding/use-breeding-queries";
 import { useClutchActions } from "@/hooks/breeding/use-clutch-actions";
 import { useHatchlings } from "@/hooks/breeding/use-hatchlings";
@@ -57,6 +59,7 @@ function ClutchOverview({ clutch, onRefresh }: ClutchOverviewProps): ReactElemen
     router.push,
   );
   const { mating } = clutch;
+  const missingSlotCount = clutch.missingProfileCount - useAnimalQuota().freeSlotCount;
 
   function getNextStep(): ButtonAction | null {
     if (clutch.status === "incubating")
@@ -94,6 +97,11 @@ function ClutchOverview({ clutch, onRefresh }: ClutchOverviewProps): ReactElemen
             onPress={openMating}
           />
         </ListGroup>
+        {missingSlotCount > 0 && (
+          <AnimalLimitNotice
+            message={t("breeding.hatchlings.overLimit", { count: missingSlotCount })}
+          />
+        )}
         <ClutchProgressPanel clutch={clutch} />
         <ClutchFacts clutch={clutch} />
         <HatchlingsSection hatchlings={hatchlings} />

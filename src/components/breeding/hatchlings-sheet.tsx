@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { ClutchDetail } from "@/api/generated";
+import { EnclosureField, FeedingIntervalField } from "@/components/animals/husbandry-fields";
 import { DateField } from "@/components/form/date-field";
 import { FormSheet } from "@/components/form/form-sheet";
 import { TextField } from "@/components/form/text-field";
@@ -69,8 +70,15 @@ function HatchlingsForm({ clutch }: { clutch: ClutchDetail }): ReactElement {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <TextField name="morph" label={t("breeding.hatchlings.morph")} autoCorrect={false} />
-      <TextField name="enclosure" label={t("breeding.hatchlings.enclosure")} />
+      <TextField
+        name="morph"
+        label={t("breeding.hatchlings.morph")}
+        placeholder={t("animals.form.optional")}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <EnclosureField />
+      <FeedingIntervalField />
     </FormSheet>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { MatingItem } from "@/api/generated";
 import { EmptyState } from "@/components/ui/empty-state";
 import { FloatingActionButton } from "@/components/ui/floating-action-button";
 import { ListRow } from "@/components/ui/list-row";
 import { PagedList } from "@/components/ui/paged-list";
-import { Pill } from "@/components/ui/pill";
 import { useMatings } from "@/hooks/breeding/use-breeding-queries";
-import { getAnimalSpeciesName } from "@/utils/animal";
+import { getAnimalSpeciesName, joinDetails } from "@/utils/animal";
 import { getOffspringKind, getPairName } from "@/utils/breeding";
 import { formatCalendarDate } from "@/utils/format-date";
 
@@ -24,6 +24,14 @@ export function MatingList({ header, onSelect, onAdd }: MatingListProps): ReactE
   const { t } = useTranslation();
   const query = useMatings();
 
+  function formatHistory(mating: MatingItem): string {
+    const count = mating.clutchCount;
+    return joinDetails(
+      formatCalendarDate(mating.date),
+      count > 0 && t(`breeding.${getOffspringKind(mating)}.total`, { count }),
+    );
+  }
+
   return (
     <>
       <PagedList
@@ -35,17 +43,7 @@ export function MatingList({ header, onSelect, onAdd }: MatingListProps): ReactE
           <ListRow
             leading={<ParentPhotos mating={mating} />}
             title={getPairName(mating)}
-            subtitle={`${getAnimalSpeciesName(mating)}\n${formatCalendarDate(mating.date)}`}
-            trailing={
-              mating.clutchCount > 0 && (
-                <Pill
-                  label={t(`breeding.${getOffspringKind(mating)}.total`, {
-                    count: mating.clutchCount,
-                  })}
-                />
-              )
-            }
-            hasChevron
+            subtitle={`${getAnimalSpeciesName(mating)}\n${formatHistory(mating)}`}
             onPress={() => onSelect(mating.id)}
           />
         )}

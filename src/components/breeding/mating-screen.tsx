@@ -1,4 +1,3 @@
-import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -17,7 +16,8 @@ import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Section } from "@/components/ui/section";
-import { useAnimals } from "@/hooks/animals/use-animals";
+import { openAnimal } from "@/hooks/animals/animal-navigation";
+import { useAnimal } from "@/hooks/animals/use-animals";
 import { useBreedingAccess } from "@/hooks/breeding/use-breeding-access";
 import { useMating, useMatingClutches } from "@/hooks/breeding/use-breeding-queries";
 import { useMatingMenu } from "@/hooks/breeding/use-mating-menu";
@@ -59,7 +59,7 @@ function MatingOverview({ mating, onRefresh }: MatingOverviewProps): ReactElemen
       />
       <PagedList
         query={clutchesQuery}
-        renderItem={(clutch) => <ClutchCard clutch={clutch} />}
+        renderItem={(clutch) => <ClutchCard clutch={clutch} hasParents={false} />}
         onRefresh={onRefresh}
         header={
           <>
@@ -101,8 +101,7 @@ type ParentRowProps = { sex: "male" | "female"; animalId: string | null; name: s
 
 function ParentRow({ sex, animalId, name }: ParentRowProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
-  const animal = useAnimals().animals?.find(({ id }) => id === animalId);
+  const { animal } = useAnimal(animalId);
 
   return (
     <ListRow
@@ -120,9 +119,7 @@ function ParentRow({ sex, animalId, name }: ParentRowProps): ReactElement {
         animal?.archived && t("animals.status.archived"),
         !animalId && t("breeding.mating.withoutProfile"),
       )}
-      onPress={
-        animal && (() => router.push({ pathname: "/animals/[id]", params: { id: animal.id } }))
-      }
+      onPress={animal && (() => openAnimal(animal.id))}
     />
   );
 }

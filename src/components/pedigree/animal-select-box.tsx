@@ -10,7 +10,7 @@ type AnimalSelectBoxProps = Omit<ComponentProps<typeof SelectBox>, "value"> & {
 };
 
 export function AnimalSelectBox({ animal, ...boxProps }: AnimalSelectBoxProps): ReactElement {
-  if (!animal) return <SelectBox {...boxProps} icon="paw" value={null} />;
+  if (!animal) return <SelectBox {...boxProps} icon="turtle" value={null} />;
 
   return (
     <SelectBox

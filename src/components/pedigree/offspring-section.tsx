@@ -1,5 +1,4 @@
-import { useRouter } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AnimalThumbnail } from "@/components/animals/animal-thumbnail";
@@ -8,15 +7,24 @@ import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { SexIcon } from "@/components/ui/sex-icon";
+import { openAnimal } from "@/hooks/animals/animal-navigation";
 import { joinDetails, type OwnAnimal } from "@/utils/animal";
 import { formatMorphAndYear } from "@/utils/pedigree";
 
 const PAGE_SIZE = 12;
 
+type OffspringSectionProps = {
+  offspring: OwnAnimal[];
+  /** A returned element replaces the sex icon of that animal's row. */
+  renderStatus?: (animal: OwnAnimal) => ReactNode;
+};
+
 /** Renders nothing without `offspring`. */
-export function OffspringSection({ offspring }: { offspring: OwnAnimal[] }): ReactElement | null {
+export function OffspringSection({
+  offspring,
+  renderStatus,
+}: OffspringSectionProps): ReactElement | null {
   const { t } = useTranslation();
-  const router = useRouter();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (offspring.length === 0) return null;
 
@@ -32,9 +40,10 @@ export function OffspringSection({ offspring }: { offspring: OwnAnimal[] }): Rea
               formatMorphAndYear(animal),
               animal.archived && t("pedigree.archived"),
             )}
-            trailing={<SexIcon sex={animal.sex} size={18} />}
+            trailing={renderStatus?.(animal) ?? <SexIcon sex={animal.sex} size={18} />}
+            subtitleLineCount={2}
             hasChevron
-            onPress={() => router.push({ pathname: "/animals/[id]", params: { id: animal.id } })}
+            onPress={() => openAnimal(animal.id)}
           />
         ))}
       </ListGroup>

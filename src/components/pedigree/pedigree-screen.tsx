@@ -3,15 +3,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AnimalFallback } from "@/components/animals/animal-fallback";
+import { AnimalLimitNotice } from "@/components/animals/animal-limit-notice";
 import { AppText } from "@/components/ui/app-text";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
-import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
 import { getOwnSlotAction, showParentMenu } from "@/hooks/pedigree/pedigree-navigation";
 import { useOwnPedigree } from "@/hooks/pedigree/use-own-pedigree";
 import { useServices } from "@/services/services-context";
@@ -54,18 +53,7 @@ export function PedigreeScreen({ animalId }: { animalId: string }): ReactElement
         }
       />
       <ScrollContent onRefresh={query.refetch}>
-        {animal.isReadOnly && (
-          <Notice
-            tone="accent"
-            icon="lock-outline"
-            title={t("pedigree.locked.title")}
-            message={t("pedigree.locked.message", { name: animal.name })}
-            action={{
-              label: t("pedigree.locked.action"),
-              onPress: () => showUpgradePrompt("animals"),
-            }}
-          />
-        )}
+        {animal.isReadOnly && <AnimalLimitNotice message={t("animals.detail.readOnlyMessage")} />}
         <PedigreeTree
           root={root}
           getSlotAction={getOwnSlotAction}

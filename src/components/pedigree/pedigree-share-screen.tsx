@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -20,7 +21,6 @@ import { radii, spacing } from "@/constants/theme";
 import { usePedigreeShare } from "@/hooks/pedigree/use-pedigree-share";
 import { getAnimalIllustration, type OwnAnimal } from "@/utils/animal";
 import { formatMorphAndYear } from "@/utils/pedigree";
-
 
 const QR_CODE_SIZE = 232;
 
@@ -53,7 +53,7 @@ export function PedigreeShareScreen({ animalId }: { animalId: string }): ReactEl
     );
   }
 
-  const { url } = share;
+  const { url, token } = share;
   return (
     <Screen>
       <ScreenHeader title={t("pedigree.share.title")} subtitle={url ? undefined : animal.name} />
@@ -72,6 +72,11 @@ export function PedigreeShareScreen({ animalId }: { animalId: string }): ReactEl
             icon="eye-outline"
             title={t("pedigree.share.visibleTitle")}
             subtitle={t("pedigree.share.visibleMessage")}
+            onPress={
+              token
+                ? () => router.navigate({ pathname: "/share/pedigree/[token]", params: { token } })
+                : undefined
+            }
           />
           <ListRow
             icon="lock-outline"
@@ -115,10 +120,10 @@ function QrCodePanel({ animal, url }: { animal: OwnAnimal; url: string }): React
   return (
     <Panel style={styles.panel}>
       <View>
-        <AppText variant="title" align="center">
+        <AppText variant="title" align="center" numberOfLines={2}>
           {animal.name}
         </AppText>
-        <AppText variant="secondary" align="center">
+        <AppText variant="secondary" align="center" numberOfLines={2}>
           {formatMorphAndYear(animal)}
         </AppText>
       </View>

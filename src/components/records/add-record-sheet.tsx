@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { RecordKind } from "@/api/generated";
-import { AnimalFallback } from "@/components/animals/animal-fallback";
+import { AnimalSheet } from "@/components/animals/animal-sheet";
 import { AppText } from "@/components/ui/app-text";
 import { Columns } from "@/components/ui/columns";
 import { Panel } from "@/components/ui/panel";
 import { Sheet } from "@/components/ui/sheet";
 import { radii, spacing } from "@/constants/theme";
-import { useScheduledAnimal } from "@/hooks/animals/use-scheduled-animals";
+import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 import { formatRelativeDay } from "@/utils/format-date";
 import { formatWeight } from "@/utils/format-number";
 import { selectRecords } from "@/utils/records";
@@ -46,14 +46,17 @@ function KindTile({ animalId, kind, hint }: KindTileProps): ReactElement {
 
 export function AddRecordSheet({ animalId }: { animalId: string }): ReactElement {
   const { t } = useTranslation();
-  const { animal } = useScheduledAnimal(animalId);
-  if (!animal) {
-    return (
-      <Sheet title={t("records.addTitle")}>
-        <AnimalFallback />
-      </Sheet>
-    );
-  }
+
+  return (
+    <AnimalSheet animalId={animalId} title={t("records.addTitle")}>
+      {(animal) => <KindPicker animal={animal} />}
+    </AnimalSheet>
+  );
+}
+
+function KindPicker({ animal }: { animal: ScheduledAnimal }): ReactElement {
+  const { t } = useTranslation();
+  const animalId = animal.id;
   const [weight] = selectRecords(animal.recentRecords, "weight");
   const [shedding] = selectRecords(animal.recentRecords, "shedding");
 

@@ -19,6 +19,7 @@ import { getToday } from "@/utils/calendar-date";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 
 import { FeedingRoundRow } from "./feeding-round-row";
+import { FoodTotals } from "./food-totals";
 
 export function FeedingRoundForm({ animals }: { animals: ScheduledAnimal[] }): ReactElement {
   const { t } = useTranslation();
@@ -26,6 +27,8 @@ export function FeedingRoundForm({ animals }: { animals: ScheduledAnimal[] }): R
   const { form, rows } = round;
   const selectedRows = rows.filter((row) => row.isSelected);
   const count = selectedRows.length;
+  const enclosures = listEnclosures(animals);
+  const noEnclosureTitle = enclosures.length > 0 ? t("records.round.noEnclosure") : "";
   useDiscardConfirmation(form.hasUnsavedChanges && !form.isSubmitting);
 
   const header = (
@@ -38,7 +41,7 @@ export function FeedingRoundForm({ animals }: { animals: ScheduledAnimal[] }): R
           isSelected={round.isDueOnly}
           onPress={() => round.setIsDueOnly(!round.isDueOnly)}
         />
-        {listEnclosures(animals).map((name) => (
+        {enclosures.map((name) => (
           <Chip
             key={name}
             role="checkbox"
@@ -73,6 +76,7 @@ export function FeedingRoundForm({ animals }: { animals: ScheduledAnimal[] }): R
       <ItemList
         items={rows}
         getItemKey={(row) => row.animal.id}
+        getSectionTitle={(row) => row.animal.enclosure ?? noEnclosureTitle}
         renderItem={(row) => (
           <FeedingRoundRow
             row={row}
@@ -82,12 +86,17 @@ export function FeedingRoundForm({ animals }: { animals: ScheduledAnimal[] }): R
         )}
         isGrouped
         header={header}
+        footer={<FoodTotals portions={selectedRows.flatMap((row) => row.portion ?? [])} />}
         emptyState={
           <EmptyState
             isCompact
             illustration="feeder-insect"
             title={t("records.round.emptyTitle")}
             message={t("records.round.emptyMessage")}
+            action={{
+              label: t("records.round.includeAll"),
+              onPress: () => round.setIsDueOnly(false),
+            }}
           />
         }
       />

@@ -29,10 +29,6 @@ export function FeedingRoundRow({
   const isLargeText = useIsLargeText();
   const { animal, isSelected, portion, refused } = row;
   const portionText = portion ? formatPortion(portion) : t("records.round.noFood");
-  const details = joinDetails(
-    animal.enclosure,
-    animal.isBrumating && t("animals.status.brumating"),
-  );
 
   return (
     <View style={!isLargeText && styles.row}>
@@ -51,19 +47,14 @@ export function FeedingRoundRow({
         <AnimalThumbnail animal={animal} />
         <View style={styles.text}>
           <AnimalName animal={animal} />
-          <AppText variant="secondary" color="text" numberOfLines={1}>
-            {portionText}
-          </AppText>
           {isSelected && refused ? (
             <AppText variant="secondaryStrong" color="danger">
               {t("records.feeding.refused")}
             </AppText>
           ) : (
-            !!details && (
-              <AppText variant="secondary" numberOfLines={1}>
-                {details}
-              </AppText>
-            )
+            <AppText variant="secondary" numberOfLines={1}>
+              {joinDetails(animal.isBrumating && t("animals.status.brumating"), portionText)}
+            </AppText>
           )}
         </View>
       </AppPressable>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { NoAnimalsState } from "@/components/animals/no-animals-state";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -14,19 +15,29 @@ import { FeedingRoundForm } from "./feeding-round-form";
 export function FeedingRoundScreen(): ReactElement {
   const { t } = useTranslation();
   const { animals, query } = useScheduledAnimals();
+  const writableAnimals = animals?.filter(acceptsRecords) ?? [];
+  const hasAnimals = writableAnimals.length > 0;
 
   return (
     <Screen>
       <ScreenHeader
         title={t("records.round.title")}
-        subtitle={t("records.round.hint")}
+        subtitle={hasAnimals ? t("records.round.hint") : undefined}
         backIcon="close"
       />
-      {animals ? (
-        <FeedingRoundForm animals={animals.filter(acceptsRecords)} />
+      {hasAnimals ? (
+        <FeedingRoundForm animals={writableAnimals} />
       ) : (
         <ScrollContent>
-          <QueryFallback query={query} skeleton={<SkeletonList />} />
+          {animals ? (
+            <NoAnimalsState
+              illustration="feeder-insect"
+              title={t("animals.due.emptyTitle")}
+              message={t("animals.due.emptyMessage")}
+            />
+          ) : (
+            <QueryFallback query={query} skeleton={<SkeletonList />} />
+          )}
         </ScrollContent>
       )}
     </Screen>

@@ -5,19 +5,26 @@ import { translateErrorCode } from "@/api/errors";
 import { DateField } from "@/components/form/date-field";
 import { FormSheet } from "@/components/form/form-sheet";
 import { SegmentedField } from "@/components/form/segmented-field";
+import { SuggestionChips } from "@/components/form/suggestion-chips";
 import { SwitchField } from "@/components/form/switch-field";
 import { TextField } from "@/components/form/text-field";
 import { Notice } from "@/components/ui/notice";
 import { useScheduledAnimals } from "@/hooks/animals/use-scheduled-animals";
 import { MAX_DIARY_LENGTH } from "@/hooks/records/record-form-values";
 import { useRecordForm, type RecordFormOptions } from "@/hooks/records/use-record-form";
-import { getToday } from "@/utils/calendar-date";
+import { useToday } from "@/hooks/use-today";
+import { parseCalendarDate } from "@/utils/calendar-date";
+import { addCalendarDays } from "@/utils/epoch-day";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 import { suggestFoods } from "@/utils/foods";
-import { formatCalendarDate } from "@/utils/format-date";
+import { formatCalendarDate, formatDayLabel } from "@/utils/format-date";
 import { formatWeight } from "@/utils/format-number";
+import { selectRecords } from "@/utils/records";
 
 import { PortionFields } from "./portion-fields";
+import { RecentRecords } from "./recent-records";
+
+const SUGGESTED_DAY_OFFSETS = [0, -1, -2];
 
 function FeedingFields({ animal }: { animal: ScheduledAnimal }): ReactElement {
   const { t } = useTranslation();
@@ -38,8 +45,9 @@ function FeedingFields({ animal }: { animal: ScheduledAnimal }): ReactElement {
 
 export function RecordForm(options: RecordFormOptions): ReactElement {
   const { t } = useTranslation();
-  const { animal, kind, record } = options;
+  const { animal, kind, history, record } = options;
   const { form, previousWeight, confirmDeletion } = useRecordForm(options);
+  const today = useToday();
   const errorCode = record?.delivery?.errorCode;
 
   return (
@@ -79,6 +87,7 @@ export function RecordForm(options: RecordFormOptions): ReactElement {
         <SegmentedField
           name="complete"
           label={t("records.shedding.result")}
+          hint={form.values.complete ? undefined : t("records.shedding.incompleteHint")}
           options={[
             { value: true, label: t("records.shedding.complete") },
             { value: false, label: t("records.shedding.incomplete") },
@@ -95,7 +104,13 @@ export function RecordForm(options: RecordFormOptions): ReactElement {
           autoFocus={!record}
         />
       )}
-      <DateField name="date" label={t("records.date")} maximumDate={getToday()} />
+      <DateField name="date" label={t("records.date")} maximumDate={today} />
+      <SuggestionChips
+        name="date"
+        suggestions={SUGGESTED_DAY_OFFSETS.map((dayOffset) => addCalendarDays(today, dayOffset))}
+        formatLabel={(date) => formatDayLabel(date, parseCalendarDate(today))}
+      />
+      {!record && <RecentRecords records={selectRecords(history, kind)} />}
     </FormSheet>
   );
 }

@@ -6,7 +6,7 @@ import type { RecordKind } from "@/api/generated";
 import { ListRow } from "@/components/ui/list-row";
 import { Pill } from "@/components/ui/pill";
 import { spacing, type TextVariant } from "@/constants/theme";
-import { convertToEpochDay } from "@/utils/epoch-day";
+import { countDays } from "@/utils/epoch-day";
 import { formatPortion } from "@/utils/foods";
 import { formatCalendarDate } from "@/utils/format-date";
 import { formatWeight } from "@/utils/format-number";
@@ -51,8 +51,8 @@ export function RecordRow({ record, previousRecord, onPress }: RecordRowProps): 
       return formatWeightChange(record.grams - previousRecord.grams);
     }
     if (record.kind === "shedding" && previousRecord) {
-      const count = convertToEpochDay(record.date) - convertToEpochDay(previousRecord.date);
-      return t("records.shedding.interval", { count });
+      const count = countDays(previousRecord.date, record.date);
+      return count > 0 ? t("records.shedding.interval", { count }) : null;
     }
     return null;
   }

@@ -9,7 +9,7 @@ import { spacing, typography } from "@/constants/theme";
 import { useLayoutSize } from "@/hooks/media/use-layout-size";
 import { useTheme } from "@/hooks/use-theme";
 import { parseCalendarDate } from "@/utils/calendar-date";
-import { convertFromEpochDay, convertToEpochDay } from "@/utils/epoch-day";
+import { addCalendarDays, countDays } from "@/utils/epoch-day";
 import { formatCalendarDate, formatDayAndMonth, formatShortMonth } from "@/utils/format-date";
 import { formatDecimal, formatWeight } from "@/utils/format-number";
 import { scaleChart } from "@/utils/weights";
@@ -22,11 +22,10 @@ const AREA_OPACITY = 0.16;
 const MIN_DAYS_FOR_MONTH_LABELS = 90;
 
 function listDateLabels(firstDate: string, lastDate: string): string[] {
-  const firstDay = convertToEpochDay(firstDate);
-  const dayCount = convertToEpochDay(lastDate) - firstDay;
+  const dayCount = countDays(firstDate, lastDate);
   if (dayCount === 0) return [formatCalendarDate(firstDate)];
   if (dayCount < MIN_DAYS_FOR_MONTH_LABELS) return [firstDate, lastDate].map(formatDayAndMonth);
-  const middleDate = convertFromEpochDay(firstDay + dayCount / 2);
+  const middleDate = addCalendarDays(firstDate, Math.floor(dayCount / 2));
   return [firstDate, middleDate, lastDate].map(
     (date) => `${formatShortMonth(date)} ${parseCalendarDate(date).getFullYear()}`,
   );

@@ -41,7 +41,7 @@ export function TransferScreen({ transferId }: { transferId: string }): ReactEle
                     title={t("transfers.quota.title")}
                     message={t("transfers.quota.message")}
                     action={{
-                      label: t("pedigree.locked.action"),
+                      label: t("animals.actions.upgrade"),
                       onPress: () => showUpgradePrompt("animals"),
                     }}
                   />

@@ -43,6 +43,11 @@ export type AnimalFormValues = {
 
 const optionalTextSchema = createOptionalTextSchema(MAX_TEXT_LENGTH);
 
+export const feedingIntervalSchema = createDecimalSchema({ min: 1, max: MAX_FEEDING_INTERVAL_DAYS })
+  .pattern(/^\d+$/)
+  .allow("")
+  .messages({ "string.pattern.base": "animals.form.invalidInterval" });
+
 export const animalSchema = Joi.object({
   photos: photosSchema,
   name: createRequiredTextSchema(MAX_TEXT_LENGTH),
@@ -51,10 +56,7 @@ export const animalSchema = Joi.object({
   morph: optionalTextSchema,
   birthDate: birthDateSchema,
   enclosure: optionalTextSchema,
-  feedingIntervalDays: createDecimalSchema({ min: 1, max: MAX_FEEDING_INTERVAL_DAYS })
-    .pattern(/^\d+$/)
-    .allow("")
-    .messages({ "string.pattern.base": "animals.form.invalidInterval" }),
+  feedingIntervalDays: feedingIntervalSchema,
   marking: optionalTextSchema,
   certificateNumber: optionalTextSchema,
 });
@@ -78,6 +80,18 @@ export function convertToFormValues(animal?: AnimalProfile): AnimalFormValues {
   };
 }
 
+/** The values of a new animal that shares its species, origin and husbandry with `template`. */
+export function createValuesFromTemplate(template?: AnimalProfile): AnimalFormValues {
+  const { species, subspecies, enclosure, feedingIntervalDays, origin } =
+    convertToFormValues(template);
+  return { ...convertToFormValues(), species, subspecies, enclosure, feedingIntervalDays, origin };
+}
+
+/** `text` must have passed `feedingIntervalSchema`. */
+export function parseFeedingInterval(text: string): number | null {
+  return text === "" ? null : Number(text);
+}
+
 export function convertToRequest({
   photos,
   species,
@@ -92,6 +106,6 @@ export function convertToRequest({
     photoIds: convertToMediaIds(photos),
     speciesId: isTypedName ? null : species?.id,
     customSpeciesName: isTypedName ? species : null,
-    feedingIntervalDays: feedingIntervalDays === "" ? null : Number(feedingIntervalDays),
+    feedingIntervalDays: parseFeedingInterval(feedingIntervalDays),
   };
 }

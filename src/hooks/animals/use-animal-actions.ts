@@ -20,7 +20,9 @@ import { showToast } from "@/state/toast";
 import { acceptsRecords } from "@/utils/animal";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 
+import { openAnimalEditor } from "./animal-navigation";
 import { syncAnimals } from "./animal-sync";
+import { useAnimalQuota } from "./use-animal-quota";
 
 async function syncAndShowToast(message: string): Promise<void> {
   await syncAnimals();
@@ -35,6 +37,7 @@ export function useAnimalActions(animal: ScheduledAnimal): {
   const router = useRouter();
   const goBack = useGoBack();
   const { dialogs } = useServices();
+  const { openWithinQuota } = useAnimalQuota();
   const { id, name, isBrumating } = animal;
   const path = { animal_id: id };
 
@@ -79,7 +82,7 @@ export function useAnimalActions(animal: ScheduledAnimal): {
     !animal.isReadOnly && {
       label: t("common.edit"),
       icon: "pencil-outline",
-      onSelect: () => router.push(`/animals/${id}/edit`),
+      onSelect: () => openAnimalEditor(id),
     },
     !animal.archived && {
       label: t("animals.actions.createListing"),
@@ -90,6 +93,11 @@ export function useAnimalActions(animal: ScheduledAnimal): {
       label: t("proofs.create"),
       icon: "file-certificate-outline",
       onSelect: () => openProofForm(id),
+    },
+    {
+      label: t("animals.actions.addSimilar"),
+      icon: "content-copy",
+      onSelect: () => openWithinQuota({ pathname: "/animals/new", params: { templateId: id } }),
     },
     acceptsRecords(animal) && {
       label: t(isBrumating ? "animals.actions.endBrumation" : "animals.actions.startBrumation"),

@@ -12,12 +12,19 @@ import {
   animalSchema,
   convertToFormValues,
   convertToRequest,
+  createValuesFromTemplate,
   type AnimalFormValues,
 } from "./animal-form-values";
 import { syncAnimals } from "./animal-sync";
 
-/** Edits `animal`, or creates an animal without it. */
-export function useAnimalForm(animal?: AnimalProfile): Form<AnimalFormValues> {
+export type AnimalFormOptions = {
+  /** The animal to edit. Without it, the form adds one. */
+  animal?: AnimalProfile;
+  /** Prefills a new animal. */
+  template?: AnimalProfile;
+};
+
+export function useAnimalForm({ animal, template }: AnimalFormOptions): Form<AnimalFormValues> {
   const router = useRouter();
   const goBack = useGoBack();
   const { getClientId } = useClientId();
@@ -40,7 +47,7 @@ export function useAnimalForm(animal?: AnimalProfile): Form<AnimalFormValues> {
   }
 
   return useForm({
-    initialValues: convertToFormValues(animal),
+    initialValues: animal ? convertToFormValues(animal) : createValuesFromTemplate(template),
     schema: animalSchema,
     fieldAliases: { speciesId: "species", customSpeciesName: "species", photoIds: "photos" },
     onSubmit: (values) => (animal ? saveChanges(animal.id, values) : saveNewAnimal(values)),

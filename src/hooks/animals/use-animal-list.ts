@@ -3,7 +3,6 @@ import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
 import { useAccount } from "@/hooks/use-account";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useServices } from "@/services/services-context";
@@ -11,6 +10,8 @@ import { ANIMAL_SORT_ORDERS, animalSettings$, type AnimalSortOrder } from "@/sta
 import { getAnimalSpeciesName, listEnclosures, searchAnimals } from "@/utils/animal";
 import { sortByDueDate, type ScheduledAnimal } from "@/utils/feeding-schedule";
 import { compareStrings, sortByText } from "@/utils/text-search";
+
+import { useAnimalQuota } from "./use-animal-quota";
 
 const SEARCH_DELAY_MS = 120;
 
@@ -36,7 +37,8 @@ export function useAnimalList(animals: ScheduledAnimal[]) {
   const router = useRouter();
   const { dialogs } = useServices();
   const limit = useAccount().limits.animals;
-  const layout = useValue(animalSettings$.layout);
+  const { openWithinQuota } = useAnimalQuota();
+  const isGrid = useValue(animalSettings$.layout) === "grid";
   const sortOrder = useValue(animalSettings$.sortOrder);
   // Null while the search field is hidden.
   const [searchText, setSearchText] = useState<string | null>(null);
@@ -58,9 +60,31 @@ export function useAnimalList(animals: ScheduledAnimal[]) {
     });
   }
 
-  function addAnimal(): void {
-    if (limit !== null && animals.length >= limit) showUpgradePrompt("animals");
-    else router.push("/animals/new");
+  function showMenu(): void {
+    dialogs.showMenu({
+      actions: [
+        {
+          label: t(isGrid ? "animals.list.show.list" : "animals.list.show.grid"),
+          icon: isGrid ? "format-list-bulleted" : "view-grid-outline",
+          onSelect: () => animalSettings$.layout.set(isGrid ? "list" : "grid"),
+        },
+        {
+          label: t("records.round.title"),
+          icon: "silverware-fork-knife",
+          onSelect: () => router.push("/animals/feeding-round"),
+        },
+        {
+          label: t("proofs.list.title"),
+          icon: "file-certificate-outline",
+          onSelect: () => router.push("/proofs"),
+        },
+        {
+          label: t("animals.archive.title"),
+          icon: "archive-outline",
+          onSelect: () => router.push("/animals/archive"),
+        },
+      ],
+    });
   }
 
   function resetFilters(): void {
@@ -71,8 +95,7 @@ export function useAnimalList(animals: ScheduledAnimal[]) {
   return {
     visibleAnimals: sortAnimals(searchAnimals(filteredAnimals, searchQuery), sortOrder),
     limit,
-    isGrid: layout === "grid",
-    toggleLayout: () => animalSettings$.layout.set(layout === "grid" ? "list" : "grid"),
+    isGrid,
     searchText,
     setSearchText,
     enclosures,
@@ -80,6 +103,7 @@ export function useAnimalList(animals: ScheduledAnimal[]) {
     setEnclosure,
     resetFilters,
     showSortMenu,
-    addAnimal,
+    showMenu,
+    addAnimal: () => openWithinQuota("/animals/new"),
   };
 }

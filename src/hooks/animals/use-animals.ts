@@ -20,7 +20,10 @@ export function useAnimals(): { animals: OwnAnimal[] | undefined; query: QuerySt
   return { animals: query.data && animals, query };
 }
 
-export function useAnimal(animalId: string): { animal: OwnAnimal | undefined; query: QueryStatus } {
+export function useAnimal(animalId: string | null | undefined): {
+  animal: OwnAnimal | undefined;
+  query: QueryStatus;
+} {
   const { animals, query } = useAnimals();
 
   return { animal: animals?.find(({ id }) => id === animalId), query };

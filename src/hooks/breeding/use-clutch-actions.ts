@@ -8,6 +8,7 @@ import {
   failClutchMutation,
   reopenClutchMutation,
 } from "@/api/generated/@tanstack/react-query.gen";
+import { useAnimalQuota } from "@/hooks/animals/use-animal-quota";
 import { useGoBack } from "@/hooks/use-go-back";
 import type { MenuAction } from "@/services/dialogs";
 import { useServices } from "@/services/services-context";
@@ -21,7 +22,8 @@ export function useClutchActions(clutch: ClutchDetail) {
   const router = useRouter();
   const goBack = useGoBack();
   const { dialogs } = useServices();
-  const { id, actions, status } = clutch;
+  const { openWithinQuota } = useAnimalQuota();
+  const { id, actions, status, missingProfileCount } = clutch;
   const path = { clutch_id: id };
   const title = getClutchTitle(clutch);
 
@@ -94,7 +96,10 @@ export function useClutchActions(clutch: ClutchDetail) {
       dialogs.showMenu({ title, actions: menuActions.filter((action) => action !== false) }),
     openHatchSheet,
     openHatchlingsSheet: () =>
-      router.push({ pathname: "/sheets/hatchlings", params: { clutchId: id } }),
+      openWithinQuota(
+        { pathname: "/sheets/hatchlings", params: { clutchId: id } },
+        missingProfileCount,
+      ),
     openMating: () => router.push({ pathname: "/matings/[id]", params: { id: clutch.matingId } }),
   };
 }

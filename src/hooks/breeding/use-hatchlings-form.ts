@@ -1,6 +1,7 @@
 import Joi from "joi";
 
 import { createHatchlings, type ClutchDetail } from "@/api/generated";
+import { feedingIntervalSchema, parseFeedingInterval } from "@/hooks/animals/animal-form-values";
 import { syncAnimals } from "@/hooks/animals/animal-sync";
 import { useForm } from "@/hooks/use-form";
 import { getToday } from "@/utils/calendar-date";
@@ -13,6 +14,7 @@ const schema = Joi.object({
   namePrefix: createRequiredTextSchema(MAX_NAME_PREFIX_LENGTH),
   morph: createOptionalTextSchema(MAX_TEXT_LENGTH),
   enclosure: createOptionalTextSchema(MAX_TEXT_LENGTH),
+  feedingIntervalDays: feedingIntervalSchema,
 });
 
 export function useHatchlingsForm(clutch: ClutchDetail) {
@@ -22,10 +24,15 @@ export function useHatchlingsForm(clutch: ClutchDetail) {
       namePrefix: clutch.suggestedNamePrefix,
       morph: "",
       enclosure: "",
+      feedingIntervalDays: "",
     },
     schema,
     fieldAliases: { birthDate: "hatchDate", laidDate: "hatchDate" },
-    onSubmit: async (body) => {
+    onSubmit: async (values) => {
+      const body = {
+        ...values,
+        feedingIntervalDays: parseFeedingInterval(values.feedingIntervalDays),
+      };
       const { data } = await createHatchlings({ path: { clutch_id: clutch.id }, body });
       await syncAnimals();
       storeClutch(data);

@@ -10,6 +10,7 @@ import {
 } from "@/api/generated/@tanstack/react-query.gen";
 import { queryClient } from "@/api/query-client";
 import { ALWAYS_PERSISTED } from "@/api/query-persistence";
+import { syncAnimals } from "@/hooks/animals/animal-sync";
 import { useAnimal } from "@/hooks/animals/use-animals";
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
@@ -23,8 +24,11 @@ export function usePedigreeShare(animalId: string) {
   // A breeder shows the code at expos, often without reception.
   const shareQuery = useQuery({ ...shareOptions, meta: ALWAYS_PERSISTED });
 
-  const storeShare = (share: PedigreeShare) =>
+  function storeShare(share: PedigreeShare): void {
     queryClient.setQueryData(shareOptions.queryKey, share);
+    void syncAnimals();
+  }
+
   const creation = useMutation({ ...sharePedigreeMutation(), onSuccess: storeShare });
   const withdrawal = useMutation({ ...withdrawPedigreeShareMutation(), onSuccess: storeShare });
 

@@ -1,3 +1,4 @@
+import type { FormikHelpers } from "formik";
 import Joi from "joi";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -5,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useForm } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
+import { getAnimalSpeciesName, joinDetails } from "@/utils/animal";
 import { getToday } from "@/utils/calendar-date";
 import { isDue, type ScheduledAnimal } from "@/utils/feeding-schedule";
 import { getLastPortion, suggestFoods, type Portion } from "@/utils/foods";
@@ -31,6 +33,16 @@ function requestPortion(rows: RoundRow[], subtitle: string): Promise<Portion | n
   return portionRequest.open({ subtitle, suggestions, portion: rows[0]?.portion ?? null });
 }
 
+function mergeChoices(
+  values: RoundValues,
+  rows: RoundRow[],
+  changes: Partial<RoundChoice>,
+): RoundValues {
+  const choices = { ...values.choicesByAnimalId };
+  for (const { animal } of rows) choices[animal.id] = { ...choices[animal.id], ...changes };
+  return { ...values, choicesByAnimalId: choices };
+}
+
 /** Logs one feeding for each selected row. Animals that the filters hide are not fed. */
 export function useFeedingRound(animals: ScheduledAnimal[]) {
   const { t } = useTranslation();
@@ -53,14 +65,24 @@ export function useFeedingRound(animals: ScheduledAnimal[]) {
     return defaultRows.map((row) => ({ ...row, ...choicesByAnimalId[row.animal.id] }));
   }
 
-  async function saveRound(values: RoundValues): Promise<boolean> {
-    let fedRows = applyChoices(values).filter((row) => row.isSelected);
-    const count = fedRows.filter((row) => !row.portion).length;
-    if (count > 0) {
-      const portion = await requestPortion(fedRows, t("records.round.missingFood", { count }));
+  /** Asks for missing food first, one species at a time, since species do not share a diet. */
+  async function saveRound(
+    values: RoundValues,
+    helpers: FormikHelpers<RoundValues>,
+  ): Promise<boolean> {
+    const incompleteRows = applyChoices(values).filter((row) => row.isSelected && !row.portion);
+    let completedValues = values;
+    for (const speciesName of new Set(
+      incompleteRows.map((row) => getAnimalSpeciesName(row.animal)),
+    )) {
+      const rows = incompleteRows.filter((row) => getAnimalSpeciesName(row.animal) === speciesName);
+      const reason = t("records.round.missingFood", { count: rows.length });
+      const portion = await requestPortion(rows, joinDetails(speciesName, reason));
       if (!portion) return false;
-      fedRows = fedRows.map((row) => ({ ...row, portion: row.portion ?? portion }));
+      completedValues = mergeChoices(completedValues, rows, { portion });
+      void helpers.setValues(completedValues);
     }
+    const fedRows = applyChoices(completedValues).filter((row) => row.isSelected);
     if (enqueueOnce(buildPayloads(fedRows, values.date))) {
       showToast(t("records.round.saved", { count: fedRows.length }));
       goBack();
@@ -75,9 +97,7 @@ export function useFeedingRound(animals: ScheduledAnimal[]) {
   });
 
   function updateRows(rows: RoundRow[], changes: Partial<RoundChoice>): void {
-    const choices = { ...form.values.choicesByAnimalId };
-    for (const { animal } of rows) choices[animal.id] = { ...choices[animal.id], ...changes };
-    void form.setFieldValue("choicesByAnimalId", choices);
+    void form.setValues((values) => mergeChoices(values, rows, changes));
   }
 
   async function changePortion(rows: RoundRow[], subtitle: string): Promise<void> {

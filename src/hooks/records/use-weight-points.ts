@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import type { WeightPoint } from "@/api/generated";
 import { listWeightPointsOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { convertFromEpochDay, convertToEpochDay } from "@/utils/epoch-day";
+import { addCalendarDays } from "@/utils/epoch-day";
 import { compareStrings } from "@/utils/text-search";
 
 export const CHART_RANGES = ["halfYear", "year", "all"] as const;
@@ -22,9 +22,7 @@ export function useWeightPoints(
 ): WeightPoint[] {
   const [latest] = recentWeights;
   const startDate =
-    latest && range !== "all"
-      ? convertFromEpochDay(convertToEpochDay(latest.date) - DAY_COUNTS_BY_RANGE[range])
-      : null;
+    latest && range !== "all" ? addCalendarDays(latest.date, -DAY_COUNTS_BY_RANGE[range]) : null;
   const { data: serverPoints = [] } = useQuery({
     ...listWeightPointsOptions({ path: { animal_id: animalId }, query: { startDate } }),
     placeholderData: (previousPoints) => previousPoints,

@@ -5,6 +5,7 @@ import { useIsFocused, useRouter } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 
 import { getApiUrl } from "@/api/api-url";
+import { useAnimals } from "@/hooks/animals/use-animals";
 import { useServices } from "@/services/services-context";
 import { resolveShareLink } from "@/utils/share-links";
 
@@ -14,6 +15,7 @@ export function useScanner() {
   const router = useRouter();
   const isFocused = useIsFocused();
   const { qrScanner } = useServices();
+  const { animals } = useAnimals();
   const [failure, setFailure] = useState<ScanFailure | null>(null);
   // The camera reports a code again on every frame until it unmounts.
   const hasNavigatedRef = useRef(false);
@@ -24,7 +26,7 @@ export function useScanner() {
 
   function openFirstShareLink(texts: string[]): void {
     if (hasNavigatedRef.current) return;
-    const href = texts.map((text) => resolveShareLink(text, getApiUrl())).find(Boolean);
+    const href = texts.map((text) => resolveShareLink(text, getApiUrl(), animals)).find(Boolean);
     if (!href) {
       setFailure(texts.length > 0 ? "foreignCode" : "noCode");
       return;

@@ -1,4 +1,4 @@
-import { countDays, formatCountdown, getHatchProgress } from "../hatch-progress";
+import { formatCountdown, getHatchProgress } from "../hatch-progress";
 
 const LAID_DATE = "2026-06-01";
 const HATCH_WINDOW = { start: "2026-07-26", end: "2026-08-05" };
@@ -6,8 +6,8 @@ const HATCH_WINDOW = { start: "2026-07-26", end: "2026-08-05" };
 test.each([
   ["2026-07-14", "noch 12–22 Tage"],
   ["2026-07-25", "noch 1–11 Tage"],
-  ["2026-07-26", "jederzeit so weit"],
-  ["2026-08-05", "jederzeit so weit"],
+  ["2026-07-26", "Schlupf jederzeit"],
+  ["2026-08-05", "Schlupf jederzeit"],
   ["2026-08-06", "1 Tag überfällig"],
 ])("the countdown on %s is %s", (today, expectedText) => {
   expect(formatCountdown(HATCH_WINDOW, today)).toBe(expectedText);
@@ -19,10 +19,6 @@ test.each([
   ["2026-09-01", 1],
 ])("the progress on %s is %s", (today, expectedFraction) => {
   expect(getHatchProgress(LAID_DATE, HATCH_WINDOW, today).elapsed).toBe(expectedFraction);
-});
-
-test("the change to summer time loses no day", () => {
-  expect(countDays("2026-03-28", "2026-03-30")).toBe(2);
 });
 
 test("a window that ends on the day of laying has a finite progress", () => {

@@ -1,3 +1,4 @@
+import { createAnimal } from "@/testing/factories/animals";
 import { resolveShareLink } from "@/utils/share-links";
 
 const API_URL = "https://sonnenplatz.example";
@@ -30,4 +31,12 @@ test.each([
   `${API_URL}/share/pedigree/../../account`,
 ])("%s is refused", (text) => {
   expect(resolveShareLink(text, API_URL)).toBeNull();
+});
+
+test("the pedigree link of an own animal resolves to its profile", () => {
+  const animal = createAnimal({ shareToken: "abc" });
+
+  const href = resolveShareLink(`${API_URL}/share/pedigree/abc`, API_URL, [animal]);
+
+  expect(href).toEqual({ pathname: "/animals/[id]", params: { id: animal.id } });
 });

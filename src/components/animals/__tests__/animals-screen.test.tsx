@@ -1,7 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { animalSettings$ } from "@/state/animal-settings";
-import { createAnimal, mockAnimals } from "@/testing/factories/animals";
+import { apiMock } from "@/testing/api-mock";
+import { createAnimal, createRecord, mockAnimals } from "@/testing/factories/animals";
 import { renderApp } from "@/testing/render-app";
 
 beforeEach(() => animalSettings$.isReminderEnabled.set(false));
@@ -54,4 +56,63 @@ test("switching the reminder on schedules it on the phone", async () => {
       expect.objectContaining({ body: "Ein Tier ist heute dran." }),
     ),
   );
+});
+
+test("the due list adds up the last portions of the due animals", async () => {
+  const feeding = createRecord({
+    kind: "feeding",
+    date: "2026-03-01",
+    food: "Ratte",
+    count: 2,
+    refused: false,
+  });
+  const dueFields = { feedingIntervalDays: 7, recentRecords: [feeding] };
+  mockAnimals([
+    createAnimal(dueFields),
+    createAnimal(dueFields),
+    createAnimal({ recentRecords: [feeding] }),
+  ]);
+
+  await renderApp("/animals?segment=due");
+
+  expect(await screen.findByText("4 × Ratte")).toBeOnTheScreen();
+});
+
+test("the due list has one heading for each group", async () => {
+  const createOverdueAnimal = () => createAnimal({ feedingIntervalDays: 7 });
+  mockAnimals([createAnimal(), createOverdueAnimal(), createOverdueAnimal()]);
+
+  await renderApp("/animals?segment=due");
+
+  expect(await screen.findByRole("heading", { name: "Überfällig · 2" })).toBeOnTheScreen();
+  expect(screen.getByRole("heading", { name: "Ohne Futterplan · 1" })).toBeOnTheScreen();
+});
+
+test("the due list sets the schedule of an animal without one", async () => {
+  const animal = createAnimal();
+  mockAnimals([animal]);
+  apiMock.onPatch(`/animals/${animal.id}`).reply(200, animal);
+  await renderApp("/animals?segment=due");
+
+  fireEvent.press(await screen.findByLabelText("Futterplan für Nala festlegen"));
+  fireEvent.press(await screen.findByText("14 Tage"));
+  fireEvent.press(await screen.findByText("Speichern"));
+
+  await screen.findAllByText("Futterplan gespeichert");
+  expect(JSON.parse(apiMock.history.patch[0].data)).toEqual({
+    feedingIntervalDays: 14,
+    isBrumating: false,
+  });
+});
+
+test("a similar animal starts with the enclosure but not the name", async () => {
+  const animal = createAnimal({ enclosure: "Rack A" });
+  mockAnimals([animal]);
+  await renderApp("/animals");
+  await screen.findByText("Nala");
+
+  act(() => router.push(`/animals/new?templateId=${animal.id}`));
+
+  expect(await screen.findByLabelText("Becken oder Rack")).toHaveDisplayValue("Rack A");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("");
 });

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { ClutchDetail, MatingItem } from "@/api/generated";
 import { apiMock } from "@/testing/api-mock";
-import { mockAnimals } from "@/testing/factories/animals";
+import { createAnimal, mockAnimals } from "@/testing/factories/animals";
 import { createClutch, createMating } from "@/testing/factories/breeding";
 import { renderApp } from "@/testing/render-app";
 
@@ -73,6 +73,32 @@ test("saving an unchanged clutch sends its stored values", async () => {
     incubTempC: 31.5,
     note: "",
   });
+});
+
+async function renderClutchAboveQuota() {
+  mockAnimals(Array.from({ length: 18 }, () => createAnimal()));
+  const clutch = mockClutch({
+    status: "hatched",
+    hatchedCount: 4,
+    missingProfileCount: 4,
+    actions: ["create_profiles"],
+  });
+  await renderApp(`/clutches/${clutch.id}`);
+  return screen.findByText(/^Für die Profile fehlen/);
+}
+
+test("a clutch above the quota says how many slots are missing", async () => {
+  const notice = await renderClutchAboveQuota();
+
+  expect(notice).toHaveTextContent(/2 Plätze/);
+});
+
+test("creating profiles above the quota shows the upgrade prompt", async () => {
+  await renderClutchAboveQuota();
+
+  fireEvent.press(screen.getByText("Schlüpflinge zu Profilen"));
+
+  expect(await screen.findByText("Tierlimit erreicht")).toBeOnTheScreen();
 });
 
 test("profiles above the quota are refused with the reason", async () => {

@@ -59,7 +59,7 @@ test("an empty slot saves an external name", async () => {
 test("a read-only animal offers no slot to fill", async () => {
   await renderPedigree(ANIMAL.id, []);
 
-  await screen.findByText("Nur lesbar");
+  await screen.findByText(/über dem Limit deines Tarifs/);
 
   expect(screen.queryByLabelText(/ergänzen$/)).toBeNull();
 });

@@ -7,6 +7,8 @@ import { apiMock } from "@/testing/api-mock";
 import { createAnimal, createRecord, mockAnimals } from "@/testing/factories/animals";
 import { startTestOutbox } from "@/testing/outbox";
 import { renderApp } from "@/testing/render-app";
+import { getToday } from "@/utils/calendar-date";
+import { addCalendarDays } from "@/utils/epoch-day";
 
 const feeding = createRecord({
   kind: "feeding",
@@ -52,6 +54,26 @@ test("three taps repeat the last feeding", async () => {
   await pressText("Speichern");
 
   expect(getLastPostBody()).toMatchObject({ food: "Ratte", count: 2, refused: false });
+});
+
+test("the button of a record tab opens that kind's form", async () => {
+  await renderDetail();
+
+  await pressText("Häutungen");
+  await pressText("Häutung eintragen");
+
+  expect(await screen.findByText("Unvollständig")).toBeOnTheScreen();
+});
+
+test("one tap backdates an entry to yesterday", async () => {
+  await renderDetail();
+  await pressText("Eintrag hinzufügen");
+  await pressText("Fütterung");
+
+  await pressText("Gestern");
+  await pressText("Speichern");
+
+  expect(getLastPostBody().date).toBe(addCalendarDays(getToday(), -1));
 });
 
 test("an entry keeps the phone's date when it is sent days later", async () => {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui/notice";
 import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
 
-export function ReadOnlyNotice({ message }: { message: string }): ReactElement {
+export function AnimalLimitNotice({ message }: { message: string }): ReactElement {
   const { t } = useTranslation();
 
   return (

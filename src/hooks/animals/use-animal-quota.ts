@@ -1,0 +1,20 @@
+import { router, type Href } from "expo-router";
+
+import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
+import { useAccount } from "@/hooks/use-account";
+
+import { useAnimals } from "./use-animals";
+
+export function useAnimalQuota() {
+  const limit = useAccount().limits.animals ?? Infinity;
+  const { animals = [] } = useAnimals();
+  const freeSlotCount = Math.max(0, limit - animals.filter((animal) => !animal.archived).length);
+
+  /** Opens a form that adds `addedCount` animals, or the upgrade prompt if saving it would fail. */
+  function openWithinQuota(href: Href, addedCount = 1): void {
+    if (addedCount > freeSlotCount) showUpgradePrompt("animals");
+    else router.navigate(href);
+  }
+
+  return { freeSlotCount, openWithinQuota };
+}
