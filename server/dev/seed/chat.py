@@ -154,7 +154,7 @@ async def append_demo_message(
             purpose=MediaPurpose.MESSAGE,
             scientific_name="Python regius",
             illustration="snake",
-            index=2,
+            index=0,
         )
         await grant_media_access(session, media_id=photo.id, user_id=recipient_id)
         message.image_id = photo.id

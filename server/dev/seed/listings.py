@@ -47,7 +47,7 @@ class DemoListing(BaseModel):
     price_euros: int | None = None
     flags: str = ""
     hours_since_publication: int
-    first_picture: str
+    picture: str
     photo_count: int
     description: str = ""
 
@@ -98,8 +98,7 @@ def build_content(demo: DemoListing, species: Species | None) -> ListingContent:
 
 
 async def create_photos(context: SeedContext, demo: DemoListing) -> list[UUID]:
-    illustration, _, first_number = demo.first_picture.rpartition("-")
-    first_index = int(first_number) - 1
+    illustration, _, number = demo.picture.rpartition("-")
     photos = [
         await create_demo_photo(
             context,
@@ -107,9 +106,10 @@ async def create_photos(context: SeedContext, demo: DemoListing) -> list[UUID]:
             purpose=MediaPurpose.LISTING,
             scientific_name=demo.species or PHOTO_SUBJECTS_BY_ILLUSTRATION.get(illustration),
             illustration=illustration,
-            index=index,
+            index=int(number) - 1,
+            view_index=view_index,
         )
-        for index in range(first_index, first_index + demo.photo_count)
+        for view_index in range(demo.photo_count)
     ]
     return [photo.id for photo in photos]
 

@@ -14,6 +14,8 @@ from sonnenplatz.media.service import create_attached_media
 from sonnenplatz.media.storage import MediaFiles
 
 PICTURE_DIRECTORY = Path(__file__).parents[3] / "dev" / "pictures"
+# The share of a drawing's width that each further view cuts from both sides.
+ZOOM_STEP_RATIO = 0.06
 
 
 async def create_demo_photo(
@@ -24,16 +26,25 @@ async def create_demo_photo(
     scientific_name: str | None,
     illustration: str,
     index: int,
+    view_index: int = 0,
 ) -> Media:
-    """Store a 4:3 photo with one reference. `index` cycles through the matching files."""
-    paths = find_photographs(scientific_name) or find_drawings(illustration)
+    """Store a 4:3 photo with one reference. `index` cycles through the matching files.
+
+    A `view_index` above 0 is a further photo of the same subject: the species' next photograph, or
+    a closer view of the same drawing, because the next drawing shows another morph.
+    """
+    if photographs := find_photographs(scientific_name):
+        files = render_source_file(photographs[(index + view_index) % len(photographs)], 0)
+    else:
+        drawings = find_drawings(illustration)
+        files = render_source_file(drawings[index % len(drawings)], view_index)
     return await create_attached_media(
         context.session,
         context.resources,
         owner_id=owner.id,
         purpose=purpose,
         content_type=PHOTO_CONTENT_TYPE,
-        files=render_source_file(paths[index % len(paths)]),
+        files=files,
     )
 
 
@@ -60,8 +71,12 @@ def list_numbered_files(directory: Path, prefix: str, extension: str) -> list[Pa
 
 
 @cache
-def render_source_file(path: Path) -> MediaFiles:
-    return encode_photo_sizes(crop_to_four_by_three(decode_photo(path.read_bytes())))
+def render_source_file(path: Path, zoom_level: int) -> MediaFiles:
+    """Odd zoom levels are mirrored."""
+    image = crop_to_four_by_three(decode_photo(path.read_bytes()))
+    left, top = (round(length * zoom_level * ZOOM_STEP_RATIO) for length in image.size)
+    image = image.crop((left, top, image.width - left, image.height - top))
+    return encode_photo_sizes(ImageOps.mirror(image) if zoom_level % 2 else image)
 
 
 def crop_to_four_by_three(image: Image.Image) -> Image.Image:
