@@ -6,7 +6,7 @@ import { QueryFallback } from "@/components/ui/query-fallback";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { SkeletonList } from "@/components/ui/skeleton-list";
+import { SkeletonForm } from "@/components/ui/skeleton-form";
 import { useEditableListing } from "@/hooks/listing-editor/use-editable-listing";
 import { useGoBack } from "@/hooks/use-go-back";
 
@@ -34,7 +34,7 @@ export function EditListingScreen({ listingId }: { listingId: string }): ReactEl
           query={query}
           skeleton={
             <ScrollContent>
-              <SkeletonList />
+              <SkeletonForm />
             </ScrollContent>
           }
         />

@@ -87,7 +87,7 @@ export function MarketScreen() {
           }
         />
       </View>
-      {!isEmpty && <FloatingActionButton {...createAction} />}
+      {!isEmpty && !feedQuery.isLoadingError && <FloatingActionButton {...createAction} />}
     </Screen>
   );
 }

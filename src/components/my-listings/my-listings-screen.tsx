@@ -61,10 +61,12 @@ export function MyListingsScreen(): ReactElement {
           />
         )}
       </QueryView>
-      <FloatingActionButton
-        label={t("market.createListing")}
-        onPress={() => router.push("/listings/new")}
-      />
+      {!summaryQuery.isLoadingError && (
+        <FloatingActionButton
+          label={t("market.createListing")}
+          onPress={() => router.push("/listings/new")}
+        />
+      )}
     </Screen>
   );
 }

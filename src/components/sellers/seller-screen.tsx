@@ -6,6 +6,7 @@ import { RatingCard } from "@/components/ratings/rating-card";
 import { RatingDistribution } from "@/components/ratings/rating-distribution";
 import { SellerMenuButton } from "@/components/sellers/seller-menu-button";
 import { SellerOverview } from "@/components/sellers/seller-overview";
+import { SellerSkeleton } from "@/components/sellers/seller-skeleton";
 import { EmptyState } from "@/components/ui/empty-state";
 import { NotFoundState } from "@/components/ui/not-found-state";
 import { PagedList } from "@/components/ui/paged-list";
@@ -60,6 +61,7 @@ export function SellerScreen({ userId, initialTab }: { userId: string; initialTa
       />
       <QueryView
         query={profileQuery}
+        skeleton={<SellerSkeleton />}
         notFound={
           <NotFoundState
             title={t("sellers.notFound.title")}

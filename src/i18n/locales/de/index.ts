@@ -6,8 +6,8 @@ import blocks from "./blocks.json";
 import breeding from "./breeding.json";
 import chat from "./chat.json";
 import common from "./common.json";
-import community from "./community.json";
 import communityModeration from "./community-moderation.json";
+import community from "./community.json";
 import expos from "./expos.json";
 import favorites from "./favorites.json";
 import form from "./form.json";
@@ -31,8 +31,8 @@ import sales from "./sales.json";
 import savedSearches from "./saved-searches.json";
 import scanner from "./scanner.json";
 import sellers from "./sellers.json";
-import species from "./species.json";
 import speciesModeration from "./species-moderation.json";
+import species from "./species.json";
 import transfers from "./transfers.json";
 import ui from "./ui.json";
 import verification from "./verification.json";
@@ -46,8 +46,8 @@ export const de = {
   breeding,
   chat,
   common,
-  community,
   communityModeration,
+  community,
   expos,
   favorites,
   form,
@@ -71,8 +71,8 @@ export const de = {
   savedSearches,
   scanner,
   sellers,
-  species,
   speciesModeration,
+  species,
   transfers,
   ui,
   verification,
@@ -85,8 +85,8 @@ export const de = {
     ...breeding.errors,
     ...chat.errors,
     ...common.errors,
-    ...community.errors,
     ...communityModeration.errors,
+    ...community.errors,
     ...expos.errors,
     ...favorites.errors,
     ...legal.errors,
@@ -108,8 +108,8 @@ export const de = {
     ...savedSearches.errors,
     ...scanner.errors,
     ...sellers.errors,
-    ...species.errors,
     ...speciesModeration.errors,
+    ...species.errors,
     ...transfers.errors,
     ...verification.errors,
   },
