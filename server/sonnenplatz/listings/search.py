@@ -33,7 +33,8 @@ def build_search_parameters(listing_filter: ListingFilter) -> dict[str, object]:
         "short_substrings": [
             term[index : index + 2] for term in terms for index in range(max(len(term) - 1, 1))
         ],
-        "category_values": [str(value) for value in category_values if value],
+        # A lookup of the empty array would read the whole index.
+        "category_values": [str(value) for value in category_values if value] or None,
     }
     for index, term in enumerate(_list_trigram_terms(terms)):
         parameters[f"trigram_pattern_{index}"] = build_like_pattern(term)
@@ -52,9 +53,10 @@ def _build_index_condition(trigram_term_count: int) -> ColumnElement[bool]:
     ]
     # For a term without a trigram, LIKE would read the whole index.
     has_short_substrings = SHORT_SUBSTRINGS.contains(bindparam("short_substrings"))
+    has_category_values = CATEGORY_VALUES.contains(bindparam("category_values"))
     groups = cast(bindparam("groups", type_=ARRAY(String)), ARRAY(Text))
     return and_(
         *(trigram_conditions or [has_short_substrings]),
-        CATEGORY_VALUES.contains(bindparam("category_values")),
+        build_optional_condition("category_values", has_category_values),
         build_optional_condition("groups", CATEGORY_VALUES.overlap(groups)),
     )
