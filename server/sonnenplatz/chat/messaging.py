@@ -1,8 +1,9 @@
 """Sends messages, typing signals and read receipts."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import Select, Uuid, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.models import User
@@ -118,15 +119,20 @@ async def mark_conversation_read(
 async def _lock_conversation(
     session: AsyncSession, *, user_id: UUID, conversation_id: UUID
 ) -> Conversation:
-    conversation = await session.scalar(
-        storage.select_conversations_for_update().where(
-            Conversation.id == conversation_id,
-            or_(Conversation.buyer_id == user_id, Conversation.seller_id == user_id),
-        )
-    )
+    parameters = {"user_id": user_id, "conversation_id": conversation_id}
+    conversation = await session.scalar(_select_own_conversation_for_update(), parameters)
     if conversation is None:
         raise NotFoundError(f"Conversation {conversation_id} does not exist")
     return conversation
+
+
+@cache
+def _select_own_conversation_for_update() -> Select[Conversation]:
+    user_id = bindparam("user_id", type_=Uuid)
+    return storage.select_conversations_for_update().where(
+        Conversation.id == bindparam("conversation_id"),
+        or_(Conversation.buyer_id == user_id, Conversation.seller_id == user_id),
+    )
 
 
 async def _lock_or_create_conversation(

@@ -1,11 +1,14 @@
 from collections.abc import Collection
+from functools import cache
 from uuid import UUID
 
+from sqlalchemy import Executable, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.blocks.errors import BlockedError
-from sonnenplatz.blocks.service import BlockPair, find_block_pairs
+from sonnenplatz.blocks.service import BlockPair
+from sonnenplatz.blocks.visibility import VIEWER_ID, select_blocked_user_ids
 from sonnenplatz.chat.errors import ChatPartnerUnavailableError
 from sonnenplatz.chat.schemas import ChatRestriction
 
@@ -26,8 +29,17 @@ def find_restriction(
 
 async def check_recipient(session: AsyncSession, *, sender_id: UUID, recipient_id: UUID) -> None:
     """Raise unless `sender_id` may write to `recipient_id`."""
-    if await find_block_pairs(session, user_id=sender_id, other_user_ids=[recipient_id]):
+    parameters = {"viewer_id": sender_id, "recipient_id": recipient_id}
+    recipient = (await session.execute(_select_recipient_state(), parameters)).one()
+    if recipient.has_block:
         raise BlockedError(f"A block exists between the sender and user {recipient_id}")
-    recipient = await session.get_one(User, recipient_id)
-    if recipient.is_deleted or recipient.suspended_at:
+    if recipient.deleted_at or recipient.suspended_at:
         raise ChatPartnerUnavailableError(f"User {recipient_id} is deleted or suspended")
+
+
+@cache
+def _select_recipient_state() -> Executable:
+    has_block = User.id.in_(select_blocked_user_ids(viewer_id=VIEWER_ID)).label("has_block")
+    return select(has_block, User.deleted_at, User.suspended_at).where(
+        User.id == bindparam("recipient_id")
+    )

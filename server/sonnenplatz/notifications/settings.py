@@ -1,7 +1,8 @@
 from collections.abc import Collection
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import Select, any_, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -58,9 +59,14 @@ async def find_opted_out_user_ids(
     category: NotificationCategory,
     channel: NotificationChannel,
 ) -> set[UUID]:
-    statement = select(NotificationOptOut.user_id).where(
-        NotificationOptOut.user_id.in_(user_ids),
-        NotificationOptOut.category == category,
-        NotificationOptOut.channel == channel,
+    parameters = {"user_ids": list(user_ids), "category": category, "channel": channel}
+    return set(await session.scalars(select_opted_out_user_ids(), parameters))
+
+
+@cache
+def select_opted_out_user_ids() -> Select[UUID]:
+    return select(NotificationOptOut.user_id).where(
+        NotificationOptOut.user_id == any_(bindparam("user_ids")),
+        NotificationOptOut.category == bindparam("category"),
+        NotificationOptOut.channel == bindparam("channel"),
     )
-    return set(await session.scalars(statement))
