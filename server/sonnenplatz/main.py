@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -13,6 +14,9 @@ from sonnenplatz.realtime.gateway import SocketGateway
 from sonnenplatz.resources import close_resources, create_resources
 from sonnenplatz.routers import ROUTERS
 from sonnenplatz.web.rendering import static_files
+
+# At the default of 700, the objects of unfinished requests are promoted and cause full collections.
+YOUNG_OBJECT_THRESHOLD = 20_000
 
 
 def create_app(settings: Settings) -> FastAPI:
@@ -36,6 +40,10 @@ def create_app_from_environment() -> FastAPI:
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # A garbage collection would block the event loop for 100 ms to visit the imported modules.
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(YOUNG_OBJECT_THRESHOLD)
     revocation_checks = asyncio.create_task(app.state.socket_gateway.run_revocation_checks())
     yield
     revocation_checks.cancel()
