@@ -37,12 +37,22 @@ def build_visible_user_condition(
 ) -> ColumnElement[bool]:
     """Match a user who is not suspended or deleted and has no block with the viewer, either way."""
     # A scalar subquery is one index lookup per row. For EXISTS, PostgreSQL may read all of `users`.
-    is_active_account = (
-        select(and_(VisibleUser.suspended_at.is_(None), VisibleUser.deleted_at.is_(None)))
+    return (
+        select(build_visible_account_condition(VisibleUser, viewer_id=viewer_id))
         .where(VisibleUser.id == user_id)
         .correlate_except(VisibleUser)
         .scalar_subquery()
     )
+
+
+def build_visible_account_condition(
+    user: type[User], *, viewer_id: ViewerId
+) -> ColumnElement[bool]:
+    """The same for a statement that selects from `user`, which is `User` or an alias of it."""
     blocked_user_ids = select_blocked_user_ids(viewer_id=viewer_id)
-    # PostgreSQL hashes a NOT IN subquery once; NOT EXISTS would probe `blocks` for every row.
-    return and_(is_active_account, user_id.not_in(blocked_user_ids.correlate_except(Block)))
+    return and_(
+        user.suspended_at.is_(None),
+        user.deleted_at.is_(None),
+        # PostgreSQL hashes a NOT IN subquery once; NOT EXISTS would probe `blocks` for every row.
+        user.id.not_in(blocked_user_ids.correlate_except(Block)),
+    )

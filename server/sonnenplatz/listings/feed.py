@@ -12,10 +12,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sonnenplatz.accounts.models import User
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.errors import InvalidValueError
-from sonnenplatz.geo.distance import Point
+from sonnenplatz.geo.distance import BoundingBox, Point
+from sonnenplatz.listings.feed_keys import FEATURED_SEGMENT, REGULAR_SEGMENT
 from sonnenplatz.listings.feed_statements import (
-    FEATURED_SEGMENT,
-    REGULAR_SEGMENT,
     build_count_statement,
     build_page_statement,
 )
@@ -31,7 +30,7 @@ from sonnenplatz.listings.schemas import (
     PriceCents,
 )
 from sonnenplatz.listings.search import build_search_parameters, get_index_condition
-from sonnenplatz.pagination import Page, decode_cursor, encode_cursor
+from sonnenplatz.pagination import Page, PageRequest, decode_cursor, encode_cursor
 
 MAX_RESULT_COUNT = 1000
 # Covers the hidden sellers of almost every page.
@@ -64,10 +63,35 @@ CURSOR_CLASSES_BY_SORT: dict[ListingSort, type[FeedCursor[Any]]] = {
 async def fetch_feed_page(
     session: AsyncSession, *, viewer: User, request: FeedRequest
 ) -> Page[ListingCard]:
+    parameters = _build_match_parameters(request, viewer) | {"has_featured_segment": True}
+    return await _fetch_page(session, viewer, request, parameters)
+
+
+async def fetch_box_page(
+    session: AsyncSession, *, viewer: User, box: BoundingBox, page: PageRequest
+) -> Page[ListingCard]:
+    """Return the listings inside `box`, newest first. Featured listings have no priority."""
+    request = FeedRequest(cursor=page.cursor, limit=page.limit)
+    parameters = _build_match_parameters(request, viewer) | {"has_featured_segment": False}
+    return await _fetch_page(session, viewer, request, parameters | vars(box))
+
+
+async def count_matches(
+    session: AsyncSession, *, viewer: User, listing_filter: ListingFilter
+) -> ListingCount:
+    statement = build_count_statement(get_index_condition(listing_filter.query))
+    parameters = _build_match_parameters(listing_filter, viewer)
+    parameters["row_limit"] = MAX_RESULT_COUNT + 1
+    count = (await session.scalars(statement, parameters)).one()
+    return ListingCount(count=min(count, MAX_RESULT_COUNT), is_capped=count > MAX_RESULT_COUNT)
+
+
+async def _fetch_page(
+    session: AsyncSession, viewer: User, request: FeedRequest, parameters: dict[str, object]
+) -> Page[ListingCard]:
     cursor = _decode_feed_cursor(request)
     now = get_current_time()
     first_page_at = min(cursor.first_page_at, now) if cursor else now
-    parameters = _build_match_parameters(request, viewer)
     parameters |= _build_page_parameters(cursor, first_page_at=first_page_at, limit=request.limit)
     rows = await _fetch_rows(session, request, parameters, cursor.segment if cursor else None)
 
@@ -84,16 +108,6 @@ async def fetch_feed_page(
         id=last_row.id,
     )
     return Page[ListingCard](items=cards, next_cursor=encode_cursor(next_cursor))
-
-
-async def count_matches(
-    session: AsyncSession, *, viewer: User, listing_filter: ListingFilter
-) -> ListingCount:
-    statement = build_count_statement(get_index_condition(listing_filter.query))
-    parameters = _build_match_parameters(listing_filter, viewer)
-    parameters["row_limit"] = MAX_RESULT_COUNT + 1
-    count = (await session.scalars(statement, parameters)).one()
-    return ListingCount(count=min(count, MAX_RESULT_COUNT), is_capped=count > MAX_RESULT_COUNT)
 
 
 async def _fetch_rows(

@@ -27,14 +27,6 @@ ORIGIN = SqlPoint(bindparam("origin_lat", type_=Double), bindparam("origin_lng",
 UNSET_BOUNDING_BOX = {field.name: None for field in fields(BoundingBox)}
 
 
-def build_origin_radius_condition(model: type[Listing | Postcode]) -> ColumnElement[bool]:
-    distance_km = build_distance_km_expression(ORIGIN, lat=model.lat, lng=model.lng)
-    return and_(
-        build_box_condition(lat=model.lat, lng=model.lng),
-        distance_km <= bindparam("radius_km", type_=Integer),
-    )
-
-
 # Each key names a field of `ListingFilter` and the parameter that receives its value.
 CONDITIONS_BY_FIELD = {
     "kind": Listing.kind == bindparam("kind"),
@@ -45,19 +37,31 @@ CONDITIONS_BY_FIELD = {
     "seller_id": Listing.seller_id == bindparam("seller_id"),
     "min_price_cents": Listing.price_cents >= bindparam("min_price_cents"),
     "max_price_cents": Listing.price_cents <= bindparam("max_price_cents"),
-    "radius_km": build_origin_radius_condition(Listing),
 }
 
 
-def build_optional_condition(field: str, condition: ColumnElement[bool]) -> ColumnElement[bool]:
+def build_optional_condition(
+    parameter_name: str, condition: ColumnElement[bool]
+) -> ColumnElement[bool]:
     # `condition` comes first because PostgreSQL infers a parameter's type from its first use.
-    return or_(condition, bindparam(field).is_(None))
+    return or_(condition, bindparam(parameter_name).is_(None))
+
+
+def build_area_condition(model: type[Listing | Postcode]) -> ColumnElement[bool]:
+    """Match the rows inside the bounding box and the radius. An index serves the box."""
+    distance_km = build_distance_km_expression(ORIGIN, lat=model.lat, lng=model.lng)
+    return and_(
+        build_optional_condition("min_lat", build_box_condition(lat=model.lat, lng=model.lng)),
+        build_optional_condition("radius_km", distance_km <= bindparam("radius_km", type_=Integer)),
+    )
 
 
 def build_filter_condition(field_names: Iterable[str]) -> ColumnElement[bool]:
-    return and_(
-        *(build_optional_condition(name, CONDITIONS_BY_FIELD[name]) for name in sorted(field_names))
-    )
+    """Combine the area with the named `CONDITIONS_BY_FIELD`."""
+    field_conditions = [
+        build_optional_condition(name, CONDITIONS_BY_FIELD[name]) for name in sorted(field_names)
+    ]
+    return and_(*field_conditions, build_area_condition(Listing))
 
 
 def build_filter_parameters(listing_filter: ListingFilter, *, viewer: User) -> dict[str, object]:
@@ -74,5 +78,7 @@ def has_filter_values(listing_filter: ListingFilter) -> bool:
 
 
 def _get_field_values(listing_filter: ListingFilter) -> dict[str, object]:
-    values = {field: getattr(listing_filter, field) for field in CONDITIONS_BY_FIELD}
+    values = {
+        field: getattr(listing_filter, field) for field in [*CONDITIONS_BY_FIELD, "radius_km"]
+    }
     return values | {"groups": listing_filter.groups or None}

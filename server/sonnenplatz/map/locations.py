@@ -22,7 +22,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sonnenplatz.accounts.models import User
 from sonnenplatz.blocks.visibility import (
     VIEWER_ID,
-    build_visible_user_condition,
+    build_visible_account_condition,
     select_blocked_user_ids,
 )
 from sonnenplatz.clock import get_current_berlin_date
@@ -48,7 +48,7 @@ def select_visible_breeders() -> Select[User]:
     return (
         select(User)
         .join_from(User, Postcode)
-        .where(IS_BREEDER_ON_MAP, build_visible_user_condition(User.id, viewer_id=VIEWER_ID))
+        .where(IS_BREEDER_ON_MAP, build_visible_account_condition(User, viewer_id=VIEWER_ID))
     )
 
 

@@ -6,7 +6,12 @@ from sonnenplatz.database import Base
 
 IS_BREEDER_ON_MAP = and_(User.verified, User.is_shown_on_map)
 
-Index("ix_users_on_map", User.postcode, postgresql_where=IS_BREEDER_ON_MAP)
+Index(
+    "ix_users_on_map",
+    User.postcode,
+    postgresql_include=["id", "suspended_at", "deleted_at"],
+    postgresql_where=IS_BREEDER_ON_MAP,
+)
 Index("ix_users_suspended", User.id, postgresql_where=User.suspended_at.is_not(None))
 
 

@@ -5,18 +5,15 @@ from functools import cache
 from pydantic import BaseModel
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.schemas import UserSummary
-from sonnenplatz.blocks.visibility import VIEWER_ID
 from sonnenplatz.expos.models import Expo
 from sonnenplatz.expos.service import fetch_expo_page, select_upcoming_expos
+from sonnenplatz.geo.distance import BoundingBox
 from sonnenplatz.geo.models import Postcode
-from sonnenplatz.listings.access import build_market_condition
-from sonnenplatz.listings.models import Listing
+from sonnenplatz.listings.feed import fetch_box_page
 from sonnenplatz.listings.origin import calculate_rounded_distance_km, get_origin
-from sonnenplatz.listings.schemas import ListingCard, ListingSummary
 from sonnenplatz.map.locations import build_bounds_condition, select_visible_breeders
 from sonnenplatz.map.schemas import (
     BreederPin,
@@ -107,29 +104,9 @@ def _build_breeder(user: User, postcode: Postcode, viewer: User) -> MapBreeder:
 async def _fetch_listing_pins(
     session: AsyncSession, viewer: User, bounds: MapBounds, page: PageRequest
 ) -> LayerPage:
-    listings, next_cursor = await _build_listing_pages().fetch_page(
-        session, page, viewer_id=viewer.id, **vars(bounds)
-    )
-    return [ListingPin(listing=_build_card(listing, viewer)) for listing in listings], next_cursor
-
-
-@cache
-def _build_listing_pages() -> PagedStatement[Listing]:
-    statement = (
-        select(Listing)
-        .where(build_market_condition(viewer_id=VIEWER_ID), build_bounds_condition(Listing))
-        .options(joinedload(Listing.seller, innerjoin=True), joinedload(Listing.species))
-    )
-    return PagedStatement(statement, timestamp_column=Listing.published_at, id_column=Listing.id)
-
-
-def _build_card(listing: Listing, viewer: User) -> ListingCard:
-    return ListingCard(
-        **vars(ListingSummary.model_validate(listing)),
-        cover_photo_id=next(iter(listing.photo_ids), None),
-        distance_km=calculate_rounded_distance_km(get_origin(viewer, postcode=None), listing),
-        is_seller_verified=listing.seller.verified,
-    )
+    box = BoundingBox(bounds.min_lat, bounds.max_lat, bounds.min_lng, bounds.max_lng)
+    card_page = await fetch_box_page(session, viewer=viewer, box=box, page=page)
+    return [ListingPin(listing=card) for card in card_page.items], card_page.next_cursor
 
 
 FETCH_FUNCTIONS_BY_LAYER = {

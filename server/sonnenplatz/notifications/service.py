@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sonnenplatz.accounts.mails import queue_notification_mail
 from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.schemas import UserSummary
-from sonnenplatz.blocks.visibility import VIEWER_ID, build_visible_user_condition
+from sonnenplatz.blocks.visibility import VIEWER_ID, build_visible_account_condition
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.mail.service import MailContent
 from sonnenplatz.notifications.inbox import mark_notifications_read
@@ -143,7 +143,7 @@ def select_recipient_ids(*, has_actor: bool) -> Select[UUID]:
     )
     if has_actor:
         statement = statement.where(
-            User.id != VIEWER_ID, build_visible_user_condition(User.id, viewer_id=VIEWER_ID)
+            User.id != VIEWER_ID, build_visible_account_condition(User, viewer_id=VIEWER_ID)
         )
     # A fixed order keeps parallel upserts from deadlocking.
     return statement.order_by(User.id)

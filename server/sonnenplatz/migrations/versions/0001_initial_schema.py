@@ -348,6 +348,7 @@ def upgrade() -> None:
         "users",
         ["postcode"],
         unique=False,
+        postgresql_include=["id", "suspended_at", "deleted_at"],
         postgresql_where=sa.text("verified AND is_shown_on_map"),
     )
     op.create_index(
