@@ -8,7 +8,8 @@ from sonnenplatz.accounts.service import lock_user
 from sonnenplatz.blocks.visibility import build_visible_user_condition
 from sonnenplatz.favorites.errors import FavoriteLimitReachedError
 from sonnenplatz.favorites.models import Favorite
-from sonnenplatz.listings.models import Listing
+from sonnenplatz.listings.errors import ListingStatusConflictError
+from sonnenplatz.listings.models import Listing, ListingStatus
 from sonnenplatz.listings.previews import ListingPreview, build_listing_preview
 from sonnenplatz.pagination import Page, PageRequest, fetch_page
 
@@ -16,6 +17,10 @@ MAX_FAVORITE_COUNT = 500
 
 
 async def add_favorite(session: AsyncSession, *, user_id: UUID, listing: Listing) -> None:
+    if listing.status == ListingStatus.DRAFT:
+        raise ListingStatusConflictError(
+            f"Listing {listing.id} is a draft, which cannot be a favorite"
+        )
     await lock_user(session, user_id=user_id)
     listing_ids = await list_favorite_listing_ids(session, user_id=user_id)
     if listing.id in listing_ids:

@@ -77,3 +77,11 @@ async def test_favorite_past_the_limit_is_refused(client, session, seller, monke
     response = await client.put(f"/favorites/{listing.id}")
 
     assert get_error(response) == (409, "favorite_limit_reached")
+
+
+async def test_own_draft_cannot_be_added(client, session, user):
+    draft = await create_listing(session, seller=user, status="draft")
+
+    response = await client.put(f"/favorites/{draft.id}")
+
+    assert get_error(response) == (409, "listing_status_conflict")
