@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.models import User
+from sonnenplatz.accounts.service import lock_user
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.idempotency import find_replayed_row
 from sonnenplatz.listings.access import get_visible_listing
@@ -27,6 +28,7 @@ async def create_draft(
 ) -> Listing:
     if replayed_listing := await _find_replayed_listing(session, seller, request.client_id):
         return replayed_listing
+    await lock_user(session, user_id=seller.id)
     await _replace_photos(session, seller, previous_ids=[], photo_ids=request.photo_ids)
     return await insert_draft(session, seller=seller, client_id=request.client_id, content=request)
 

@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 
 from sonnenplatz.accounts.tiers import Tier
+from tests.factories.animals import create_animal
 from tests.factories.listings import create_listing, create_listings
 from tests.listings.helpers import (
     fetch_summary,
@@ -65,3 +66,14 @@ async def test_parallel_creates_with_one_client_id_store_one_draft(client, sessi
     responses = await asyncio.gather(*(post_draft(client, clientId=client_id) for _ in range(5)))
 
     assert len({response.json()["id"] for response in responses}) == 1
+
+
+async def test_one_of_five_parallel_drafts_links_the_animal(client, session, user):
+    animal = await create_animal(session, owner=user)
+    await session.commit()
+
+    responses = await asyncio.gather(
+        *(post_draft(client, animalId=str(animal.id)) for _ in range(5))
+    )
+
+    assert Counter(response.status_code for response in responses) == {201: 1, 409: 4}
