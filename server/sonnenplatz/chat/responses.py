@@ -16,8 +16,8 @@ from sonnenplatz.chat.safety import find_safety_note
 from sonnenplatz.chat.schemas import ChatConversation, ChatMessage, ConversationListing
 from sonnenplatz.listings.access import select_visible_listings
 from sonnenplatz.listings.actions import list_permitted_actions
-from sonnenplatz.listings.models import Listing, ListingStatus
-from sonnenplatz.listings.schemas import ListingSummary
+from sonnenplatz.listings.models import Listing
+from sonnenplatz.listings.previews import build_public_summary
 
 
 def build_message(message: Message, *, viewer_id: UUID) -> ChatMessage:
@@ -79,12 +79,11 @@ def _select_viewable_listing_ids() -> Select[UUID]:
 
 
 def _build_listing(listing: Listing, *, viewer_id: UUID, is_viewable: bool) -> ConversationListing:
-    has_cover_photo = bool(listing.photo_ids) and listing.status != ListingStatus.REMOVED
     has_actions = is_viewable and listing.seller_id == viewer_id
     return ConversationListing(
-        **vars(ListingSummary.model_validate(listing)),
+        **vars(build_public_summary(listing)),
         status=listing.status,
-        cover_photo_id=listing.photo_ids[0] if has_cover_photo else None,
+        cover_photo_id=listing.cover_photo_id,
         is_deleted=listing.deleted_at is not None,
         is_viewable=is_viewable,
         actions=list_permitted_actions(listing) if has_actions else [],

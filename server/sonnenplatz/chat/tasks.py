@@ -5,12 +5,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from sonnenplatz.blocks.service import find_block_pairs
+from sonnenplatz.chat.mails import build_unread_message_mail
 from sonnenplatz.chat.models import Conversation, ConversationMember
 from sonnenplatz.chat.restrictions import find_restriction
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.database import open_transaction
-from sonnenplatz.languages import Language
-from sonnenplatz.mail.service import MailContent
 from sonnenplatz.notifications.links import build_notification_url
 from sonnenplatz.notifications.payloads import ChatPayload
 from sonnenplatz.notifications.service import send_notification_mail
@@ -52,10 +51,10 @@ async def _mail_member(session: AsyncSession, member: ConversationMember) -> Non
     )
     if find_restriction(viewer_id=member.user_id, partner=member.partner, block_pairs=block_pairs):
         return
-    content = _build_mail(
+    content = build_unread_message_mail(
         member.user.language,
         sender_name=member.partner.display_name,
-        listing_title=member.conversation.listing.title,
+        listing_title=member.conversation.listing.public_title,
     )
     payload = ChatPayload(conversation_id=member.conversation_id)
     await send_notification_mail(
@@ -64,23 +63,4 @@ async def _mail_member(session: AsyncSession, member: ConversationMember) -> Non
         category=payload.category,
         content=content,
         button_url=build_notification_url(session, payload),
-    )
-
-
-def _build_mail(language: Language, *, sender_name: str, listing_title: str) -> MailContent:
-    """Omit the message itself, which would arrive without its safety note."""
-    if language == Language.ENGLISH:
-        return MailContent(
-            subject=f"New message from {sender_name}",
-            heading="You have a new message",
-            paragraphs=[f"{sender_name} wrote to you about “{listing_title}”."],
-            button_label="Read the message",
-            footnote="You can turn these e-mails off in the app's notification settings.",
-        )
-    return MailContent(
-        subject=f"Neue Nachricht von {sender_name}",
-        heading="Du hast eine neue Nachricht",
-        paragraphs=[f"{sender_name} hat dir zu „{listing_title}“ geschrieben."],
-        button_label="Nachricht lesen",
-        footnote="Diese E-Mails kannst du in deinem Konto unter „Mitteilungen“ abschalten.",
     )

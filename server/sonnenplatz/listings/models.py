@@ -205,6 +205,17 @@ class Listing(Entity):
         is_boosted = self.featured_until is not None and self.featured_until > get_current_time()
         return is_boosted and self.status == ListingStatus.ACTIVE
 
+    @property
+    def public_title(self) -> str:
+        """The title in chats, favorites and purchases, which outlive a moderator's removal."""
+        return "" if self.status == ListingStatus.REMOVED else self.title
+
+    @property
+    def cover_photo_id(self) -> UUID | None:
+        return (
+            self.photo_ids[0] if self.photo_ids and self.status != ListingStatus.REMOVED else None
+        )
+
 
 # The substrings of one and two characters: "abc" becomes "a a ab b bc c c".
 SHORT_SUBSTRINGS = func.string_to_array(

@@ -28,16 +28,18 @@ class ListingPreview(ListingSummary):
 
 
 def build_listing_preview(listing: Listing) -> ListingPreview:
-    """`listing.species` must be loaded. A moderator's removal also hides the title and photo."""
+    """`listing.species` must be loaded."""
     is_deleted = listing.deleted_at is not None
-    preview = ListingPreview(
-        **dict(ListingSummary.model_validate(listing)),
-        cover_photo_id=next(iter(listing.photo_ids), None),
+    return ListingPreview(
+        **vars(build_public_summary(listing)),
+        cover_photo_id=listing.cover_photo_id,
         availability=(
             ListingAvailability.DELETED if is_deleted else AVAILABILITIES_BY_STATUS[listing.status]
         ),
     )
-    if listing.status == ListingStatus.REMOVED:
-        preview.title = ""
-        preview.cover_photo_id = None
-    return preview
+
+
+def build_public_summary(listing: Listing) -> ListingSummary:
+    summary = ListingSummary.model_validate(listing)
+    summary.title = listing.public_title
+    return summary

@@ -82,6 +82,14 @@ async def test_removed_listing_shows_no_photo(
     assert pinned["coverPhotoId"] is None
 
 
+async def test_removed_listing_shows_no_title(fetch_json, buyer, listing, conversation):
+    listing.status = ListingStatus.REMOVED
+
+    pinned = (await fetch_json(buyer, f"/conversations/{conversation.id}"))["listing"]
+
+    assert pinned["title"] == ""
+
+
 async def test_only_the_seller_gets_listing_actions(fetch_json, buyer, seller, conversation):
     path = f"/conversations/{conversation.id}"
 

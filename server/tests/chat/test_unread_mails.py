@@ -77,3 +77,11 @@ async def test_unconfirmed_address_gets_no_mail(run_job, seller):
     seller.email_confirmed_at = None
 
     assert await run_job(after_minutes=10) == []
+
+
+async def test_mail_omits_the_title_of_a_removed_listing(run_job, listing):
+    listing.status = "removed"
+
+    [mail] = await run_job(after_minutes=10)
+
+    assert "hat dir zu einer Anzeige geschrieben" in mail.text
