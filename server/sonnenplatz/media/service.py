@@ -34,8 +34,8 @@ async def attach_media(
 ) -> None:
     """Add one reference to each of `media_ids`, which come from a request of `owner_id`.
 
-    Raises an error on the input `field` if an id is repeated, unknown, deleted, owned by another
-    user, or of a purpose outside `purposes`.
+    Raises an error on the input `field` if an id is repeated, unknown, deleted, withheld, owned by
+    another user, or of a purpose outside `purposes`.
     """
     await replace_attached_media(
         session,
@@ -67,7 +67,7 @@ async def replace_attached_media(
     attachable_ids = {
         media.id
         for media in await lock_media(session, added_ids | removed_ids)
-        if media.owner_id == owner_id and media.purpose in purposes
+        if media.owner_id == owner_id and media.purpose in purposes and not media.is_withheld
     }
     if unavailable_ids := added_ids - attachable_ids:
         raise MediaUnavailableError(
@@ -224,3 +224,9 @@ async def lock_media(session: AsyncSession, media_ids: Collection[UUID]) -> list
         .execution_options(populate_existing=True)
     )
     return list(rows)
+
+
+async def lock_public_photo(session: AsyncSession, *, photo_id: UUID | None) -> Media | None:
+    """Lock `photo_id` before it is copied. Return None if it is unset, deleted or withheld."""
+    photos = await lock_media(session, [photo_id] if photo_id else [])
+    return next((photo for photo in photos if photo.is_public), None)

@@ -13,7 +13,7 @@ from sonnenplatz.idempotency import find_replayed_row
 from sonnenplatz.media.models import PDF_CONTENT_TYPE, MediaPurpose, MediaSize
 from sonnenplatz.media.service import (
     copy_media,
-    lock_media,
+    lock_public_photo,
     read_media_file,
     retain_media,
     store_file,
@@ -138,11 +138,10 @@ async def _store_pdf(
     details: ProofDetails,
 ) -> None:
     photo_content = None
-    # `lock_media` omits a photo that a moderator deleted.
-    if draft.photo_id and (photos := await lock_media(session, [draft.photo_id])):
-        photo_content = await read_media_file(resources, media=photos[0], size=MediaSize.MEDIUM)
-        proof.photo_id = draft.photo_id
-        await retain_media(session, media_ids=[draft.photo_id])
+    if photo := await lock_public_photo(session, photo_id=draft.photo_id):
+        photo_content = await read_media_file(resources, media=photo, size=MediaSize.MEDIUM)
+        proof.photo_id = photo.id
+        await retain_media(session, media_ids=[photo.id])
     document = ProofDocument(
         number=proof.number,
         issued_on=proof.issued_on,

@@ -11,7 +11,7 @@ from sonnenplatz.animals.models import Animal, AnimalOrigin
 from sonnenplatz.animals.schemas import AnimalContent
 from sonnenplatz.animals.service import insert_animal
 from sonnenplatz.clock import get_current_berlin_date
-from sonnenplatz.media.service import copy_media, lock_media
+from sonnenplatz.media.service import copy_media, lock_public_photo
 from sonnenplatz.pedigrees.tree import build_pedigree
 from sonnenplatz.records.models import Record, RecordKind
 from sonnenplatz.resources import Resources
@@ -49,10 +49,10 @@ async def copy_animal(
 async def _copy_photo(
     session: AsyncSession, resources: Resources, photo_id: UUID | None, buyer: User
 ) -> UUID | None:
-    # `lock_media` omits a photo that a moderator deleted.
-    if photo_id is None or not await lock_media(session, [photo_id]):
+    photo = await lock_public_photo(session, photo_id=photo_id)
+    if photo is None:
         return None
-    return (await copy_media(session, resources, media_id=photo_id, new_owner_id=buyer.id)).id
+    return (await copy_media(session, resources, media_id=photo.id, new_owner_id=buyer.id)).id
 
 
 async def _copy_records(session: AsyncSession, animal: Animal, received_animal: Animal) -> None:

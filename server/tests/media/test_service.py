@@ -60,6 +60,13 @@ async def test_deleted_media_cannot_be_attached(session, user):
         await attach_photos(session, user, deleted.id)
 
 
+async def test_withheld_media_cannot_be_attached(session, user):
+    withheld_photo = await create_media(session, owner=user, is_withheld=True)
+
+    with pytest.raises(MediaUnavailableError):
+        await attach_photos(session, user, withheld_photo.id)
+
+
 async def test_unknown_media_is_an_error_of_the_input_field(session, user):
     with pytest.raises(MediaUnavailableError) as raised:
         await attach_photos(session, user, uuid4())

@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from sonnenplatz.animals.ancestry import list_nodes
+from sonnenplatz.media.restrictions import set_media_withheld
 from sonnenplatz.pedigrees.tree import build_pedigree
 from sonnenplatz.privacy.erasure import erase_user_content
 from sonnenplatz.records.models import Record
@@ -130,3 +131,12 @@ async def test_deleting_the_copy_deletes_the_ancestors_photos(client, received_a
     (await client.delete(f"/animals/{received_animal['id']}")).raise_for_status()
 
     assert not await is_photo_readable(client, received_animal["fatherSnapshot"]["photoId"])
+
+
+async def test_withheld_photo_is_not_copied(client, session, animal, transfer_path):
+    await set_media_withheld(session, media_ids=animal.photo_ids, is_withheld=True)
+    await session.flush()
+
+    transfer = (await client.post(f"{transfer_path}/accept")).json()
+
+    assert (await client.get(f"/animals/{transfer['receivedAnimalId']}")).json()["photoIds"] == []
