@@ -138,11 +138,14 @@ async def decide_report(
         client_id=request.client_id,
     )
     reports = [report, *await session.scalars(select_other_open_reports(report))]
+    session.add_all(
+        ReportDecision(report_id=decided_report.id, log_entry_id=entry.id)
+        for decided_report in reports
+    )
     if entry.action in MEASURE_ACTIONS:
-        await apply_measure(session, entry, reports=reports)
+        await apply_measure(session, entry)
         await notices.notify_affected_user(session, settings, entry=entry)
     for decided_report in reports:
-        session.add(ReportDecision(report_id=decided_report.id, log_entry_id=entry.id))
         if decided_report.status == ReportStatus.OPEN:
             decided_report.status = ReportStatus.RESOLVED
             await notices.notify_reporter(session, settings, report=decided_report, entry=entry)
@@ -159,10 +162,9 @@ def build_target_label(report: Report) -> str:
     return text.partition("\n")[0] if has_title_line else text
 
 
-async def apply_measure(session: AsyncSession, entry: LogEntry, *, reports: list[Report]) -> None:
+async def apply_measure(session: AsyncSession, entry: LogEntry) -> None:
     if entry.action in REMOVAL_ACTIONS:
-        photo_ids = {photo_id for report in reports for photo_id in report.snapshot[-1].photo_ids}
-        await remove_content(session, entry, reported_photo_ids=photo_ids)
+        await remove_content(session, entry)
     elif entry.action == ModerationAction.REVOKE_PROOF:
         await revoke_proof(session, proof=await session.get_one(Proof, entry.target_id))
     elif entry.action == ModerationAction.SUSPEND_USER:

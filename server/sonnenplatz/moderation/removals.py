@@ -1,6 +1,5 @@
 """Removes and restores content. Each `set_…_removed` returns the content's current photo ids."""
 
-from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import exists, func, select
@@ -17,13 +16,14 @@ from sonnenplatz.listings.errors import ListingLimitReachedError, VacationActive
 from sonnenplatz.listings.lifecycle import resume_listing
 from sonnenplatz.listings.models import Listing, ListingStatus, PauseReason
 from sonnenplatz.media.restrictions import set_media_withheld
-from sonnenplatz.moderation.models import LogEntry, ModerationAction
+from sonnenplatz.moderation.models import LogEntry, ModerationAction, ReportDecision
 from sonnenplatz.moderation.schemas import MessageChangedEvent
 from sonnenplatz.notifications.payloads import (
     ChatPayload,
     PhotoEventWinPayload,
     PostReplyPayload,
     RatingReceivedPayload,
+    SavedSearchMatchPayload,
 )
 from sonnenplatz.notifications.service import withdraw_notifications
 from sonnenplatz.photo_events.models import EventEntry
@@ -31,13 +31,13 @@ from sonnenplatz.photo_events.service import lock_event
 from sonnenplatz.ratings import service as rating_service
 from sonnenplatz.ratings.models import Rating
 from sonnenplatz.realtime.server import emit_to_user
+from sonnenplatz.reports.models import SnapshotItem
 
 
-async def remove_content(
-    session: AsyncSession, entry: LogEntry, *, reported_photo_ids: Collection[UUID]
-) -> None:
+async def remove_content(session: AsyncSession, entry: LogEntry) -> None:
     """Hide the target of `entry` with its photos, including those that it had when reported."""
     photo_ids = await SETTERS_BY_ACTION[entry.action](session, entry, is_removed=True)
+    reported_photo_ids = await list_reported_photo_ids(session, entry)
     shared_photo_ids = await list_photo_ids_in_use(session, owner_id=entry.affected_user_id)
     await set_media_withheld(
         session, media_ids={*photo_ids, *reported_photo_ids} - shared_photo_ids, is_withheld=True
@@ -47,7 +47,20 @@ async def remove_content(
 async def restore_content(session: AsyncSession, entry: LogEntry) -> None:
     """Show the target of `entry` again. A target that was deleted meanwhile stays deleted."""
     photo_ids = await SETTERS_BY_ACTION[entry.action](session, entry, is_removed=False)
-    await set_media_withheld(session, media_ids=photo_ids, is_withheld=False)
+    reported_photo_ids = await list_reported_photo_ids(session, entry)
+    await set_media_withheld(
+        session, media_ids={*photo_ids, *reported_photo_ids}, is_withheld=False
+    )
+
+
+async def list_reported_photo_ids(session: AsyncSession, entry: LogEntry) -> set[UUID]:
+    """Return the photos that the target of `entry` had in the reports that `entry` decided."""
+    photo_ids = await session.scalars(
+        select(func.unnest(SnapshotItem.photo_ids))
+        .join_from(SnapshotItem, ReportDecision, ReportDecision.report_id == SnapshotItem.report_id)
+        .where(ReportDecision.log_entry_id == entry.id, SnapshotItem.position == 0)
+    )
+    return set(photo_ids)
 
 
 async def list_photo_ids_in_use(session: AsyncSession, *, owner_id: UUID | None) -> set[UUID]:
@@ -68,6 +81,9 @@ async def set_listing_removed(
     listing = await lock_own_listing(session, seller_id=listing.seller_id, listing_id=listing.id)
     if is_removed:
         listing.status = ListingStatus.REMOVED
+        await withdraw_notifications(
+            session, payload=SavedSearchMatchPayload(listing_id=listing.id)
+        )
     elif listing.sold_at:
         listing.status = ListingStatus.SOLD
     elif listing.pause_reason in {PauseReason.MANUAL, PauseReason.QUOTA}:

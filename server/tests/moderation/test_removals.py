@@ -3,6 +3,8 @@ from uuid import uuid4
 import pytest
 
 from sonnenplatz.media.service import grant_media_access
+from sonnenplatz.notifications.payloads import SavedSearchMatchPayload
+from sonnenplatz.notifications.service import notify_user
 from tests.factories.chat import create_conversation, create_message
 from tests.factories.community import create_post, create_winning_entry
 from tests.factories.listings import create_listing, create_listings
@@ -180,3 +182,29 @@ async def test_seller_gets_no_photo_ids_of_a_removed_listing(client, session, us
     response = await client.get(f"/listings/{listing.id}", headers=auth_headers)
 
     assert response.json()["photoIds"] == []
+
+
+async def test_undo_restores_a_photo_that_left_the_listing_after_the_report(
+    session, send_report, decide_report, undo_entry, get_photo_status, author, photo
+):
+    listing = await create_listing(session, seller=author, photo_ids=[photo.id])
+    report_id = await send_report("listing", listing)
+    listing.photo_ids = []
+    await create_listing(session, seller=author, status="draft", photo_ids=[photo.id])
+    await decide_report(report_id, "remove_listing")
+
+    await undo_entry()
+
+    assert await get_photo_status() == 200
+
+
+async def test_removed_listing_leaves_no_saved_search_notification(
+    client, session, auth_headers, report_and_decide, user, listing
+):
+    payload = SavedSearchMatchPayload(listing_id=listing.id)
+    await notify_user(session, user_id=user.id, payload=payload, excerpt=listing.title)
+
+    await report_and_decide("listing", listing, "remove_listing")
+
+    inbox = (await client.get("/notifications", headers=auth_headers)).json()["items"]
+    assert {item["payload"]["type"] for item in inbox} == {"report_receipt", "report_outcome"}
