@@ -8,20 +8,10 @@ import limits
 from fastapi import Request, params
 from redis import RedisError
 
-from sonnenplatz.accounts.dependencies import CurrentUser
 from sonnenplatz.errors import RateLimitedError
 from sonnenplatz.resources import Resources, ResourcesDependency
 
 logger = logging.getLogger(__name__)
-
-
-def limit_by_user(action: str, rate: str) -> params.Depends:
-    """Build a route dependency: `dependencies=[limit_by_user("upload", "60/minute")]`."""
-
-    async def check_user_limit(resources: ResourcesDependency, user: CurrentUser) -> None:
-        await check_rate_limit(resources, action=action, rate=rate, key=str(user.id))
-
-    return params.Depends(check_user_limit)
 
 
 def limit_by_address(action: str, rate: str) -> params.Depends:

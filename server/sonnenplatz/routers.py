@@ -29,6 +29,7 @@ from sonnenplatz.pedigrees.router import router as pedigrees_router
 from sonnenplatz.photo_events.router import router as photo_events_router
 from sonnenplatz.privacy.pages import router as privacy_pages_router
 from sonnenplatz.privacy.router import router as privacy_router
+from sonnenplatz.profiles.router import router as profiles_router
 from sonnenplatz.proofs.pages import router as proofs_pages_router
 from sonnenplatz.proofs.router import router as proofs_router
 from sonnenplatz.ratings.router import router as ratings_router
@@ -76,6 +77,7 @@ ROUTERS = [
     photo_events_router,
     privacy_pages_router,
     privacy_router,
+    profiles_router,
     proofs_pages_router,
     proofs_router,
     ratings_router,

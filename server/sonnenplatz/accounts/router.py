@@ -1,9 +1,13 @@
 from fastapi import APIRouter, Request
 
 from sonnenplatz.accounts import credentials, registration, service, sign_ins
-from sonnenplatz.accounts.attempt_limits import check_login_limits, check_password_reset_limits
 from sonnenplatz.accounts.dependencies import CurrentUser
 from sonnenplatz.accounts.models import User
+from sonnenplatz.accounts.rate_limits import (
+    check_login_limits,
+    check_password_reset_limits,
+    limit_by_user,
+)
 from sonnenplatz.accounts.schemas import (
     Account,
     AuthResponse,
@@ -15,7 +19,7 @@ from sonnenplatz.accounts.schemas import (
 )
 from sonnenplatz.database import SessionDependency, open_transaction
 from sonnenplatz.errors import UnauthorizedError
-from sonnenplatz.rate_limits import limit_by_address, limit_by_user
+from sonnenplatz.rate_limits import limit_by_address
 from sonnenplatz.resources import ResourcesDependency
 
 router = APIRouter(tags=["accounts"])

@@ -82,15 +82,6 @@ class PasswordResetRequest(ApiModel):
     email: EmailAddress
 
 
-class ProfileUpdate(ApiModel):
-    display_name: DisplayName
-    postcode: PostcodeText
-    avatar_id: UUID | None
-    bio: Annotated[str, constrain_text(max_length=500)]
-    seller_type: SellerType
-    imprint: Annotated[str, constrain_text(max_length=2000)]
-
-
 class LanguageUpdate(ApiModel):
     language: Language
 

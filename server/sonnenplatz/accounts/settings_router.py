@@ -1,30 +1,21 @@
 from fastapi import APIRouter
 
-from sonnenplatz.accounts import credentials, email_change, profile
+from sonnenplatz.accounts import credentials, email_change
 from sonnenplatz.accounts.dependencies import CurrentSignIn, CurrentUser
+from sonnenplatz.accounts.rate_limits import limit_by_user
 from sonnenplatz.accounts.schemas import (
     Account,
     EmailChangeRequest,
     LanguageUpdate,
     PasswordChangeRequest,
-    ProfileUpdate,
 )
 from sonnenplatz.database import SessionDependency
-from sonnenplatz.rate_limits import limit_by_user
 from sonnenplatz.resources import ResourcesDependency
 
 # Shared by all routes that check the password of a signed-in user.
 REAUTHENTICATION_LIMIT = limit_by_user("reauthentication", "10/15 minutes")
 
 router = APIRouter(prefix="/account", tags=["accounts"])
-
-
-@router.put("/profile")
-async def update_profile(
-    body: ProfileUpdate, user: CurrentUser, session: SessionDependency
-) -> Account:
-    await profile.update_profile(session, user=user, update=body)
-    return Account.model_validate(user)
 
 
 @router.put("/language")

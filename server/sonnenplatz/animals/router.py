@@ -1,5 +1,3 @@
-# The animal dependencies read `animal_id`, which ruff cannot see across modules.
-# ruff: noqa: FAST003
 from fastapi import APIRouter
 
 from sonnenplatz.accounts.dependencies import CurrentUser

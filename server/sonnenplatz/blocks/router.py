@@ -3,11 +3,11 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from sonnenplatz.accounts.dependencies import CurrentUser
+from sonnenplatz.accounts.rate_limits import limit_by_user
 from sonnenplatz.blocks import service
 from sonnenplatz.blocks.schemas import BlockedUser
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.pagination import Page, PageDependency
-from sonnenplatz.rate_limits import limit_by_user
 
 router = APIRouter(tags=["blocks"])
 

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from sonnenplatz.accounts.dependencies import CurrentUser
+from sonnenplatz.accounts.rate_limits import limit_by_user
 from sonnenplatz.channels import service as channels
 from sonnenplatz.community import directory, follows, posts, replies
 from sonnenplatz.community.models import Post
@@ -21,7 +22,6 @@ from sonnenplatz.community.schemas import (
 )
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.pagination import Page, PageDependency
-from sonnenplatz.rate_limits import limit_by_user
 from sonnenplatz.schemas import ShortText
 
 router = APIRouter(tags=["community"])

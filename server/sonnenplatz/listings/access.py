@@ -13,6 +13,8 @@ from sonnenplatz.errors import NotFoundError
 from sonnenplatz.listings.models import Listing, ListingStatus
 
 IS_ACTIVE = and_(Listing.status == ListingStatus.ACTIVE, Listing.deleted_at.is_(None))
+# No block involves this id, so only the seller's account state hides a listing from it.
+ANONYMOUS_VIEWER_ID = UUID(int=0)
 HAS_LISTING_ID = Listing.id == bindparam("listing_id")
 
 
@@ -51,6 +53,19 @@ async def get_visible_listing(
     session: AsyncSession, *, viewer_id: UUID, listing_id: UUID
 ) -> Listing:
     return await _get_listing(session, _select_visible_listing(), listing_id, viewer_id=viewer_id)
+
+
+async def find_public_listing(session: AsyncSession, *, listing_id: str) -> Listing | None:
+    """`listing_id` is unparsed, so that a truncated link gets a page instead of a JSON error."""
+    try:
+        parsed_id = UUID(listing_id)
+    except ValueError:
+        return None
+    is_on_market = build_market_condition(viewer_id=ANONYMOUS_VIEWER_ID)
+    listings = await session.scalars(
+        _select_listings().where(Listing.id == parsed_id, is_on_market)
+    )
+    return listings.one_or_none()
 
 
 async def lock_own_listing(session: AsyncSession, *, seller_id: UUID, listing_id: UUID) -> Listing:

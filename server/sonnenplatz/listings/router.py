@@ -1,5 +1,3 @@
-# The listing dependencies read `listing_id`, which ruff cannot see across modules.
-# ruff: noqa: FAST003
 from typing import Annotated
 
 from fastapi import APIRouter, Query

@@ -3,6 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from sonnenplatz.accounts.dependencies import CurrentUser
+from sonnenplatz.accounts.rate_limits import limit_by_user
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.pagination import Page, PageDependency
 from sonnenplatz.photo_events import entries, responses, service
@@ -12,7 +13,6 @@ from sonnenplatz.photo_events.schemas import (
     PhotoEventSummary,
     SubmitEntryRequest,
 )
-from sonnenplatz.rate_limits import limit_by_user
 
 router = APIRouter(prefix="/photo-events", tags=["photo-events"])
 

@@ -6,9 +6,9 @@ from fastapi import APIRouter, Request
 from fastapi.responses import HTMLResponse
 from pydantic import ValidationError
 
-from sonnenplatz.accounts.attempt_limits import check_login_limits, check_password_reset_limits
 from sonnenplatz.accounts.credentials import authenticate_user, request_password_reset
 from sonnenplatz.accounts.errors import InvalidCredentialsError
+from sonnenplatz.accounts.rate_limits import check_login_limits, check_password_reset_limits
 from sonnenplatz.accounts.schemas import PasswordResetRequest
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.errors import RateLimitedError

@@ -3,6 +3,7 @@ from fastapi.responses import StreamingResponse
 
 from sonnenplatz.accounts.credentials import reauthenticate_user
 from sonnenplatz.accounts.dependencies import CurrentUser
+from sonnenplatz.accounts.rate_limits import limit_by_user
 from sonnenplatz.accounts.settings_router import REAUTHENTICATION_LIMIT
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.errors import NotFoundError
@@ -18,7 +19,6 @@ from sonnenplatz.privacy.schemas import (
     ExportOverview,
 )
 from sonnenplatz.privacy.tasks import build_due_exports
-from sonnenplatz.rate_limits import limit_by_user
 from sonnenplatz.resources import ResourcesDependency
 from sonnenplatz.worker import enqueue_task
 

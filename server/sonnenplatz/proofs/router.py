@@ -1,10 +1,9 @@
-# The animal dependency reads `animal_id`, which ruff cannot see across modules.
-# ruff: noqa: FAST003
 from uuid import UUID
 
 from fastapi import APIRouter, Response
 
 from sonnenplatz.accounts.dependencies import CurrentUser
+from sonnenplatz.accounts.rate_limits import limit_by_user
 from sonnenplatz.accounts.service import lock_user
 from sonnenplatz.animals.dependencies import OwnAnimal
 from sonnenplatz.database import SessionDependency
@@ -17,7 +16,7 @@ from sonnenplatz.proofs.schemas import (
     ProofRole,
     ProofVerification,
 )
-from sonnenplatz.rate_limits import limit_by_address, limit_by_user
+from sonnenplatz.rate_limits import limit_by_address
 from sonnenplatz.resources import ResourcesDependency
 
 # The visitors of an expo can share one address.

@@ -1,5 +1,3 @@
-# The animal dependencies read `animal_id`, which ruff cannot see across modules.
-# ruff: noqa: FAST003
 from datetime import date
 from typing import Annotated
 from uuid import UUID

@@ -1,8 +1,8 @@
 from fastapi import APIRouter
 
 from sonnenplatz.accounts.dependencies import CurrentUser
+from sonnenplatz.accounts.rate_limits import limit_by_user
 from sonnenplatz.database import SessionDependency
-from sonnenplatz.rate_limits import limit_by_user
 from sonnenplatz.reports import service
 from sonnenplatz.reports.schemas import ReportCreate, ReportReceipt
 

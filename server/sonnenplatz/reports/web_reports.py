@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.idempotency import find_replayed_row
 from sonnenplatz.languages import Language
+from sonnenplatz.listings.access import find_public_listing
 from sonnenplatz.listings.models import Listing
 from sonnenplatz.mail.service import queue_mail
 from sonnenplatz.proofs.models import Proof
@@ -14,7 +15,6 @@ from sonnenplatz.reports.models import Report, ReportTargetType
 from sonnenplatz.reports.schemas import WebReportForm
 from sonnenplatz.reports.service import store_report
 from sonnenplatz.reports.snapshots import copy_listing, copy_proof
-from sonnenplatz.sharing.pages import find_public_listing
 
 LISTING_LINK_PATTERN = re.compile(r"/share/listing/([0-9a-f-]{36})")
 PROOF_LINK_PATTERN = re.compile(r"/share/proof/([\w-]+)")

@@ -1,5 +1,3 @@
-# The listing dependency reads `listing_id`, which ruff cannot see across modules.
-# ruff: noqa: FAST003
 from fastapi import APIRouter
 
 from sonnenplatz.database import SessionDependency

@@ -1,19 +1,15 @@
 """The page that a shared listing link opens without the app."""
 
 import textwrap
-from uuid import UUID
 
 from babel.dates import format_date
 from babel.numbers import format_decimal
 from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
-from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from sonnenplatz.birth_dates import DatePrecision
 from sonnenplatz.database import SessionDependency
-from sonnenplatz.listings.access import build_market_condition
+from sonnenplatz.listings.access import find_public_listing
 from sonnenplatz.listings.checks import find_protection
 from sonnenplatz.listings.models import Listing
 from sonnenplatz.media.models import MediaSize
@@ -21,8 +17,6 @@ from sonnenplatz.media.service import build_media_url
 from sonnenplatz.resources import ResourcesDependency
 from sonnenplatz.web.rendering import render_page
 
-# No block involves this id, so only the seller's account state hides a listing from it.
-ANONYMOUS_VIEWER_ID = UUID(int=0)
 PREVIEW_DESCRIPTION_LENGTH = 160
 DATE_PATTERNS = {
     DatePrecision.DAY: "d. MMMM y",
@@ -54,20 +48,6 @@ async def show_listing_page(
         preview_image_url=listing.photo_ids
         and build_media_url(settings, media_id=listing.photo_ids[0], size=MediaSize.MEDIUM),
     )
-
-
-async def find_public_listing(session: AsyncSession, *, listing_id: str) -> Listing | None:
-    """`listing_id` is unparsed, so that a truncated link gets a page instead of a JSON error."""
-    try:
-        parsed_id = UUID(listing_id)
-    except ValueError:
-        return None
-    listings = await session.scalars(
-        select(Listing)
-        .where(Listing.id == parsed_id, build_market_condition(viewer_id=ANONYMOUS_VIEWER_ID))
-        .options(joinedload(Listing.seller, innerjoin=True), joinedload(Listing.species))
-    )
-    return listings.one_or_none()
 
 
 def format_price(listing: Listing) -> str:

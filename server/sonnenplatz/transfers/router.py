@@ -1,14 +1,12 @@
-# The listing dependency reads `listing_id`, which ruff cannot see through its alias.
-# ruff: noqa: FAST003
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
 from sonnenplatz.accounts.dependencies import CurrentUser
+from sonnenplatz.accounts.rate_limits import limit_by_user
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.listings.models import Listing
-from sonnenplatz.rate_limits import limit_by_user
 from sonnenplatz.resources import ResourcesDependency
 from sonnenplatz.transfers import answers, offers
 from sonnenplatz.transfers.responses import build_handover, build_transfer_offer

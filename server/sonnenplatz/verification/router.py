@@ -1,9 +1,9 @@
 from fastapi import APIRouter
 
 from sonnenplatz.accounts.dependencies import CurrentUser
+from sonnenplatz.accounts.rate_limits import limit_by_user
 from sonnenplatz.accounts.schemas import Account
 from sonnenplatz.database import SessionDependency
-from sonnenplatz.rate_limits import limit_by_user
 from sonnenplatz.resources import ResourcesDependency
 from sonnenplatz.verification import service
 from sonnenplatz.verification.schemas import (

@@ -1,9 +1,19 @@
-"""The rate limits that the API and the web pages share."""
+"""Rate limits per signed-in user, and those that the API and the web pages share."""
 
-from fastapi import Request
+from fastapi import Request, params
 
+from sonnenplatz.accounts.dependencies import CurrentUser
 from sonnenplatz.rate_limits import check_rate_limit, get_client_address
-from sonnenplatz.resources import Resources
+from sonnenplatz.resources import Resources, ResourcesDependency
+
+
+def limit_by_user(action: str, rate: str) -> params.Depends:
+    """Build a route dependency: `dependencies=[limit_by_user("upload", "60/minute")]`."""
+
+    async def check_user_limit(resources: ResourcesDependency, user: CurrentUser) -> None:
+        await check_rate_limit(resources, action=action, rate=rate, key=str(user.id))
+
+    return params.Depends(check_user_limit)
 
 
 async def check_login_limits(resources: Resources, request: Request, *, email: str) -> None:

@@ -1,12 +1,12 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.models import SellerType, User
-from sonnenplatz.accounts.schemas import ProfileUpdate
 from sonnenplatz.accounts.service import lock_user
 from sonnenplatz.errors import RequiredError
 from sonnenplatz.geo.service import get_postcode
 from sonnenplatz.media.models import MediaPurpose
 from sonnenplatz.media.service import replace_attached_media
+from sonnenplatz.profiles.schemas import ProfileUpdate
 
 
 async def update_profile(session: AsyncSession, *, user: User, update: ProfileUpdate) -> None:
