@@ -1,14 +1,14 @@
 import base64
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import date, datetime
 from functools import cached_property
-from typing import Annotated, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
 from pydantic import AwareDatetime, BaseModel
-from sqlalchemy import Integer, Select, asc, bindparam, desc, tuple_
+from sqlalchemy import Integer, Select, SQLColumnExpression, asc, bindparam, desc, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -46,6 +46,11 @@ PageDependency = Annotated[PageRequest, Depends(get_page_request)]
 
 class TimestampCursor(BaseModel):
     timestamp: AwareDatetime
+    id: UUID
+
+
+class DateCursor(BaseModel):
+    sort_date: date
     id: UUID
 
 
@@ -123,3 +128,28 @@ async def fetch_page(
         is_oldest_first=is_oldest_first,
     )
     return await paged_statement.fetch_page(session, page)
+
+
+async def fetch_page_by_key(
+    session: AsyncSession,
+    statement: Select[ItemT],
+    *,
+    sort_key: Sequence[SQLColumnExpression[Any]],
+    cursor_class: type[BaseModel],
+    page: PageRequest,
+    is_descending: bool = False,
+) -> tuple[list[ItemT], str | None]:
+    """Page by any unique `sort_key`. `cursor_class` has one field per expression, in that order."""
+    if page.cursor:
+        key = tuple_(*sort_key)
+        last_key = tuple(decode_cursor(page.cursor, cursor_class).model_dump().values())
+        statement = statement.where(key < last_key if is_descending else key > last_key)
+    direction = desc if is_descending else asc
+    statement = statement.order_by(*(direction(column) for column in sort_key))
+    rows = (await session.execute(statement.add_columns(*sort_key).limit(page.limit + 1))).all()
+    items = [row[0] for row in rows[: page.limit]]
+    if len(rows) <= page.limit:
+        return items, None
+    _, *key_values = rows[page.limit - 1]
+    next_cursor = cursor_class(**dict(zip(cursor_class.model_fields, key_values, strict=True)))
+    return items, encode_cursor(next_cursor)

@@ -7,18 +7,22 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sonnenplatz.breeding.access import select_own_clutches, select_own_matings
 from sonnenplatz.breeding.hatch_windows import select_window_start
 from sonnenplatz.breeding.models import Clutch, ClutchStatus, Mating
-from sonnenplatz.breeding.paging import fetch_page_by_date
 from sonnenplatz.breeding.responses import build_clutch_item
 from sonnenplatz.breeding.schemas import ClutchItem, MatingDetail, MatingItem
-from sonnenplatz.pagination import Page, PageRequest
+from sonnenplatz.pagination import DateCursor, Page, PageRequest, fetch_page_by_key
 
 
 async def list_matings(
     session: AsyncSession, *, owner_id: UUID, page: PageRequest
 ) -> Page[MatingItem]:
     statement = select_own_matings(owner_id=owner_id)
-    matings, next_cursor = await fetch_page_by_date(
-        session, statement, sort_date=Mating.date, id_column=Mating.id, page=page
+    matings, next_cursor = await fetch_page_by_key(
+        session,
+        statement,
+        sort_key=(Mating.date, Mating.id),
+        cursor_class=DateCursor,
+        page=page,
+        is_descending=True,
     )
     count_rows = await session.execute(
         select(Clutch.mating_id, func.count())
@@ -40,13 +44,12 @@ async def list_incubating_clutches(
     session: AsyncSession, *, owner_id: UUID, page: PageRequest
 ) -> Page[ClutchItem]:
     """List the earliest hatch window first, and clutches without a prediction last."""
-    clutches, next_cursor = await fetch_page_by_date(
+    clutches, next_cursor = await fetch_page_by_key(
         session,
         select_own_clutches(owner_id=owner_id).where(Clutch.status == ClutchStatus.INCUBATING),
-        sort_date=func.coalesce(select_window_start(), date.max),
-        id_column=Clutch.id,
+        sort_key=(func.coalesce(select_window_start(), date.max), Clutch.id),
+        cursor_class=DateCursor,
         page=page,
-        is_ascending=True,
     )
     return Page(items=[build_clutch_item(clutch) for clutch in clutches], next_cursor=next_cursor)
 
@@ -69,7 +72,12 @@ async def list_mating_clutches(
 async def _list_by_laid_date(
     session: AsyncSession, statement: Select[Clutch], page: PageRequest
 ) -> Page[ClutchItem]:
-    clutches, next_cursor = await fetch_page_by_date(
-        session, statement, sort_date=Clutch.laid_date, id_column=Clutch.id, page=page
+    clutches, next_cursor = await fetch_page_by_key(
+        session,
+        statement,
+        sort_key=(Clutch.laid_date, Clutch.id),
+        cursor_class=DateCursor,
+        page=page,
+        is_descending=True,
     )
     return Page(items=[build_clutch_item(clutch) for clutch in clutches], next_cursor=next_cursor)

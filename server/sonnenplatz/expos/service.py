@@ -1,8 +1,6 @@
-import datetime
 from uuid import UUID
 
-from pydantic import BaseModel
-from sqlalchemy import Select, select, tuple_
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.models import User
@@ -14,12 +12,12 @@ from sonnenplatz.expos.schemas import CreateExpoRequest, ExpoAttributes, ExpoCon
 from sonnenplatz.geo.service import get_postcode
 from sonnenplatz.idempotency import find_replayed_row
 from sonnenplatz.listings.origin import calculate_rounded_distance_km, get_origin
-from sonnenplatz.pagination import Page, PageRequest, decode_cursor, encode_cursor
-
-
-class ExpoCursor(BaseModel):
-    date: datetime.date
-    id: UUID
+from sonnenplatz.pagination import (
+    DateCursor,
+    Page,
+    PageRequest,
+    fetch_page_by_key,
+)
 
 
 def select_upcoming_expos() -> Select[Expo]:
@@ -48,19 +46,16 @@ async def fetch_expo_page(
     is_descending: bool = False,
 ) -> Page[ExpoDetail]:
     """Return one page of the expos of `statement`, ordered by their first day."""
-    if page.cursor:
-        cursor = decode_cursor(page.cursor, ExpoCursor)
-        sort_key, cursor_key = tuple_(Expo.date, Expo.id), (cursor.date, cursor.id)
-        statement = statement.where(
-            sort_key < cursor_key if is_descending else sort_key > cursor_key
-        )
-    order = (Expo.date.desc(), Expo.id.desc()) if is_descending else (Expo.date, Expo.id)
-    expos = (await session.scalars(statement.order_by(*order).limit(page.limit + 1))).all()
-    items = [build_expo_detail(expo, viewer=viewer) for expo in expos[: page.limit]]
-    if len(expos) <= page.limit:
-        return Page[ExpoDetail](items=items, next_cursor=None)
-    next_cursor = ExpoCursor(date=items[-1].date, id=items[-1].id)
-    return Page[ExpoDetail](items=items, next_cursor=encode_cursor(next_cursor))
+    expos, next_cursor = await fetch_page_by_key(
+        session,
+        statement,
+        sort_key=(Expo.date, Expo.id),
+        cursor_class=DateCursor,
+        page=page,
+        is_descending=is_descending,
+    )
+    items = [build_expo_detail(expo, viewer=viewer) for expo in expos]
+    return Page[ExpoDetail](items=items, next_cursor=next_cursor)
 
 
 def build_expo_detail(expo: Expo, *, viewer: User) -> ExpoDetail:

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute, joinedload
+from sqlalchemy.orm import joinedload
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.schemas import UserSummary
@@ -41,7 +41,7 @@ async def fetch_purchases_page(
     listings, next_cursor = await fetch_page(
         session,
         _select_bought_listings(buyer_id),
-        timestamp_column=cast("InstrumentedAttribute[datetime]", Listing.sold_at),
+        timestamp_column=Listing.sold_at,
         id_column=Listing.id,
         page=page,
     )

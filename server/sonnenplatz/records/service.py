@@ -4,15 +4,19 @@ import datetime
 from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel
-from sqlalchemy import Select, select, tuple_
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.animals.models import NEXT_REVISION, Animal
 from sonnenplatz.animals.service import check_writable
 from sonnenplatz.errors import InvalidValueError, NotFoundError
 from sonnenplatz.idempotency import find_replayed_row
-from sonnenplatz.pagination import Page, PageRequest, decode_cursor, encode_cursor
-from sonnenplatz.records.models import NEWEST_FIRST, SORT_COLUMNS, Record, RecordKind
+from sonnenplatz.pagination import (
+    Page,
+    PageRequest,
+    fetch_page_by_key,
+)
+from sonnenplatz.records.models import SORT_COLUMNS, Record, RecordKind
 from sonnenplatz.records.schemas import (
     RECORD_ENTRY_ADAPTER,
     CreateRecordRequest,
@@ -34,18 +38,16 @@ def build_record_entry(record: Record) -> RecordEntry:
 async def fetch_records_page(
     session: AsyncSession, *, animal: Animal, kind: RecordKind, page: PageRequest
 ) -> Page[RecordEntry]:
-    statement = _select_records(animal).where(Record.kind == kind).order_by(*NEWEST_FIRST)
-    if page.cursor:
-        cursor = decode_cursor(page.cursor, RecordCursor)
-        statement = statement.where(
-            tuple_(*SORT_COLUMNS) < (cursor.date, cursor.created_at, cursor.id)
-        )
-    records = (await session.scalars(statement.limit(page.limit + 1))).all()
-    items = [build_record_entry(record) for record in records[: page.limit]]
-    if len(records) <= page.limit:
-        return Page[RecordEntry](items=items, next_cursor=None)
-    next_cursor = RecordCursor.model_validate(items[-1], from_attributes=True)
-    return Page[RecordEntry](items=items, next_cursor=encode_cursor(next_cursor))
+    records, next_cursor = await fetch_page_by_key(
+        session,
+        _select_records(animal).where(Record.kind == kind),
+        sort_key=SORT_COLUMNS,
+        cursor_class=RecordCursor,
+        page=page,
+        is_descending=True,
+    )
+    items = [build_record_entry(record) for record in records]
+    return Page[RecordEntry](items=items, next_cursor=next_cursor)
 
 
 async def create_record(

@@ -2,11 +2,11 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import BaseModel, Field
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.errors import NotFoundError
-from sonnenplatz.pagination import PageRequest, decode_cursor, encode_cursor
+from sonnenplatz.pagination import PageRequest, fetch_page_by_key
 from sonnenplatz.schemas import LongText
 from sonnenplatz.species.models import DEFAULT_POPULARITY_RANK, Species, SpeciesGroup
 from sonnenplatz.text_search import build_search_conditions, normalize_text
@@ -33,28 +33,13 @@ async def search_species(
 ) -> tuple[list[Species], str | None]:
     """Return a page and the next cursor: exact name matches first, then the most commonly kept."""
     is_partial_match = ~Species.normalized_names.contains([normalize_text(query)])
-    sort_key = (is_partial_match, Species.popularity_rank, Species.german_name, Species.id)
-    statement = (
-        select(Species, is_partial_match)
-        .where(*build_search_conditions(Species.search_text, query))
-        .order_by(*sort_key)
-        .limit(page.limit + 1)
-    )
+    statement = select(Species).where(*build_search_conditions(Species.search_text, query))
     if group:
         statement = statement.where(Species.group == group)
-    if page.cursor:
-        cursor = decode_cursor(page.cursor, SpeciesCursor)
-        statement = statement.where(tuple_(*sort_key) > tuple(cursor.model_dump().values()))
-
-    rows = (await session.execute(statement)).all()
-    matches = [species for species, _ in rows[: page.limit]]
-    if len(rows) <= page.limit:
-        return matches, None
-    last_species, is_last_partial_match = rows[page.limit - 1]
-    next_cursor = SpeciesCursor(
-        is_partial_match=is_last_partial_match,
-        popularity_rank=last_species.popularity_rank,
-        german_name=last_species.german_name,
-        id=last_species.id,
+    return await fetch_page_by_key(
+        session,
+        statement,
+        sort_key=(is_partial_match, Species.popularity_rank, Species.german_name, Species.id),
+        cursor_class=SpeciesCursor,
+        page=page,
     )
-    return matches, encode_cursor(next_cursor)
