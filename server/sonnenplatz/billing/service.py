@@ -12,7 +12,6 @@ from sonnenplatz.billing.models import Subscription, SubscriptionSource
 from sonnenplatz.billing.schemas import Entitlement
 from sonnenplatz.clock import convert_to_berlin_date, get_current_time
 from sonnenplatz.listings.lifecycle import apply_listing_limit
-from sonnenplatz.notifications.links import build_notification_url
 from sonnenplatz.notifications.payloads import SubscriptionEndedPayload
 from sonnenplatz.notifications.service import notify_user, send_notification_mail
 
@@ -71,10 +70,4 @@ async def _apply_downgrade(session: AsyncSession, user: User) -> None:
     payload = SubscriptionEndedPayload()
     await notify_user(session, user_id=user.id, payload=payload)
     content = SUBSCRIPTION_ENDED_MAILS[user.language]
-    await send_notification_mail(
-        session,
-        user=user,
-        category=payload.category,
-        content=content,
-        button_url=build_notification_url(session, payload),
-    )
+    await send_notification_mail(session, user=user, payload=payload, content=content)

@@ -18,7 +18,6 @@ from sonnenplatz.breeding.mails import build_reminder_mail
 from sonnenplatz.breeding.models import Clutch, ClutchStatus
 from sonnenplatz.breeding.schemas import HatchWindow
 from sonnenplatz.clock import BERLIN, get_current_berlin_date, get_current_time
-from sonnenplatz.notifications.links import build_notification_url
 from sonnenplatz.notifications.payloads import HatchReminderPayload
 from sonnenplatz.notifications.service import (
     notify_user,
@@ -63,13 +62,7 @@ async def send_due_reminders(session: AsyncSession, *, owner_id: UUID) -> None:
         payload = HatchReminderPayload(clutch_id=clutch.id, window_start=start)
         await notify_user(session, user_id=owner.id, payload=payload, excerpt=clutch.code)
         mail = build_reminder_mail(clutch, HatchWindow(start=start, end=end), owner.language)
-        await send_notification_mail(
-            session,
-            user=owner,
-            category=payload.category,
-            content=mail,
-            button_url=build_notification_url(session, payload),
-        )
+        await send_notification_mail(session, user=owner, payload=payload, content=mail)
 
 
 async def withdraw_reminder(session: AsyncSession, *, clutch: Clutch) -> None:

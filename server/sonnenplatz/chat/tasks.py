@@ -10,7 +10,6 @@ from sonnenplatz.chat.models import Conversation, ConversationMember
 from sonnenplatz.chat.restrictions import find_restriction
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.database import open_transaction
-from sonnenplatz.notifications.links import build_notification_url
 from sonnenplatz.notifications.payloads import ChatPayload
 from sonnenplatz.notifications.service import send_notification_mail
 from sonnenplatz.resources import Resources
@@ -57,10 +56,4 @@ async def _mail_member(session: AsyncSession, member: ConversationMember) -> Non
         listing_title=member.conversation.listing.public_title,
     )
     payload = ChatPayload(conversation_id=member.conversation_id)
-    await send_notification_mail(
-        session,
-        user=member.user,
-        category=payload.category,
-        content=content,
-        button_url=build_notification_url(session, payload),
-    )
+    await send_notification_mail(session, user=member.user, payload=payload, content=content)

@@ -14,7 +14,6 @@ from sonnenplatz.moderation.actions import DISMISSAL_ACTIONS, MEASURE_ACTIONS
 from sonnenplatz.moderation.mails import build_measure_mail, build_outcome_mail
 from sonnenplatz.moderation.models import LogEntry, ModerationAction, ReportDecision
 from sonnenplatz.moderation.schemas import DecisionNotice
-from sonnenplatz.notifications.links import build_notification_url
 from sonnenplatz.notifications.payloads import MeasurePayload, ReportOutcomePayload
 from sonnenplatz.notifications.service import notify_user, send_notification_mail
 from sonnenplatz.reports.models import Report
@@ -97,13 +96,7 @@ async def notify_affected_user(
         # A suspended user cannot open the app, so even an unconfirmed address gets this mail.
         queue_mail(session, recipient=user.email, language=user.language, content=content)
     else:
-        await send_notification_mail(
-            session,
-            user=user,
-            category=payload.category,
-            content=content,
-            button_url=build_notification_url(session, payload),
-        )
+        await send_notification_mail(session, user=user, payload=payload, content=content)
 
 
 async def notify_reporter(
@@ -117,13 +110,7 @@ async def notify_reporter(
         )
         content = build_outcome_mail(notice, user.language)
         await notify_user(session, user_id=user.id, payload=payload, excerpt=notice.reason)
-        await send_notification_mail(
-            session,
-            user=user,
-            category=payload.category,
-            content=content,
-            button_url=build_notification_url(session, payload),
-        )
+        await send_notification_mail(session, user=user, payload=payload, content=content)
     elif report.reporter_email:
         language = Language.GERMAN
         content = build_outcome_mail(notice, language)

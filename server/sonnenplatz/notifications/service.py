@@ -15,8 +15,9 @@ from sonnenplatz.blocks.visibility import VIEWER_ID, build_visible_account_condi
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.mail.service import MailContent
 from sonnenplatz.notifications.inbox import mark_notifications_read
+from sonnenplatz.notifications.links import build_notification_url
 from sonnenplatz.notifications.models import Notification, NotificationChannel
-from sonnenplatz.notifications.payloads import NotificationCategory, NotificationPayload
+from sonnenplatz.notifications.payloads import NotificationPayload
 from sonnenplatz.notifications.schemas import (
     NotificationItem,
     NotificationNewEvent,
@@ -78,18 +79,17 @@ async def notify_users(
 
 
 async def send_notification_mail(
-    session: AsyncSession,
-    *,
-    user: User,
-    category: NotificationCategory,
-    content: MailContent,
-    button_url: str | None = None,
+    session: AsyncSession, *, user: User, payload: NotificationPayload, content: MailContent
 ) -> None:
-    """Mail `content` to the confirmed address of `user`, unless they switched `category` off."""
+    """Mail `content` to the confirmed address of `user`, unless they switched its category off.
+
+    The button, if `content` has a label for one, opens the screen of `payload`.
+    """
     opted_out_ids = await find_opted_out_user_ids(
-        session, user_ids=[user.id], category=category, channel=NotificationChannel.MAIL
+        session, user_ids=[user.id], category=payload.category, channel=NotificationChannel.MAIL
     )
     if user.id not in opted_out_ids:
+        button_url = build_notification_url(session, payload) if content.button_label else None
         queue_notification_mail(session, user=user, content=content, button_url=button_url)
 
 

@@ -89,6 +89,6 @@ async def complete_export(
     payload = ExportReadyPayload()
     await notify_user(session, user_id=user.id, payload=payload)
     await send_notification_mail(
-        session, user=user, category=payload.category, content=EXPORT_READY_MAILS[user.language]
+        session, user=user, payload=payload, content=EXPORT_READY_MAILS[user.language]
     )
     return True

@@ -11,7 +11,6 @@ from sonnenplatz.animals.models import Animal
 from sonnenplatz.blocks.visibility import build_visible_user_condition
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.listings.models import Listing, ListingStatus
-from sonnenplatz.notifications.links import build_notification_url
 from sonnenplatz.notifications.payloads import TransferOfferPayload
 from sonnenplatz.notifications.service import (
     notify_user,
@@ -100,9 +99,8 @@ async def offer_transfer(session: AsyncSession, *, listing: Listing) -> None:
         await send_notification_mail(
             session,
             user=buyer,
-            category=payload.category,
+            payload=payload,
             content=build_offer_mail(seller.display_name, animal.name, buyer.language),
-            button_url=build_notification_url(session, payload),
         )
 
 

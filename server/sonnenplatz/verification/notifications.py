@@ -4,7 +4,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.languages import Language
 from sonnenplatz.mail.service import MailContent
-from sonnenplatz.notifications.links import build_notification_url
 from sonnenplatz.notifications.payloads import VerificationDecisionPayload
 from sonnenplatz.notifications.service import notify_user, send_notification_mail
 from sonnenplatz.verification.models import VerificationRequest, VerificationStatus
@@ -65,10 +64,4 @@ async def notify_applicant(session: AsyncSession, *, request: VerificationReques
         note_paragraph = f"{NOTE_LABELS[user.language]}: {request.note}"
         content = replace(content, paragraphs=[*content.paragraphs, note_paragraph])
     await notify_user(session, user_id=user.id, payload=payload, excerpt=request.note)
-    await send_notification_mail(
-        session,
-        user=user,
-        category=payload.category,
-        content=content,
-        button_url=build_notification_url(session, payload),
-    )
+    await send_notification_mail(session, user=user, payload=payload, content=content)

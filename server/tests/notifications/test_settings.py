@@ -1,7 +1,9 @@
+from uuid import uuid4
+
 import pytest
 
 from sonnenplatz.mail.service import MailContent
-from sonnenplatz.notifications.payloads import NotificationCategory
+from sonnenplatz.notifications.payloads import ChatPayload
 from sonnenplatz.notifications.service import send_notification_mail
 
 SETTINGS_PATH = "/account/notification-settings"
@@ -91,7 +93,7 @@ async def test_chat_mail_follows_only_its_own_setting(
     await save_setting(category, channel, is_enabled=False)
 
     await send_notification_mail(
-        session, user=user, category=NotificationCategory.CHAT, content=CONTENT
+        session, user=user, payload=ChatPayload(conversation_id=uuid4()), content=CONTENT
     )
     await session.flush()
 
