@@ -12,8 +12,8 @@ from sonnenplatz.animals.errors import AnimalLimitReachedError, AnimalReadOnlyEr
 from sonnenplatz.animals.models import Animal
 from sonnenplatz.animals.schemas import AnimalContent
 from sonnenplatz.birth_dates import normalize_birth_date
-from sonnenplatz.errors import InvalidValueError, NotFoundError, RequiredError
-from sonnenplatz.species.models import Species
+from sonnenplatz.errors import NotFoundError, RequiredError
+from sonnenplatz.species.service import get_optional_species
 
 # Each pair holds either a reference or a typed name.
 NAME_FIELDS_BY_ID_FIELD = {
@@ -96,9 +96,7 @@ async def insert_animal(
 
 async def apply_content(session: AsyncSession, *, animal: Animal, content: AnimalContent) -> None:
     """Set every field of `content` on `animal`, without a flush."""
-    species = await session.get(Species, content.species_id) if content.species_id else None
-    if content.species_id and species is None:
-        raise InvalidValueError(f"speciesId {content.species_id} is unknown", field="speciesId")
+    species = await get_optional_species(session, species_id=content.species_id)
     if species is None and content.custom_species_name is None:
         raise RequiredError("speciesId or customSpeciesName is required", field="speciesId")
 

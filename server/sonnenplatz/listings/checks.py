@@ -12,7 +12,10 @@ from sonnenplatz.listings.errors import (
     VacationActiveError,
 )
 from sonnenplatz.listings.models import Listing, ListingKind
-from sonnenplatz.species.protection import Protection, derive_protection, resolve_legal_species
+from sonnenplatz.species.protection import (
+    Protection,
+    resolve_protection,
+)
 
 REQUIRED_FIELDS_BY_KIND = {
     ListingKind.ANIMAL: ["title", "species_id", "sex", "price_cents"],
@@ -58,10 +61,6 @@ def check_not_on_vacation(seller: User) -> None:
 
 
 async def find_protection(session: AsyncSession, *, listing: Listing) -> Protection | None:
-    """Return the protection of the species, or of the typed subspecies if that is stricter."""
     if listing.species is None:
         return None
-    legal_species = await resolve_legal_species(
-        session, species=listing.species, subspecies=listing.subspecies
-    )
-    return derive_protection(legal_species)
+    return await resolve_protection(session, species=listing.species, subspecies=listing.subspecies)

@@ -3,12 +3,11 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.birth_dates import normalize_birth_date
-from sonnenplatz.errors import InvalidValueError
 from sonnenplatz.geo.service import get_postcode
 from sonnenplatz.listings.animal_links import check_linkable
 from sonnenplatz.listings.models import AccessoryCategory, Listing, ListingKind
 from sonnenplatz.listings.schemas import ListingContent
-from sonnenplatz.species.models import Species
+from sonnenplatz.species.service import get_optional_species
 from sonnenplatz.text_search import build_search_text
 
 UNUSED_FIELDS_BY_KIND = {
@@ -55,9 +54,7 @@ async def update_derived_columns(session: AsyncSession, *, listing: Listing) -> 
     # A flush would fail on the foreign keys before these lookups can name the field at fault.
     with session.no_autoflush:
         postcode = await get_postcode(session, code=listing.postcode)
-        species = await session.get(Species, listing.species_id) if listing.species_id else None
-    if listing.species_id and species is None:
-        raise InvalidValueError(f"speciesId {listing.species_id} is unknown", field="speciesId")
+        species = await get_optional_species(session, species_id=listing.species_id)
 
     search_terms = [listing.title, listing.subspecies, listing.morph]
     if species:

@@ -18,7 +18,10 @@ from sonnenplatz.proofs.schemas import (
     ProtectionStatus,
 )
 from sonnenplatz.proofs.service import select_animal_proofs
-from sonnenplatz.species.protection import Protection, derive_protection, resolve_legal_species
+from sonnenplatz.species.protection import (
+    Protection,
+    resolve_protection,
+)
 
 RECENT_PROOF_COUNT = 8
 
@@ -66,9 +69,7 @@ async def find_successor(session: AsyncSession, *, animal: Animal) -> Animal | N
 async def _find_protection(session: AsyncSession, animal: Animal) -> Protection | None:
     if animal.species is None:
         return None
-    return derive_protection(
-        await resolve_legal_species(session, species=animal.species, subspecies=animal.subspecies)
-    )
+    return await resolve_protection(session, species=animal.species, subspecies=animal.subspecies)
 
 
 async def _list_details(session: AsyncSession, statement: Select[Proof]) -> list[ProofDetails]:

@@ -6,13 +6,13 @@ from sqlalchemy.orm import joinedload
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.service import lock_user
-from sonnenplatz.errors import InvalidValueError, NotFoundError
+from sonnenplatz.errors import NotFoundError
 from sonnenplatz.geo.service import get_postcode
 from sonnenplatz.listings.filters import build_filter_parameters, has_filter_values
 from sonnenplatz.saved_searches.errors import SavedSearchEmptyError, SavedSearchLimitReachedError
 from sonnenplatz.saved_searches.models import SavedSearch
 from sonnenplatz.saved_searches.schemas import SaveSearchRequest, SearchCriteria
-from sonnenplatz.species.models import Species
+from sonnenplatz.species.service import get_optional_species
 from sonnenplatz.text_search import build_search_patterns
 
 MAX_SAVED_SEARCH_COUNT = 20
@@ -65,9 +65,7 @@ async def _build_saved_search(
     if not query_patterns and not has_filter_values(request):
         raise SavedSearchEmptyError("A saved search needs a query or a filter")
 
-    species = await session.get(Species, request.species_id) if request.species_id else None
-    if request.species_id and species is None:
-        raise InvalidValueError(f"speciesId {request.species_id} is unknown", field="speciesId")
+    species = await get_optional_species(session, species_id=request.species_id)
 
     postcode = (request.postcode or user.postcode) if request.radius_km else None
     parameters = build_filter_parameters(request, viewer=user)

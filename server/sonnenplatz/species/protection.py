@@ -73,6 +73,14 @@ def derive_protection(species: Species) -> Protection:
     )
 
 
+async def resolve_protection(
+    session: AsyncSession, *, species: Species, subspecies: str | None
+) -> Protection:
+    """Return the protection of `species`, or of the typed `subspecies` if that is stricter."""
+    legal_species = await resolve_legal_species(session, species=species, subspecies=subspecies)
+    return derive_protection(legal_species)
+
+
 async def resolve_legal_species(
     session: AsyncSession, *, species: Species, subspecies: str | None
 ) -> Species:

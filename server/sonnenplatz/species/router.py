@@ -8,7 +8,10 @@ from sonnenplatz.pagination import Page, PageDependency
 from sonnenplatz.schemas import ShortText
 from sonnenplatz.species import service
 from sonnenplatz.species.models import SpeciesGroup
-from sonnenplatz.species.protection import Protection, derive_protection, resolve_legal_species
+from sonnenplatz.species.protection import (
+    Protection,
+    resolve_protection,
+)
 from sonnenplatz.species.schemas import SpeciesDetail, SpeciesSummary
 
 router = APIRouter(prefix="/species", tags=["species"], dependencies=[Depends(get_current_user)])
@@ -40,5 +43,4 @@ async def get_species_protection(
 ) -> Protection:
     """Return the protection of the species, or of the typed `subspecies` if that is stricter."""
     species = await service.get_species(session, species_id=species_id)
-    legal_species = await resolve_legal_species(session, species=species, subspecies=subspecies)
-    return derive_protection(legal_species)
+    return await resolve_protection(session, species=species, subspecies=subspecies)

@@ -5,7 +5,7 @@ from pydantic import BaseModel, Field
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sonnenplatz.errors import NotFoundError
+from sonnenplatz.errors import InvalidValueError, NotFoundError
 from sonnenplatz.pagination import PageRequest, fetch_page_by_key
 from sonnenplatz.schemas import LongText
 from sonnenplatz.species.models import DEFAULT_POPULARITY_RANK, Species, SpeciesGroup
@@ -25,6 +25,16 @@ async def get_species(session: AsyncSession, *, species_id: UUID) -> Species:
     species = await session.get(Species, species_id)
     if species is None:
         raise NotFoundError(f"Species {species_id} does not exist")
+    return species
+
+
+async def get_optional_species(session: AsyncSession, *, species_id: UUID | None) -> Species | None:
+    """Return the species of a request's optional `speciesId`. An unknown id is a field error."""
+    if species_id is None:
+        return None
+    species = await session.get(Species, species_id)
+    if species is None:
+        raise InvalidValueError(f"speciesId {species_id} is unknown", field="speciesId")
     return species
 
 
