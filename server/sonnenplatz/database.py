@@ -7,7 +7,7 @@ from typing import Annotated
 from uuid import UUID, uuid4
 
 from fastapi import Depends
-from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy import DateTime, Enum, MetaData, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
@@ -21,6 +21,7 @@ AfterCommitCallback = Callable[[Resources], Awaitable[object]]
 
 AFTER_COMMIT_CALLBACKS_KEY = "after_commit_callbacks"
 
+ADVISORY_LOCK = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
 NAMING_CONVENTION = {
     "pk": "pk_%(table_name)s",
     "fk": "fk_%(table_name)s_%(column_0_N_name)s",
@@ -59,6 +60,11 @@ class Entity(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+async def acquire_advisory_lock(session: AsyncSession, *, key: str) -> None:
+    """Wait for the lock named `key` and hold it until the transaction ends."""
+    await session.execute(ADVISORY_LOCK, {"key": key})
 
 
 def register_after_commit_callback(session: AsyncSession, callback: AfterCommitCallback) -> None:

@@ -1,14 +1,12 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-RowT = TypeVar("RowT")
+from sonnenplatz.database import acquire_advisory_lock
 
-LOCK_CLIENT_ID = select(
-    func.pg_advisory_xact_lock(func.hashtextextended(bindparam("client_id"), 0))
-)
+RowT = TypeVar("RowT")
 
 
 async def find_replayed_row(
@@ -20,5 +18,5 @@ async def find_replayed_row(
     `client_id` until the transaction ends, so a parallel duplicate waits and then finds the row.
     The table needs a `client_id` column that is unique together with its owner column.
     """
-    await session.execute(LOCK_CLIENT_ID, {"client_id": str(client_id)})
+    await acquire_advisory_lock(session, key=str(client_id))
     return (await session.scalars(owned_rows.filter_by(client_id=client_id))).one_or_none()

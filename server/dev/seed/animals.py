@@ -1,6 +1,5 @@
 """The model-written demo animals of animals.csv, which lists parents before their offspring."""
 
-import csv
 from datetime import timedelta
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -14,6 +13,7 @@ from sonnenplatz.animals.models import Animal, AnimalOrigin
 from sonnenplatz.animals.schemas import AnimalContent
 from sonnenplatz.animals.service import insert_animal, select_own_animals
 from sonnenplatz.clock import get_current_berlin_date, get_current_time
+from sonnenplatz.csv_files import read_csv_rows
 from sonnenplatz.media.models import MediaPurpose
 from sonnenplatz.sex import Sex
 from sonnenplatz.species.models import EuAnnex, Species
@@ -40,11 +40,7 @@ class DemoAnimal(BaseModel):
 
 
 def read_demo_animals() -> list[DemoAnimal]:
-    with ANIMALS_FILE.open(encoding="utf-8", newline="") as file:
-        return [
-            DemoAnimal.model_validate({column: value for column, value in row.items() if value})
-            for row in csv.DictReader(file)
-        ]
+    return [DemoAnimal.model_validate(row) for row in read_csv_rows(ANIMALS_FILE)]
 
 
 async def get_demo_animal(context: SeedContext, *, login: str, name: str) -> Animal:

@@ -1,4 +1,3 @@
-import csv
 from datetime import timedelta
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -9,6 +8,7 @@ from sonnenplatz.accounts.models import User
 from sonnenplatz.channels.product_data import derive_channel_id
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.community.models import ChannelFollow, Post
+from sonnenplatz.csv_files import read_csv_rows
 from sonnenplatz.media.models import MediaPurpose
 
 # A row without a channel is a reply in the thread above it.
@@ -33,12 +33,10 @@ SCIENTIFIC_NAMES_BY_DRAWING = {
 
 
 async def seed_community(context: SeedContext) -> None:
-    with POSTS_FILE.open(encoding="utf-8", newline="") as file:
-        rows = list(csv.DictReader(file))
     threads: list[Post] = []
-    for row in rows:
+    for row in read_csv_rows(POSTS_FILE):
         post = await build_post(context, row)
-        if row["channel"]:
+        if "channel" in row:
             post.channel_id = derive_channel_id(row["channel"])
             threads.append(post)
         else:
@@ -64,10 +62,10 @@ async def build_post(context: SeedContext, row: dict[str, str]) -> Post:
         id=uuid4(),
         author_id=author.id,
         client_id=uuid4(),
-        text=row["text"],
+        text=row.get("text", ""),
         photo_ids=[
             await create_named_photo(context, owner=author, purpose=MediaPurpose.POST, drawing=name)
-            for name in row["photos"].split()
+            for name in row.get("photos", "").split()
         ],
         created_at=get_current_time() - timedelta(hours=float(row["hours_ago"])),
     )

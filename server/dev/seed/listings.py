@@ -1,6 +1,5 @@
 """The model-written demo listings of listings.csv. They pass the same checks as a user's."""
 
-import csv
 from datetime import timedelta
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -12,6 +11,7 @@ from dev.seed.context import SeedContext
 from dev.seed.photos import create_demo_photo
 from sonnenplatz.birth_dates import DatePrecision
 from sonnenplatz.clock import get_current_berlin_date, get_current_time
+from sonnenplatz.csv_files import read_csv_rows
 from sonnenplatz.listings.boosts import boost_listing
 from sonnenplatz.listings.lifecycle import (
     mark_listing_sold,
@@ -53,11 +53,7 @@ class DemoListing(BaseModel):
 
 
 def read_demo_listings() -> list[DemoListing]:
-    with LISTINGS_FILE.open(encoding="utf-8", newline="") as file:
-        return [
-            DemoListing.model_validate({column: value for column, value in row.items() if value})
-            for row in csv.DictReader(file)
-        ]
+    return [DemoListing.model_validate(row) for row in read_csv_rows(LISTINGS_FILE)]
 
 
 async def seed_listings(context: SeedContext) -> None:

@@ -1,4 +1,3 @@
-import csv
 from pathlib import Path
 from uuid import UUID, uuid5
 
@@ -7,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sonnenplatz.channels.models import Channel
 from sonnenplatz.channels.schemas import ChannelAttributes
 from sonnenplatz.channels.service import get_next_sort, lock_all_channels
+from sonnenplatz.csv_files import read_csv_rows
 
 CHANNELS_FILE = Path(__file__).with_name("channels.csv")
 CHANNEL_ID_NAMESPACE = UUID("6f0f5c0e-7a53-4c0b-9d55-3c1f0b8a2e41")
@@ -37,8 +37,7 @@ async def load_channels(session: AsyncSession) -> None:
 
 
 def read_bundled_channels() -> dict[UUID, ChannelAttributes]:
-    with CHANNELS_FILE.open(encoding="utf-8", newline="") as file:
-        return {
-            derive_channel_id(row["key"]): ChannelAttributes.model_validate(row)
-            for row in csv.DictReader(file)
-        }
+    return {
+        derive_channel_id(row["key"]): ChannelAttributes.model_validate(row)
+        for row in read_csv_rows(CHANNELS_FILE)
+    }

@@ -13,6 +13,7 @@ from sonnenplatz.channels.errors import (
 from sonnenplatz.channels.models import MAX_CHANNEL_COUNT, Channel, ChannelGroup
 from sonnenplatz.channels.schemas import ChannelAttributes, CreateChannelRequest
 from sonnenplatz.clock import get_current_time
+from sonnenplatz.database import acquire_advisory_lock
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.idempotency import find_replayed_row
 from sonnenplatz.text_search import normalize_text
@@ -42,7 +43,7 @@ async def list_all_channels(session: AsyncSession) -> list[Channel]:
 
 async def lock_all_channels(session: AsyncSession) -> list[Channel]:
     """Serialise changes to names and positions until the transaction ends."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended("channels", 0))))
+    await acquire_advisory_lock(session, key="channels")
     return await list_all_channels(session)
 
 

@@ -1,9 +1,10 @@
-import csv
 import json
 from pathlib import Path
 
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
+
+from sonnenplatz.csv_files import read_csv_rows
 
 POSTCODES_FILE = Path(__file__).with_name("postcodes.csv")
 
@@ -22,5 +23,4 @@ async def load_postcodes(session: AsyncSession) -> None:
 
 
 def read_postcode_rows() -> list[dict[str, str]]:
-    with POSTCODES_FILE.open(encoding="utf-8", newline="") as file:
-        return list(csv.DictReader(file))
+    return read_csv_rows(POSTCODES_FILE)

@@ -3,11 +3,12 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, Select, false, func, select
+from sqlalchemy import ColumnElement, Select, false, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from sonnenplatz.accounts.models import User
+from sonnenplatz.database import acquire_advisory_lock
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.idempotency import find_replayed_row
 from sonnenplatz.moderation.models import LogEntry, ModerationAction, ReportDecision
@@ -54,9 +55,7 @@ async def find_replayed_entry(
 
 async def lock_log(session: AsyncSession) -> None:
     """Serialise decisions, undos and species changes until the transaction ends."""
-    await session.execute(
-        select(func.pg_advisory_xact_lock(func.hashtextextended("moderation_log", 0)))
-    )
+    await acquire_advisory_lock(session, key="moderation_log")
 
 
 def select_entries() -> Select[LogEntry]:

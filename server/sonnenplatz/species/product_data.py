@@ -1,9 +1,9 @@
-import csv
 from pathlib import Path
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sonnenplatz.csv_files import read_csv_rows
 from sonnenplatz.species.models import DEFAULT_POPULARITY_RANK, Species
 from sonnenplatz.species.schemas import SpeciesAttributes
 
@@ -36,12 +36,12 @@ async def load_species(session: AsyncSession) -> None:
 
 
 def read_species_records() -> list[SpeciesRecord]:
-    with SPECIES_FILE.open(encoding="utf-8", newline="") as file:
-        return [_parse_row(row) for row in csv.DictReader(file)]
+    return [_parse_row(row) for row in read_csv_rows(SPECIES_FILE)]
 
 
 def _parse_row(row: dict[str, str]) -> SpeciesRecord:
-    values: dict[str, object] = {column: value for column, value in row.items() if value}
-    for column in LIST_COLUMNS:
-        values[column] = row[column].split(LIST_SEPARATOR) if row[column] else []
-    return SpeciesRecord.model_validate(values)
+    list_values = {
+        column: row[column].split(LIST_SEPARATOR) if column in row else []
+        for column in LIST_COLUMNS
+    }
+    return SpeciesRecord.model_validate(row | list_values)
