@@ -90,7 +90,6 @@ async def _save_content(session: AsyncSession, animal: Animal, content: AnimalCo
         purposes={MediaPurpose.ANIMAL},
     )
     await apply_content(session, animal=animal, content=content)
-    with session.no_autoflush:
-        await check_parentage(session, animal=animal)
+    await check_parentage(session, animal=animal)
     session.add(animal)
     await session.flush()

@@ -7,8 +7,7 @@ from uuid import UUID
 from sqlalchemy import exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sonnenplatz.animals.models import Animal
-from sonnenplatz.animals.parentage_errors import (
+from sonnenplatz.animals.errors import (
     FatherIsFemaleError,
     MotherIsMaleError,
     OffspringNotYoungerError,
@@ -17,6 +16,7 @@ from sonnenplatz.animals.parentage_errors import (
     PedigreeCycleError,
     SexConflictsWithOffspringError,
 )
+from sonnenplatz.animals.models import Animal
 from sonnenplatz.birth_dates import DatePrecision
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.sex import Sex

@@ -61,9 +61,13 @@ async def find_writable_ids(session: AsyncSession, *, owner: User) -> list[UUID]
     return oldest_ids[:limit] if len(oldest_ids) > limit else None
 
 
-async def check_writable(session: AsyncSession, *, animal: Animal) -> None:
+async def is_animal_writable(session: AsyncSession, *, animal: Animal) -> bool:
     writable_ids = await find_writable_ids(session, owner=animal.owner)
-    if writable_ids is not None and animal.id not in writable_ids:
+    return writable_ids is None or animal.id in writable_ids
+
+
+async def check_writable(session: AsyncSession, *, animal: Animal) -> None:
+    if not await is_animal_writable(session, animal=animal):
         raise AnimalReadOnlyError(
             f"Animal {animal.id} is above the limit of tier {animal.owner.tier}"
         )

@@ -1,9 +1,6 @@
-from uuid import UUID
-
 from fastapi import APIRouter, Response
 
-from sonnenplatz.accounts.dependencies import CurrentUser
-from sonnenplatz.animals.service import get_own_animal, lock_own_animal
+from sonnenplatz.animals.dependencies import LockedOwnAnimal, OwnAnimal
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.pedigrees import service
@@ -18,29 +15,22 @@ router = APIRouter(tags=["pedigrees"])
 
 
 @router.get("/animals/{animal_id}/share")
-async def get_pedigree_share(
-    animal_id: UUID, session: SessionDependency, resources: ResourcesDependency, user: CurrentUser
-) -> PedigreeShare:
-    animal = await get_own_animal(session, owner_id=user.id, animal_id=animal_id)
+async def get_pedigree_share(animal: OwnAnimal, resources: ResourcesDependency) -> PedigreeShare:
     return service.build_share(resources.settings, animal=animal)
 
 
 @router.put("/animals/{animal_id}/share")
-async def share_pedigree(
-    animal_id: UUID, session: SessionDependency, resources: ResourcesDependency, user: CurrentUser
-) -> PedigreeShare:
+async def share_pedigree(animal: LockedOwnAnimal, resources: ResourcesDependency) -> PedigreeShare:
     """Make the pedigree readable by link. A repeat returns the same link."""
-    animal = await lock_own_animal(session, owner_id=user.id, animal_id=animal_id)
     service.share_pedigree(animal)
     return service.build_share(resources.settings, animal=animal)
 
 
 @router.delete("/animals/{animal_id}/share")
 async def withdraw_pedigree_share(
-    animal_id: UUID, session: SessionDependency, resources: ResourcesDependency, user: CurrentUser
+    animal: LockedOwnAnimal, resources: ResourcesDependency
 ) -> PedigreeShare:
     """Invalidate the link permanently. Sharing again creates another one."""
-    animal = await lock_own_animal(session, owner_id=user.id, animal_id=animal_id)
     service.withdraw_share(animal)
     return service.build_share(resources.settings, animal=animal)
 

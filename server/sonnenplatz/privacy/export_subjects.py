@@ -20,7 +20,8 @@ from sonnenplatz.database import Base
 from sonnenplatz.favorites.models import Favorite
 from sonnenplatz.listings.models import Boost, Listing, ListingStatus
 from sonnenplatz.media.models import Media, MediaPurpose
-from sonnenplatz.moderation.models import LogEntry, ModerationAction
+from sonnenplatz.moderation.actions import DISMISSAL_ACTIONS
+from sonnenplatz.moderation.models import LogEntry
 from sonnenplatz.notifications.models import Notification, NotificationOptOut
 from sonnenplatz.photo_events.models import EventEntry, PhotoEvent
 from sonnenplatz.proofs.models import Proof
@@ -36,8 +37,6 @@ Statement: TypeAlias = Select[*tuple[Any, ...]]
 
 SECRET_COLUMN_NAMES = {"password_hash", "share_token", "token"}
 INTERNAL_COLUMN_NAMES = {"client_id", "revision", "search_text", "query_patterns"}
-# The reason of these actions is an answer to the reporter.
-REPORT_ACTIONS = [ModerationAction.DISMISS_REPORT, ModerationAction.CLOSE_REPORT]
 
 LISTING_TITLE = case((Listing.status != ListingStatus.REMOVED, Listing.title)).label("title")
 CHANNEL_NAME = Channel.german_name.label("channel_name")
@@ -83,7 +82,9 @@ def build_account_statements(user_id: UUID) -> dict[str, Statement]:
         ),
         "account/reports": select_rows(Report, Report.reporter_id == user_id),
         "account/moderation-measures": select_rows(
-            LogEntry, LogEntry.affected_user_id == user_id, LogEntry.action.not_in(REPORT_ACTIONS)
+            LogEntry,
+            LogEntry.affected_user_id == user_id,
+            LogEntry.action.not_in(DISMISSAL_ACTIONS),
         ).with_only_columns(
             LogEntry.created_at,
             LogEntry.action,

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.animals.models import Animal
-from sonnenplatz.animals.service import find_writable_ids, lock_own_animal
+from sonnenplatz.animals.service import is_animal_writable, lock_own_animal
 from sonnenplatz.errors import InvalidValueError, RequiredError
 from sonnenplatz.idempotency import find_replayed_row
 from sonnenplatz.media.models import PDF_CONTENT_TYPE, MediaPurpose, MediaSize
@@ -163,8 +163,7 @@ async def _store_pdf(
 
 async def _update_profile(session: AsyncSession, animal: Animal, details: ProofDetails) -> None:
     """Save what was typed for the proof in the profile too, unless that is read-only."""
-    writable_ids = await find_writable_ids(session, owner=animal.owner)
-    if writable_ids is None or animal.id in writable_ids:
+    if await is_animal_writable(session, animal=animal):
         animal.origin = details.origin
         animal.marking = details.marking
         animal.certificate_number = details.certificate_number

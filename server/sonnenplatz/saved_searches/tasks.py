@@ -7,7 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.database import open_transaction
-from sonnenplatz.listings.models import Listing, ListingStatus
+from sonnenplatz.listings.access import IS_ACTIVE
+from sonnenplatz.listings.models import Listing
 from sonnenplatz.notifications.payloads import SavedSearchMatchPayload
 from sonnenplatz.notifications.service import notify_users
 from sonnenplatz.resources import Resources
@@ -51,8 +52,7 @@ async def _claim_unscanned_listings(session: AsyncSession) -> list[UUID]:
     unscanned_listings = (
         select(func.gen_random_uuid(), Listing.id)
         .where(
-            Listing.status == ListingStatus.ACTIVE,
-            Listing.deleted_at.is_(None),
+            IS_ACTIVE,
             Listing.published_at > get_current_time() - SCAN_WINDOW,
             ~exists().where(ScannedListing.listing_id == Listing.id),
         )
