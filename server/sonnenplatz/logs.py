@@ -11,8 +11,8 @@ class SocketAccessFilter(logging.Filter):
     """Drops uvicorn's lines about each socket, which hold the client's IP address."""
 
     def filter(self, record: logging.LogRecord) -> bool:
-        is_about_socket = str(record.msg).startswith(SOCKET_MESSAGE_PREFIXES)
-        return record.levelno > logging.INFO or not is_about_socket
+        is_socket_message = str(record.msg).startswith(SOCKET_MESSAGE_PREFIXES)
+        return record.levelno > logging.INFO or not is_socket_message
 
 
 def build_api_log_config() -> dict[str, Any]:

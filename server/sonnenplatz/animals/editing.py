@@ -13,8 +13,8 @@ from sonnenplatz.animals.schemas import AnimalContent, CreateAnimalRequest, Upda
 from sonnenplatz.animals.service import (
     NAME_FIELDS_BY_ID_FIELD,
     apply_content,
+    check_animal_is_writable,
     check_animal_limit,
-    check_writable,
     select_own_animals,
 )
 from sonnenplatz.clock import get_current_berlin_date
@@ -41,7 +41,7 @@ async def create_animal(
 async def update_animal(
     session: AsyncSession, *, animal: Animal, request: UpdateAnimalRequest
 ) -> None:
-    await check_writable(session, animal=animal)
+    await check_animal_is_writable(session, animal=animal)
     changes = request.model_dump(exclude_unset=True, by_alias=False)
     for id_field, name_field in NAME_FIELDS_BY_ID_FIELD.items():
         if changes.get(name_field):

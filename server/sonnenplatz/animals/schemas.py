@@ -14,14 +14,14 @@ from sonnenplatz.species.schemas import SpeciesSummary
 MAX_ANIMAL_PHOTOS = 10
 
 
-def check_not_future(value: date) -> date:
+def check_date_is_not_future(value: date) -> date:
     # The calendar date on a phone east of Berlin can be one day ahead.
     if value > get_current_berlin_date() + timedelta(days=1):
         raise ValueError(f"{value} is in the future")
     return value
 
 
-PastDate = Annotated[date, Field(ge=MIN_BIRTH_DATE), AfterValidator(check_not_future)]
+PastDate = Annotated[date, Field(ge=MIN_BIRTH_DATE), AfterValidator(check_date_is_not_future)]
 FeedingIntervalDays = Annotated[int, Field(ge=1, le=MAX_FEEDING_INTERVAL_DAYS)]
 
 

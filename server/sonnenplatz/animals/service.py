@@ -66,7 +66,7 @@ async def is_animal_writable(session: AsyncSession, *, animal: Animal) -> bool:
     return writable_ids is None or animal.id in writable_ids
 
 
-async def check_writable(session: AsyncSession, *, animal: Animal) -> None:
+async def check_animal_is_writable(session: AsyncSession, *, animal: Animal) -> None:
     if not await is_animal_writable(session, animal=animal):
         raise AnimalReadOnlyError(
             f"Animal {animal.id} is above the limit of tier {animal.owner.tier}"

@@ -53,7 +53,7 @@ async def create_channel(session: AsyncSession, *, request: CreateChannelRequest
     channels = await lock_all_channels(session)
     if len(channels) >= MAX_CHANNEL_COUNT:
         raise ChannelLimitReachedError(f"The channel count is limited to {MAX_CHANNEL_COUNT}")
-    check_name_is_free(channels, german_name=request.german_name)
+    check_name_is_unique(channels, german_name=request.german_name)
     channel = Channel(**dict(request), sort=get_next_sort(channels, group=request.group))
     session.add(channel)
     await session.flush()
@@ -65,7 +65,7 @@ async def update_channel(
 ) -> Channel:
     other_channels = [other for other in await lock_all_channels(session) if other.id != channel_id]
     channel = await get_channel(session, channel_id=channel_id)
-    check_name_is_free(other_channels, german_name=attributes.german_name)
+    check_name_is_unique(other_channels, german_name=attributes.german_name)
     if attributes.group != channel.group:
         channel.sort = get_next_sort(other_channels, group=attributes.group)
     for field, value in attributes:
@@ -101,6 +101,6 @@ def get_next_sort(channels: Iterable[Channel], *, group: ChannelGroup) -> int:
     return max((channel.sort for channel in channels if channel.group == group), default=-1) + 1
 
 
-def check_name_is_free(channels: Iterable[Channel], *, german_name: str) -> None:
+def check_name_is_unique(channels: Iterable[Channel], *, german_name: str) -> None:
     if normalize_text(german_name) in {normalize_text(other.german_name) for other in channels}:
         raise ChannelNameTakenError(f"A channel is named {german_name!r}", field="germanName")

@@ -25,7 +25,7 @@ async def send_unread_message_mails(resources: Resources) -> None:
             if member is None:
                 return
             member.mail_due_at = None
-            await _mail_member(session, member)
+            await _send_unread_message_mail(session, member)
 
 
 async def _lock_next_due_member(session: AsyncSession) -> ConversationMember | None:
@@ -44,7 +44,7 @@ async def _lock_next_due_member(session: AsyncSession) -> ConversationMember | N
     return members.first()
 
 
-async def _mail_member(session: AsyncSession, member: ConversationMember) -> None:
+async def _send_unread_message_mail(session: AsyncSession, member: ConversationMember) -> None:
     block_pairs = await find_block_pairs(
         session, user_id=member.user_id, other_user_ids=[member.partner_id]
     )

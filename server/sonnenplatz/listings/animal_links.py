@@ -14,7 +14,9 @@ from sonnenplatz.listings.schemas import ListedAnimal
 from sonnenplatz.pedigrees.tree import build_pedigree
 
 
-async def check_linkable(session: AsyncSession, *, seller_id: UUID, animal_id: UUID) -> None:
+async def check_animal_is_linkable(
+    session: AsyncSession, *, seller_id: UUID, animal_id: UUID
+) -> None:
     """Refuse another user's animal and one with an open listing. The seller must be locked."""
     animal = await session.get(Animal, animal_id)
     if animal is None or animal.owner_id != seller_id:

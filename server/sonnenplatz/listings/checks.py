@@ -23,14 +23,14 @@ REQUIRED_FIELDS_BY_KIND = {
 }
 
 
-async def check_publishable(session: AsyncSession, *, listing: Listing) -> None:
-    check_complete(listing)
+async def check_listing_is_publishable(session: AsyncSession, *, listing: Listing) -> None:
+    check_required_fields(listing)
     await check_species(session, listing=listing)
     if listing.kind == ListingKind.ANIMAL and not listing.seller.is_adult_confirmed:
         raise AdultConfirmationRequiredError("An animal's seller must confirm an age of 18 or more")
 
 
-def check_complete(listing: Listing) -> None:
+def check_required_fields(listing: Listing) -> None:
     missing_fields = [
         to_camel(field)
         for field in REQUIRED_FIELDS_BY_KIND[listing.kind]

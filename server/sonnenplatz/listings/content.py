@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.birth_dates import normalize_birth_date
 from sonnenplatz.geo.service import get_postcode
-from sonnenplatz.listings.animal_links import check_linkable
+from sonnenplatz.listings.animal_links import check_animal_is_linkable
 from sonnenplatz.listings.models import AccessoryCategory, Listing, ListingKind
 from sonnenplatz.listings.schemas import ListingContent
 from sonnenplatz.species.service import get_optional_species
@@ -43,7 +43,9 @@ async def apply_content(
         values["birth_date"], content.birth_date_precision
     )
     if values["animal_id"] not in {None, listing.animal_id}:
-        await check_linkable(session, seller_id=listing.seller.id, animal_id=values["animal_id"])
+        await check_animal_is_linkable(
+            session, seller_id=listing.seller.id, animal_id=values["animal_id"]
+        )
     for field, value in values.items():
         setattr(listing, field, value)
     await update_derived_columns(session, listing=listing)

@@ -34,7 +34,7 @@ from sonnenplatz.pagination import Page, PageRequest, decode_cursor, encode_curs
 
 MAX_RESULT_COUNT = 1000
 # Covers the hidden sellers of almost every page.
-SPARE_KEY_COUNT = 10
+EXTRA_KEY_COUNT = 10
 FIRST_SEARCH_KEY_LIMIT = 400
 # A text that needs more keys to fill a page is rare enough for the search index.
 MAX_SEARCH_KEY_LIMIT = 6000
@@ -123,7 +123,7 @@ async def _fetch_rows(
     """
     index_condition = get_index_condition(request.query)
     is_search = index_condition is not None
-    key_limit = FIRST_SEARCH_KEY_LIMIT if is_search else request.limit + SPARE_KEY_COUNT
+    key_limit = FIRST_SEARCH_KEY_LIMIT if is_search else request.limit + EXTRA_KEY_COUNT
     statement = build_page_statement(request.sort, cursor_segment, None)
     # The connection skips the session's ORM result processing.
     connection = await session.connection()

@@ -13,7 +13,7 @@ from sonnenplatz.clock import get_current_time
 from sonnenplatz.errors import ApiError, InvalidValueError
 from sonnenplatz.listings.access import select_own_listings_for_update
 from sonnenplatz.listings.actions import ListingAction, check_action
-from sonnenplatz.listings.checks import check_not_on_vacation, check_publishable
+from sonnenplatz.listings.checks import check_listing_is_publishable, check_not_on_vacation
 from sonnenplatz.listings.models import Listing, ListingStatus, PauseReason
 from sonnenplatz.listings.quota import check_listing_limit, count_own_listings
 
@@ -23,7 +23,7 @@ async def publish_listing(session: AsyncSession, *, listing: Listing) -> None:
         return
     check_action(listing, ListingAction.PUBLISH)
     check_not_on_vacation(listing.seller)
-    await check_publishable(session, listing=listing)
+    await check_listing_is_publishable(session, listing=listing)
     counts = await count_own_listings(session, seller_id=listing.seller_id)
     check_listing_limit(listing.seller, listing_count=counts.quota_used)
     listing.published_at = get_current_time()
@@ -42,7 +42,7 @@ async def resume_listing(session: AsyncSession, *, listing: Listing) -> None:
         return
     check_action(listing, ListingAction.RESUME)
     check_not_on_vacation(listing.seller)
-    await check_publishable(session, listing=listing)
+    await check_listing_is_publishable(session, listing=listing)
     counts = await count_own_listings(session, seller_id=listing.seller_id)
     check_listing_limit(listing.seller, listing_count=counts.active)
     _set_status(listing, ListingStatus.ACTIVE)
@@ -99,7 +99,7 @@ async def _resume_after_vacation(session: AsyncSession, seller: User) -> None:
     )
     for listing in listings.all():
         try:
-            await check_publishable(session, listing=listing)
+            await check_listing_is_publishable(session, listing=listing)
         except ApiError:
             # The seller gets the error when resuming this listing.
             _set_status(listing, ListingStatus.PAUSED, PauseReason.MANUAL)

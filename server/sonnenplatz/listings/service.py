@@ -12,7 +12,7 @@ from sonnenplatz.clock import get_current_time
 from sonnenplatz.idempotency import find_replayed_row
 from sonnenplatz.listings.access import get_visible_listing
 from sonnenplatz.listings.actions import ListingAction, check_action
-from sonnenplatz.listings.checks import check_complete, check_publishable
+from sonnenplatz.listings.checks import check_listing_is_publishable, check_required_fields
 from sonnenplatz.listings.content import apply_content
 from sonnenplatz.listings.models import Listing, ListingStatus
 from sonnenplatz.listings.quota import check_photo_limit
@@ -59,9 +59,9 @@ async def update_listing(
     await apply_content(session, listing=listing, content=content)
     listing.source_animal_id = None
     if listing.status == ListingStatus.ACTIVE:
-        await check_publishable(session, listing=listing)
+        await check_listing_is_publishable(session, listing=listing)
     elif listing.status == ListingStatus.PAUSED:
-        check_complete(listing)
+        check_required_fields(listing)
 
 
 async def delete_listing(session: AsyncSession, *, listing: Listing) -> None:

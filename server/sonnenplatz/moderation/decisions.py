@@ -175,15 +175,15 @@ async def apply_measure(session: AsyncSession, entry: LogEntry) -> None:
 
 async def reopen_reports(session: AsyncSession, entry: LogEntry) -> None:
     """Reopen the reports of `entry`, except those that their reporter has sent again."""
-    repeat = aliased(Report)
-    has_open_repeat = exists().where(
-        repeat.status == ReportStatus.OPEN,
-        repeat.reporter_id == Report.reporter_id,
-        repeat.target_id == Report.target_id,
+    duplicate = aliased(Report)
+    has_open_duplicate = exists().where(
+        duplicate.status == ReportStatus.OPEN,
+        duplicate.reporter_id == Report.reporter_id,
+        duplicate.target_id == Report.target_id,
     )
     report_ids = select(ReportDecision.report_id).filter_by(log_entry_id=entry.id)
     await session.execute(
         update(Report)
-        .where(Report.id.in_(report_ids), ~has_open_repeat)
+        .where(Report.id.in_(report_ids), ~has_open_duplicate)
         .values(status=ReportStatus.OPEN)
     )

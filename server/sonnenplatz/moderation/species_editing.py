@@ -124,14 +124,14 @@ def derive_taxon_key(scientific_name: str) -> str:
 
 
 async def check_content(session: AsyncSession, species: Species, content: SpeciesContent) -> None:
-    namesake_id = await session.scalar(
+    duplicate_id = await session.scalar(
         select(Species.id).where(
             func.lower(Species.scientific_name) == content.scientific_name.lower()
         )
     )
-    if namesake_id not in {None, species.id}:
+    if duplicate_id not in {None, species.id}:
         raise ScientificNameTakenError(
-            f"Species {namesake_id} is named {content.scientific_name!r}", field="scientificName"
+            f"Species {duplicate_id} is named {content.scientific_name!r}", field="scientificName"
         )
     checked_on = content.legal_status_checked_on
     if checked_on and checked_on > get_current_berlin_date():

@@ -26,7 +26,7 @@ async def rate_purchase(
         return replayed
     purchase = await get_purchase(session, buyer_id=buyer.id, listing_id=listing_id)
     seller = await lock_user(session, user_id=purchase.seller.id)
-    await _check_ratable(session, purchase)
+    await _check_purchase_is_ratable(session, purchase)
 
     rating = Rating(
         listing_id=listing_id,
@@ -99,7 +99,7 @@ async def fetch_ratings_page(
     return Page[SellerRating](items=items, next_cursor=next_cursor)
 
 
-async def _check_ratable(session: AsyncSession, purchase: Purchase) -> None:
+async def _check_purchase_is_ratable(session: AsyncSession, purchase: Purchase) -> None:
     listing_id = purchase.listing.id
     # `purchase.rating` was read before the seller's lock, so it can miss a parallel request.
     if await session.scalar(select(Rating.id).where(Rating.listing_id == listing_id)):

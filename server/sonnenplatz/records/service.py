@@ -8,7 +8,7 @@ from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.animals.models import NEXT_REVISION, Animal
-from sonnenplatz.animals.service import check_writable
+from sonnenplatz.animals.service import check_animal_is_writable
 from sonnenplatz.errors import InvalidValueError, NotFoundError
 from sonnenplatz.idempotency import find_replayed_row
 from sonnenplatz.pagination import (
@@ -56,7 +56,7 @@ async def create_record(
     records = _select_records(animal)
     if replayed_record := await find_replayed_row(session, records, client_id=request.client_id):
         return replayed_record
-    await check_writable(session, animal=animal)
+    await check_animal_is_writable(session, animal=animal)
     record = Record(animal_id=animal.id, kind=kind, **request.model_dump(by_alias=False))
     session.add(record)
     await _advance_revision(session, animal)
@@ -85,7 +85,7 @@ def _select_records(animal: Animal) -> Select[Record]:
 
 
 async def _get_writable_record(session: AsyncSession, animal: Animal, record_id: UUID) -> Record:
-    await check_writable(session, animal=animal)
+    await check_animal_is_writable(session, animal=animal)
     record = await session.scalar(_select_records(animal).where(Record.id == record_id))
     if record is None:
         raise NotFoundError(f"Record {record_id} does not exist")

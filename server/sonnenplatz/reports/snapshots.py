@@ -53,10 +53,10 @@ async def capture_listing(
     has_conversation = exists().where(
         Conversation.listing_id == Listing.id, Conversation.buyer_id == reporter_id
     )
-    discussed_listings = (
+    conversation_listings = (
         select(Listing).where(has_conversation).options(joinedload(Listing.species))
     )
-    for statement in (select_visible_listings(viewer_id=reporter_id), discussed_listings):
+    for statement in (select_visible_listings(viewer_id=reporter_id), conversation_listings):
         if listing := await session.scalar(statement.where(Listing.id == target_id)):
             return [copy_listing(listing)]
     return []

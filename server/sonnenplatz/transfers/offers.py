@@ -66,11 +66,15 @@ async def can_offer_transfer(
         User.id == listing.buyer_id,
         build_visible_user_condition(User.id, viewer_id=listing.seller_id),
     )
-    is_animal_kept = exists().where(Animal.id == listing.animal_id, Animal.successor_id.is_(None))
+    is_animal_transferable = exists().where(
+        Animal.id == listing.animal_id, Animal.successor_id.is_(None)
+    )
     has_open_offer = exists().where(
         Transfer.animal_id == listing.animal_id, Transfer.status == TransferStatus.OFFERED
     )
-    return bool(await session.scalar(select(is_buyer_reachable & is_animal_kept & ~has_open_offer)))
+    return bool(
+        await session.scalar(select(is_buyer_reachable & is_animal_transferable & ~has_open_offer))
+    )
 
 
 async def offer_transfer(session: AsyncSession, *, listing: Listing) -> None:

@@ -10,7 +10,7 @@ from tests.listings.helpers import fetch_all_ids, fetch_json, get_ids
 
 async def test_page_continues_after_many_hidden_listings(client, session, user):
     hidden_seller = await create_hidden_user(session, viewer=user, reason="suspended")
-    hidden_count = 3 * feed.SPARE_KEY_COUNT
+    hidden_count = 3 * feed.EXTRA_KEY_COUNT
     await create_listings(session, seller=hidden_seller, count=hidden_count, price_cents=100)
     visible_listing = await create_listing(session, seller=user, price_cents=200)
 
