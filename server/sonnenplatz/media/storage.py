@@ -78,7 +78,7 @@ async def erase_object(store: MediaStore, key: str) -> None:
 
 @contextmanager
 def translate_store_outage(*further_error_classes: type[Exception]) -> Iterator[None]:
-    error_classes = (BaseError, *further_error_classes)
+    error_classes: tuple[type[Exception], ...] = (BaseError, *further_error_classes)
     try:
         yield
     except error_classes as error:

@@ -8,8 +8,10 @@ from sqlalchemy import false, or_, select
 
 from sonnenplatz.accounts.mail_tokens import create_mail_token
 from sonnenplatz.accounts.models import MailTokenPurpose, User
+from sonnenplatz.animals.models import Animal
 from sonnenplatz.clock import get_current_berlin_date
 from sonnenplatz.database import Base
+from sonnenplatz.records.models import Record, RecordKind
 from tests.factories.accounts import PASSWORD
 
 ROW_COUNT = 30
@@ -17,6 +19,7 @@ ROW_COUNT = 30
 COLUMNS_BY_FIELD_PATTERN = {
     "(animal|father|mother|male|female)_id": "animals.id",
     "(avatar|image|media|photo|document)_ids?": "media.id",
+    "(entry|measure)_id": "moderation_log_entries.id",
     "(listing|target)_id": "listings.id",
     "(post|quoted|reply)_id": "posts.id",
     "(user|buyer|seller)_id": "users.id",
@@ -29,7 +32,6 @@ COLUMNS_BY_FIELD_PATTERN = {
     "mating_id": "matings.id",
     "notification_id": "notifications.id",
     "proof_id": "proofs.id",
-    "record_id": "records.id",
     "report_id": "reports.id",
     "request_id": "verification_requests.id",
     "search_id": "saved_searches.id",
@@ -37,10 +39,26 @@ COLUMNS_BY_FIELD_PATTERN = {
     "transfer_id": "transfers.id",
 }
 
+CONSTANTS_BY_FIELD_PATTERN = {
+    "(.*_)?password": [PASSWORD],
+    "closes_at": ["16:00"],
+    "cursor|website_url|born_count": [None],
+    "eggs|fertile|hatched_count": [4],
+    "lat": [51],
+    "lng": [7],
+    "max_(lat|lng)": [60],
+    "min_(lat|lng)": [0],
+    "opens_at": ["10:00"],
+    "scientific_name": ["Exemplum novum"],
+    "target_type": ["listing"],
+    "text": ["Frisst gut."],
+}
+
 
 @dataclass(frozen=True)
 class RealValues:
     values_by_field_pattern: dict
+    record_path: dict
 
     def list_candidates(self, field_name):
         return [
@@ -62,19 +80,20 @@ async def collect_real_values(session, *, user):
     ]
     for column_name in ("animals.share_token", "proofs.token"):
         tokens += (await fetch_column_values(session, column_name, user))[:1]
+    own_records = (
+        select(Record).join(Animal, Animal.id == Record.animal_id).filter_by(owner_id=user.id)
+    )
+    record = await session.scalar(own_records.where(Record.kind == RecordKind.FEEDING).limit(1))
     return RealValues(
         ids
+        | CONSTANTS_BY_FIELD_PATTERN
         | {
             "token": tokens,
-            "text": ["Frisst gut."],
             "email": [user.email, "neu@example.com"],
             "postcode": [user.postcode],
-            "(.*_)?password": [PASSWORD],
             "(.*_)?(date|day)": [get_current_berlin_date().isoformat()],
-            "min_(lat|lng)": [0],
-            "max_(lat|lng)": [60],
-            "cursor": [None],
-        }
+        },
+        record_path={"animal_id": record.animal_id, "record_id": record.id},
     )
 
 

@@ -84,6 +84,9 @@ def insert_real_values(request, real_values, random):
                 candidate = random.choice(candidates)
                 real_value = [candidate] if isinstance(value, list) else candidate
                 request = request.replace_field(location, name, real_value)
+    # These two ids must belong together.
+    if request.path.keys() == real_values.record_path.keys():
+        return replace(request, path=real_values.record_path)
     return request
 
 
@@ -95,7 +98,7 @@ async def find_accepted_request(label, real_values, send_request):
         request = insert_real_values(generated_request, real_values, random)
         # Some rules need a field that the schema marks as optional.
         for location, name in get_field_schemas(OPERATIONS_BY_LABEL[label]):
-            if (candidates := real_values.list_candidates(name)) and random.random() < 0.3:
+            if (candidates := real_values.list_candidates(name)) and random.random() < 0.5:
                 request = request.replace_field(location, name, random.choice(candidates))
         if (await send_request(request)).is_success:
             break

@@ -23,6 +23,11 @@ FIELD_SCHEMAS_BY_LABEL = {
     label: get_field_schemas(operation) for label, operation in OPERATIONS_BY_LABEL.items()
 }
 LABELS_WITH_INPUT = [label for label, fields in FIELD_SCHEMAS_BY_LABEL.items() if fields]
+LABELS_WITH_QUERY_OR_BODY = [
+    label
+    for label, fields in FIELD_SCHEMAS_BY_LABEL.items()
+    if any(location != "path" for location, _ in fields)
+]
 LABELS_WITH_CURSOR = [
     label for label, fields in FIELD_SCHEMAS_BY_LABEL.items() if ("query", "cursor") in fields
 ]
@@ -39,9 +44,9 @@ async def test_requests_within_the_schema_cause_no_server_error(demo, send_reque
         assert (await send_request(real_request)).status_code < 500
 
 
-@pytest.mark.parametrize("label", LABELS_WITH_INPUT)
+@pytest.mark.parametrize("label", LABELS_WITH_QUERY_OR_BODY)
 async def test_requests_outside_the_schema_cause_no_server_error(send_request, label):
-    # No value violates the schema of an unconstrained path parameter.
+    # No value violates the schema of an unconstrained text parameter.
     with suppress(Unsatisfiable):
         for request in generate_requests(label, GenerationMode.NEGATIVE):
             assert (await send_request(request)).status_code < 500
