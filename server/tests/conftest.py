@@ -4,14 +4,12 @@ A test marked `real_commits` runs on a disposable copy of that database instead.
 separate connections and can race, so it calls `await session.commit()` after arranging its data.
 """
 
-from dataclasses import replace
 from types import SimpleNamespace
 from uuid import UUID, uuid4
 
 import pytest
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import event
-from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from dev import databases
 from dev.mail_sink import MailSink
@@ -22,6 +20,7 @@ from sonnenplatz.product_data import load_product_data
 from sonnenplatz.resources import open_resources
 from tests.factories.accounts import create_auth_headers, create_user
 from tests.settings import BASE_SETTINGS, override_settings
+from tests.support.rollback import open_rollback_resources
 
 
 @pytest.fixture(scope="session")
@@ -47,16 +46,8 @@ async def process_resources(tmp_path_factory):
 
 @pytest.fixture
 async def rollback_resources(process_resources):
-    async with process_resources.engine.connect() as connection:
-        await connection.begin()
-        session_factory = async_sessionmaker(
-            connection,
-            expire_on_commit=False,
-            join_transaction_mode="create_savepoint",
-            info=process_resources.session_factory.kw["info"],
-        )
-        yield replace(process_resources, session_factory=session_factory)
-        await connection.rollback()
+    async with open_rollback_resources(process_resources) as (_, resources):
+        yield resources
 
 
 @pytest.fixture

@@ -1,11 +1,9 @@
 """The requests run on the demo data, as the Pro breeder with the role of a moderator."""
 
-from dataclasses import replace
 from types import SimpleNamespace
 from unittest.mock import patch
 
 import pytest
-from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from dev.seed.context import SeedContext
 from dev.seed.demo_data import seed_demo_data
@@ -16,17 +14,13 @@ from sonnenplatz.media.images import render_photo_sizes
 from tests.bad_input.real_values import collect_real_values
 from tests.factories.accounts import PASSWORD, create_auth_headers
 from tests.factories.media import build_jpeg
+from tests.support.rollback import open_rollback_resources
 
 
 @pytest.fixture(scope="module")
 async def demo(process_resources):
-    async with process_resources.engine.connect() as connection:
-        await connection.begin()
-        session_factory = async_sessionmaker(
-            connection, expire_on_commit=False, join_transaction_mode="create_savepoint"
-        )
-        resources = replace(process_resources, session_factory=session_factory)
-        async with session_factory.begin() as session:
+    async with open_rollback_resources(process_resources) as (connection, resources):
+        async with resources.session_factory.begin() as session:
             context = SeedContext(session, resources)
             small_photo = render_photo_sizes(build_jpeg())
             with patch("dev.seed.photos.render_source_file", return_value=small_photo):
@@ -38,7 +32,6 @@ async def demo(process_resources):
         yield SimpleNamespace(
             connection=connection, resources=resources, user=user, real_values=real_values
         )
-        await connection.rollback()
 
 
 @pytest.fixture
