@@ -10,7 +10,6 @@ import {
   updateAnimalMutation,
 } from "@/api/generated/@tanstack/react-query.gen";
 import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
-import { refreshBreedingQueries } from "@/hooks/breeding/breeding-cache";
 import { openProofForm } from "@/hooks/proofs/proof-navigation";
 import { useGoBack } from "@/hooks/use-go-back";
 import type { MenuAction } from "@/services/dialogs";
@@ -20,12 +19,13 @@ import { showToast } from "@/state/toast";
 import { acceptsRecords } from "@/utils/animal";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 
+import { refreshAnimalQueries } from "./animal-cache";
 import { openAnimalEditor } from "./animal-navigation";
 import { syncAnimals } from "./animal-sync";
 import { useAnimalQuota } from "./use-animal-quota";
 
-async function syncAndShowToast(message: string): Promise<void> {
-  await syncAnimals();
+async function refreshAndShowToast(message: string): Promise<void> {
+  await refreshAnimalQueries();
   showToast(message);
 }
 
@@ -44,11 +44,11 @@ export function useAnimalActions(animal: ScheduledAnimal): {
   const updateMutation = useMutation({ ...updateAnimalMutation(), onSuccess: syncAnimals });
   const archiveMutation = useMutation({
     ...archiveAnimalMutation(),
-    onSuccess: () => syncAndShowToast(t("animals.actions.archived", { name })),
+    onSuccess: () => refreshAndShowToast(t("animals.actions.archived", { name })),
   });
   const restoreMutation = useMutation({
     ...restoreAnimalMutation(),
-    onSuccess: () => syncAndShowToast(t("animals.actions.restored", { name })),
+    onSuccess: () => refreshAndShowToast(t("animals.actions.restored", { name })),
     onError: (error) =>
       getErrorCode(error) === "animal_limit_reached"
         ? showUpgradePrompt("animals")
@@ -59,8 +59,7 @@ export function useAnimalActions(animal: ScheduledAnimal): {
     onSuccess: () => {
       goBack();
       removeSnapshots((animalId) => animalId === id);
-      void refreshBreedingQueries();
-      return syncAndShowToast(t("animals.actions.deleted", { name }));
+      return refreshAndShowToast(t("animals.actions.deleted", { name }));
     },
   });
 

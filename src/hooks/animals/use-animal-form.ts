@@ -3,11 +3,11 @@ import { useRouter } from "expo-router";
 import { getErrorCode } from "@/api/errors";
 import { createAnimal, updateAnimal, type AnimalProfile } from "@/api/generated";
 import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
-import { refreshBreedingQueries } from "@/hooks/breeding/breeding-cache";
 import { useClientId } from "@/hooks/use-client-id";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 
+import { refreshAnimalQueries } from "./animal-cache";
 import {
   animalSchema,
   convertToFormValues,
@@ -41,8 +41,7 @@ export function useAnimalForm({ animal, template }: AnimalFormOptions): Form<Ani
 
   async function saveChanges(animalId: string, values: AnimalFormValues): Promise<void> {
     await updateAnimal({ path: { animal_id: animalId }, body: convertToRequest(values) });
-    void refreshBreedingQueries();
-    await syncAnimals();
+    await refreshAnimalQueries();
     goBack();
   }
 

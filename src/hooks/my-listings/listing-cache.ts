@@ -15,6 +15,7 @@ export async function refreshListingQueries(changedListing?: ListingDetail): Pro
     "listListings",
     "countListings",
     "listListedAnimals",
+    "getSellerProfile",
     "getConversation",
     "listConversations",
   );

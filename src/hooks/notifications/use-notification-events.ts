@@ -1,33 +1,13 @@
 import { AppState } from "react-native";
 
 import type { NotificationPayload } from "@/api/generated";
-import { invalidateOperations } from "@/api/query-client";
 import { useSocketConnect, useSocketEvent } from "@/api/socket";
-import { refreshAfterModeration } from "@/hooks/moderation/moderation-cache";
-import { refreshTransferQueries } from "@/hooks/transfers/transfer-cache";
 import { useServices } from "@/services/services-context";
 import { activeConversationId$ } from "@/state/active-conversation";
 import { getNotificationContent } from "@/utils/notification-content";
 
-import { invalidateNotifications } from "./notification-cache";
-
-const ACCOUNT_CHANGE_TYPES: NotificationPayload["type"][] = [
-  "rating_received",
-  "subscription_ended",
-  "verification_decision",
-];
-
-const TRANSFER_TYPES: NotificationPayload["type"][] = [
-  "transfer_offer",
-  "transfer_answer",
-  "proof_update",
-];
-
-const MODERATION_TYPES: NotificationPayload["type"][] = [
-  "listing_paused",
-  "measure",
-  "report_outcome",
-];
+import { refreshAffectedQueries } from "./affected-queries";
+import { refreshNotificationQueries } from "./notification-cache";
 
 function isOnScreen(payload: NotificationPayload): boolean {
   return (
@@ -41,15 +21,12 @@ function isOnScreen(payload: NotificationPayload): boolean {
 export function useNotificationEvents(): void {
   const { push } = useServices();
 
-  useSocketConnect(() => void invalidateNotifications());
+  useSocketConnect(() => void refreshNotificationQueries());
 
   useSocketEvent("notification:new", ({ notification, isPushEnabled }) => {
     const { id, payload } = notification;
-    void invalidateNotifications();
-    if (ACCOUNT_CHANGE_TYPES.includes(payload.type)) void invalidateOperations("getAccount");
-    if (payload.type === "verification_decision") void invalidateOperations("getOwnVerification");
-    if (TRANSFER_TYPES.includes(payload.type)) void refreshTransferQueries();
-    if (MODERATION_TYPES.includes(payload.type)) refreshAfterModeration();
+    void refreshNotificationQueries();
+    refreshAffectedQueries(payload);
     if (isPushEnabled && !isOnScreen(payload)) {
       const { title, body } = getNotificationContent(notification);
       void push.display({ id, title, body, payload });
@@ -57,7 +34,7 @@ export function useNotificationEvents(): void {
   });
 
   useSocketEvent("notification:cleared", ({ notificationIds }) => {
-    void invalidateNotifications();
+    void refreshNotificationQueries();
     void push.dismiss(notificationIds);
   });
 }

@@ -9,7 +9,7 @@ import {
 import { cursorPagination } from "@/api/pagination";
 import { getNotificationRoute } from "@/utils/notification-route";
 
-import { invalidateNotifications, markOpenedNotificationRead } from "./notification-cache";
+import { refreshNotificationQueries, markOpenedNotificationRead } from "./notification-cache";
 import { useUnreadNotificationCount } from "./use-unread-notification-count";
 
 function openNotification({ id, payload, readAt }: NotificationItem): void {
@@ -23,7 +23,7 @@ export function useNotificationInbox() {
   const unreadCount = useUnreadNotificationCount();
   const markAllMutation = useMutation({
     ...markAllNotificationsReadMutation(),
-    onSuccess: invalidateNotifications,
+    onSuccess: refreshNotificationQueries,
   });
 
   return {

@@ -2,8 +2,7 @@ import Joi from "joi";
 import { useTranslation } from "react-i18next";
 
 import { updateAnimal } from "@/api/generated";
-import { invalidateOperations } from "@/api/query-client";
-import { syncAnimals } from "@/hooks/animals/animal-sync";
+import { refreshAnimalQueries } from "@/hooks/animals/animal-cache";
 import { useForm } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
@@ -39,8 +38,7 @@ export function useParentForm(child: OwnAnimal, role: ParentRole) {
       path: { animal_id: child.id },
       body: { [idField]: parentId, [nameField]: externalName },
     });
-    void invalidateOperations("getListing");
-    await syncAnimals();
+    await refreshAnimalQueries();
     showToast(t("pedigree.parent.saved"));
     goBack();
   }
