@@ -1,5 +1,7 @@
 import { observable } from "@legendapp/state";
 
+import { onSessionEnd } from "./session";
+
 export type ToastTone = "success" | "danger" | "info";
 export type Toast = { id: number; message: string; tone: ToastTone };
 
@@ -16,3 +18,5 @@ export function showToast(message: string, tone: ToastTone = "success"): void {
 export function dismissToast(): void {
   toast$.set(null);
 }
+
+onSessionEnd(dismissToast);

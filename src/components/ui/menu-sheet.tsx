@@ -12,6 +12,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { radii, spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 import type { MenuOptions } from "@/services/dialogs";
+import { onSessionEnd } from "@/state/session";
 
 // Opaque, because Legend State would treat each `onSelect` function as a computed value.
 const menu$ = observable<OpaqueObject<MenuOptions> | null>(null);
@@ -25,6 +26,8 @@ function cancelMenuSheet(): void {
   menu$.set(null);
   menu?.onCancel?.();
 }
+
+onSessionEnd(cancelMenuSheet);
 
 /** Draws the menu of `showMenuSheet`. Mount it once. */
 export function MenuSheetHost() {

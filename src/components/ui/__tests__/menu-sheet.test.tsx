@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { MenuSheetHost, showMenuSheet } from "@/components/ui/menu-sheet";
+import { endSession, startSession } from "@/state/session";
 import { renderWithProviders } from "@/testing/render";
 
 async function openMenu() {
@@ -36,4 +37,13 @@ it("reports a cancellation", async () => {
   fireEvent.press(screen.getByRole("button", { name: "Abbrechen" }));
 
   expect(onCancel).toHaveBeenCalledTimes(1);
+});
+
+it("closes when the session ends", async () => {
+  startSession({ userId: "own-user", accessToken: "access", refreshToken: "refresh" });
+  await openMenu();
+
+  await act(async () => endSession());
+
+  expect(screen.queryByText("Melden")).not.toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { ToastHost } from "@/components/ui/toast";
+import { endSession, startSession } from "@/state/session";
 import { showToast } from "@/state/toast";
 import { renderWithProviders } from "@/testing/render";
 
@@ -24,4 +25,14 @@ it("restarts the timeout for a new toast", async () => {
   await act(() => jest.advanceTimersByTimeAsync(2000));
 
   expect(screen.getByText("Gelöscht")).toBeOnTheScreen();
+});
+
+it("hides a toast when the session ends", async () => {
+  startSession({ userId: "own-user", accessToken: "access", refreshToken: "refresh" });
+  renderWithProviders(<ToastHost />);
+  await act(async () => showToast("Nala gespeichert"));
+
+  await act(async () => endSession());
+
+  expect(screen.queryByText("Nala gespeichert")).not.toBeOnTheScreen();
 });
