@@ -36,6 +36,10 @@ export function getErrorCode(error: unknown): ErrorCode | undefined {
   return getErrorResponse(error)?.code;
 }
 
+export function isRequestError(error: unknown): boolean {
+  return error instanceof SocketEventError || isAxiosError(error);
+}
+
 /** Whether the request got no response, which includes a timeout. */
 export function isNetworkError(error: unknown): boolean {
   if (error instanceof SocketEventError) return !error.response;

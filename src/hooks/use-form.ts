@@ -10,7 +10,8 @@ import {
 import type Joi from "joi";
 import { useRef, useState } from "react";
 
-import { getErrorMessage, getFieldErrors } from "@/api/errors";
+import { getErrorMessage, getFieldErrors, isRequestError } from "@/api/errors";
+import { useServices } from "@/services/services-context";
 import { validateValues } from "@/utils/validation";
 
 /** Formik's `status` after a failed submit. */
@@ -64,6 +65,7 @@ export function useForm<Values extends FormikValues>({
   onSubmit,
   fieldAliases = {},
 }: FormOptions<Values>): Form<Values> {
+  const { crashReporter } = useServices();
   const [savedValues, setSavedValues] = useState<Values | null>(null);
   // A second tap can arrive before React has rendered `isSubmitting`.
   const isRunningRef = useRef(false);
@@ -86,6 +88,7 @@ export function useForm<Values extends FormikValues>({
       const result = await action();
       if (result !== false) setSavedValues(values);
     } catch (error) {
+      if (!isRequestError(error)) crashReporter.reportError(error);
       helpers.setStatus(createSubmitFailure(error, values, fieldAliases));
     }
   };

@@ -56,7 +56,7 @@ async function renderForm({ onSubmit = jest.fn(), isDiscardConfirmed = false } =
     { wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext> },
   );
   await act(async () => router.push("/form"));
-  return { onSubmit, confirm };
+  return { onSubmit, confirm, crashReporter: services.crashReporter };
 }
 
 async function enterText(label: string, text: string) {
@@ -85,6 +85,24 @@ describe("submitting", () => {
     await pressButton("Speichern");
 
     expect(onSubmit).toHaveBeenCalledWith({ title: "Lampe", price: "80", date: null });
+  });
+
+  it("reports an error that no request caused", async () => {
+    const error = new TypeError("listing is undefined");
+    const { crashReporter } = await renderForm({ onSubmit: jest.fn().mockRejectedValue(error) });
+
+    await pressButton("Speichern");
+
+    expect(crashReporter.reportError).toHaveBeenCalledWith(error);
+  });
+
+  it("does not report a refusal by the server", async () => {
+    const onSubmit = jest.fn().mockRejectedValue(createFieldError("title"));
+    const { crashReporter } = await renderForm({ onSubmit });
+
+    await pressButton("Speichern");
+
+    expect(crashReporter.reportError).not.toHaveBeenCalled();
   });
 
   it("points to the invalid fields instead of submitting", async () => {
