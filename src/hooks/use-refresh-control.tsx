@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { RefreshControl, type RefreshControlProps } from "react-native";
 
-import { useIsOnline } from "@/hooks/use-is-online";
 import { useTheme } from "@/hooks/use-theme";
 
 /** A pull-to-refresh control that spins after a pull only, never for a background refetch. */
@@ -9,7 +8,6 @@ export function useRefreshControl(
   onRefresh: (() => unknown) | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
-  const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;
 
@@ -20,8 +18,7 @@ export function useRefreshControl(
 
   return (
     <RefreshControl
-      // An offline refetch is paused, and its promise stays pending until the next connection.
-      refreshing={isRefreshing && isOnline}
+      refreshing={isRefreshing}
       onRefresh={handleRefresh}
       tintColor={colors.textSecondary}
       colors={[colors.accentText]}

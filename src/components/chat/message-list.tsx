@@ -2,6 +2,7 @@ import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
 
+import { fetchNextPage } from "@/api/pagination";
 import { MessageItem } from "@/components/chat/message-item";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
@@ -32,10 +33,8 @@ export function MessageList({ thread }: { thread: Thread }) {
     if (newestPendingKey) listRef.current?.scrollToOffset({ offset: 0 });
   }, [newestPendingKey]);
 
-  async function loadOlderMessages(): Promise<void> {
-    // Without `cancelRefetch`, a call during a refetch only waits for that refetch.
-    if (query.isRefetching) await query.fetchNextPage({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
+  function loadOlderMessages(): void {
+    void (query.isLoadingError ? query.refetch() : fetchNextPage(query));
   }
 
   if (rows.length === 0) {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { isNotFoundError } from "@/api/errors";
+import { fetchNextPage, flattenPages } from "@/api/pagination";
 import { ItemList, type ItemListProps } from "@/components/ui/item-list";
 import { Notice } from "@/components/ui/notice";
 import { QueryFallback } from "@/components/ui/query-fallback";
@@ -30,23 +31,18 @@ export function PagedList<Item extends object>({
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const pages = isNotFoundError(query.error) ? undefined : query.data?.pages;
+  const data = isNotFoundError(query.error) ? undefined : query.data;
   const defaultSkeleton = (listProps.columnCount ?? 1) > 1 ? <SkeletonGrid /> : <SkeletonList />;
   const hasNextPageFailed = query.isFetchNextPageError && !query.isFetching;
 
-  const loadNextPage = async () => {
-    if (!query.hasNextPage) return;
-    // Without `cancelRefetch`, a call during a refetch only waits for that refetch.
-    if (query.isRefetching) await query.fetchNextPage({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
-  };
+  const loadNextPage = () => fetchNextPage(query);
 
   return (
     <ItemList
       {...listProps}
-      items={pages?.flatMap((page) => page.items) ?? []}
+      items={flattenPages(data)}
       emptyState={
-        pages ? emptyState : <QueryFallback query={query} skeleton={skeleton ?? defaultSkeleton} />
+        data ? emptyState : <QueryFallback query={query} skeleton={skeleton ?? defaultSkeleton} />
       }
       onRefresh={() => Promise.all([query.refetch(), onRefresh?.()])}
       onEndReached={hasNextPageFailed ? undefined : loadNextPage}

@@ -14,6 +14,7 @@ import {
   listConversationsInfiniteQueryKey,
   listMessagesInfiniteQueryKey,
 } from "@/api/generated/@tanstack/react-query.gen";
+import { flattenPages } from "@/api/pagination";
 import { queryClient, type OperationId } from "@/api/query-client";
 
 type MessagePages = InfiniteData<ListMessagesResponse>;
@@ -103,7 +104,6 @@ export function findListedConversation(
     .getQueriesData<InfiniteData<ListConversationsResponse>>({
       queryKey: listConversationsInfiniteQueryKey(),
     })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
+    .flatMap(([, data]) => flattenPages(data))
     .find(isMatch);
 }

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-query";
 
 import { listMessagesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { cursorPagination } from "@/api/pagination";
+import { cursorPagination, flattenPages } from "@/api/pagination";
 import { useAccount } from "@/hooks/use-account";
 import { usePendingWrites } from "@/state/outbox";
 
@@ -23,7 +23,7 @@ export function useMessages(thread: Thread): Messages {
     staleTime: 0,
   });
 
-  const messages = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const messages = flattenPages(query.data);
   const lastReceivedMessage = messages.find((message) => message.senderId !== account.id);
   useReadReceipt(lastReceivedMessage);
 

@@ -6,7 +6,7 @@ import {
 
 import type { ListConversationsResponse } from "@/api/generated";
 import { listConversationsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { cursorPagination } from "@/api/pagination";
+import { cursorPagination, flattenPages } from "@/api/pagination";
 import { usePendingWrites } from "@/state/outbox";
 
 import { messageWrite, type PendingMessage } from "./message-write";
@@ -23,7 +23,7 @@ export function useThreadList({ isBlocked }: { isBlocked: boolean }): ThreadList
     ...listConversationsInfiniteOptions({ query: { isBlocked } }),
     ...cursorPagination,
   });
-  const listedKeys = new Set(query.data?.pages.flatMap((page) => page.items.map(getThreadKey)));
+  const listedKeys = new Set(flattenPages(query.data).map(getThreadKey));
   const unsentInquiries = usePendingWrites(messageWrite).filter(
     ({ payload }) => !payload.conversationId && !listedKeys.has(payload.threadKey),
   );

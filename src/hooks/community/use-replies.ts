@@ -4,7 +4,7 @@ import { useEffect, useRef } from "react";
 
 import type { PostSummary } from "@/api/generated";
 import { listRepliesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { cursorPagination } from "@/api/pagination";
+import { cursorPagination, flattenPages } from "@/api/pagination";
 
 /** Loads the replies around `replyId`, or from the start without it, and scrolls to that reply. */
 export function useReplies(postId: string, replyId: string | undefined) {
@@ -15,8 +15,7 @@ export function useReplies(postId: string, replyId: string | undefined) {
     placeholderData: keepPreviousData,
     staleTime: 0,
   });
-  const pages = repliesQuery.data?.pages ?? [];
-  const replyIndex = pages.flatMap((page) => page.items).findIndex(({ id }) => id === replyId);
+  const replyIndex = flattenPages(repliesQuery.data).findIndex(({ id }) => id === replyId);
   const isLoaded = repliesQuery.isSuccess && !repliesQuery.isPlaceholderData;
 
   useEffect(() => {
@@ -27,7 +26,7 @@ export function useReplies(postId: string, replyId: string | undefined) {
   return {
     listRef,
     repliesQuery,
-    hasSkippedReplies: pages[0]?.hasSkippedReplies ?? false,
+    hasSkippedReplies: repliesQuery.data?.pages[0]?.hasSkippedReplies ?? false,
     isReplyMissing: !!replyId && isLoaded && replyIndex === -1,
   };
 }

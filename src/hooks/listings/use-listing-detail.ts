@@ -7,6 +7,7 @@ import {
   getListingOptions,
   listListingsInfiniteQueryKey,
 } from "@/api/generated/@tanstack/react-query.gen";
+import { flattenPages } from "@/api/pagination";
 import { queryClient } from "@/api/query-client";
 import { marketFilters$ } from "@/state/market-filters";
 
@@ -17,8 +18,7 @@ function findCachedCard(listingId: string): ListingCard | undefined {
       queryKey: listListingsInfiniteQueryKey(),
       type: "active",
     })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
+    .flatMap(([, data]) => flattenPages(data))
     .find((card) => card.id === listingId);
 }
 

@@ -5,13 +5,14 @@ import {
   getListingConversationOptions,
   listFavoritesInfiniteQueryKey,
 } from "@/api/generated/@tanstack/react-query.gen";
+import { flattenPages } from "@/api/pagination";
 import { queryClient } from "@/api/query-client";
 
 function findCachedFavorite(listingId: string): ListingPreview | undefined {
-  return queryClient
-    .getQueryData<InfiniteData<PageListingPreview>>(listFavoritesInfiniteQueryKey())
-    ?.pages.flatMap((page) => page.items)
-    .find((favorite) => favorite.id === listingId);
+  const favorites = queryClient.getQueryData<InfiniteData<PageListingPreview>>(
+    listFavoritesInfiniteQueryKey(),
+  );
+  return flattenPages(favorites).find((favorite) => favorite.id === listingId);
 }
 
 function convertToPreview(listing: ConversationListing): ListingPreview | undefined {

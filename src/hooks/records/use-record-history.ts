@@ -2,7 +2,7 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 
 import type { RecordKind } from "@/api/generated";
 import { listRecordsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { cursorPagination } from "@/api/pagination";
+import { cursorPagination, fetchNextPage, flattenPages } from "@/api/pagination";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 import { selectRecords, type RecordItem } from "@/utils/records";
 
@@ -16,13 +16,13 @@ export function useRecordHistory(animal: ScheduledAnimal, kind: RecordKind | nul
     ...cursorPagination,
     enabled: kind !== null,
   });
-  const loadedRecords = historyQuery.data?.pages.flatMap((page) => page.items) ?? [];
+  const loadedRecords = flattenPages(historyQuery.data);
   const records: RecordItem[] = kind
     ? selectRecords([...loadedRecords, ...animal.recentRecords], kind)
     : [];
 
   function loadNextPage(): void {
-    if (kind && historyQuery.hasNextPage) void historyQuery.fetchNextPage({ cancelRefetch: false });
+    if (kind) void fetchNextPage(historyQuery);
   }
 
   return { records, historyQuery, loadNextPage };
