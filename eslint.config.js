@@ -26,6 +26,14 @@ module.exports = defineConfig([
     ignores: ["**/__tests__/**"],
     rules: {
       "no-restricted-globals": ["error", "window", "document", "localStorage", "navigator"],
+      "no-restricted-properties": [
+        "error",
+        {
+          object: "router",
+          property: "push",
+          message: "A double tap pushes the screen twice. Use router.navigate.",
+        },
+      ],
       "no-restricted-imports": [
         "error",
         {

@@ -5,5 +5,5 @@ import type { ReportCreate } from "@/api/generated";
 export type ReportTarget = Pick<ReportCreate, "targetType" | "targetId">;
 
 export function openReportSheet(target: ReportTarget): void {
-  router.push({ pathname: "/sheets/report", params: target });
+  router.navigate({ pathname: "/sheets/report", params: target });
 }

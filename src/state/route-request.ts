@@ -30,7 +30,7 @@ export function createRouteRequest<Input, Result>(href: Href): RouteRequest<Inpu
     }
     return new Promise((resolve) => {
       pendingRequest = { input, result: null, resolve };
-      router.push(href);
+      router.navigate(href);
     });
   }
 

@@ -11,7 +11,7 @@ export function AccountButton(): ReactElement {
     <IconButton
       icon="account-outline"
       label={t("account.title")}
-      onPress={() => router.push("/account")}
+      onPress={() => router.navigate("/account")}
     />
   );
 }

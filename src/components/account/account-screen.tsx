@@ -137,5 +137,5 @@ function LinkSection({
 }
 
 function LinkRow({ href, ...rowProps }: ListRowProps & { href: Href }): ReactElement {
-  return <ListRow {...rowProps} titleVariant="bodyStrong" onPress={() => router.push(href)} />;
+  return <ListRow {...rowProps} titleVariant="bodyStrong" onPress={() => router.navigate(href)} />;
 }

@@ -28,13 +28,13 @@ export function ProfileHeader(): ReactElement {
         <Button
           label={t("account.profile.title")}
           isCompact
-          onPress={() => router.push("/account/profile")}
+          onPress={() => router.navigate("/account/profile")}
         />
         <Button
           label={t("account.links.publicProfile")}
           variant="secondary"
           isCompact
-          onPress={() => router.push(`/users/${account.id}`)}
+          onPress={() => router.navigate(`/users/${account.id}`)}
         />
       </Columns>
     </View>

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -31,7 +31,6 @@ type AnimalListProps = { animals: ScheduledAnimal[]; archivedCount: number };
 
 export function AnimalList({ animals, archivedCount }: AnimalListProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const list = useAnimalList(animals);
   const { isGrid, searchText } = list;
   const readOnlyCount = animals.filter((animal) => animal.isReadOnly).length;
@@ -42,14 +41,14 @@ export function AnimalList({ animals, archivedCount }: AnimalListProps): ReactEl
         icon="file-certificate-outline"
         title={t("proofs.list.title")}
         titleVariant="body"
-        onPress={() => router.push("/proofs")}
+        onPress={() => router.navigate("/proofs")}
       />
       {archivedCount > 0 && (
         <ListRow
           icon="archive-outline"
           title={t("animals.archive.title")}
           value={formatDecimal(archivedCount)}
-          onPress={() => router.push("/animals/archive")}
+          onPress={() => router.navigate("/animals/archive")}
         />
       )}
     </ListGroup>

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -26,7 +26,6 @@ import { ReminderSettings } from "./reminder-settings";
 /** Groups `animals`, which all accept records, by their next feeding. */
 export function DueList({ animals }: { animals: ScheduledAnimal[] }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const dueAnimals = animals.filter((animal) => isDue(animal));
   const hasSchedule = animals.some((animal) => animal.daysUntilDue !== null);
   const rows = DUE_GROUPS.flatMap((group) => {

@@ -39,7 +39,7 @@ export function SignInScreen(): ReactElement {
       <TextButton
         label={t("auth.passwordReset.title")}
         onPress={() =>
-          router.push({ pathname: "/reset-password", params: { email: form.values.email } })
+          router.navigate({ pathname: "/reset-password", params: { email: form.values.email } })
         }
       />
     </FormScreen>

@@ -49,11 +49,11 @@ export function WelcomeScreen(): ReactElement {
           ))}
         </ListGroup>
         <View style={styles.actions}>
-          <Button label={t("auth.signUp.title")} onPress={() => router.push("/sign-up")} />
+          <Button label={t("auth.signUp.title")} onPress={() => router.navigate("/sign-up")} />
           <Button
             label={t("auth.welcome.signIn")}
             variant="secondary"
-            onPress={() => router.push("/sign-in")}
+            onPress={() => router.navigate("/sign-in")}
           />
           <LegalLinks pages={["imprint", "privacy", "terms"]} />
         </View>

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -58,7 +58,6 @@ export function BreedingSegment(): ReactElement {
 
 function BreedingLists(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const { isPro, openNewMating, showProPlan } = useBreedingAccess();
   const [view, setView] = useState<(typeof VIEWS)[number]>("incubating");
 
@@ -91,7 +90,7 @@ function BreedingLists(): ReactElement {
         <MatingList
           header={downgradeNotice}
           onAdd={openNewMating}
-          onSelect={(id) => router.push({ pathname: "/matings/[id]", params: { id } })}
+          onSelect={(id) => router.navigate({ pathname: "/matings/[id]", params: { id } })}
         />
       ) : (
         <ClutchList key={view} stage={view} header={downgradeNotice} />

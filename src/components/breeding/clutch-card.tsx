@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -31,13 +31,12 @@ type ClutchCardProps = {
 };
 
 export function ClutchCard({ clutch, hasParents = true }: ClutchCardProps): ReactElement {
-  const router = useRouter();
   const { id, mating, status } = clutch;
 
   return (
     <Panel
       isPadded={false}
-      onPress={() => router.push({ pathname: "/clutches/[id]", params: { id } })}
+      onPress={() => router.navigate({ pathname: "/clutches/[id]", params: { id } })}
     >
       <View style={styles.header}>
         {hasParents && <ParentPhotos mating={mating} />}

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,7 +10,6 @@ import { MatingList } from "./mating-list";
 /** The first step of a new clutch whose mating is not known yet. */
 export function SelectMatingScreen(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
 
   return (
     <Screen>

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -39,7 +39,6 @@ type AnimalListingProps = { animal: OwnAnimal; listedAnimals: ListedAnimal[] };
 
 function AnimalListing({ animal, listedAnimals }: AnimalListingProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   // Read once, so that the draft which the form saves does not replace the form.
   const [openListing] = useState(() =>
     listedAnimals.find(({ animalId }) => animalId === animal.id),

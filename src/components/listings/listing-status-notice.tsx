@@ -32,7 +32,7 @@ export function ListingStatusNotice({ listing }: { listing: ListingDetail }) {
       ? t(`listings.statusNotice.paused.${ownerDetails?.pauseReason ?? "manual"}`)
       : t(`listings.statusNotice.${status}`);
   const hasHandover = status === "sold" && listing.isOwn && !!listing.animalId;
-  const openHandover = () => router.push(`/listings/${listing.id}/handover`);
+  const openHandover = () => router.navigate(`/listings/${listing.id}/handover`);
   return (
     <Notice
       {...STATUS_APPEARANCES[status]}

@@ -33,7 +33,7 @@ export function LogEntryRow({ entry }: { entry: LogEntryDetail }): ReactElement 
         .join("\n")
         .trim()}
       subtitleLineCount={3}
-      onPress={() => router.push(`/moderation/log/${entry.id}`)}
+      onPress={() => router.navigate(`/moderation/log/${entry.id}`)}
     />
   );
 }

@@ -42,7 +42,7 @@ export function LogEntryScreen({ entryId }: { entryId: string }): ReactElement {
                   label={t("moderation.undo.title")}
                   variant="secondary"
                   onPress={() =>
-                    router.push({
+                    router.navigate({
                       pathname: "/half-sheets/undo-action",
                       params: { entryId, action: entry.action },
                     })
@@ -92,7 +92,7 @@ function EntryFacts({ entry }: { entry: LogEntryReview }): ReactElement {
         <ListRow
           icon="flag-outline"
           title={t("moderation.log.openReport")}
-          onPress={() => router.push(`/moderation/reports/${reportId}`)}
+          onPress={() => router.navigate(`/moderation/reports/${reportId}`)}
         />
       )}
     </ListGroup>

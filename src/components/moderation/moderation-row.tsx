@@ -25,7 +25,7 @@ export function ModerationRow({
       aria-label={openCount > 0 ? t("moderation.hub.rowLabel", { title, openCount }) : title}
       trailing={<CountBadge count={openCount} />}
       hasChevron
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
     />
   );
 }

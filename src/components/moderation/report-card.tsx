@@ -37,7 +37,7 @@ export function ReportCard({ report }: { report: ReportSummary }): ReactElement 
   return (
     <Panel
       aria-label={[reason, title, excerpt, time].filter(Boolean).join(", ")}
-      onPress={() => router.push(`/moderation/reports/${report.id}`)}
+      onPress={() => router.navigate(`/moderation/reports/${report.id}`)}
       style={styles.card}
     >
       <View style={styles.header}>

@@ -60,7 +60,7 @@ export function ReportReviewScreen({ reportId }: { reportId: string }): ReactEle
                   label={t(`moderation.review.decide.${report.status}`)}
                   variant={report.status === "open" ? "accent" : "secondary"}
                   onPress={() =>
-                    router.push({ pathname: "/sheets/report-decision", params: { reportId } })
+                    router.navigate({ pathname: "/sheets/report-decision", params: { reportId } })
                   }
                 />
               </BottomBar>
@@ -135,7 +135,7 @@ function AuthorSection({
               <Pill tone="danger" label={t("moderation.review.suspended")} />
             ) : undefined
           }
-          onPress={hasProfile ? () => router.push(`/users/${author.id}`) : undefined}
+          onPress={hasProfile ? () => router.navigate(`/users/${author.id}`) : undefined}
         />
       </ListGroup>
     </Section>

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -27,7 +27,6 @@ const EMPTY_ILLUSTRATIONS: Record<ListingStatus, IllustrationName> = {
 
 export function MyListingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const { status, setStatus, summaryQuery, listingsQuery } = useMyListings();
   const actions = useListingActions();
   const emptyReason = status === "active" && summaryQuery.data?.vacation ? "vacation" : status;
@@ -64,7 +63,7 @@ export function MyListingsScreen(): ReactElement {
       {!summaryQuery.isLoadingError && (
         <FloatingActionButton
           label={t("market.createListing")}
-          onPress={() => router.push("/listings/new")}
+          onPress={() => router.navigate("/listings/new")}
         />
       )}
     </Screen>

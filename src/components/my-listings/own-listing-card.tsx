@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -37,7 +37,6 @@ type OwnListingCardProps = {
 
 export function OwnListingCard({ listing, summary, actions }: OwnListingCardProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const permittedActions = getSupportedActions(listing);
   const buttonActions = permittedActions.filter((action) =>
     PRIMARY_ACTIONS[listing.status].includes(action),
@@ -51,7 +50,7 @@ export function OwnListingCard({ listing, summary, actions }: OwnListingCardProp
     <Panel isPadded={false}>
       <OwnListingOverview
         listing={listing}
-        onPress={() => router.push({ pathname, params: { id: listing.id } })}
+        onPress={() => router.navigate({ pathname, params: { id: listing.id } })}
       />
       <Divider />
       <View style={styles.footer}>
@@ -60,7 +59,7 @@ export function OwnListingCard({ listing, summary, actions }: OwnListingCardProp
             <TextButton
               icon="swap-horizontal"
               label={t("transfers.handover.title")}
-              onPress={() => router.push(`/listings/${listing.id}/handover`)}
+              onPress={() => router.navigate(`/listings/${listing.id}/handover`)}
             />
           )}
           {buttonActions.map((action) => {

@@ -25,7 +25,7 @@ export function NotificationInboxScreen(): ReactElement {
           <IconButton
             icon="cog-outline"
             label={t("notifications.settings.title")}
-            onPress={() => router.push("/account/notification-settings")}
+            onPress={() => router.navigate("/account/notification-settings")}
           />
         }
       />

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -21,7 +21,6 @@ import { PedigreeTree } from "./pedigree-tree";
 
 export function PedigreeScreen({ animalId }: { animalId: string }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const { dialogs } = useServices();
   const { query, animal, root, offspring } = useOwnPedigree(animalId);
   const params = { id: animalId };
@@ -57,7 +56,7 @@ export function PedigreeScreen({ animalId }: { animalId: string }): ReactElement
         <PedigreeTree
           root={root}
           getSlotAction={getOwnSlotAction}
-          onRootPress={() => router.push({ pathname: "/animals/[id]", params })}
+          onRootPress={() => router.navigate({ pathname: "/animals/[id]", params })}
         />
         {(hasLinkedParent || !animal.isReadOnly) && (
           <AppText variant="secondary" align="center">

@@ -55,7 +55,7 @@ export function DeletionScreen(): ReactElement {
           message={t("privacy.deletion.exportHint")}
           action={{
             label: t("privacy.export.title"),
-            onPress: () => router.push("/account/export"),
+            onPress: () => router.navigate("/account/export"),
           }}
         />
         <Section caption={t("privacy.deletion.lostCaption")}>
@@ -89,7 +89,7 @@ export function DeletionScreen(): ReactElement {
         <Button
           label={t("privacy.deletion.continue")}
           variant="danger"
-          onPress={() => router.push("/account/delete/confirm")}
+          onPress={() => router.navigate("/account/delete/confirm")}
         />
       </BottomBar>
     </Screen>

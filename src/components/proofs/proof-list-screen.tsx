@@ -32,7 +32,7 @@ export function ProofListScreen({ proofRole }: { proofRole: ProofRole }): ReactE
   const issueAction = { label: t("proofs.issue"), onPress: selectAnimal };
   const purchasesAction = {
     label: t("account.links.purchases"),
-    onPress: () => router.push("/account/purchases"),
+    onPress: () => router.navigate("/account/purchases"),
   };
 
   return (

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -21,7 +21,6 @@ type KindTileProps = { animalId: string; kind: RecordKind; hint: string | null |
 
 function KindTile({ animalId, kind, hint }: KindTileProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const title = t(`records.${kind}.title`);
   const subtitle = hint ?? t("records.noEntry");
 

@@ -16,11 +16,11 @@ export function SpeciesTableScreen(): ReactElement {
       <SpeciesSearch
         hasChevrons
         hasFloatingButton
-        onSelect={({ id }) => router.push(`/moderation/species/${id}`)}
+        onSelect={({ id }) => router.navigate(`/moderation/species/${id}`)}
       />
       <FloatingActionButton
         label={t("speciesModeration.new")}
-        onPress={() => router.push("/moderation/species/new")}
+        onPress={() => router.navigate("/moderation/species/new")}
       />
     </Screen>
   );

@@ -18,7 +18,7 @@ export function TransferRow({ transfer }: { transfer: TransferSummary }): ReactE
         title={t("transfers.purchase.open")}
         titleColor="accentText"
         subtitle={t("transfers.purchase.openDetail")}
-        onPress={() => router.push(`/transfers/${id}`)}
+        onPress={() => router.navigate(`/transfers/${id}`)}
       />
     );
   }
@@ -28,7 +28,7 @@ export function TransferRow({ transfer }: { transfer: TransferSummary }): ReactE
       title={t("transfers.purchase.closed")}
       value={t(`transfers.statuses.${status}`)}
       valueVariant="body"
-      onPress={receivedAnimalId ? () => router.push(`/animals/${receivedAnimalId}`) : undefined}
+      onPress={receivedAnimalId ? () => router.navigate(`/animals/${receivedAnimalId}`) : undefined}
     />
   );
 }

@@ -48,7 +48,7 @@ export function VerificationQueueScreen(): ReactElement {
             title={user.displayName}
             subtitle={`${formatRelativeTime(createdAt)} · ${formatEvidenceKinds(evidenceKinds)}`}
             subtitleLineCount={2}
-            onPress={() => router.push(`/moderation/verifications/${id}`)}
+            onPress={() => router.navigate(`/moderation/verifications/${id}`)}
           />
         )}
         emptyState={

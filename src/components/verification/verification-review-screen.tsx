@@ -28,7 +28,7 @@ export function VerificationReviewScreen({ requestId }: { requestId: string }): 
   const createDecisionAction = (decision: Decision) => ({
     label: t(`verification.decisions.${decision}.action`),
     onPress: () =>
-      router.push({
+      router.navigate({
         pathname: "/half-sheets/verification-decision",
         params: { requestId, decision },
       }),
@@ -79,7 +79,7 @@ function ApplicantRows({ user }: Pick<VerificationReview, "user">): ReactElement
         leading={<UserAvatar user={user} />}
         title={user.displayName}
         subtitle={facts.filter(Boolean).join(" · ")}
-        onPress={() => router.push(`/users/${user.id}`)}
+        onPress={() => router.navigate(`/users/${user.id}`)}
       />
       {!!user.imprint && (
         <ListRow title={t("account.profile.imprint")} titleVariant="body" subtitle={user.imprint} />

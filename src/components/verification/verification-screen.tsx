@@ -80,7 +80,7 @@ function VerificationContent({ request }: { request: Verification | null }): Rea
         <BottomBar>
           <Button
             label={request ? t("verification.applyAgain") : t("verification.apply")}
-            onPress={() => router.push("/account/verification/new")}
+            onPress={() => router.navigate("/account/verification/new")}
           />
         </BottomBar>
       )}

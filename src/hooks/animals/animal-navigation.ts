@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { RecordKind } from "@/api/generated";
 
 export function openAnimal(animalId: string): void {
-  router.push({ pathname: "/animals/[id]", params: { id: animalId } });
+  router.navigate({ pathname: "/animals/[id]", params: { id: animalId } });
 }
 
 export function openAnimalEditor(animalId: string): void {

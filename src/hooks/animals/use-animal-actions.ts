@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { getErrorCode, showErrorToast } from "@/api/errors";
@@ -34,7 +34,6 @@ export function useAnimalActions(animal: ScheduledAnimal): {
   restoreAnimal: () => void;
 } {
   const { t } = useTranslation();
-  const router = useRouter();
   const goBack = useGoBack();
   const { dialogs } = useServices();
   const { openWithinQuota } = useAnimalQuota();
@@ -86,7 +85,7 @@ export function useAnimalActions(animal: ScheduledAnimal): {
     !animal.archived && {
       label: t("animals.actions.createListing"),
       icon: "tag-outline",
-      onSelect: () => router.push({ pathname: "/listings/new", params: { animalId: id } }),
+      onSelect: () => router.navigate({ pathname: "/listings/new", params: { animalId: id } }),
     },
     {
       label: t("proofs.create"),

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 
 import { getErrorCode } from "@/api/errors";
 import { createAnimal, updateAnimal, type AnimalProfile } from "@/api/generated";
@@ -25,7 +25,6 @@ export type AnimalFormOptions = {
 };
 
 export function useAnimalForm({ animal, template }: AnimalFormOptions): Form<AnimalFormValues> {
-  const router = useRouter();
   const goBack = useGoBack();
   const { getClientId } = useClientId();
 

@@ -1,5 +1,5 @@
 import { useValue } from "@legendapp/state/react";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -34,7 +34,6 @@ function sortAnimals(animals: ScheduledAnimal[], order: AnimalSortOrder): Schedu
 /** Searches, filters and sorts `animals`, which are the unarchived ones. */
 export function useAnimalList(animals: ScheduledAnimal[]) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { dialogs } = useServices();
   const limit = useAccount().limits.animals;
   const { openWithinQuota } = useAnimalQuota();
@@ -71,17 +70,17 @@ export function useAnimalList(animals: ScheduledAnimal[]) {
         {
           label: t("records.round.title"),
           icon: "silverware-fork-knife",
-          onSelect: () => router.push("/animals/feeding-round"),
+          onSelect: () => router.navigate("/animals/feeding-round"),
         },
         {
           label: t("proofs.list.title"),
           icon: "file-certificate-outline",
-          onSelect: () => router.push("/proofs"),
+          onSelect: () => router.navigate("/proofs"),
         },
         {
           label: t("animals.archive.title"),
           icon: "archive-outline",
-          onSelect: () => router.push("/animals/archive"),
+          onSelect: () => router.navigate("/animals/archive"),
         },
       ],
     });

@@ -1,15 +1,14 @@
-import { useRouter, type Href } from "expo-router";
+import { router, type Href } from "expo-router";
 
 import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
 import { useAccount } from "@/hooks/use-account";
 
 /** Without Pro, the `open…` functions show the upgrade prompt instead of a form that would fail. */
 export function useBreedingAccess() {
-  const router = useRouter();
   const isPro = useAccount().tier === "pro";
 
   function openForm(href: Href): void {
-    if (isPro) router.push(href);
+    if (isPro) router.navigate(href);
     else showUpgradePrompt("breeding");
   }
 
@@ -19,6 +18,7 @@ export function useBreedingAccess() {
     openMatingSelection: () => openForm("/clutches/new"),
     openNewClutch: (matingId: string) =>
       openForm({ pathname: "/clutches/new", params: { matingId } }),
-    showProPlan: () => router.push({ pathname: "/account/subscription", params: { tier: "pro" } }),
+    showProPlan: () =>
+      router.navigate({ pathname: "/account/subscription", params: { tier: "pro" } }),
   };
 }

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import type { ClutchDetail } from "@/api/generated";
@@ -19,7 +19,6 @@ import { refreshBreedingQueries, storeClutch } from "./breeding-cache";
 
 export function useClutchActions(clutch: ClutchDetail) {
   const { t } = useTranslation();
-  const router = useRouter();
   const goBack = useGoBack();
   const { dialogs } = useServices();
   const { openWithinQuota } = useAnimalQuota();
@@ -39,7 +38,7 @@ export function useClutchActions(clutch: ClutchDetail) {
   });
 
   function openHatchSheet(): void {
-    router.push({ pathname: "/sheets/hatch", params: { clutchId: id } });
+    router.navigate({ pathname: "/sheets/hatch", params: { clutchId: id } });
   }
 
   async function confirmFailure(): Promise<void> {
@@ -65,7 +64,7 @@ export function useClutchActions(clutch: ClutchDetail) {
     {
       label: t("common.edit"),
       icon: "pencil-outline",
-      onSelect: () => router.push({ pathname: "/clutches/[id]/edit", params: { id } }),
+      onSelect: () => router.navigate({ pathname: "/clutches/[id]/edit", params: { id } }),
     },
     status === "hatched" &&
       actions.includes("record_hatch") && {
@@ -100,6 +99,7 @@ export function useClutchActions(clutch: ClutchDetail) {
         { pathname: "/sheets/hatchlings", params: { clutchId: id } },
         missingProfileCount,
       ),
-    openMating: () => router.push({ pathname: "/matings/[id]", params: { id: clutch.matingId } }),
+    openMating: () =>
+      router.navigate({ pathname: "/matings/[id]", params: { id: clutch.matingId } }),
   };
 }

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import Joi from "joi";
 import { useTranslation } from "react-i18next";
 
@@ -54,7 +54,6 @@ function buildContent(
 /** Edits `clutch`, or adds a clutch to `mating` without one. */
 export function useClutchForm(mating: MatingDetail, clutch?: ClutchDetail) {
   const { t } = useTranslation();
-  const router = useRouter();
   const goBack = useGoBack();
   const { getClientId } = useClientId();
   const promptForPush = usePushPermissionPrompt();

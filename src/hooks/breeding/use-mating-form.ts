@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import Joi from "joi";
 import { useTranslation } from "react-i18next";
 
@@ -53,7 +53,6 @@ function getInitialValues(mating?: MatingDetail): MatingFormValues {
 /** Edits `mating`, or creates a mating without one. */
 export function useMatingForm(mating?: MatingDetail) {
   const { t } = useTranslation();
-  const router = useRouter();
   const goBack = useGoBack();
   const { getClientId } = useClientId();
 

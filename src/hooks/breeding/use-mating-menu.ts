@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import type { MatingDetail } from "@/api/generated";
@@ -13,7 +13,6 @@ import { refreshBreedingQueries } from "./breeding-cache";
 /** Returns a function that shows the menu. */
 export function useMatingMenu(mating: MatingDetail): () => void {
   const { t } = useTranslation();
-  const router = useRouter();
   const { dialogs } = useServices();
   const { id } = mating;
 
@@ -44,7 +43,7 @@ export function useMatingMenu(mating: MatingDetail): () => void {
         {
           label: t("common.edit"),
           icon: "pencil-outline",
-          onSelect: () => router.push({ pathname: "/matings/[id]/edit", params: { id } }),
+          onSelect: () => router.navigate({ pathname: "/matings/[id]/edit", params: { id } }),
         },
         {
           label: t("common.delete"),

@@ -31,7 +31,7 @@ function useSellerActions({ listing, buyerId }: Thread): MenuAction[] {
       label: t("chat.menu.sell"),
       icon: "handshake-outline",
       onSelect: () =>
-        router.push({
+        router.navigate({
           pathname: "/sheets/sell-listing",
           params: { listingId: listing.id, buyerId },
         }),

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { publishListing, type Account, type ListingDetail } from "@/api/generated";
@@ -42,7 +42,6 @@ function createInitialValues(
 
 export function useListingForm({ listing, animal }: ListingFormSource) {
   const { t } = useTranslation();
-  const router = useRouter();
   const goBack = useGoBack();
   const account = useAccount();
   const { dialogs } = useServices();

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useEffect } from "react";
 
 import { getListingOptions } from "@/api/generated/@tanstack/react-query.gen";
@@ -8,7 +8,6 @@ import { usePushPermissionPrompt } from "@/hooks/notifications/use-push-permissi
 
 /** Each exit replaces the route, so that listing a whole clutch leaves no screens in the history. */
 export function usePublishedListing(listingId: string) {
-  const router = useRouter();
   const query = useQuery(getListingOptions({ path: { listing_id: listingId } }));
   const actions = useListingActions({
     onCopied: (id) => router.replace({ pathname: "/listings/[id]/edit", params: { id } }),

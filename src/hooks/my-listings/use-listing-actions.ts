@@ -54,11 +54,11 @@ export type ListingActions = {
 };
 
 function openEditor(id: string): void {
-  router.push({ pathname: "/listings/[id]/edit", params: { id } });
+  router.navigate({ pathname: "/listings/[id]/edit", params: { id } });
 }
 
 function openSellSheet(listingId: string): void {
-  router.push({ pathname: "/sheets/sell-listing", params: { listingId } });
+  router.navigate({ pathname: "/sheets/sell-listing", params: { listingId } });
 }
 
 /** The seller's actions on their own listings, for any screen that shows one. */
@@ -101,7 +101,8 @@ export function useListingActions({
     );
     if (!response) return;
     await refreshListingQueries(response.data);
-    if (action === "publish") router.push({ pathname: "/listings/[id]/published", params: { id } });
+    if (action === "publish")
+      router.navigate({ pathname: "/listings/[id]/published", params: { id } });
     else showToast(t(`myListings.results.${action}`));
   }
 

@@ -6,7 +6,7 @@ import type { OwnAnimal } from "@/utils/animal";
 import { PARENT_FIELDS, PARENT_ROLES, type ParentRole, type ParentSlot } from "@/utils/pedigree";
 
 export function openPedigree(animalId: string): void {
-  router.push({ pathname: "/animals/[id]/pedigree", params: { id: animalId } });
+  router.navigate({ pathname: "/animals/[id]/pedigree", params: { id: animalId } });
 }
 
 function openParentSheet(animalId: string, role: ParentRole): void {

@@ -51,7 +51,7 @@ export function useProofActions() {
       !!animalId && {
         label: t("proofs.actions.openAnimal"),
         icon: "card-account-details-outline",
-        onSelect: () => router.push(`/animals/${animalId}`),
+        onSelect: () => router.navigate(`/animals/${animalId}`),
       },
       isIssuer &&
         !!animalId && {

@@ -37,7 +37,7 @@ export function useSaveSearchAction(filters: ListingFilters): ButtonAction | und
     return {
       icon: "bell-check",
       label: t("savedSearches.saved"),
-      onPress: () => router.push("/account/saved-searches"),
+      onPress: () => router.navigate("/account/saved-searches"),
     };
   }
   return {

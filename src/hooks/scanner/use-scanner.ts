@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { launchImageLibraryAsync } from "expo-image-picker";
-import { useIsFocused, useRouter } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 
 import { getApiUrl } from "@/api/api-url";
@@ -12,7 +12,6 @@ import { resolveShareLink } from "@/utils/share-links";
 type ScanFailure = "foreignCode" | "noCode" | "unreadableImage";
 
 export function useScanner() {
-  const router = useRouter();
   const isFocused = useIsFocused();
   const { qrScanner } = useServices();
   const { animals } = useAnimals();
@@ -34,7 +33,7 @@ export function useScanner() {
     hasNavigatedRef.current = true;
     setFailure(null);
     void notificationAsync(NotificationFeedbackType.Success);
-    router.push(href);
+    router.navigate(href);
   }
 
   const imageScan = useMutation({

@@ -42,7 +42,10 @@ export function useSpeciesRequests() {
           label: t("speciesModeration.requests.add"),
           icon: "plus",
           onSelect: () =>
-            router.push({ pathname: "/moderation/species/new", params: { requestedName: name } }),
+            router.navigate({
+              pathname: "/moderation/species/new",
+              params: { requestedName: name },
+            }),
         },
         {
           label: t("speciesModeration.requests.link"),

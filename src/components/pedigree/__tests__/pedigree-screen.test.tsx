@@ -1,8 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { apiMock } from "@/testing/api-mock";
 import { createAnimal, mockAnimals } from "@/testing/factories/animals";
-import { renderApp } from "@/testing/render-app";
+import { renderApp, runAndSettle } from "@/testing/render-app";
 
 const GRANDFATHER = createAnimal({ name: "Odin", sex: "male", externalFather: "Bor" });
 const FATHER = createAnimal({
@@ -32,6 +33,19 @@ test("tapping an ancestor goes further back", async () => {
   fireEvent.press(await screen.findByLabelText(/^Vater von Nala: Balu/));
 
   expect(await screen.findByLabelText("Vater von Odin: Bor, extern")).toBeOnTheScreen();
+});
+
+test("a double tap on an ancestor opens its pedigree once", async () => {
+  await renderPedigree(ANIMAL.id);
+  const fatherCard = await screen.findByLabelText(/^Vater von Nala: Balu/);
+  await runAndSettle(() => {
+    fireEvent.press(fatherCard);
+    fireEvent.press(fatherCard);
+  });
+
+  await runAndSettle(router.back);
+
+  expect(screen).toHavePathname(`/animals/${ANIMAL.id}/pedigree`);
 });
 
 test("the offspring are listed", async () => {
