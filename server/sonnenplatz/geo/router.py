@@ -19,7 +19,9 @@ async def get_nearest_postcode(
     lng: Annotated[float, Query(ge=-180, le=180)],
 ) -> PostcodeLocation:
     """Turn a device location into a postcode. A location far outside Germany is not found."""
-    postcode = await service.get_nearest_postcode(session, location=Point(lat, lng))
+    # PostgreSQL raises an underflow for a coordinate as small as 5e-324.
+    location = Point(round(lat, 6), round(lng, 6))
+    postcode = await service.get_nearest_postcode(session, location=location)
     return PostcodeLocation.from_postcode(postcode)
 
 

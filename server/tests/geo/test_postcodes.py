@@ -46,7 +46,7 @@ async def test_location_just_across_the_border_resolves_to_a_german_postcode(cli
     assert response.json()["city"].startswith("Kehl")
 
 
-@pytest.mark.parametrize(("lat", "lng"), [(48.86, 2.35), (0, 0), (90, 180)])
+@pytest.mark.parametrize(("lat", "lng"), [(48.86, 2.35), (0, 0), (5e-324, 7), (90, 180)])
 async def test_location_far_outside_germany_is_not_found(client, lat, lng):
     response = await client.get("/postcodes/nearest", params={"lat": lat, "lng": lng})
 
