@@ -1,4 +1,4 @@
-import { listChannels, listOpenPhotoEvents, listPosts } from "@/api/generated";
+import { getChannel, listChannels, listOpenPhotoEvents, listPosts } from "@/api/generated";
 
 import type { TestUser } from "../../support/users";
 import { findRow } from "../demo-rows";
@@ -56,6 +56,17 @@ export const communityArea: ScreenArea = {
       login: "free",
       emptyState: "emptyPages",
       url: async (user) => `/community/events/${await findOpenEventId(user)}`,
+    },
+    {
+      name: "decided-event",
+      route: "/community/events/[id]",
+      login: "pro",
+      isStatic: true,
+      url: async (user) => {
+        const path = { channel_id: await findChannelId(user) };
+        const { data: channel } = await getChannel({ client: user.client, path });
+        return `/community/events/${channel.cover!.eventId}`;
+      },
     },
     {
       name: "submit-entry",

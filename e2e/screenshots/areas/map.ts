@@ -19,6 +19,19 @@ export const mapArea: ScreenArea = {
       emptyState: "emptyPages",
       url: "/half-sheets/map-pins?minLat=50.6&maxLat=51&minLng=6.8&maxLng=7.2",
     },
+    {
+      name: "country",
+      route: "/map",
+      login: "free",
+      interact: (page, texts) => page.getByRole("button", { name: texts.map.showCountry }).click(),
+    },
+    {
+      name: "pin-preview",
+      route: "/half-sheets/map-pins",
+      login: "free",
+      url: "/half-sheets/map-pins?minLat=50.3&maxLat=50.4&minLng=7.5&maxLng=7.7",
+      isStatic: true,
+    },
     { name: "expos", route: "/expos", login: "free", emptyState: "emptyPages" },
     {
       name: "expo",

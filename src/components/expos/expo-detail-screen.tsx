@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { ExpoDetail } from "@/api/generated";
 import { Illustration } from "@/components/illustrations/illustration";
@@ -15,6 +15,7 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { Section } from "@/components/ui/section";
+import { SkeletonDetail } from "@/components/ui/skeleton-detail";
 import { radii, spacing } from "@/constants/theme";
 import { useExpoDetail } from "@/hooks/expos/use-expo-detail";
 import { useTheme } from "@/hooks/use-theme";
@@ -28,14 +29,15 @@ type ExpoSectionsProps = { expo: ExpoDetail; onOpenUrl: (url: string) => void };
 function ExpoSections({ expo, onOpenUrl }: ExpoSectionsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   const { websiteUrl, description } = expo;
 
   return (
     <>
       <View style={[styles.banner, { backgroundColor: colors.infoBackground }]}>
-        <Illustration name="gecko" size={96} />
-        <Illustration name="terrarium" size={148} />
-        <Illustration name="tortoise" size={96} />
+        <Illustration name="gecko" size={width * 0.24} />
+        <Illustration name="terrarium" size={width * 0.38} />
+        <Illustration name="tortoise" size={width * 0.24} />
       </View>
       <ExpoHeadline expo={expo} />
       <ExpoFacts expo={expo} />
@@ -69,6 +71,7 @@ export function ExpoDetailScreen({ expoId }: { expoId: string }): ReactElement {
       <ScreenHeader title={t("expos.detail.title")} />
       <QueryView
         query={query}
+        skeleton={<SkeletonDetail aspectRatio={2.6} />}
         notFound={
           <NotFoundState title={t("expos.notFound.title")} message={t("expos.notFound.message")} />
         }

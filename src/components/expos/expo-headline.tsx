@@ -4,11 +4,14 @@ import { StyleSheet, View } from "react-native";
 import type { ExpoDetail } from "@/api/generated";
 import { AppText } from "@/components/ui/app-text";
 import { spacing } from "@/constants/theme";
+import { useNow } from "@/hooks/use-now";
 import { formatExpoCountdown } from "@/utils/expo-schedule";
 
 import { ExpoDateTile } from "./expo-date-tile";
 
 export function ExpoHeadline({ expo }: { expo: ExpoDetail }): ReactElement {
+  const now = useNow();
+
   return (
     <View style={styles.row}>
       <ExpoDateTile date={expo.date} />
@@ -17,7 +20,7 @@ export function ExpoHeadline({ expo }: { expo: ExpoDetail }): ReactElement {
           {expo.name}
         </AppText>
         <AppText variant="secondaryStrong" color="info">
-          {formatExpoCountdown(expo)}
+          {formatExpoCountdown(expo, now)}
         </AppText>
       </View>
     </View>

@@ -22,6 +22,7 @@ export function ExpoRow({
       aria-label={[expo.name, formatExpoDates(expo), hours, location].join(", ")}
       leading={<ExpoDateTile date={expo.date} />}
       title={expo.name}
+      titleLineCount={2}
       subtitle={`${formatExpoWeekdays(expo)}, ${hours}\n${location}`}
       onPress={onPress}
     />

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { getErrorMessage } from "@/api/errors";
+import { getErrorMessage, isNetworkError } from "@/api/errors";
 import type { MapCluster } from "@/api/generated";
 import { Notice } from "@/components/ui/notice";
 import { Pill } from "@/components/ui/pill";
@@ -16,9 +16,11 @@ export function MapStatus({ query, hasLayers }: MapStatusProps): ReactElement | 
 
   if (!hasLayers) return <Notice tone="info" message={t("map.noLayers.message")} />;
   if (query.isError && !query.isFetching) {
+    const isOffline = isNetworkError(query.error);
     return (
       <Notice
-        tone="danger"
+        tone={isOffline ? "neutral" : "danger"}
+        icon={isOffline ? "cloud-off-outline" : undefined}
         message={getErrorMessage(query.error)}
         action={{ label: t("ui.retry"), onPress: () => void query.refetch() }}
       />

@@ -10,6 +10,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { VerifiedSeal } from "@/components/ui/verified-seal";
 import { UserAvatar } from "@/components/users/user-avatar";
 import { radii } from "@/constants/theme";
+import { joinDetails } from "@/utils/animal";
 import { formatListingPrice, getListingIllustration, getListingSubtitle } from "@/utils/listing";
 import { formatPinLocation } from "@/utils/map-pins";
 
@@ -34,11 +35,11 @@ export function PinRow({ pin, onPress }: { pin: MapPin; onPress: () => void }): 
   }
 
   const { listing } = pin;
-  const details = [
+  const details = joinDetails(
     listing.isReserved && t("listings.reserved"),
     getListingSubtitle(listing),
     listing.city,
-  ];
+  );
   return (
     <ListRow
       leading={
@@ -49,9 +50,10 @@ export function PinRow({ pin, onPress }: { pin: MapPin; onPress: () => void }): 
         />
       }
       title={listing.title}
+      titleLineCount={2}
       subtitle={
         <>
-          {`${details.filter(Boolean).join(" · ")}\n`}
+          {`${details}\n`}
           <AppText variant="figureSmall">{formatListingPrice(listing)}</AppText>
         </>
       }

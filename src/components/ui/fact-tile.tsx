@@ -9,11 +9,19 @@ type FactTileProps = {
   value: string;
   valueColor?: ColorName;
   detail?: string;
+  detailColor?: ColorName;
   onPress?: () => void;
 };
 
 /** A labelled figure. Put two or three in `Columns`. */
-export function FactTile({ label, value, valueColor, detail, onPress }: FactTileProps) {
+export function FactTile({
+  label,
+  value,
+  valueColor,
+  detail,
+  detailColor,
+  onPress,
+}: FactTileProps) {
   return (
     <Panel
       accessible
@@ -27,7 +35,11 @@ export function FactTile({ label, value, valueColor, detail, onPress }: FactTile
       <AppText variant="figure" color={valueColor}>
         {value}
       </AppText>
-      {!!detail && <AppText variant="secondary">{detail}</AppText>}
+      {!!detail && (
+        <AppText variant="secondary" color={detailColor}>
+          {detail}
+        </AppText>
+      )}
     </Panel>
   );
 }

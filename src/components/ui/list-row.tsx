@@ -12,6 +12,7 @@ export type ListRowProps = Pick<AccessibilityProps, "role" | "aria-label" | "ari
   /** Defaults to `body` beside a `value`, else `bodyStrong`. */
   titleVariant?: TextVariant;
   titleColor?: ColorName;
+  titleLineCount?: number;
   /** A string, or nested `AppText` elements. */
   subtitle?: ReactNode;
   subtitleLineCount?: number;
@@ -33,6 +34,7 @@ export function ListRow({
   title,
   titleVariant,
   titleColor = "text",
+  titleLineCount,
   subtitle,
   subtitleLineCount,
   icon,
@@ -69,6 +71,7 @@ export function ListRow({
         <AppText
           variant={titleVariant ?? (value ? "body" : "bodyStrong")}
           color={isDestructive ? "danger" : titleColor}
+          numberOfLines={titleLineCount}
         >
           {title}
         </AppText>

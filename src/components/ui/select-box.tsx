@@ -47,6 +47,8 @@ export function SelectBox({
           title={value || placeholder}
           titleVariant={value ? valueVariant : "body"}
           titleColor={value ? "text" : "textSecondary"}
+          titleLineCount={2}
+          subtitleLineCount={2}
           hasChevron={!isClearable}
           onPress={() => {
             Keyboard.dismiss();

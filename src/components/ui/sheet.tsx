@@ -54,7 +54,11 @@ export function Sheet({
             <AppText role="heading" variant="title" numberOfLines={2}>
               {title}
             </AppText>
-            {!!subtitle && <AppText color="textSecondary">{subtitle}</AppText>}
+            {!!subtitle && (
+              <AppText color="textSecondary" numberOfLines={2}>
+                {subtitle}
+              </AppText>
+            )}
           </View>
           {headerAction && <TextButton {...headerAction} />}
           <IconButton icon="close" label={t("ui.close")} onPress={onClose ?? goBack} />
