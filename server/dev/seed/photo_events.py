@@ -53,7 +53,7 @@ EVENTS = [
     ),
     DemoEvent(
         "ball-pythons",
-        "Muster und Morphe",
+        "Muster und Morphen",
         "Von wildfarben bis Piebald: Welche Zeichnung begeistert dich?",
         -9,
         {"munich": "snake-3", "pro": "snake-2", "frankfurt": "snake-1", "leverkusen": "snake-4"},

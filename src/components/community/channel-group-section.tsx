@@ -5,7 +5,7 @@ import type { ChannelGroup } from "@/api/generated";
 import { ListGroup } from "@/components/ui/list-group";
 import { Section } from "@/components/ui/section";
 
-type ChannelGroupSectionProps = { group: ChannelGroup; children: ReactNode };
+type ChannelGroupSectionProps = { group: ChannelGroup | "followed"; children: ReactNode };
 
 export function ChannelGroupSection({ group, children }: ChannelGroupSectionProps) {
   const { t } = useTranslation();

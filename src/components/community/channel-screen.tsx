@@ -11,6 +11,7 @@ import { PagedList } from "@/components/ui/paged-list";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { SkeletonDetail } from "@/components/ui/skeleton-detail";
 import { openThread } from "@/hooks/community/community-routes";
 import { useChannel } from "@/hooks/community/use-channel";
 import { formatPostCount, getChannelName } from "@/utils/community";
@@ -29,7 +30,7 @@ export function ChannelScreen({ channelId }: { channelId: string }) {
   return (
     <Screen>
       <ScreenHeader title={channelQuery.data && getChannelName(channelQuery.data)} />
-      <QueryView query={channelQuery}>
+      <QueryView query={channelQuery} skeleton={<SkeletonDetail aspectRatio={2} />}>
         {(channel) => (
           <>
             <PagedList

@@ -75,7 +75,7 @@ export function CommunityScreen() {
         // A new list starts at the top.
         key={emptyKind}
         items={directory.sections}
-        header={!isSearching && header}
+        header={!isSearching && channelsQuery.data && header}
         renderItem={({ id, channels }) => (
           <ChannelGroupSection group={id}>
             {channels.map((channel) => (

@@ -30,7 +30,7 @@ export function NewPostScreen({ channelId }: { channelId: string }) {
       backIcon="close"
       submitLabel={t("community.editor.publish")}
     >
-      <PostFields />
+      <PostFields autoFocus />
       <Notice tone="neutral" icon="hand-heart-outline" message={t("community.editor.guidelines")} />
     </FormScreen>
   );
@@ -69,7 +69,7 @@ function EditPostForm({ post }: { post: PostDetail }) {
   );
 }
 
-function PostFields() {
+function PostFields({ autoFocus = false }: { autoFocus?: boolean }) {
   const { t } = useTranslation();
 
   return (
@@ -79,6 +79,7 @@ function PostFields() {
         label={t("community.editor.text")}
         placeholder={t("community.editor.placeholder")}
         multiline
+        autoFocus={autoFocus}
         maxLength={MAX_POST_LENGTH}
       />
       <PhotosField

@@ -42,7 +42,7 @@ export function PhotosField({ label, hint, ...options }: PhotosFieldProps) {
             cellCount={photoCount}
             columnCount={COLUMN_COUNT}
             onDrop={(targetIndex) => field.movePhoto(photo.key, targetIndex)}
-            style={styles.cell}
+            style={[styles.cell, purpose === "event" && styles.fullWidth]}
           >
             <PhotoThumbnail
               photo={photo}

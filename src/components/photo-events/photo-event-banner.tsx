@@ -33,17 +33,19 @@ export function PhotoEventBanner({ event }: { event: PhotoEventSummary }) {
         label={t("photoEvents.bannerLabel", { status: formatEventStatus(event, now) })}
         style={styles.pill}
       />
-      <View>
-        <LinearGradient colors={[colors.transparent, colors.scrim]} style={styles.gradient} />
-        <View style={[styles.text, { backgroundColor: colors.scrim }]}>
-          <AppText variant="title" color="onPhoto" numberOfLines={2}>
-            {event.theme}
-          </AppText>
-          <AppText variant="secondary" color="onPhoto" numberOfLines={2}>
-            {getChannelName(event.channel)} ·{" "}
-            {t("photoEvents.entryCount", { count: event.entryCount })}
-          </AppText>
-        </View>
+      <View style={styles.text}>
+        <LinearGradient
+          colors={[colors.transparent, colors.scrim]}
+          locations={[0, 0.55]}
+          style={StyleSheet.absoluteFill}
+        />
+        <AppText variant="title" color="onPhoto" numberOfLines={2}>
+          {event.theme}
+        </AppText>
+        <AppText variant="secondary" color="onPhoto" numberOfLines={2}>
+          {getChannelName(event.channel)} ·{" "}
+          {t("photoEvents.entryCount", { count: event.entryCount })}
+        </AppText>
       </View>
     </AppPressable>
   );
@@ -58,6 +60,5 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   pill: { margin: spacing.md },
-  gradient: { height: spacing.xxxl },
-  text: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  text: { paddingHorizontal: spacing.lg, paddingTop: spacing.xxxl, paddingBottom: spacing.md },
 });

@@ -10,9 +10,17 @@ import { groupChannels } from "@/utils/community";
 
 export type ChannelFilter = "all" | "followed" | ChannelGroup;
 
-function matchesFilter(channel: ChannelListItem, filter: ChannelFilter): boolean {
-  if (filter === "followed") return channel.isFollowed;
-  return filter === "all" || channel.group === filter;
+type DirectorySection = { id: ChannelGroup | "followed"; channels: ChannelListItem[] };
+
+/** Without a filter, the followed channels leave their groups for a section at the top. */
+function buildSections(channels: ChannelListItem[], filter: ChannelFilter): DirectorySection[] {
+  const followedChannels = channels.filter((channel) => channel.isFollowed);
+  if (filter === "followed") return groupChannels(followedChannels);
+  if (filter !== "all") return groupChannels(channels.filter(({ group }) => group === filter));
+
+  const sections = groupChannels(channels.filter((channel) => !channel.isFollowed));
+  if (followedChannels.length === 0) return sections;
+  return [{ id: "followed", channels: followedChannels }, ...sections];
 }
 
 function refreshDirectory(): void {
@@ -43,7 +51,7 @@ export function useChannelDirectory() {
     filter,
     setFilter,
     channelsQuery,
-    sections: groupChannels(channels.filter((channel) => matchesFilter(channel, appliedFilter))),
+    sections: buildSections(channels, appliedFilter),
     events: eventsQuery.data ?? [],
     refetchAll: () => Promise.all([channelsQuery.refetch(), eventsQuery.refetch()]),
   };

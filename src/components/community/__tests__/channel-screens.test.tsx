@@ -28,6 +28,15 @@ test("a capped count of new posts ends in a plus", async () => {
   expect(screen.getByText("99+ neu")).toBeOnTheScreen();
 });
 
+test("followed channels are listed first", async () => {
+  await renderTab([
+    createChannel(),
+    createChannel({ id: "channel-2", germanName: "Boas", isFollowed: true }),
+  ]);
+
+  expect(screen.getAllByText(/^(Boas|Königspythons)$/)[0]).toHaveTextContent("Boas");
+});
+
 test("the followed filter hides the other channels", async () => {
   await renderTab([
     createChannel(),
