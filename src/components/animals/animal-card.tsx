@@ -15,6 +15,7 @@ import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 
 import { AnimalName } from "./animal-name";
 
+export const CARD_ASPECT_RATIO = 0.8;
 /** The screen width that each character of a name needs to fit a card in the title face. */
 const SCREEN_WIDTH_PER_CHARACTER = 43;
 
@@ -63,7 +64,7 @@ export function AnimalCard({ animal }: { animal: ScheduledAnimal }): ReactElemen
 
 const styles = StyleSheet.create({
   card: {
-    aspectRatio: 0.8,
+    aspectRatio: CARD_ASPECT_RATIO,
     justifyContent: "space-between",
     borderRadius: radii.panel,
     overflow: "hidden",

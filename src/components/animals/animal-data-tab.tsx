@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { RecordKind } from "@/api/generated";
 import { AnimalProofsSection } from "@/components/proofs/animal-proofs-section";
 import { Button } from "@/components/ui/button";
 import { openAnimalEditor } from "@/hooks/animals/animal-navigation";
@@ -9,19 +8,22 @@ import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 import { formatBirthDate, formatCalendarDate } from "@/utils/format-date";
 import { formatSex } from "@/utils/sex";
 
+import type { AnimalTab } from "./animal-tabs";
 import { CareTiles } from "./care-tiles";
 import { FactSection } from "./fact-section";
 import { SpeciesSection } from "./species-section";
+import { TabPreviews } from "./tab-previews";
 
-type AnimalDataTabProps = { animal: ScheduledAnimal; onOpenRecords: (kind: RecordKind) => void };
+type AnimalDataTabProps = { animal: ScheduledAnimal; onOpenTab: (tab: AnimalTab) => void };
 
-export function AnimalDataTab({ animal, onOpenRecords }: AnimalDataTabProps): ReactElement {
+export function AnimalDataTab({ animal, onOpenTab }: AnimalDataTabProps): ReactElement {
   const { t } = useTranslation();
   const { species, birthDate, acquisitionDate, origin } = animal;
 
   return (
     <>
-      <CareTiles animal={animal} onOpenRecords={onOpenRecords} />
+      <CareTiles animal={animal} onOpenRecords={onOpenTab} />
+      <TabPreviews animal={animal} onOpenTab={onOpenTab} />
       <FactSection
         caption={t("animals.sections.profile")}
         facts={[

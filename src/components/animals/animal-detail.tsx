@@ -60,7 +60,7 @@ export function AnimalDetail({ animal }: { animal: ScheduledAnimal }): ReactElem
         <AnimalLimitNotice message={t("animals.detail.readOnlyMessage")} />
       )}
       <AnimalTabs value={tab} onChange={setTab} />
-      {tab === "data" && <AnimalDataTab animal={animal} onOpenRecords={setTab} />}
+      {tab === "data" && <AnimalDataTab animal={animal} onOpenTab={setTab} />}
       {tab === "weight" && <WeightPanel animal={animal} />}
       {tab === "shedding" && <SheddingSummary animal={animal} />}
       {tab === "feeding" && <FeedingSummary animal={animal} />}

@@ -1,11 +1,22 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { AnimalProfile } from "@/api/generated";
+import { Illustration } from "@/components/illustrations/illustration";
 import { PhotoCarousel } from "@/components/media/photo-carousel";
 import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
 import { spacing } from "@/constants/theme";
-import { getAnimalIllustration, getAnimalSpeciesName, joinDetails } from "@/utils/animal";
+import { openAnimalEditor } from "@/hooks/animals/animal-navigation";
+import { usePhotoHeaderHeight } from "@/hooks/media/use-photo-header";
+import { useTheme } from "@/hooks/use-theme";
+import {
+  acceptsRecords,
+  getAnimalIllustration,
+  getAnimalSpeciesName,
+  joinDetails,
+} from "@/utils/animal";
+import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 import { formatAge } from "@/utils/format-date";
 
 import { AnimalName } from "./animal-name";
@@ -13,19 +24,22 @@ import { AnimalName } from "./animal-name";
 const MAX_LARGE_NAME_LENGTH = 16;
 
 /** The photos and the headline. It belongs in a parent with the gutter, which the photos cover. */
-export function AnimalHero({ animal }: { animal: AnimalProfile }): ReactElement {
+export function AnimalHero({ animal }: { animal: ScheduledAnimal }): ReactElement {
   const { birthDate, birthDatePrecision } = animal;
-  const hasPhotos = animal.photoIds.length > 0;
 
   return (
     <>
-      <View style={[styles.photos, hasPhotos && styles.fadedPhotos]}>
-        <PhotoCarousel
-          mediaIds={animal.photoIds}
-          illustration={getAnimalIllustration(animal)}
-          isFaded={hasPhotos}
-        />
-      </View>
+      {animal.photoIds.length > 0 ? (
+        <View style={styles.photos}>
+          <PhotoCarousel
+            mediaIds={animal.photoIds}
+            illustration={getAnimalIllustration(animal)}
+            isFaded
+          />
+        </View>
+      ) : (
+        <PhotoPlaceholder animal={animal} />
+      )}
       <View accessible role="heading">
         <AnimalName
           animal={animal}
@@ -44,7 +58,33 @@ export function AnimalHero({ animal }: { animal: AnimalProfile }): ReactElement 
   );
 }
 
+function PhotoPlaceholder({ animal }: { animal: ScheduledAnimal }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const paddingTop = usePhotoHeaderHeight() - spacing.xl;
+
+  return (
+    <View style={[styles.placeholder, { paddingTop, backgroundColor: colors.surfaceMuted }]}>
+      <Illustration name={getAnimalIllustration(animal)} size={184} />
+      {acceptsRecords(animal) && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="camera-plus-outline"
+          label={t("media.picker.title")}
+          onPress={() => openAnimalEditor(animal.id)}
+        />
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  photos: { marginHorizontal: -spacing.gutter },
-  fadedPhotos: { marginBottom: -spacing.xl },
+  photos: { marginHorizontal: -spacing.gutter, marginBottom: -spacing.xl },
+  placeholder: {
+    alignItems: "center",
+    gap: spacing.sm,
+    marginHorizontal: -spacing.gutter,
+    paddingBottom: spacing.lg,
+  },
 });

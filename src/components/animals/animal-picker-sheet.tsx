@@ -50,6 +50,7 @@ export function AnimalPickerSheet(): ReactElement {
           <ListRow
             leading={<AnimalThumbnail animal={animal} />}
             title={animal.name}
+            titleLineCount={2}
             subtitle={joinDetails(
               `${SEX_NOTATIONS[animal.sex]} ${getAnimalSpeciesName(animal)}`,
               animal.morph,

@@ -19,6 +19,7 @@ import { acceptsRecords, joinDetails } from "@/utils/animal";
 import { isDue } from "@/utils/feeding-schedule";
 import { formatDecimal } from "@/utils/format-number";
 
+import { CARD_ASPECT_RATIO } from "./animal-card";
 import { AnimalList } from "./animal-list";
 import { DueList } from "./due-list";
 
@@ -63,7 +64,13 @@ export function AnimalsScreen({ segment }: AnimalsScreenProps): ReactElement {
         <ScrollContent>
           <QueryFallback
             query={query}
-            skeleton={segment === "due" ? <SkeletonList /> : <SkeletonGrid />}
+            skeleton={
+              segment === "due" ? (
+                <SkeletonList />
+              ) : (
+                <SkeletonGrid tileAspectRatio={CARD_ASPECT_RATIO} />
+              )
+            }
           />
         </ScrollContent>
       )}

@@ -42,6 +42,7 @@ export function CareTiles({ animal, onOpenRecords }: CareTilesProps): ReactEleme
         label={label}
         value="–"
         detail={t(isWritable ? "animals.detail.addFirstRecord" : "records.noEntry")}
+        detailColor={isWritable ? "accentText" : undefined}
         onPress={isWritable ? () => openRecordForm(id, kind) : undefined}
       />
     );
@@ -92,6 +93,7 @@ function ScheduleTile({ animal }: { animal: ScheduledAnimal }): ReactElement {
           ? t("animals.detail.interval", { count: feedingIntervalDays })
           : setupHint
       }
+      detailColor={feedingIntervalDays ? undefined : "accentText"}
       onPress={isWritable ? () => openFeedingSchedule(id) : undefined}
     />
   );

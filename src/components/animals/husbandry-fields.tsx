@@ -33,7 +33,6 @@ export function FeedingIntervalField(): ReactElement {
       <TextField
         name="feedingIntervalDays"
         label={t("animals.fields.feedingInterval")}
-        placeholder={t("animals.detail.noSchedule")}
         inputMode="numeric"
         suffix={t("animals.form.days")}
         isFigure

@@ -15,6 +15,7 @@ import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
+import { SkeletonDetail } from "@/components/ui/skeleton-detail";
 import { spacing } from "@/constants/theme";
 import { syncAnimals } from "@/hooks/animals/animal-sync";
 import { useAnimalQuota } from "@/hooks/animals/use-animal-quota";
@@ -36,7 +37,7 @@ export function ClutchScreen({ clutchId }: { clutchId: string }): ReactElement {
   return (
     <Screen>
       {(!query.data || isNotFoundError(query.error)) && <ScreenHeader />}
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonDetail aspectRatio={1} />}>
         {(clutch) => (
           <ClutchOverview
             clutch={clutch}

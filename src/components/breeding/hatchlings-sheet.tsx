@@ -47,6 +47,7 @@ function HatchlingsForm({ clutch }: { clutch: ClutchDetail }): ReactElement {
   const today = useToday();
   const kind = getClutchKind(clutch);
   const { mating, missingProfileCount } = clutch;
+  const { namePrefix, hatchDate } = form.values;
 
   return (
     <FormSheet
@@ -66,7 +67,10 @@ function HatchlingsForm({ clutch }: { clutch: ClutchDetail }): ReactElement {
       <TextField
         name="namePrefix"
         label={t("breeding.hatchlings.prefix")}
-        hint={t("breeding.hatchlings.prefixHint")}
+        hint={t("breeding.hatchlings.prefixHint", {
+          prefix: namePrefix.trim(),
+          year: hatchDate.slice(2, 4),
+        })}
         autoCapitalize="characters"
         autoCorrect={false}
       />

@@ -43,6 +43,7 @@ export function MatingList({ header, onSelect, onAdd }: MatingListProps): ReactE
           <ListRow
             leading={<ParentPhotos mating={mating} />}
             title={getPairName(mating)}
+            titleLineCount={2}
             subtitle={`${getAnimalSpeciesName(mating)}\n${formatHistory(mating)}`}
             onPress={() => onSelect(mating.id)}
           />

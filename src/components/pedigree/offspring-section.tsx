@@ -36,6 +36,7 @@ export function OffspringSection({
             key={animal.id}
             leading={<AnimalThumbnail animal={animal} />}
             title={animal.name}
+            titleLineCount={2}
             subtitle={joinDetails(
               formatMorphAndYear(animal),
               animal.archived && t("pedigree.archived"),
