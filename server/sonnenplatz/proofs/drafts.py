@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from sonnenplatz.animals.models import Animal, AnimalOrigin
+from sonnenplatz.blocks.visibility import select_blocked_user_ids
 from sonnenplatz.listings.models import Listing
 from sonnenplatz.proofs.models import Proof
 from sonnenplatz.proofs.schemas import (
@@ -59,10 +60,16 @@ async def build_draft(session: AsyncSession, *, animal: Animal) -> ProofDraft:
 
 
 async def find_successor(session: AsyncSession, *, animal: Animal) -> Animal | None:
-    """Return the buyer's profile of a transferred `animal`, with its `owner` loaded."""
+    """Return the buyer's profile of a transferred `animal`, with its `owner` loaded.
+
+    A block hides it, so that a blocked seller cannot send the buyer further proofs.
+    """
     if animal.successor_id is None:
         return None
-    statement = select(Animal).where(Animal.id == animal.successor_id)
+    statement = select(Animal).where(
+        Animal.id == animal.successor_id,
+        Animal.owner_id.not_in(select_blocked_user_ids(viewer_id=animal.owner_id)),
+    )
     return (await session.scalars(statement.options(joinedload(Animal.owner)))).one_or_none()
 
 

@@ -48,6 +48,15 @@ async def test_proof_of_a_restored_animal_is_not_delivered(
     assert await list_received_proofs(client) == []
 
 
+async def test_proof_issued_after_a_block_is_not_delivered(
+    client, seller_client, seller, animal, received_animal
+):
+    await client.put(f"/blocks/{seller.id}")
+    (await post_proof(seller_client, animal.id)).raise_for_status()
+
+    assert await list_received_proofs(client) == []
+
+
 async def test_revoked_proof_is_not_delivered(client, seller_client, proof, transfer_path):
     await seller_client.post(f"/proofs/{proof['id']}/revoke")
     (await client.post(f"{transfer_path}/accept")).raise_for_status()
