@@ -1,5 +1,6 @@
 from fastapi import APIRouter
 
+from sonnenplatz.accounts.rate_limits import limit_by_user
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.listings.dependencies import LockedOwnListing
 from sonnenplatz.listings.responses import build_own_listing_detail
@@ -25,7 +26,7 @@ async def get_listing_statistics(
     return await service.fetch_listing_statistics(session, listing=listing)
 
 
-@router.post("/listings/{listing_id}/sell")
+@router.post("/listings/{listing_id}/sell", dependencies=[limit_by_user("sale", "30/minute")])
 async def sell_listing(
     listing: LockedOwnListing, body: SellListingRequest, session: SessionDependency
 ) -> ListingDetail:

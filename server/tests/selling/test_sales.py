@@ -122,3 +122,11 @@ async def test_statistics_of_another_users_listing_are_hidden(client, session, s
     listing = await create_listing(session, seller=seller)
 
     assert (await client.get(f"/listings/{listing.id}/statistics")).status_code == 404
+
+
+@pytest.mark.usefixtures("release_rate_limits")
+async def test_31st_sale_in_a_minute_is_rate_limited(client, listing, buyer):
+    for _ in range(30):
+        await post_sale(client, listing, buyer)
+
+    assert get_error(await post_sale(client, listing, buyer)) == (429, "rate_limited")
