@@ -115,6 +115,16 @@ async def auth_headers(session, user):
 
 
 @pytest.fixture
+async def moderator(session):
+    return await create_user(session, role="moderator", display_name="Miriam")
+
+
+@pytest.fixture
+async def moderator_headers(session, moderator):
+    return await create_auth_headers(session, moderator)
+
+
+@pytest.fixture
 def release_rate_limits(app, resources):
     app.state.resources = override_settings(resources, rate_limit_multiplier=1)
 

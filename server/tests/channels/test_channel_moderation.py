@@ -2,17 +2,14 @@ from uuid import uuid4
 
 import pytest
 
-from sonnenplatz.accounts.models import Role
 from sonnenplatz.channels import service
 from sonnenplatz.channels.product_data import load_channels
-from tests.factories.accounts import create_auth_headers, create_user
 from tests.factories.community import CHANNEL_ID
 
 
 @pytest.fixture
-async def client(client, session):
-    moderator = await create_user(session, role=Role.MODERATOR)
-    client.headers.update(await create_auth_headers(session, moderator))
+def client(client, moderator_headers):
+    client.headers.update(moderator_headers)
     return client
 
 

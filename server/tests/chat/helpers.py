@@ -1,9 +1,2 @@
-from sqlalchemy import func, select
-
-
 def list_recipient_ids(emitted_events, event_name):
     return [event.user_id for event in emitted_events if event.name == event_name]
-
-
-async def count_rows(session, model):
-    return await session.scalar(select(func.count()).select_from(model))

@@ -14,11 +14,12 @@ from sonnenplatz.listings.models import ListingStatus
 from sonnenplatz.media.errors import MediaUnavailableError
 from sonnenplatz.media.models import MediaPurpose
 from sonnenplatz.realtime.server import EventContext
-from tests.chat.helpers import count_rows, list_recipient_ids
+from tests.chat.helpers import list_recipient_ids
 from tests.factories.accounts import create_auth_headers
 from tests.factories.listings import create_listing
 from tests.factories.media import create_media, create_stored_photo
 from tests.settings import override_settings
+from tests.support.rows import count_rows
 
 
 async def test_first_message_creates_the_conversation(

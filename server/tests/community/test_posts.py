@@ -12,7 +12,7 @@ from tests.factories.community import (
     create_post,
     create_posts,
 )
-from tests.factories.media import create_media
+from tests.factories.media import create_media, create_photo_ids
 
 POSTS_PATH = f"/channels/{CHANNEL_ID}/posts"
 
@@ -25,15 +25,8 @@ async def list_posts(client):
     return (await client.get(POSTS_PATH)).json()["items"]
 
 
-async def create_photo_ids(session, owner, count):
-    return [
-        str((await create_media(session, owner=owner, purpose=MediaPurpose.POST)).id)
-        for _ in range(count)
-    ]
-
-
 async def test_post_keeps_four_photos_in_order(client, session, user):
-    photo_ids = await create_photo_ids(session, user, 4)
+    photo_ids = await create_photo_ids(session, owner=user, count=4, purpose="post")
 
     await send_post(client, text="", photoIds=photo_ids)
 
@@ -41,13 +34,17 @@ async def test_post_keeps_four_photos_in_order(client, session, user):
 
 
 async def test_fifth_photo_is_refused(client, session, user):
-    response = await send_post(client, photoIds=await create_photo_ids(session, user, 5))
+    photo_ids = await create_photo_ids(session, owner=user, count=5, purpose="post")
+
+    response = await send_post(client, photoIds=photo_ids)
 
     assert response.json()["fields"] == {"photoIds": "too_long"}
 
 
 async def test_photo_of_another_user_is_refused(client, session, other_user):
-    response = await send_post(client, photoIds=await create_photo_ids(session, other_user, 1))
+    photo_ids = await create_photo_ids(session, owner=other_user, count=1, purpose="post")
+
+    response = await send_post(client, photoIds=photo_ids)
 
     assert response.json()["code"] == "media_unavailable"
 

@@ -1,13 +1,13 @@
 from datetime import timedelta
 from uuid import uuid4
 
-from sonnenplatz.blocks.models import Block
 from sonnenplatz.channels.product_data import derive_channel_id
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.community.models import Post
 from sonnenplatz.media.models import MediaPurpose
 from sonnenplatz.photo_events.models import EventEntry, PhotoEvent
 from tests.factories.accounts import create_user
+from tests.factories.blocks import create_block
 from tests.factories.media import create_media
 
 CHANNEL_ID = derive_channel_id("ball-pythons")
@@ -68,9 +68,9 @@ async def create_hidden_user(session, *, viewer, reason):
     """Create a user whom `viewer` must not see, for one of `HIDING_REASONS`."""
     user = await create_user(session)
     if reason == "blocked_by_viewer":
-        session.add(Block(blocker_id=viewer.id, blocked_id=user.id))
+        await create_block(session, blocker=viewer, blocked=user)
     elif reason == "blocks_viewer":
-        session.add(Block(blocker_id=user.id, blocked_id=viewer.id))
+        await create_block(session, blocker=user, blocked=viewer)
     else:
         user.suspended_at = get_current_time()
     await session.flush()

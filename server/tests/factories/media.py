@@ -32,3 +32,7 @@ async def create_stored_photo(session, resources, *, owner, **overrides):
     """Create an unattached photo whose files can be read."""
     media_id = await storage.write_files(resources.media_store, render_photo_sizes(build_jpeg()))
     return await create_media(session, owner=owner, id=media_id, **overrides)
+
+
+async def create_photo_ids(session, *, owner, count, **overrides):
+    return [str((await create_media(session, owner=owner, **overrides)).id) for _ in range(count)]

@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from tests.factories.media import create_media
+from tests.support.responses import fetch_json
 
 
 async def post_draft(client, **fields):
@@ -15,10 +15,6 @@ async def patch_listing(client, listing, **fields):
     return await client.patch(f"/listings/{listing.id}", json=fields)
 
 
-async def fetch_json(client, path, **params):
-    return (await client.get(path, params=params)).raise_for_status().json()
-
-
 async def fetch_detail(client, listing, **params):
     return await fetch_json(client, f"/listings/{listing.id}", **params)
 
@@ -27,30 +23,6 @@ async def fetch_summary(client):
     return await fetch_json(client, "/account/listings/summary")
 
 
-async def fetch_all_ids(client, path="/listings", **params):
-    """Follow `nextCursor` to the last page and return the ids in order."""
-    ids = []
-    while True:
-        page = await fetch_json(client, path, **params)
-        ids += [item["id"] for item in page["items"]]
-        if page["nextCursor"] is None:
-            return ids
-        params["cursor"] = page["nextCursor"]
-
-
-def get_ids(*listings):
-    return [str(listing.id) for listing in listings]
-
-
-def get_error(response):
-    return response.status_code, response.json().get("code")
-
-
-async def update_row(session, row, **values):
-    for column, value in values.items():
-        setattr(row, column, value)
-    await session.flush()
-
-
-async def create_photo_ids(session, *, owner, count):
-    return [str((await create_media(session, owner=owner)).id) for _ in range(count)]
+async def post_copy(client, listing, client_id=None):
+    body = {"clientId": str(client_id or uuid4())}
+    return await client.post(f"/listings/{listing.id}/copy", json=body)

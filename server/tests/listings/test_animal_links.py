@@ -1,22 +1,16 @@
-from uuid import uuid4
-
 import pytest
 from sqlalchemy.exc import IntegrityError
 
 from sonnenplatz.clock import get_current_time
 from tests.factories.animals import create_animal
 from tests.factories.listings import create_listing
-from tests.listings.helpers import fetch_detail, fetch_json, get_error, patch_listing, post_draft
+from tests.listings.helpers import fetch_detail, patch_listing, post_copy, post_draft
+from tests.support.responses import fetch_json, get_error
 
 
 @pytest.fixture
 async def animal(session, user):
     return await create_animal(session, owner=user)
-
-
-async def post_copy(client, listing_id):
-    response = await client.post(f"/listings/{listing_id}/copy", json={"clientId": str(uuid4())})
-    return response.raise_for_status().json()
 
 
 async def test_draft_links_an_own_animal(client, animal):
@@ -78,7 +72,7 @@ async def test_accessory_drops_the_link(client, animal):
 async def test_copy_names_the_source_animal_instead_of_linking_it(client, session, user, animal):
     listing = await create_listing(session, seller=user, animal_id=animal.id)
 
-    copy = await post_copy(client, listing.id)
+    copy = (await post_copy(client, listing)).json()
 
     assert (copy["animalId"], copy["ownerDetails"]["sourceAnimalId"]) == (None, str(animal.id))
 

@@ -9,14 +9,9 @@ from sonnenplatz.listings.boosts import count_boosts_left, get_boost_reset_date
 from sonnenplatz.listings.models import Boost
 from tests.factories.accounts import create_user
 from tests.factories.listings import create_listing, create_listings
-from tests.listings.helpers import (
-    fetch_all_ids,
-    fetch_summary,
-    get_error,
-    get_ids,
-    post_action,
-    update_row,
-)
+from tests.listings.helpers import fetch_summary, post_action
+from tests.support.responses import fetch_all_ids, get_error, get_ids
+from tests.support.rows import update_row
 
 
 @pytest.fixture

@@ -5,18 +5,9 @@ from sonnenplatz.listings.models import BOOST_DURATION
 from sonnenplatz.listings.schemas import ListingContent
 from sonnenplatz.media.models import Media
 from tests.factories.listings import create_listing
-from tests.listings.helpers import (
-    create_photo_ids,
-    fetch_detail,
-    fetch_summary,
-    get_error,
-    patch_listing,
-)
-
-
-async def post_copy(client, listing, client_id=None):
-    body = {"clientId": str(client_id or uuid4())}
-    return await client.post(f"/listings/{listing.id}/copy", json=body)
+from tests.factories.media import create_photo_ids
+from tests.listings.helpers import fetch_detail, fetch_summary, patch_listing, post_copy
+from tests.support.responses import get_error
 
 
 async def test_copy_is_a_draft_with_the_same_content(client, session, user):

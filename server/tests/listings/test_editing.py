@@ -5,14 +5,8 @@ from sqlalchemy.exc import IntegrityError
 
 from sonnenplatz.clock import get_current_time
 from tests.factories.listings import create_listing
-from tests.listings.helpers import (
-    fetch_all_ids,
-    fetch_detail,
-    get_error,
-    get_ids,
-    patch_listing,
-    post_draft,
-)
+from tests.listings.helpers import fetch_detail, patch_listing, post_draft
+from tests.support.responses import fetch_all_ids, get_error, get_ids
 
 
 async def test_draft_may_be_incomplete(client):

@@ -4,7 +4,8 @@ from sonnenplatz.clock import get_current_time
 from sonnenplatz.listings import feed
 from sonnenplatz.listings.models import BOOST_DURATION
 from tests.factories.listings import create_accessory_listing, create_listing
-from tests.listings.helpers import fetch_all_ids, fetch_detail, fetch_json, get_ids
+from tests.listings.helpers import fetch_detail
+from tests.support.responses import fetch_all_ids, fetch_json, get_ids
 
 SORTS = ["newest", "price_asc", "price_desc", "distance"]
 

@@ -5,7 +5,7 @@ import pytest
 from sonnenplatz.listings import feed
 from tests.factories.community import create_hidden_user
 from tests.factories.listings import create_accessory_listing, create_listing, create_listings
-from tests.listings.helpers import fetch_all_ids, fetch_json, get_ids
+from tests.support.responses import fetch_all_ids, fetch_json, get_ids
 
 
 async def test_page_continues_after_many_hidden_listings(client, session, user):

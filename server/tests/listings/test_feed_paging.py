@@ -6,7 +6,8 @@ import time_machine
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.listings.models import BOOST_DURATION
 from tests.factories.listings import create_listing, create_listings
-from tests.listings.helpers import fetch_all_ids, fetch_json, get_ids, update_row
+from tests.support.responses import fetch_all_ids, fetch_json, get_ids
+from tests.support.rows import update_row
 
 POSTCODES_BY_DISTANCE = ["50667", "53111", "60311", "10245"]
 

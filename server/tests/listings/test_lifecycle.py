@@ -5,17 +5,9 @@ from sonnenplatz.listings.errors import ListingStatusConflictError
 from sonnenplatz.listings.lifecycle import mark_listing_sold
 from tests.factories.listings import create_accessory_listing, create_listing, create_listings
 from tests.factories.species import get_species_by_name
-from tests.listings.helpers import (
-    fetch_all_ids,
-    fetch_detail,
-    fetch_json,
-    get_error,
-    get_ids,
-    patch_listing,
-    post_action,
-    post_draft,
-    update_row,
-)
+from tests.listings.helpers import fetch_detail, patch_listing, post_action, post_draft
+from tests.support.responses import fetch_all_ids, fetch_json, get_error, get_ids
+from tests.support.rows import update_row
 
 
 async def test_published_draft_appears_in_the_feed(client, session):

@@ -5,14 +5,10 @@ import pytest
 from sonnenplatz.accounts.tiers import Tier
 from sonnenplatz.media.models import Media
 from tests.factories.listings import create_listing
-from tests.listings.helpers import (
-    create_photo_ids,
-    fetch_detail,
-    get_error,
-    patch_listing,
-    post_draft,
-    update_row,
-)
+from tests.factories.media import create_photo_ids
+from tests.listings.helpers import fetch_detail, patch_listing, post_draft
+from tests.support.responses import get_error
+from tests.support.rows import update_row
 
 
 @pytest.mark.parametrize(("tier", "limit"), [(Tier.FREE, 5), (Tier.PLUS, 10), (Tier.PRO, 10)])

@@ -3,7 +3,9 @@ import pytest
 from sonnenplatz.accounts.tiers import Tier
 from sonnenplatz.listings.lifecycle import apply_listing_limit
 from tests.factories.listings import create_listing, create_listings
-from tests.listings.helpers import fetch_detail, get_error, post_action, update_row
+from tests.listings.helpers import fetch_detail, post_action
+from tests.support.responses import get_error
+from tests.support.rows import update_row
 
 
 async def test_free_account_cannot_publish_a_21st_listing(client, session, user):

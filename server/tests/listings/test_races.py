@@ -7,12 +7,8 @@ import pytest
 from sonnenplatz.accounts.tiers import Tier
 from tests.factories.animals import create_animal
 from tests.factories.listings import create_listing, create_listings
-from tests.listings.helpers import (
-    fetch_summary,
-    post_action,
-    post_draft,
-    update_row,
-)
+from tests.listings.helpers import fetch_summary, post_action, post_draft
+from tests.support.rows import update_row
 
 pytestmark = pytest.mark.real_commits
 

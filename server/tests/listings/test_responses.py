@@ -5,14 +5,9 @@ import pytest
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.listings.models import BOOST_DURATION
 from tests.factories.listings import create_listing, create_listings
-from tests.listings.helpers import (
-    fetch_all_ids,
-    fetch_detail,
-    fetch_json,
-    fetch_summary,
-    get_ids,
-    update_row,
-)
+from tests.listings.helpers import fetch_detail, fetch_summary
+from tests.support.responses import fetch_all_ids, fetch_json, get_ids
+from tests.support.rows import update_row
 
 
 async def test_detail_shows_species_seller_and_city(client, session, other_user):

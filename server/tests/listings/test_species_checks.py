@@ -2,7 +2,8 @@ import pytest
 
 from tests.factories.listings import create_listing
 from tests.factories.species import create_species, get_species_by_name
-from tests.listings.helpers import fetch_detail, get_error, patch_listing, post_action
+from tests.listings.helpers import fetch_detail, patch_listing, post_action
+from tests.support.responses import get_error
 
 
 @pytest.mark.parametrize(

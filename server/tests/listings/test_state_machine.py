@@ -22,7 +22,7 @@ from sonnenplatz.clock import get_current_time
 from sonnenplatz.database import open_transaction
 from tests.factories.accounts import create_auth_headers, create_user
 from tests.factories.listings import create_listing
-from tests.listings.helpers import fetch_json
+from tests.support.responses import fetch_json
 
 LISTING_COUNT = 5
 LIMITS_BY_TIER = {Tier.FREE: 1, Tier.PLUS: 3, Tier.PRO: None}

@@ -4,16 +4,9 @@ from sonnenplatz.accounts.tiers import Tier
 from sonnenplatz.listings.lifecycle import apply_listing_limit
 from tests.factories.listings import create_listing, create_listings
 from tests.factories.species import get_species_by_name
-from tests.listings.helpers import (
-    fetch_all_ids,
-    fetch_detail,
-    fetch_json,
-    get_error,
-    get_ids,
-    patch_listing,
-    post_action,
-    update_row,
-)
+from tests.listings.helpers import fetch_detail, patch_listing, post_action
+from tests.support.responses import fetch_all_ids, fetch_json, get_error, get_ids
+from tests.support.rows import update_row
 
 
 async def set_vacation(client, *, enabled):

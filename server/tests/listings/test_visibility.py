@@ -2,11 +2,13 @@ from uuid import uuid4
 
 import pytest
 
-from sonnenplatz.blocks.models import Block
 from sonnenplatz.clock import get_current_time
 from tests.factories.accounts import create_user
+from tests.factories.blocks import create_block
 from tests.factories.listings import create_listing
-from tests.listings.helpers import fetch_all_ids, fetch_detail, fetch_json, get_ids, update_row
+from tests.listings.helpers import fetch_detail
+from tests.support.responses import fetch_all_ids, fetch_json, get_ids
+from tests.support.rows import update_row
 
 
 async def assert_hidden(client, listing):
@@ -28,7 +30,7 @@ async def test_deleted_listing_is_hidden(client, session, other_user):
 
 
 async def test_blocked_sellers_listing_is_hidden(client, session, user, other_user):
-    session.add(Block(blocker_id=user.id, blocked_id=other_user.id))
+    await create_block(session, blocker=user, blocked=other_user)
 
     await assert_hidden(client, await create_listing(session, seller=other_user))
 
@@ -36,14 +38,14 @@ async def test_blocked_sellers_listing_is_hidden(client, session, user, other_us
 async def test_listing_is_hidden_from_a_user_whom_its_seller_blocked(
     client, session, user, other_user
 ):
-    session.add(Block(blocker_id=other_user.id, blocked_id=user.id))
+    await create_block(session, blocker=other_user, blocked=user)
 
     await assert_hidden(client, await create_listing(session, seller=other_user))
 
 
 async def test_block_between_other_users_hides_nothing(client, session, other_user):
     third_user = await create_user(session)
-    session.add(Block(blocker_id=third_user.id, blocked_id=other_user.id))
+    await create_block(session, blocker=third_user, blocked=other_user)
     listing = await create_listing(session, seller=other_user)
 
     assert await fetch_all_ids(client) == get_ids(listing)

@@ -1,8 +1,8 @@
 import pytest
 
-from sonnenplatz.blocks.models import Block
 from sonnenplatz.clock import get_current_time
 from tests.factories.accounts import create_user
+from tests.factories.blocks import create_block
 from tests.factories.expos import create_expo
 from tests.factories.listings import create_listing, create_listings
 
@@ -45,11 +45,6 @@ async def breeder(session):
     return breeder
 
 
-async def add_block(session, blocker, blocked):
-    session.add(Block(blocker_id=blocker.id, blocked_id=blocked.id))
-    await session.flush()
-
-
 @pytest.mark.usefixtures("breeder")
 async def test_layers_at_one_postcode_share_one_marker(session, get_json):
     await create_expo(session)
@@ -88,19 +83,19 @@ async def test_breeder_needs_verification_and_opt_in(session, count_pins, attrib
 
 
 async def test_blocked_user_has_no_pins(session, count_pins, user, breeder):
-    await add_block(session, user, breeder)
+    await create_block(session, blocker=user, blocked=breeder)
 
     assert await count_pins() == NO_PINS
 
 
 async def test_blocking_user_has_no_pins(session, count_pins, user, breeder):
-    await add_block(session, breeder, user)
+    await create_block(session, blocker=breeder, blocked=user)
 
     assert await count_pins() == NO_PINS
 
 
 async def test_block_between_other_users_hides_nothing(session, count_pins, breeder):
-    await add_block(session, await create_user(session), breeder)
+    await create_block(session, blocker=await create_user(session), blocked=breeder)
 
     assert await count_pins() == {"listings": 1, "expos": 0, "breeders": 1}
 
@@ -117,7 +112,7 @@ async def test_listing_hidden_for_two_reasons_is_subtracted_once(
 ):
     await create_listing(session, seller=user)
     breeder.suspended_at = get_current_time()
-    await add_block(session, user, breeder)
+    await create_block(session, blocker=user, blocked=breeder)
 
     assert await count_pins() == NO_PINS | {"listings": 1}
 

@@ -2,18 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories.accounts import create_auth_headers, create_user
+from tests.factories.accounts import create_user
 from tests.factories.listings import create_listing
-
-
-@pytest.fixture
-async def moderator(session):
-    return await create_user(session, role="moderator", display_name="Miriam")
-
-
-@pytest.fixture
-async def moderator_headers(session, moderator):
-    return await create_auth_headers(session, moderator)
 
 
 @pytest.fixture

@@ -2,10 +2,10 @@ from datetime import timedelta
 
 import time_machine
 
-from sonnenplatz.blocks.models import Block
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.notifications.tasks import delete_expired_notifications
 from tests.factories.accounts import create_auth_headers, create_user
+from tests.factories.blocks import create_block
 
 
 async def test_inbox_is_paged_newest_first(client, auth_headers, send_notification):
@@ -43,8 +43,7 @@ async def test_later_block_hides_the_notification(
 ):
     await send_notification(actor=actor)
 
-    session.add(Block(blocker_id=actor.id, blocked_id=user.id))
-    await session.flush()
+    await create_block(session, blocker=actor, blocked=user)
 
     assert (await list_inbox(), await count_unread()) == ([], 0)
 

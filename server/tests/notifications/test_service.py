@@ -1,9 +1,9 @@
 import pytest
 
-from sonnenplatz.blocks.models import Block
 from sonnenplatz.database import open_transaction
 from sonnenplatz.notifications import service
 from tests.factories.accounts import create_user
+from tests.factories.blocks import create_block
 
 
 async def test_notification_is_stored_with_its_payload(send_notification, list_inbox, payload):
@@ -73,8 +73,7 @@ async def test_block_suppresses_the_notification(
     session, send_notification, emitted_events, user, actor, is_recipient_the_blocker
 ):
     blocker, blocked = (user, actor) if is_recipient_the_blocker else (actor, user)
-    session.add(Block(blocker_id=blocker.id, blocked_id=blocked.id))
-    await session.flush()
+    await create_block(session, blocker=blocker, blocked=blocked)
 
     await send_notification(actor=actor)
 

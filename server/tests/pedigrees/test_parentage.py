@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.listings.helpers import get_error
+from tests.support.responses import get_error
 
 OK = (200, None)
 

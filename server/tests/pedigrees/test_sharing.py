@@ -2,7 +2,7 @@ import pytest
 
 from sonnenplatz.clock import get_current_time
 from tests.factories.animals import create_animals
-from tests.listings.helpers import update_row
+from tests.support.rows import update_row
 
 
 @pytest.fixture

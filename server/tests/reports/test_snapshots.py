@@ -2,13 +2,13 @@ from uuid import uuid4
 
 import pytest
 
-from sonnenplatz.blocks.models import Block
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.listings.models import ListingStatus
 from sonnenplatz.media.service import detach_media
 from sonnenplatz.ratings.models import Rating
 from sonnenplatz.reports.models import ReportTargetType
 from tests.factories.accounts import create_user
+from tests.factories.blocks import create_block
 from tests.factories.chat import create_conversation, create_message
 from tests.factories.community import create_event_entry, create_photo_event, create_post
 from tests.factories.listings import create_listing
@@ -62,8 +62,7 @@ async def test_user_snapshot_holds_the_profile(author, send_report, list_snapsho
 
 
 async def test_stranger_who_blocks_the_reporter_is_not_found(session, user, author, send_report):
-    session.add(Block(blocker_id=author.id, blocked_id=user.id))
-    await session.flush()
+    await create_block(session, blocker=author, blocked=user)
 
     assert (await send_report("user", author)).status_code == 404
 
@@ -73,8 +72,7 @@ async def test_blocked_chat_stays_reportable(
     session, user, author, listing, conversation, send_report, target_type
 ):
     message = await create_message(session, conversation=conversation, sender=author)
-    session.add(Block(blocker_id=author.id, blocked_id=user.id))
-    await session.flush()
+    await create_block(session, blocker=author, blocked=user)
     target = {"message": message, "listing": listing, "user": author}[target_type]
 
     assert (await send_report(target_type, target)).status_code == 201

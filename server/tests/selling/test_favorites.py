@@ -2,9 +2,10 @@ import pytest
 
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.favorites import service
+from tests.factories.blocks import create_block
 from tests.factories.listings import create_listing
-from tests.listings.helpers import fetch_all_ids, fetch_json, get_error, get_ids, update_row
-from tests.selling.helpers import create_block
+from tests.support.responses import fetch_all_ids, fetch_json, get_error, get_ids
+from tests.support.rows import update_row
 
 
 @pytest.fixture

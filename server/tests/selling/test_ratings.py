@@ -7,10 +7,11 @@ import pytest
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.ratings.service import anonymize_ratings, set_rating_removed
 from tests.factories.accounts import create_user
+from tests.factories.blocks import create_block
 from tests.factories.listings import create_listing
 from tests.factories.ratings import create_purchase, create_rating
-from tests.listings.helpers import fetch_json, get_error, update_row
-from tests.selling.helpers import create_block, list_payloads
+from tests.support.responses import fetch_json, get_error
+from tests.support.rows import list_notification_payloads, update_row
 
 
 @pytest.fixture
@@ -43,7 +44,7 @@ async def test_rating_enters_the_sellers_average(client, session, user, seller, 
 async def test_rating_notifies_the_seller(client, session, seller, purchase):
     await post_rating(client, purchase.id, stars=3)
 
-    [payload] = await list_payloads(session, seller)
+    [payload] = await list_notification_payloads(session, seller)
     assert (payload["type"], payload["stars"]) == ("rating_received", 3)
 
 

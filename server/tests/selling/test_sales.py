@@ -4,8 +4,8 @@ from sonnenplatz.favorites.models import Favorite
 from tests.factories.accounts import create_user
 from tests.factories.chat import create_conversation
 from tests.factories.listings import create_listing
-from tests.listings.helpers import fetch_json, get_error
-from tests.selling.helpers import list_payloads
+from tests.support.responses import fetch_json, get_error
+from tests.support.rows import list_notification_payloads
 
 
 @pytest.fixture
@@ -34,7 +34,7 @@ async def test_sale_records_the_buyer(client, listing, buyer):
 async def test_sale_asks_the_buyer_for_a_rating(client, session, listing, buyer):
     await post_sale(client, listing, buyer)
 
-    assert await list_payloads(session, buyer) == [
+    assert await list_notification_payloads(session, buyer) == [
         {"type": "rating_request", "listingId": str(listing.id)}
     ]
 
@@ -51,7 +51,7 @@ async def test_sale_elsewhere_asks_no_chat_partner_for_a_rating(client, session,
     response = await post_sale(client, listing, None)
 
     assert response.json()["status"] == "sold"
-    assert await list_payloads(session, buyer) == []
+    assert await list_notification_payloads(session, buyer) == []
 
 
 async def test_paused_listing_can_be_sold(client, session, user):

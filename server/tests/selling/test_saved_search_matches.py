@@ -6,10 +6,11 @@ from sonnenplatz.saved_searches.schemas import SaveSearchRequest
 from sonnenplatz.saved_searches.service import save_search
 from sonnenplatz.saved_searches.tasks import delete_expired_scan_marks, notify_saved_search_matches
 from tests.factories.accounts import create_user
+from tests.factories.blocks import create_block
 from tests.factories.listings import create_listing
 from tests.factories.species import get_species_by_name
-from tests.listings.helpers import fetch_all_ids, get_ids
-from tests.selling.helpers import create_block, list_payloads
+from tests.support.responses import fetch_all_ids, get_ids
+from tests.support.rows import list_notification_payloads
 
 
 async def create_search(session, user, **criteria):
@@ -22,7 +23,7 @@ def run_scan(resources, session, user):
 
     async def run_scan():
         await notify_saved_search_matches(resources)
-        return [payload["listingId"] for payload in await list_payloads(session, user)]
+        return [payload["listingId"] for payload in await list_notification_payloads(session, user)]
 
     return run_scan
 

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.factories.accounts import create_auth_headers
-from tests.listings.helpers import fetch_json, get_error
+from tests.support.responses import fetch_json, get_error
 
 
 async def post_search(client, **criteria):

@@ -1,10 +1,11 @@
 import pytest
 
 from sonnenplatz.clock import get_current_time
+from tests.factories.blocks import create_block
 from tests.factories.listings import create_listing
 from tests.factories.ratings import create_rating
-from tests.listings.helpers import fetch_all_ids, fetch_json, get_ids, update_row
-from tests.selling.helpers import create_block
+from tests.support.responses import fetch_all_ids, fetch_json, get_ids
+from tests.support.rows import update_row
 
 
 async def test_distribution_counts_each_star_value(client, session, user, seller):

@@ -6,8 +6,9 @@ from sqlalchemy import func, select
 from sonnenplatz.animals.models import Animal
 from tests.factories.accounts import create_user
 from tests.factories.animals import create_animals
+from tests.factories.blocks import create_block
 from tests.factories.listings import create_listing
-from tests.selling.helpers import create_block, list_payloads
+from tests.support.rows import list_notification_payloads
 from tests.transfers.helpers import offer_transfer
 
 
@@ -16,7 +17,7 @@ async def count_animals(session, owner):
 
 
 async def test_offer_notifies_the_buyer(session, user, transfer_path, deliver_mails):
-    [payload] = await list_payloads(session, user)
+    [payload] = await list_notification_payloads(session, user)
 
     assert f"/transfers/{payload['transferId']}" == transfer_path
     assert [mail.subject for mail in await deliver_mails()] == ["Ein Tierprofil wartet auf dich"]
@@ -92,7 +93,9 @@ async def test_accepted_transfer_cannot_be_withdrawn(seller_client, listing, rec
 async def test_answer_notifies_the_seller(client, session, seller, transfer_path, action, status):
     await client.post(f"{transfer_path}/{action}")
 
-    assert [payload["status"] for payload in await list_payloads(session, seller)] == [status]
+    assert [payload["status"] for payload in await list_notification_payloads(session, seller)] == [
+        status
+    ]
 
 
 async def test_declined_offer_can_be_renewed(client, seller_client, listing, transfer_path):

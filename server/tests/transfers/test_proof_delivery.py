@@ -5,7 +5,7 @@ import pytest
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.privacy.erasure import erase_user_content
 from tests.factories.proofs import BUYER, post_proof, read_pdf_text
-from tests.selling.helpers import list_payloads
+from tests.support.rows import list_notification_payloads
 from tests.transfers.helpers import list_received_proofs
 
 
@@ -89,7 +89,7 @@ async def test_revocation_notifies_the_buyer(seller_client, session, user, recei
     await seller_client.post(f"/proofs/{received_proof['id']}/revoke")
 
     expected = {"type": "proof_update", "proofId": received_proof["id"], "status": "revoked"}
-    assert expected in await list_payloads(session, user)
+    assert expected in await list_notification_payloads(session, user)
 
 
 async def test_resale_proof_is_filled_from_the_received_one(client, received_proof):

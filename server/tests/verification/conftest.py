@@ -2,14 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from sonnenplatz.accounts.models import Role
-from tests.factories.accounts import create_auth_headers, create_user
 from tests.factories.verification import create_verification_request
-
-
-@pytest.fixture
-async def moderator_headers(session):
-    return await create_auth_headers(session, await create_user(session, role=Role.MODERATOR))
 
 
 @pytest.fixture
