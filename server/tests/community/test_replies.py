@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.notifications.models import Notification
+from tests.community.helpers import get_page_ids, get_reply_page
 from tests.factories.accounts import create_user
 from tests.factories.community import (
     CHANNEL_ID,
@@ -18,18 +19,6 @@ from tests.factories.community import (
 async def send_reply(client, thread, **overrides):
     body = {"clientId": str(uuid4()), "text": "Ganz normal."} | overrides
     return await client.post(f"/posts/{thread.id}/replies", json=body)
-
-
-async def get_reply_page(client, thread, **params):
-    return (await client.get(f"/posts/{thread.id}/replies", params=params)).json()
-
-
-def get_page_ids(page):
-    return [reply["id"] for reply in page["items"]]
-
-
-def get_post_ids(posts):
-    return [str(post.id) for post in posts]
 
 
 async def list_notified_user_ids(session):
@@ -169,39 +158,3 @@ async def test_removed_thread_takes_no_reply(client, session, user, thread):
     await create_post(session, author=user, parent_id=thread.id)
 
     assert (await send_reply(client, thread)).json()["code"] == "thread_closed"
-
-
-class TestPaging:
-    @pytest.fixture
-    async def replies(self, session, other_user, thread):
-        return await create_posts(session, author=other_user, count=12, parent_id=thread.id)
-
-    async def test_pages_continue_oldest_first(self, client, thread, replies):
-        first_page = await get_reply_page(client, thread, limit=4)
-
-        second_page = await get_reply_page(client, thread, limit=4, cursor=first_page["nextCursor"])
-
-        assert get_page_ids(first_page) + get_page_ids(second_page) == get_post_ids(replies[:8])
-
-    async def test_first_page_surrounds_a_late_reply(self, client, thread, replies):
-        page = await get_reply_page(client, thread, limit=4, replyId=str(replies[7].id))
-
-        assert (get_page_ids(page), page["hasSkippedReplies"]) == (get_post_ids(replies[5:9]), True)
-
-    async def test_early_reply_skips_nothing(self, client, thread, replies):
-        page = await get_reply_page(client, thread, limit=4, replyId=str(replies[2].id))
-
-        assert (get_page_ids(page), page["hasSkippedReplies"]) == (get_post_ids(replies[:4]), False)
-
-    async def test_cursor_takes_precedence_over_the_reply_id(self, client, thread, replies):
-        params = {"limit": 4, "replyId": str(replies[7].id)}
-        first_page = await get_reply_page(client, thread, **params)
-
-        page = await get_reply_page(client, thread, cursor=first_page["nextCursor"], **params)
-
-        assert get_page_ids(page) == get_post_ids(replies[9:])
-
-    async def test_unknown_reply_id_starts_at_the_beginning(self, client, thread, replies):
-        page = await get_reply_page(client, thread, limit=4, replyId=str(uuid4()))
-
-        assert get_page_ids(page) == get_post_ids(replies[:4])

@@ -45,12 +45,15 @@ def restore_listing(session, undo_entry):
     return restore_listing
 
 
-async def test_removed_listing_is_hidden_until_the_undo(
-    client, auth_headers, report_and_decide, restore_listing, listing
-):
+async def test_removed_listing_is_hidden(client, auth_headers, report_and_decide, listing):
     await report_and_decide("listing", listing, "remove_listing")
 
     assert (await client.get(f"/listings/{listing.id}", headers=auth_headers)).status_code == 404
+
+
+async def test_restored_listing_is_active(report_and_decide, restore_listing, listing):
+    await report_and_decide("listing", listing, "remove_listing")
+
     assert await restore_listing(listing) == ("active", None)
 
 
@@ -90,12 +93,20 @@ async def test_restored_sold_listing_stays_sold(
     assert await restore_listing(listing) == ("sold", None)
 
 
-async def test_removed_photo_is_not_public_until_the_undo(
+async def test_removed_photo_is_not_public(
+    session, report_and_decide, get_photo_status, author, photo
+):
+    listing = await create_listing(session, seller=author, photo_ids=[photo.id])
+    await report_and_decide("listing", listing, "remove_listing")
+
+    assert await get_photo_status() == 404
+
+
+async def test_restored_photo_is_public(
     session, report_and_decide, undo_entry, get_photo_status, author, photo
 ):
     listing = await create_listing(session, seller=author, photo_ids=[photo.id])
     await report_and_decide("listing", listing, "remove_listing")
-    assert await get_photo_status() == 404
 
     await undo_entry()
 
@@ -112,11 +123,15 @@ async def test_photo_shared_with_an_open_listing_stays_public(
     assert await get_photo_status() == 200
 
 
-async def test_moderator_reads_a_chat_image_only_once_it_is_reported(
-    send_report, get_photo_status, moderator_headers, message
+async def test_moderator_cannot_read_an_unreported_chat_image(
+    get_photo_status, moderator_headers, message
 ):
     assert await get_photo_status(moderator_headers) == 404
 
+
+async def test_moderator_reads_a_reported_chat_image(
+    send_report, get_photo_status, moderator_headers, message
+):
     await send_report("message", message)
 
     assert await get_photo_status(moderator_headers) == 200
@@ -141,25 +156,40 @@ async def test_removed_message_updates_both_open_chats(
     assert recipient_ids == {user.id, author.id}
 
 
-async def test_removed_rating_does_not_count_until_the_undo(
+async def test_removed_rating_does_not_count(
+    client, session, auth_headers, report_and_decide, user, author
+):
+    await report_and_decide(
+        "rating", await create_rating(session, seller=user, buyer=author), "remove_rating"
+    )
+
+    assert (await client.get("/account", headers=auth_headers)).json()["ratingCount"] == 0
+
+
+async def test_restored_rating_counts(
     client, session, auth_headers, report_and_decide, undo_entry, user, author
 ):
     await report_and_decide(
         "rating", await create_rating(session, seller=user, buyer=author), "remove_rating"
     )
-    assert (await client.get("/account", headers=auth_headers)).json()["ratingCount"] == 0
 
     await undo_entry()
 
     assert (await client.get("/account", headers=auth_headers)).json()["ratingCount"] == 1
 
 
-async def test_removed_post_is_hidden_until_the_undo(
+async def test_removed_post_is_hidden(client, session, auth_headers, report_and_decide, author):
+    post = await create_post(session, author=author)
+    await report_and_decide("post", post, "remove_post")
+
+    assert (await client.get(f"/posts/{post.id}", headers=auth_headers)).status_code == 404
+
+
+async def test_restored_post_is_visible(
     client, session, auth_headers, report_and_decide, undo_entry, author
 ):
     post = await create_post(session, author=author)
     await report_and_decide("post", post, "remove_post")
-    assert (await client.get(f"/posts/{post.id}", headers=auth_headers)).status_code == 404
 
     await undo_entry()
 

@@ -189,14 +189,18 @@ async def test_suspension_mail_reaches_an_unconfirmed_address(
     assert "Wir haben dein Konto gesperrt" in [mail.subject for mail in await deliver_mails()]
 
 
-async def test_suspension_blocks_sign_in_until_it_is_undone(
-    client, report_and_decide, undo_entry, author
-):
+async def test_suspension_refuses_a_sign_in(client, report_and_decide, author):
     credentials = {"email": author.email, "password": PASSWORD}
     await report_and_decide("user", author, "suspend_user")
-    assert (await client.post("/auth/login", json=credentials)).json()[
-        "code"
-    ] == "account_suspended"
+
+    response = await client.post("/auth/login", json=credentials)
+
+    assert response.json()["code"] == "account_suspended"
+
+
+async def test_undone_suspension_allows_a_sign_in(client, report_and_decide, undo_entry, author):
+    credentials = {"email": author.email, "password": PASSWORD}
+    await report_and_decide("user", author, "suspend_user")
 
     await undo_entry()
 

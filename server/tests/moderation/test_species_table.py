@@ -124,7 +124,20 @@ async def test_resolved_request_links_and_syncs_its_animals(session, animal, add
 
 
 @pytest.mark.parametrize("is_dismissed", [True, False])
-async def test_decided_request_is_unlisted_until_the_undo(
+async def test_decided_request_is_unlisted(
+    call_moderation, list_items, animal, species, is_dismissed
+):
+    body = {
+        "name": animal.custom_species_name,
+        "speciesId": None if is_dismissed else str(species.id),
+    }
+    await call_moderation("POST", "/species-requests/decisions", body)
+
+    assert await list_items("/species-requests") == []
+
+
+@pytest.mark.parametrize("is_dismissed", [True, False])
+async def test_undo_lists_the_request_again(
     call_moderation, list_items, undo_entry, animal, species, is_dismissed
 ):
     body = {
@@ -132,7 +145,6 @@ async def test_decided_request_is_unlisted_until_the_undo(
         "speciesId": None if is_dismissed else str(species.id),
     }
     await call_moderation("POST", "/species-requests/decisions", body)
-    assert await list_items("/species-requests") == []
 
     await undo_entry()
 

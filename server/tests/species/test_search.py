@@ -7,11 +7,11 @@ from tests.factories.species import create_species, get_species_by_name
 
 @pytest.fixture
 def search_names(client, auth_headers):
-    async def search(**params):
+    async def search_species(**params):
         response = await client.get("/species", params=params, headers=auth_headers)
         return [item["scientificName"] for item in response.json()["items"]]
 
-    return search
+    return search_species
 
 
 @pytest.mark.parametrize(
