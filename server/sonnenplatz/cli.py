@@ -40,7 +40,7 @@ def run_migrations() -> None:
 
 @cli.command("load-product-data")
 def run_product_data_load() -> None:
-    """Load the bundled postcodes and species. Safe to repeat."""
+    """Load the bundled postcodes, species and channels. Safe to repeat."""
     asyncio.run(load_product_data(Settings()))
 
 
