@@ -48,7 +48,7 @@ def build_visible_user_condition(
 def build_visible_account_condition(
     user: type[User], *, viewer_id: ViewerId
 ) -> ColumnElement[bool]:
-    """The same for a statement that selects from `user`, which is `User` or an alias of it."""
+    """Match a visible `user` in a statement that selects from it: `User` or an alias of it."""
     blocked_user_ids = select_blocked_user_ids(viewer_id=viewer_id)
     return and_(
         user.suspended_at.is_(None),

@@ -11,7 +11,9 @@ from sqlalchemy.orm import joinedload
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.schemas import UserSummary
-from sonnenplatz.blocks.visibility import build_visible_user_condition
+from sonnenplatz.blocks.visibility import (
+    build_visible_account_condition,
+)
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.listings.models import Listing
@@ -74,7 +76,7 @@ async def _build_purchases(
         await session.scalars(
             select(User.id).where(
                 User.id.in_(listing.seller_id for listing in listings),
-                build_visible_user_condition(User.id, viewer_id=buyer_id),
+                build_visible_account_condition(User, viewer_id=buyer_id),
             )
         )
     )

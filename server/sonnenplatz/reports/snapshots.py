@@ -9,7 +9,10 @@ from sqlalchemy.orm import joinedload
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.blocks.models import Block
-from sonnenplatz.blocks.visibility import build_visible_user_condition
+from sonnenplatz.blocks.visibility import (
+    build_visible_account_condition,
+    build_visible_user_condition,
+)
 from sonnenplatz.chat.models import Conversation, ConversationMember, Message
 from sonnenplatz.community.models import Post
 from sonnenplatz.community.visibility import select_readable_posts
@@ -82,7 +85,7 @@ async def capture_user(
     session: AsyncSession, target_id: UUID, reporter_id: UUID
 ) -> list[SnapshotItem]:
     is_known_to_reporter = or_(
-        build_visible_user_condition(User.id, viewer_id=reporter_id),
+        build_visible_account_condition(User, viewer_id=reporter_id),
         exists().where(Block.blocker_id == reporter_id, Block.blocked_id == User.id),
         exists().where(
             ConversationMember.user_id == reporter_id, ConversationMember.partner_id == User.id

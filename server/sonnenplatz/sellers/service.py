@@ -5,7 +5,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.models import SellerType, User
 from sonnenplatz.accounts.schemas import UserSummary
-from sonnenplatz.blocks.visibility import build_visible_user_condition
+from sonnenplatz.blocks.visibility import (
+    build_visible_account_condition,
+)
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.listings.quota import count_own_listings
 from sonnenplatz.ratings.service import count_ratings_by_stars
@@ -13,7 +15,7 @@ from sonnenplatz.sellers.schemas import SellerProfile
 
 
 async def get_visible_seller(session: AsyncSession, *, viewer_id: UUID, user_id: UUID) -> User:
-    is_visible = build_visible_user_condition(User.id, viewer_id=viewer_id)
+    is_visible = build_visible_account_condition(User, viewer_id=viewer_id)
     seller = await session.scalar(select(User).where(User.id == user_id, is_visible))
     if seller is None:
         raise NotFoundError(f"User {user_id} does not exist")

@@ -8,7 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.service import lock_user
 from sonnenplatz.animals.models import Animal
-from sonnenplatz.blocks.visibility import build_visible_user_condition
+from sonnenplatz.blocks.visibility import (
+    build_visible_account_condition,
+)
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.listings.models import Listing, ListingStatus
 from sonnenplatz.notifications.payloads import TransferOfferPayload
@@ -64,7 +66,7 @@ async def can_offer_transfer(
         return False
     is_buyer_reachable = exists().where(
         User.id == listing.buyer_id,
-        build_visible_user_condition(User.id, viewer_id=listing.seller_id),
+        build_visible_account_condition(User, viewer_id=listing.seller_id),
     )
     is_animal_transferable = exists().where(
         Animal.id == listing.animal_id, Animal.successor_id.is_(None)
