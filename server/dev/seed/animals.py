@@ -8,7 +8,7 @@ from pydantic import BaseModel
 from sqlalchemy import select
 
 from dev.seed.context import SeedContext
-from dev.seed.photos import create_demo_photo
+from dev.seed.photos import create_demo_photo, parse_drawing_name
 from sonnenplatz.animals.models import Animal, AnimalOrigin
 from sonnenplatz.animals.schemas import AnimalContent
 from sonnenplatz.animals.service import insert_animal, select_own_animals
@@ -92,13 +92,13 @@ def build_content(
 
 
 async def create_photo(context: SeedContext, demo: DemoAnimal) -> UUID:
-    illustration, _, number = demo.picture.rpartition("-")
+    illustration, drawing_index = parse_drawing_name(demo.picture)
     photo = await create_demo_photo(
         context,
         owner=context.users[demo.owner],
         purpose=MediaPurpose.ANIMAL,
         scientific_name=demo.species,
         illustration=illustration,
-        index=int(number) - 1,
+        index=drawing_index,
     )
     return photo.id

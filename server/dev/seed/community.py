@@ -3,7 +3,7 @@ from pathlib import Path
 from uuid import UUID, uuid4
 
 from dev.seed.context import SeedContext
-from dev.seed.photos import create_demo_photo
+from dev.seed.photos import create_demo_photo, parse_drawing_name
 from sonnenplatz.accounts.models import User
 from sonnenplatz.channels.product_data import derive_channel_id
 from sonnenplatz.clock import get_current_time
@@ -75,13 +75,13 @@ async def create_named_photo(
     context: SeedContext, *, owner: User, purpose: MediaPurpose, drawing: str
 ) -> UUID:
     """Store the demo picture `drawing`, such as "snake-2", and return its media id."""
-    illustration, _, number = drawing.rpartition("-")
+    illustration, drawing_index = parse_drawing_name(drawing)
     media = await create_demo_photo(
         context,
         owner=owner,
         purpose=purpose,
         scientific_name=SCIENTIFIC_NAMES_BY_DRAWING.get(drawing),
         illustration=illustration,
-        index=int(number) - 1,
+        index=drawing_index,
     )
     return media.id

@@ -8,7 +8,7 @@ from pydantic import BaseModel
 from sqlalchemy import select
 
 from dev.seed.context import SeedContext
-from dev.seed.photos import create_demo_photo
+from dev.seed.photos import create_demo_photo, parse_drawing_name
 from sonnenplatz.birth_dates import DatePrecision
 from sonnenplatz.clock import get_current_berlin_date, get_current_time
 from sonnenplatz.csv_files import read_csv_rows
@@ -94,7 +94,7 @@ def build_content(demo: DemoListing, species: Species | None) -> ListingContent:
 
 
 async def create_photos(context: SeedContext, demo: DemoListing) -> list[UUID]:
-    illustration, _, number = demo.picture.rpartition("-")
+    illustration, drawing_index = parse_drawing_name(demo.picture)
     photos = [
         await create_demo_photo(
             context,
@@ -102,7 +102,7 @@ async def create_photos(context: SeedContext, demo: DemoListing) -> list[UUID]:
             purpose=MediaPurpose.LISTING,
             scientific_name=demo.species or PHOTO_SUBJECTS_BY_ILLUSTRATION.get(illustration),
             illustration=illustration,
-            index=int(number) - 1,
+            index=drawing_index,
             view_index=view_index,
         )
         for view_index in range(demo.photo_count)

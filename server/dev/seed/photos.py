@@ -48,6 +48,12 @@ async def create_demo_photo(
     )
 
 
+def parse_drawing_name(name: str) -> tuple[str, int]:
+    """Return the illustration and the zero-based index of a drawing such as "snake-2"."""
+    illustration, _, number = name.rpartition("-")
+    return illustration, int(number) - 1
+
+
 def find_photographs(scientific_name: str | None) -> list[Path]:
     """Return the files named `<genus>-<species>-<n>.jpg`. A subspecies uses its species' files."""
     directory = os.environ.get("DEMO_PHOTO_DIRECTORY")
