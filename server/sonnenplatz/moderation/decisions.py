@@ -2,21 +2,25 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, exists, select, update
+from sqlalchemy import exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased, selectinload
+from sqlalchemy.orm import aliased
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.chat.models import Message
 from sonnenplatz.community.models import Post
 from sonnenplatz.config import Settings
-from sonnenplatz.errors import NotFoundError
 from sonnenplatz.listings.models import Listing, ListingStatus
 from sonnenplatz.moderation import log, notices
 from sonnenplatz.moderation.actions import MEASURE_ACTIONS, REMOVAL_ACTIONS
 from sonnenplatz.moderation.errors import DecisionUnavailableError, SelfSuspensionError
 from sonnenplatz.moderation.models import LogEntry, ModerationAction, ReportDecision
 from sonnenplatz.moderation.removals import remove_content
+from sonnenplatz.moderation.report_queries import (
+    find_author,
+    get_report,
+    select_other_open_reports,
+)
 from sonnenplatz.moderation.schemas import DecisionRequest
 from sonnenplatz.moderation.user_measures import find_approved_request_id, suspend_user
 from sonnenplatz.photo_events.models import EventEntry
@@ -56,32 +60,6 @@ CONTENT_MEASURES = {
     ),
 }
 ACCOUNT_ACTIONS = {ModerationAction.SUSPEND_USER, ModerationAction.WITHDRAW_BADGE}
-
-
-def select_reports() -> Select[Report]:
-    return select(Report).options(selectinload(Report.snapshot))
-
-
-async def get_report(session: AsyncSession, *, report_id: UUID) -> Report:
-    report = await session.scalar(select_reports().where(Report.id == report_id))
-    if report is None:
-        raise NotFoundError(f"Report {report_id} does not exist")
-    return report
-
-
-async def find_author(session: AsyncSession, *, report: Report) -> User | None:
-    author_id = report.snapshot[-1].author_id if report.snapshot else None
-    return await session.get(User, author_id) if author_id else None
-
-
-def select_other_open_reports(report: Report) -> Select[Report]:
-    return select_reports().where(
-        Report.id != report.id,
-        Report.status == ReportStatus.OPEN,
-        Report.target_id.is_not(None),
-        Report.target_id == report.target_id,
-        Report.target_type == report.target_type,
-    )
 
 
 async def find_available_actions(

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.schemas import UserSummary
 from sonnenplatz.clock import get_current_time
-from sonnenplatz.moderation import decisions, log
+from sonnenplatz.moderation import decisions, log, report_queries
 from sonnenplatz.moderation.actions import MEASURE_ACTIONS
 from sonnenplatz.moderation.models import LogEntry, ReportDecision
 from sonnenplatz.moderation.schemas import (
@@ -53,7 +53,7 @@ async def fetch_report_page(
 ) -> Page[ReportSummary]:
     reports, next_cursor = await fetch_page(
         session,
-        decisions.select_reports().where(Report.status == status),
+        report_queries.select_reports().where(Report.status == status),
         timestamp_column=Report.created_at,
         id_column=Report.id,
         page=page,
@@ -67,9 +67,9 @@ async def fetch_report_page(
 
 async def build_review(session: AsyncSession, *, report: Report, moderator: User) -> ReportReview:
     users_by_id = await load_users(session, [report])
-    author = await decisions.find_author(session, report=report)
+    author = await report_queries.find_author(session, report=report)
     other_reports = await session.scalars(
-        decisions.select_other_open_reports(report)
+        report_queries.select_other_open_reports(report)
         .order_by(Report.created_at)
         .limit(MAX_RELATED_ROW_COUNT)
     )

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from sonnenplatz.accounts.dependencies import CurrentModerator
 from sonnenplatz.database import SessionDependency
-from sonnenplatz.moderation import decisions, log, report_queue, undo
+from sonnenplatz.moderation import decisions, log, report_queries, report_queue, undo
 from sonnenplatz.moderation.schemas import (
     DecisionRequest,
     LogEntryDetail,
@@ -44,7 +44,7 @@ async def list_reports(
 async def get_report(
     report_id: UUID, session: SessionDependency, moderator: CurrentModerator
 ) -> ReportReview:
-    report = await decisions.get_report(session, report_id=report_id)
+    report = await report_queries.get_report(session, report_id=report_id)
     return await report_queue.build_review(session, report=report, moderator=moderator)
 
 
