@@ -4,7 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, or_, select, update
+from sqlalchemy import and_, delete, exists, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.models import User
@@ -32,6 +32,8 @@ from sonnenplatz.reports.models import SnapshotItem
 from sonnenplatz.saved_searches.models import SavedSearch
 from sonnenplatz.transfers.models import Transfer
 from sonnenplatz.verification.models import VerificationRequest
+
+IS_DELETED_USER = User.deleted_at.is_not(None)
 
 # A row is deleted if one of these columns holds the user's id. The order is that of the deletion.
 OWNER_COLUMNS = (
@@ -80,11 +82,14 @@ async def delete_unneeded_blocks(session: AsyncSession, *, blocked_id: UUID) -> 
 
 async def erase_listings(session: AsyncSession, *, user_id: UUID) -> None:
     """Delete the listings of `user_id`. One with a conversation or a buyer is emptied instead."""
-    await session.execute(update(Listing).filter_by(buyer_id=user_id).values(buyer_id=None))
-    released_ids = await delete_orphaned_conversations(session, user_id=user_id)
+    bought_ids = await session.scalars(
+        update(Listing).filter_by(buyer_id=user_id).values(buyer_id=None).returning(Listing.id)
+    )
+    released_ids = [*bought_ids, *await delete_orphaned_conversations(session, user_id=user_id)]
+    was_kept_for_user = and_(Listing.id.in_(released_ids), Listing.seller.has(IS_DELETED_USER))
     await session.execute(
         delete(Listing).where(
-            or_(Listing.seller_id == user_id, Listing.id.in_(released_ids)),
+            or_(Listing.seller_id == user_id, was_kept_for_user),
             Listing.buyer_id.is_(None),
             ~exists().where(Conversation.listing_id == Listing.id),
         )
@@ -96,7 +101,7 @@ async def delete_orphaned_conversations(session: AsyncSession, *, user_id: UUID)
     """Delete the conversations with other deleted accounts, and return their listing ids."""
     conversation_ids = select(ConversationMember.conversation_id).where(
         ConversationMember.user_id == user_id,
-        ConversationMember.partner.has(User.deleted_at.is_not(None)),
+        ConversationMember.partner.has(IS_DELETED_USER),
     )
     listing_ids = await session.scalars(
         delete(Conversation)
