@@ -47,7 +47,8 @@ async def read_file(store: MediaStore, media_id: UUID, size: MediaSize) -> bytes
 
 
 async def stream_file(store: MediaStore, media_id: UUID, size: MediaSize) -> AsyncIterable[bytes]:
-    result = await store.get_async(build_file_key(media_id, size))
+    with translate_store_outage():
+        result = await store.get_async(build_file_key(media_id, size))
     return result.stream(min_chunk_size=STREAM_CHUNK_BYTES)
 
 

@@ -53,6 +53,7 @@ BODIES_BY_PRIVATE_ROUTE = {
     "POST /listings/{listing.id}/unreserve": None,
     "POST /listings/{listing.id}/boost": None,
     "GET /listings/{listing.id}/buyer-candidates": None,
+    "GET /listings/{listing.id}/statistics": None,
     "POST /listings/{listing.id}/sell": {"buyerId": None},
     "POST /listings/{received_offer.listing_id}/rating": CREATE | {"stars": 5},
     "GET /listings/{sent_offer.listing_id}/handover": None,

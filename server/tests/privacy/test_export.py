@@ -109,8 +109,8 @@ async def test_archive_holds_no_private_text_of_the_partner(archive):
 
 
 async def test_memory_stays_far_below_the_size_of_the_archive(client, session, resources, user):
-    for _ in range(60):
-        files = {MediaSize.LARGE: os.urandom(500_000)}
+    for _ in range(1000):
+        files = {MediaSize.LARGE: os.urandom(40_000)}
         await create_media(
             session, owner=user, id=await storage.write_files(resources.media_store, files)
         )

@@ -9,7 +9,7 @@ import { deletedUserId$, session$ } from "@/state/session";
 import { storage } from "@/state/storage";
 import { apiMock } from "@/testing/api-mock";
 import { createAccount } from "@/testing/factories/account";
-import { renderApp } from "@/testing/render-app";
+import { renderApp, runAndSettle } from "@/testing/render-app";
 
 describe("export", () => {
   const readyExport: ExportDetail = {
@@ -32,6 +32,22 @@ describe("export", () => {
     await act(() => jest.advanceTimersByTimeAsync(3_000));
 
     expect(await screen.findByText("12,3 MB")).toBeOnTheScreen();
+  });
+
+  test("a download shows its progress", async () => {
+    apiMock.onGet("/account/export").reply(200, { latestExport: readyExport });
+    const { services } = await renderApp("/account/export");
+    jest.mocked(services.sharing.shareFile).mockImplementation(({ onProgress }) => {
+      onProgress?.(6_170_000);
+      return new Promise(() => {});
+    });
+
+    const button = await screen.findByRole("button", { name: "Archiv herunterladen" });
+    await runAndSettle(() => fireEvent.press(button));
+
+    expect(await screen.findByRole("progressbar", { name: "Download" })).toHaveAccessibilityValue({
+      now: 50,
+    });
   });
 
   test("a failed export can be requested again", async () => {
