@@ -10,6 +10,7 @@ EXPORT_READY_MAILS = {
             "Du lädst es in der App unter „Konto“ und „Daten exportieren“ herunter.",
             f"Nach {EXPORT_LIFETIME.days} Tagen löschen wir es.",
         ],
+        button_label="Zum Archiv",
         footnote="Du hast keinen Export angefordert? Dann ändere bitte dein Passwort.",
     ),
     Language.ENGLISH: MailContent(
@@ -19,6 +20,7 @@ EXPORT_READY_MAILS = {
             "Download it in the app under “Account” and “Export data”.",
             f"We delete it after {EXPORT_LIFETIME.days} days.",
         ],
+        button_label="Open the archive",
         footnote="If you did not ask for an export, please change your password.",
     ),
 }

@@ -66,6 +66,7 @@ BODIES_BY_PRIVATE_ROUTE = {
     "GET /measures/{measure.id}": None,
     "GET /media/{chat_photo.id}/{media_size}": None,
     "GET /media/{proof.pdf_id}/{media_size}": None,
+    "POST /notifications/{notification.id}/read": None,
     "PUT /posts/{post.id}": {"text": "Geändert"},
     "DELETE /posts/{post.id}": None,
     "GET /proofs/{proof.id}": None,
@@ -103,6 +104,5 @@ BODIES_BY_CALLER_SCOPED_ROUTE = {
     "PUT /favorites/{partner_listing.id}": None,
     "DELETE /favorites/{partner_listing.id}": None,
     "GET /listings/{partner_listing.id}/conversation": None,
-    "POST /notifications/{notification.id}/read": None,
     "DELETE /photo-events/{event.id}/entry": None,
 }
