@@ -7,7 +7,6 @@ from sqlalchemy import select
 
 from sonnenplatz.accounts.mails import queue_password_reset_mail
 from sonnenplatz.animals.models import Animal
-from sonnenplatz.blocks.models import Block
 from sonnenplatz.breeding.models import Hatchling
 from sonnenplatz.clock import get_current_berlin_date, get_current_time
 from sonnenplatz.community.models import ChannelFollow
@@ -26,6 +25,7 @@ from sonnenplatz.transfers.models import Transfer
 from tests.factories.accounts import create_auth_headers, create_user
 from tests.factories.animals import create_animal
 from tests.factories.billing import create_subscription
+from tests.factories.blocks import create_block
 from tests.factories.breeding import create_clutch, create_hatched_clutch, create_mating
 from tests.factories.chat import create_conversation, create_message
 from tests.factories.community import (
@@ -91,8 +91,8 @@ async def add_account_rows(session, resources, data):
     user = data.user
     user.avatar_id = (await create_attached_photo(session, resources, user, "avatar")).id
     data.blocked_user = await create_user(session)
-    session.add(Block(blocker_id=user.id, blocked_id=data.blocked_user.id))
-    session.add(Block(blocker_id=data.blocked_user.id, blocked_id=user.id))
+    await create_block(session, blocker=user, blocked=data.blocked_user)
+    await create_block(session, blocker=data.blocked_user, blocked=user)
     session.add(NotificationOptOut(user_id=user.id, category="chat", channel="mail"))
     queue_password_reset_mail(session, resources.settings, user=user, email=user.email)
     await create_subscription(session, user=user, tier="pro")

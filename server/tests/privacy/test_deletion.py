@@ -3,7 +3,6 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from sonnenplatz.blocks.models import Block
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.media.tasks import erase_deleted_media
 from sonnenplatz.moderation.retention import RETENTION_PERIOD
@@ -12,6 +11,7 @@ from sonnenplatz.privacy.tasks import build_due_exports, erase_late_writes
 from tests.factories.account_data import PARTNER_TEXT, PERSONAL_TEXT, USER_POSTCODE
 from tests.factories.accounts import build_register_body, create_tokens
 from tests.factories.animals import create_animal
+from tests.factories.blocks import create_block
 from tests.factories.listings import create_listing
 from tests.privacy.helpers import delete_account, find_columns_containing, list_stored_media_ids
 from tests.support.table_rows import read_all_rows
@@ -100,8 +100,7 @@ async def test_partner_keeps_the_conversation_under_a_neutral_name(client, delet
 
 
 async def test_blocked_conversation_stays_out_of_the_partners_inbox(client, session, account_data):
-    session.add(Block(blocker_id=account_data.partner.id, blocked_id=account_data.user.id))
-    await session.flush()
+    await create_block(session, blocker=account_data.partner, blocked=account_data.user)
 
     await delete_account(client, account_data.headers)
 
