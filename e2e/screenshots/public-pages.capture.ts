@@ -1,11 +1,20 @@
-import { getPedigreeShare, requestPasswordReset } from "@/api/generated";
+import { randomUUID } from "node:crypto";
 
+import {
+  deleteAccount,
+  getPedigreeShare,
+  requestAccountExport,
+  requestPasswordReset,
+} from "@/api/generated";
+
+import { findProof } from "./areas/proofs";
 import { findAnimalId, findListingId } from "./demo-rows";
+import { createDecidedReport } from "./report-decisions";
 import { saveScreenshots } from "./save-screenshots";
 import { API_URL } from "../support/environment";
 import { test } from "../support/fixtures";
 import { waitForMail } from "../support/mails";
-import { registerUser, signInDemoUser } from "../support/users";
+import { registerUser, signInDemoUser, type TestUser } from "../support/users";
 
 async function receiveConfirmationMail() {
   const { user } = await registerUser({ displayName: "Mara Lindner" });
@@ -16,6 +25,18 @@ async function receivePasswordResetMail() {
   const { user, client } = await registerUser({ displayName: "Mara Lindner" });
   await requestPasswordReset({ client, body: { email: user.email } });
   return waitForMail(user.email, /Passwort/);
+}
+
+/** Returns the URL of the mail that `triggerMail` causes for a user with a confirmed address. */
+async function getMailUrl(
+  subjectPattern: RegExp,
+  triggerMail: (user: TestUser) => Promise<unknown>,
+) {
+  const recipient = await registerUser({ displayName: "Mara Lindner" });
+  const { email } = recipient.user;
+  await fetch((await waitForMail(email, /./)).links[0], { method: "POST" });
+  await triggerMail(recipient);
+  return `/dev/mails/${(await waitForMail(email, subjectPattern)).id}`;
 }
 
 /** A relative URL starts at the API's address. */
@@ -29,7 +50,24 @@ const URLS_BY_PAGE_NAME: Record<string, string | (() => Promise<string>)> = {
     return (await getPedigreeShare({ client: user.client, path })).data.url;
   },
   "pedigree-not-found": "/share/pedigree/unknown",
+  "proof-valid": async () => (await findProof(await signInDemoUser("pro"))).url,
+  "proof-revoked": async () =>
+    (await findProof(await signInDemoUser("pro"), { isRevoked: true })).url,
+  "proof-unknown": "/share/proof/unknown",
   report: "/report",
+  "measure-mail": () =>
+    getMailUrl(/entfernt/, (seller) => createDecidedReport("remove_listing", { seller })),
+  "suspension-mail": () =>
+    getMailUrl(/gesperrt/, (seller) => createDecidedReport("suspend_user", { seller })),
+  "report-outcome-mail": () =>
+    getMailUrl(/geprüft/, (reporter) => createDecidedReport("remove_listing", { reporter })),
+  "export-mail": () =>
+    getMailUrl(/Archiv|export/, ({ client }) =>
+      requestAccountExport({ client, body: { clientId: randomUUID() } }),
+    ),
+  "delete-account": "/delete-account",
+  "delete-account-mail": () =>
+    getMailUrl(/gelöscht/, ({ client, password }) => deleteAccount({ client, body: { password } })),
   imprint: "/legal/imprint",
   privacy: "/legal/privacy",
   terms: "/legal/terms",

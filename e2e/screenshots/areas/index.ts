@@ -7,6 +7,7 @@ import { communityArea } from "./community";
 import { mapArea } from "./map";
 import { marketArea } from "./market";
 import { moderationArea } from "./moderation";
+import { privacyArea } from "./privacy";
 import { proofsArea } from "./proofs";
 import { sellingArea } from "./selling";
 
@@ -20,6 +21,7 @@ export const AREAS = [
   mapArea,
   marketArea,
   moderationArea,
+  privacyArea,
   proofsArea,
   sellingArea,
 ];

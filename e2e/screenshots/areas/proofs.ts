@@ -4,7 +4,7 @@ import type { TestUser } from "../../support/users";
 import { findAnimalId, findRow } from "../demo-rows";
 import type { ScreenArea } from "../screen-entry";
 
-function findProof({ client }: TestUser, { isRevoked = false } = {}) {
+export function findProof({ client }: TestUser, { isRevoked = false } = {}) {
   return findRow(listProofs({ client }), (proof) => proof.isRevoked === isRevoked);
 }
 
