@@ -123,8 +123,12 @@ label [lang="en"] {
   font-weight: 400;
 }
 
-:is(label, .hint) [lang="en"]::before {
+label:not(.checkbox) [lang="en"]::before {
   content: "· ";
+}
+
+:is(.checkbox, .hint) [lang="en"] {
+  display: block;
 }
 
 .hint[role="alert"] {

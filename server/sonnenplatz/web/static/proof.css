@@ -10,15 +10,23 @@
   }
 }
 
-.validity.revoked {
+.validity > span [lang="en"] {
+  display: block;
+}
+
+.validity:is(.revoked, .unknown) {
   background: var(--danger-background);
   color: var(--danger);
 }
 
-.validity.revoked::before {
+.validity:is(.revoked, .unknown)::before {
   content: "✕";
   background: var(--danger);
   color: var(--danger-background);
+}
+
+.validity.unknown::before {
+  content: "?";
 }
 
 .proof-photo {

@@ -1,5 +1,25 @@
-{% extends "dialog.html" %}
+{% extends "base.html" %}
 
 {% block title %}Nachweis unbekannt{% endblock %}
-{% block message %}Zu diesem Code wurde bei Sonnenplatz kein Herkunftsnachweis ausgestellt. Prüf, ob der Link vollständig ist.{% endblock %}
-{% block english_message %}Unknown proof. No proof of origin was issued on Sonnenplatz for this code. Check that the link is complete.{% endblock %}
+
+{% block head %}
+<link rel="stylesheet" href="/static/pedigree.css">
+<link rel="stylesheet" href="/static/proof.css">
+{% endblock %}
+
+{% block content %}
+<div class="headline">
+  <h1>Herkunftsnachweis</h1>
+  <p lang="en">Proof of origin</p>
+</div>
+
+<div class="validity unknown">
+  <strong>Unbekannt · <span lang="en">Unknown</span></strong>
+  <span>Zu diesem Code gibt es keinen Nachweis. <span lang="en">No proof exists for this code.</span></span>
+</div>
+
+<div class="headline">
+  <p>Prüf, ob der Link vollständig ist, und frag sonst bei der abgebenden Person nach.</p>
+  <p class="secondary" lang="en">Check that the link is complete, or else ask the seller.</p>
+</div>
+{% endblock %}
