@@ -1,6 +1,7 @@
+import { createAnimal } from "./support/animals";
 import { expect, test } from "./support/fixtures";
 import { publishListing } from "./support/listings";
-import { registerUser, signInDemoUser } from "./support/users";
+import { createUniqueName, registerUser, signInDemoUser } from "./support/users";
 
 test("a reported listing is removed, explained to its seller and restored", async ({ openApp }) => {
   const [seller, reporter] = await Promise.all([registerUser(), registerUser()]);
@@ -37,4 +38,23 @@ test("a reported listing is removed, explained to its seller and restored", asyn
   await expect(sellerPage.getByText("Diese Entscheidung ist aufgehoben")).toBeVisible();
   await reporterPage.reload();
   await expect(reporterPage.getByRole("heading", { name: listing.title })).toBeVisible();
+});
+
+test("a requested species is added and reaches its keeper's animal", async ({ openApp }) => {
+  const keeper = await registerUser();
+  const requestedName = createUniqueName("Höhlengecko");
+  const scientificName = createUniqueName("Goniurosaurus");
+  const animal = await createAnimal(keeper, { speciesId: null, customSpeciesName: requestedName });
+
+  const page = await openApp(await signInDemoUser("moderator"), "/moderation/species/requests");
+  await page.getByRole("button", { name: requestedName }).click();
+  await page.getByText("Als neue Art anlegen").click();
+  await page.getByLabel("Wissenschaftlicher Name").fill(scientificName);
+  await page.getByLabel("Englischer Name").fill("Cave gecko");
+  await page.getByRole("radio", { name: "Geckos" }).click();
+  await page.getByRole("button", { name: "Speichern" }).click();
+  await expect(page.getByText("Art gespeichert")).toBeVisible();
+
+  const keeperPage = await openApp(keeper, `/animals/${animal.id}`);
+  await expect(keeperPage.getByText(scientificName).first()).toBeVisible();
 });

@@ -3,9 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { ChannelSummary } from "@/api/generated";
+import type { ChannelGroup, ChannelSummary } from "@/api/generated";
 import { ChannelGroupSection } from "@/components/community/channel-group-section";
 import { ChannelThumbnail } from "@/components/community/channel-thumbnail";
+import { Chip } from "@/components/ui/chip";
+import { ChipRow } from "@/components/ui/chip-row";
 import { EmptyState } from "@/components/ui/empty-state";
 import { FloatingActionButton } from "@/components/ui/floating-action-button";
 import { IconButton } from "@/components/ui/icon-button";
@@ -25,6 +27,11 @@ export function ManageChannelsScreen() {
   const { t } = useTranslation();
   const [mode, setMode] = useState<(typeof MODES)[number]>("edit");
   const { query, sections, archivedSections, moveChannel, isMoving } = useManagedChannels();
+  const [selectedGroup, setSelectedGroup] = useState<ChannelGroup | "all">("all");
+  const groups = ["all" as const, ...sections.map(({ id }) => id)];
+  const visibleSections = (mode === "archived" ? archivedSections : sections).filter(
+    ({ id }) => selectedGroup === "all" || id === selectedGroup,
+  );
 
   const renderSection = (section: ChannelSection<ChannelSummary>) => (
     <ChannelGroupSection group={section.id}>
@@ -70,7 +77,20 @@ export function ManageChannelsScreen() {
         {() => (
           <>
             <ItemList
-              items={mode === "archived" ? archivedSections : sections}
+              items={visibleSections}
+              header={
+                <ChipRow>
+                  {groups.map((group) => (
+                    <Chip
+                      key={group}
+                      role="radio"
+                      label={t(`community.groups.${group}`)}
+                      isSelected={group === selectedGroup}
+                      onPress={() => setSelectedGroup(group)}
+                    />
+                  ))}
+                </ChipRow>
+              }
               renderItem={renderSection}
               emptyState={
                 <EmptyState

@@ -6,6 +6,7 @@ import { DateField } from "@/components/form/date-field";
 import { FieldFrame, type FieldProps } from "@/components/form/field-frame";
 import { FormScreen } from "@/components/form/form-screen";
 import { TextField } from "@/components/form/text-field";
+import { IconButton } from "@/components/ui/icon-button";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { SelectBox } from "@/components/ui/select-box";
 import { channelPickerRequest } from "@/hooks/event-moderation/channel-picker";
@@ -30,14 +31,23 @@ export function EditEventScreen({ eventId }: { eventId: string }) {
 
 function EventForm({ event }: { event?: PhotoEventSummary }) {
   const { t } = useTranslation();
-  const { form, deleteAction } = useEventForm(event);
+  const { form, deleteEvent } = useEventForm(event);
 
   return (
     <FormScreen
       form={form}
       title={event ? t("communityModeration.events.edit") : t("communityModeration.events.new")}
       submitLabel={event ? undefined : t("communityModeration.events.start")}
-      secondaryAction={deleteAction}
+      actions={
+        event && (
+          <IconButton
+            icon="trash-can-outline"
+            color="danger"
+            label={t("communityModeration.events.delete.action")}
+            onPress={() => deleteEvent(event.id)}
+          />
+        )
+      }
     >
       <ChannelField
         name="channel"

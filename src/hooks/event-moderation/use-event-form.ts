@@ -1,3 +1,4 @@
+import { addDays } from "date-fns/addDays";
 import { router } from "expo-router";
 import Joi from "joi";
 import { useTranslation } from "react-i18next";
@@ -9,15 +10,16 @@ import {
   type ChannelSummary,
   type PhotoEventSummary,
 } from "@/api/generated";
-import type { ButtonAction } from "@/components/ui/button";
 import { refreshEventQueries } from "@/hooks/community/community-cache";
 import { useClientId } from "@/hooks/use-client-id";
 import { useForm } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
+import { serializeCalendarDate } from "@/utils/calendar-date";
 import { createOptionalTextSchema, createRequiredTextSchema } from "@/utils/validation";
 
+const DEFAULT_DURATION_DAYS = 14;
 const MAX_THEME_LENGTH = 60;
 export const MAX_EVENT_DESCRIPTION_LENGTH = 500;
 
@@ -43,7 +45,12 @@ export function useEventForm(event: PhotoEventSummary | undefined) {
   const goBack = useGoBack();
 
   const form = useForm<EventFormValues>({
-    initialValues: event ?? { channel: null, theme: "", description: "", lastDay: null },
+    initialValues: event ?? {
+      channel: null,
+      theme: "",
+      description: "",
+      lastDay: serializeCalendarDate(addDays(new Date(), DEFAULT_DURATION_DAYS)),
+    },
     schema,
     fieldAliases: { channelId: "channel" },
     onSubmit: async ({ channel, theme, description, lastDay }) => {
@@ -75,11 +82,7 @@ export function useEventForm(event: PhotoEventSummary | undefined) {
     return true;
   };
 
-  const deleteAction: ButtonAction | undefined = event && {
-    label: t("communityModeration.events.delete.action"),
-    icon: "trash-can-outline",
-    onPress: () => form.runAction(() => confirmAndDelete(event.id)),
-  };
+  const deleteEvent = (eventId: string) => form.runAction(() => confirmAndDelete(eventId));
 
-  return { form, deleteAction };
+  return { form, deleteEvent };
 }

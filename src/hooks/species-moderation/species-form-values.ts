@@ -5,13 +5,14 @@ import { createOptionalTextSchema, createRequiredTextSchema } from "@/utils/vali
 
 const MAX_NAME_LENGTH = 100;
 const MAX_TAXON_KEY_LENGTH = 200;
+const SCIENTIFIC_NAME_PATTERN = /^[A-Z][a-z]+( [a-z]+){1,2}$/;
 
 type TextFieldName = "synonyms" | "tradeNames" | "popularityRank" | "incubMinDays" | "incubMaxDays";
 
 export type SpeciesFormValues = Omit<SpeciesContent, TextFieldName | "group"> &
   Record<TextFieldName, string> & { group: SpeciesGroup | null };
 
-export const EMPTY_SPECIES_VALUES: SpeciesFormValues = {
+const EMPTY_SPECIES_VALUES: SpeciesFormValues = {
   scientificName: "",
   germanName: "",
   englishName: "",
@@ -47,6 +48,12 @@ export const speciesSchema = Joi.object({
   incubMinDays: Joi.when("reproductionMode", { is: "egg_laying", then: optionalIntegerSchema }),
   incubMaxDays: Joi.when("reproductionMode", { is: "egg_laying", then: optionalIntegerSchema }),
 });
+
+export function createNewSpeciesValues(requestedName = ""): SpeciesFormValues {
+  return SCIENTIFIC_NAME_PATTERN.test(requestedName)
+    ? { ...EMPTY_SPECIES_VALUES, scientificName: requestedName }
+    : { ...EMPTY_SPECIES_VALUES, germanName: requestedName };
+}
 
 export function convertToFormValues(species: ManagedSpecies): SpeciesFormValues {
   return {

@@ -11,7 +11,7 @@ import { showToast } from "@/state/toast";
 import {
   convertToContent,
   convertToFormValues,
-  EMPTY_SPECIES_VALUES,
+  createNewSpeciesValues,
   speciesSchema,
   type SpeciesFormValues,
 } from "./species-form-values";
@@ -39,7 +39,7 @@ export function useSpeciesForm({ species, requestedName }: SpeciesFormOptions) {
     });
 
   return useForm<SpeciesFormValues>({
-    initialValues: species ? convertToFormValues(species) : EMPTY_SPECIES_VALUES,
+    initialValues: species ? convertToFormValues(species) : createNewSpeciesValues(requestedName),
     schema: speciesSchema,
     onSubmit: async (values) => {
       if (!values.group) return false;

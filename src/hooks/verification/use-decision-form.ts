@@ -1,10 +1,10 @@
+import { router } from "expo-router";
 import Joi from "joi";
 import { useTranslation } from "react-i18next";
 
 import { approveVerification, rejectVerification, withdrawVerification } from "@/api/generated";
 import { invalidateOperations } from "@/api/query-client";
 import { useForm } from "@/hooks/use-form";
-import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
 import { createOptionalTextSchema, createRequiredTextSchema } from "@/utils/validation";
 
@@ -21,7 +21,6 @@ export type DecisionTarget = { requestId: string; decision: Decision };
 
 export function useDecisionForm({ requestId, decision }: DecisionTarget) {
   const { t } = useTranslation();
-  const goBack = useGoBack();
   const createNoteSchema =
     decision === "approve" ? createOptionalTextSchema : createRequiredTextSchema;
 
@@ -34,7 +33,7 @@ export function useDecisionForm({ requestId, decision }: DecisionTarget) {
         () => void invalidateOperations("getVerification", "listVerifications"),
       );
       showToast(t(`verification.decisions.${decision}.done`));
-      goBack();
+      router.dismissTo("/moderation/verifications");
     },
   });
 }
