@@ -1,4 +1,10 @@
-import type { LogEntryDetail, ModerationAction, ReportTargetType } from "@/api/generated";
+import type {
+  LogEntryDetail,
+  ModerationAction,
+  ReportAttributes,
+  ReportReason,
+  ReportTargetType,
+} from "@/api/generated";
 import type { IconName } from "@/components/ui/icon";
 import type { Tone } from "@/constants/theme";
 import { i18n } from "@/i18n";
@@ -47,9 +53,25 @@ export const TARGET_ICONS: Record<ReportTargetType | "web", IconName> = {
   web: "web",
 };
 
+const URGENT_REASONS: ReportReason[] = ["child_safety", "animal_welfare"];
+
+export function getReportTone({
+  status,
+  reason,
+}: ReportAttributes): "neutral" | "danger" | "accent" {
+  if (status === "resolved") return "neutral";
+  return URGENT_REASONS.includes(reason) ? "danger" : "accent";
+}
+
 /** A dismissal resolves a report without a measure. */
-export function isDismissal(action: ModerationAction): boolean {
+export function isDismissal(action: ModerationAction): action is "dismiss_report" | "close_report" {
   return action === "dismiss_report" || action === "close_report";
+}
+
+/** Returns the text that a decision's reason field starts with. */
+export function getReasonTemplate(action: ModerationAction, reportReason: ReportReason): string {
+  const key = isDismissal(action) ? action : reportReason;
+  return key === "other" ? "" : i18n.t(`moderation.decision.reasonTemplates.${key}`);
 }
 
 export function getTargetLabel({ action, targetLabel }: LogEntryDetail): string {

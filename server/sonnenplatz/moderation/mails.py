@@ -47,9 +47,9 @@ GERMAN_TEXTS = MailTexts(
     button_label="Entscheidung ansehen",
     target="Es geht um: „{label}“",
     reason="Begründung: {reason}",
-    basis="Das hat ein Mensch nach einer Meldung entschieden, auf Grundlage unserer"
+    basis="Das hat ein Mensch nach einer Meldung entschieden. Grundlage sind unsere"
     " Nutzungsbedingungen. Die Maßnahme gilt unbefristet.",
-    objection="Du kannst sechs Monate lang kostenlos widersprechen: Schreib an {email} und nenne"
+    objection="Du kannst sechs Monate lang kostenlos widersprechen: Schreib an {email} und nenn"
     " die Nummer {reference}. Der Weg zu einer Streitbeilegungsstelle nach Art. 21 DSA und zu den"
     " Gerichten bleibt dir offen.",
 )

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from sonnenplatz.accounts.dependencies import CurrentUser
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.moderation import notices
-from sonnenplatz.moderation.schemas import DecisionNotice
+from sonnenplatz.moderation.schemas import DecisionNotice, ReportOutcome
 from sonnenplatz.resources import ResourcesDependency
 
 router = APIRouter(tags=["reports"])
@@ -24,7 +24,7 @@ async def get_measure(
 @router.get("/reports/{report_id}/outcome")
 async def get_report_outcome(
     report_id: UUID, session: SessionDependency, resources: ResourcesDependency, user: CurrentUser
-) -> DecisionNotice:
+) -> ReportOutcome:
     """Return the decision on a report of the signed-in user."""
     return await notices.get_outcome_notice(
         session, resources.settings, report_id=report_id, reporter_id=user.id

@@ -13,7 +13,7 @@ from sonnenplatz.mail.service import queue_mail
 from sonnenplatz.moderation.actions import DISMISSAL_ACTIONS, MEASURE_ACTIONS
 from sonnenplatz.moderation.mails import build_measure_mail, build_outcome_mail
 from sonnenplatz.moderation.models import LogEntry, ModerationAction, ReportDecision
-from sonnenplatz.moderation.schemas import DecisionNotice
+from sonnenplatz.moderation.schemas import DecisionNotice, ReportAttributes, ReportOutcome
 from sonnenplatz.notifications.payloads import MeasurePayload, ReportOutcomePayload
 from sonnenplatz.notifications.service import notify_user, send_notification_mail
 from sonnenplatz.reports.models import Report
@@ -35,9 +35,10 @@ def build_measure_notice(settings: Settings, entry: LogEntry) -> DecisionNotice:
     )
 
 
-def build_outcome_notice(settings: Settings, report: Report, entry: LogEntry) -> DecisionNotice:
+def build_outcome_notice(settings: Settings, report: Report, entry: LogEntry) -> ReportOutcome:
     """Omit the removed text and the reasons that are addressed to the affected user."""
-    return DecisionNotice(
+    return ReportOutcome(
+        report=ReportAttributes.model_validate(report),
         reference=report.reference,
         action=entry.action,
         target_label="",
@@ -64,7 +65,7 @@ async def get_measure_notice(
 
 async def get_outcome_notice(
     session: AsyncSession, settings: Settings, *, report_id: UUID, reporter_id: UUID
-) -> DecisionNotice:
+) -> ReportOutcome:
     rows = await session.execute(
         select(Report, LogEntry)
         .join(ReportDecision, ReportDecision.report_id == Report.id)

@@ -80,6 +80,7 @@ async def build_review(session: AsyncSession, *, report: Report, moderator: User
     actions = await decisions.find_available_actions(session, report=report, moderator=moderator)
     return ReportReview(
         **dict(build_summary(report, users_by_id)),
+        target_id=report.target_id,
         context=[build_item(item, users_by_id) for item in report.snapshot[:-1]],
         reporter=users_by_id.get(report.reporter_id),
         reporter_name=report.reporter_name,

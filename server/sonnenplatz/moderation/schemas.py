@@ -76,6 +76,7 @@ class ReportSummary(ReportAttributes):
 class ReportReview(ReportSummary):
     """`context` holds the messages before a reported one. A web report has no `reporter`."""
 
+    target_id: UUID | None
     context: list[SnapshotItemDetail]
     reporter: UserSummary | None
     reporter_name: str
@@ -98,6 +99,10 @@ class DecisionNotice(ApiModel):
     undone_at: datetime | None
     undo_reason: str
     objection_email: str
+
+
+class ReportOutcome(DecisionNotice):
+    report: ReportAttributes
 
 
 class MessageChangedEvent(ServerEvent):

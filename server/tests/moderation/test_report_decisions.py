@@ -126,6 +126,16 @@ async def test_reporter_reads_only_the_reason_of_a_dismissal(
     assert (payload["type"], outcome.json()["reason"]) == ("report_outcome", expected_reason)
 
 
+async def test_outcome_names_what_was_reported(client, auth_headers, report_and_decide, listing):
+    await report_and_decide("listing", listing, "remove_listing")
+    notifications = (await client.get("/notifications", headers=auth_headers)).json()["items"]
+    report_id = notifications[0]["payload"]["reportId"]
+
+    outcome = await client.get(f"/reports/{report_id}/outcome", headers=auth_headers)
+
+    assert outcome.json()["report"]["targetType"] == "listing"
+
+
 async def test_web_reporter_gets_the_outcome_by_mail(
     client, list_items, decide_report, deliver_mails
 ):

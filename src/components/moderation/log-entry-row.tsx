@@ -11,11 +11,11 @@ import { getUserName } from "@/utils/user-name";
 
 export function LogEntryRow({ entry }: { entry: LogEntryDetail }): ReactElement {
   const { t } = useTranslation();
-  const status = [
-    formatRelativeTime(entry.createdAt),
+  const facts = [
     entry.undoneAt && t("moderation.log.undone"),
-  ];
-  const target = [entry.affectedUser && getUserName(entry.affectedUser), getTargetLabel(entry)];
+    entry.affectedUser && getUserName(entry.affectedUser),
+    formatRelativeTime(entry.createdAt),
+  ].filter(Boolean);
 
   return (
     <ListRow
@@ -28,10 +28,7 @@ export function LogEntryRow({ entry }: { entry: LogEntryDetail }): ReactElement 
       }
       title={t(`moderation.actions.${entry.action}`)}
       titleColor={entry.undoneAt ? "textSecondary" : "text"}
-      subtitle={[status, target]
-        .map((parts) => parts.filter(Boolean).join(" · "))
-        .join("\n")
-        .trim()}
+      subtitle={`${facts.join(" · ")}\n${getTargetLabel(entry)}`.trim()}
       subtitleLineCount={3}
       onPress={() => router.navigate(`/moderation/log/${entry.id}`)}
     />

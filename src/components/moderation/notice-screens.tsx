@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
-import type { DecisionNotice } from "@/api/generated";
+import type { DecisionNotice, ReportAttributes, ReportOutcome } from "@/api/generated";
 import {
   getMeasureOptions,
   getReportOutcomeOptions,
@@ -18,6 +18,7 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { Section } from "@/components/ui/section";
 import { showToast } from "@/state/toast";
+import { formatCalendarDate } from "@/utils/format-date";
 import { isDismissal } from "@/utils/moderation";
 
 import { ActionHeadline } from "./action-headline";
@@ -34,7 +35,7 @@ export function ReportOutcomeScreen({ reportId }: { reportId: string }): ReactEl
 }
 
 type NoticeScreenProps = {
-  query: UseQueryResult<DecisionNotice, unknown>;
+  query: UseQueryResult<DecisionNotice | ReportOutcome, unknown>;
   kind: "measure" | "outcome";
 };
 
@@ -62,6 +63,7 @@ function NoticeScreen({ query, kind }: NoticeScreenProps): ReactElement {
             )}
             <Section footnote={t(`moderation.notice.${kind}.basis`)}>
               <ListGroup>
+                {"report" in notice && <OwnReportRow report={notice.report} />}
                 {!!notice.targetLabel && (
                   <TextRow label={t("moderation.target")} text={notice.targetLabel} />
                 )}
@@ -78,6 +80,20 @@ function NoticeScreen({ query, kind }: NoticeScreenProps): ReactElement {
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+function OwnReportRow({ report }: { report: ReportAttributes }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <TextRow
+      label={t("moderation.notice.outcome.report", {
+        target: t(`moderation.targets.${report.targetType ?? "web"}`),
+        date: formatCalendarDate(report.createdAt),
+      })}
+      text={[t(`reports.reasons.${report.reason}`), report.details].filter(Boolean).join("\n")}
+    />
   );
 }
 

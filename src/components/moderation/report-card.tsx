@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { ReportReason, ReportSummary } from "@/api/generated";
+import type { ReportSummary } from "@/api/generated";
 import { Photo } from "@/components/media/photo";
 import { AppText } from "@/components/ui/app-text";
 import { IconDisc } from "@/components/ui/icon-disc";
@@ -11,12 +11,11 @@ import { Panel } from "@/components/ui/panel";
 import { Pill } from "@/components/ui/pill";
 import { radii, spacing } from "@/constants/theme";
 import { formatRelativeTime } from "@/utils/format-date";
-import { TARGET_ICONS } from "@/utils/moderation";
+import { getReportTone, TARGET_ICONS } from "@/utils/moderation";
 import { getUserName } from "@/utils/user-name";
 
 import { SNAPSHOT_PHOTO_OPTIONS } from "./snapshot-item";
 
-const URGENT_REASONS: ReportReason[] = ["child_safety", "animal_welfare"];
 const THUMBNAIL_SIZE = 56;
 
 export function ReportCard({ report }: { report: ReportSummary }): ReactElement {
@@ -41,7 +40,7 @@ export function ReportCard({ report }: { report: ReportSummary }): ReactElement 
       style={styles.card}
     >
       <View style={styles.header}>
-        <Pill label={reason} tone={URGENT_REASONS.includes(report.reason) ? "danger" : "accent"} />
+        <Pill label={reason} tone={getReportTone(report)} />
         <AppText variant="secondary">{time}</AppText>
       </View>
       <View style={styles.content}>

@@ -1,8 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
+import { useFormikContext } from "formik";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { ModerationAction } from "@/api/generated";
+import type { ModerationAction, ReportReview } from "@/api/generated";
 import { FieldFrame } from "@/components/form/field-frame";
 import { FormSheet } from "@/components/form/form-sheet";
 import { TextField } from "@/components/form/text-field";
@@ -11,9 +12,12 @@ import { QueryView } from "@/components/ui/query-view";
 import { RadioRow } from "@/components/ui/radio-row";
 import { createReportQueryOptions } from "@/hooks/moderation/moderation-cache";
 import { MAX_REASON_LENGTH } from "@/hooks/moderation/reason-schema";
-import { useReportDecisionForm } from "@/hooks/moderation/use-report-decision-form";
+import {
+  useReportDecisionForm,
+  type DecisionValues,
+} from "@/hooks/moderation/use-report-decision-form";
 import { useFormField } from "@/hooks/use-form-field";
-import { ACTION_STYLES, isDecision, isDismissal } from "@/utils/moderation";
+import { ACTION_STYLES, getReasonTemplate, isDecision, isDismissal } from "@/utils/moderation";
 
 export function ReportDecisionSheet({ reportId }: { reportId: string }): ReactElement {
   const { t } = useTranslation();
@@ -34,9 +38,7 @@ export function ReportDecisionSheet({ reportId }: { reportId: string }): ReactEl
       }
       submitVariant={isMeasure ? "danger" : "accent"}
     >
-      <QueryView query={query}>
-        {(report) => <ActionField actions={report.availableActions} />}
-      </QueryView>
+      <QueryView query={query}>{(report) => <ActionField report={report} />}</QueryView>
       <TextField
         name="reason"
         label={t("moderation.reason")}
@@ -48,21 +50,29 @@ export function ReportDecisionSheet({ reportId }: { reportId: string }): ReactEl
   );
 }
 
-function ActionField({ actions }: { actions: ModerationAction[] }): ReactElement {
+function ActionField({ report }: { report: ReportReview }): ReactElement {
   const { t } = useTranslation();
-  const { value, error, setValue } = useFormField<ModerationAction | null>("action");
+  const { values, setValues } = useFormikContext<DecisionValues>();
+  const { error } = useFormField("action");
+
+  const selectAction = (action: ModerationAction) => {
+    const previousTemplate = values.action && getReasonTemplate(values.action, report.reason);
+    const isReasonEdited = values.reason !== "" && values.reason !== previousTemplate;
+    const reason = isReasonEdited ? values.reason : getReasonTemplate(action, report.reason);
+    void setValues({ action, reason });
+  };
 
   return (
     <FieldFrame label={t("moderation.decision.action")} error={error}>
       <ListGroup>
-        {actions.filter(isDecision).map((action) => (
+        {report.availableActions.filter(isDecision).map((action) => (
           <RadioRow
             key={action}
             icon={ACTION_STYLES[action].icon}
             title={t(`moderation.decision.options.${action}.title`)}
             subtitle={t(`moderation.decision.options.${action}.effect`)}
-            isSelected={action === value}
-            onPress={() => setValue(action)}
+            isSelected={action === values.action}
+            onPress={() => selectAction(action)}
           />
         ))}
       </ListGroup>

@@ -1,28 +1,20 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ReportStatus } from "@/api/generated";
-import { listReportsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { cursorPagination } from "@/api/pagination";
-import { NEVER_PERSISTED } from "@/api/query-persistence";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { useReportQueue } from "@/hooks/moderation/use-report-queue";
 
 import { ReportCard } from "./report-card";
 
 export function ReportQueueScreen(): ReactElement {
   const { t } = useTranslation();
   const [status, setStatus] = useState<ReportStatus>("open");
-  const query = useInfiniteQuery({
-    ...listReportsInfiniteOptions({ query: { status } }),
-    ...cursorPagination,
-    meta: NEVER_PERSISTED,
-    staleTime: 0,
-  });
+  const query = useReportQueue(status);
 
   return (
     <Screen>

@@ -4,8 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { LogEntryDetail, ReportReview, UserSummary } from "@/api/generated";
-import { BottomBar } from "@/components/ui/bottom-bar";
-import { Button } from "@/components/ui/button";
+import { IconDisc } from "@/components/ui/icon-disc";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
@@ -18,10 +17,11 @@ import { Section } from "@/components/ui/section";
 import { UserAvatar } from "@/components/users/user-avatar";
 import { createReportQueryOptions } from "@/hooks/moderation/moderation-cache";
 import { formatCalendarDate, formatRelativeTime } from "@/utils/format-date";
-import { formatDateAndTime } from "@/utils/moderation";
+import { formatDateAndTime, getReportTone } from "@/utils/moderation";
 import { getUserName } from "@/utils/user-name";
 
 import { LogEntryRow } from "./log-entry-row";
+import { ReportActionBar } from "./report-action-bar";
 import { SnapshotItem } from "./snapshot-item";
 import { TextRow } from "./text-row";
 
@@ -37,7 +37,7 @@ export function ReportReviewScreen({ reportId }: { reportId: string }): ReactEle
           <>
             <ScrollContent onRefresh={query.refetch}>
               <Notice
-                tone={report.status === "open" ? "accent" : "neutral"}
+                tone={getReportTone(report)}
                 icon="flag-outline"
                 title={t(`reports.reasons.${report.reason}`)}
                 message={report.details || undefined}
@@ -53,18 +53,7 @@ export function ReportReviewScreen({ reportId }: { reportId: string }): ReactEle
               />
               <ReporterSections report={report} />
             </ScrollContent>
-            {report.availableActions.length > 0 && (
-              <BottomBar>
-                <Button
-                  icon="gavel"
-                  label={t(`moderation.review.decide.${report.status}`)}
-                  variant={report.status === "open" ? "accent" : "secondary"}
-                  onPress={() =>
-                    router.navigate({ pathname: "/sheets/report-decision", params: { reportId } })
-                  }
-                />
-              </BottomBar>
-            )}
+            <ReportActionBar report={report} />
           </>
         )}
       </QueryView>
@@ -92,7 +81,17 @@ function SnapshotSections({ report }: { report: ReportReview }): ReactElement {
         footnote={t("moderation.review.snapshotHint")}
       >
         <ListGroup>
-          <SnapshotItem item={report.target} />
+          <SnapshotItem
+            item={report.target}
+            hasTitleLine={report.targetType === "listing" || report.targetType === "proof"}
+          />
+          {report.availableActions.includes("remove_listing") && !report.isAuthorSuspended && (
+            <ListRow
+              icon="tag-outline"
+              title={t("moderation.review.openListing")}
+              onPress={() => router.push(`/listings/${report.targetId}`)}
+            />
+          )}
         </ListGroup>
       </Section>
       {report.context.length > 0 && (
@@ -164,17 +163,22 @@ function EntrySection({
 
 function ReporterSections({ report }: { report: ReportReview }): ReactElement {
   const { t } = useTranslation();
-  const reporter = report.reporter
-    ? getUserName(report.reporter)
-    : [report.reporterName, report.reporterEmail].filter(Boolean).join("\n");
+  const { reporter, reporterName, reporterEmail } = report;
 
   return (
     <>
       <Section caption={t("moderation.review.reporter")}>
         <ListGroup>
-          <TextRow
-            label={formatDateAndTime(report.createdAt)}
-            text={reporter || t("moderation.review.anonymous")}
+          <ListRow
+            leading={
+              reporter ? <UserAvatar user={reporter} /> : <IconDisc icon="web" tone="neutral" />
+            }
+            title={
+              reporter ? getUserName(reporter) : reporterName || t("moderation.review.anonymous")
+            }
+            subtitle={[reporterEmail, formatDateAndTime(report.createdAt)]
+              .filter(Boolean)
+              .join("\n")}
           />
         </ListGroup>
       </Section>

@@ -14,15 +14,23 @@ import { getUserName } from "@/utils/user-name";
 /** A disk cache would keep reported photos on the moderator's phone. */
 export const SNAPSHOT_PHOTO_OPTIONS = { isPrivate: true, cachePolicy: "memory" } as const;
 
-export function SnapshotItem({ item }: { item: SnapshotItemDetail }): ReactElement {
+type SnapshotItemProps = { item: SnapshotItemDetail; hasTitleLine?: boolean };
+
+export function SnapshotItem({ item, hasTitleLine = false }: SnapshotItemProps): ReactElement {
   const { t } = useTranslation();
   const { author, text, photoIds, writtenAt } = item;
   const authorName = author ? getUserName(author) : t("listings.user.deleted");
+  const [title = ""] = hasTitleLine ? text.split("\n") : [];
 
   return (
     <View style={styles.item}>
       <AppText variant="secondary">{`${authorName} · ${formatDateAndTime(writtenAt)}`}</AppText>
-      {!!text && <AppText selectable>{text}</AppText>}
+      {!!text && (
+        <AppText selectable>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {text.slice(title.length)}
+        </AppText>
+      )}
       {photoIds.length > 0 && (
         <View style={styles.grid}>
           {photoIds.map((photoId, index) => (

@@ -11,7 +11,7 @@ import { showToast } from "@/state/toast";
 import { refreshAfterModeration } from "./moderation-cache";
 import { reasonSchema } from "./reason-schema";
 
-type DecisionValues = { action: ModerationAction | null; reason: string };
+export type DecisionValues = { action: ModerationAction | null; reason: string };
 
 const schema = Joi.object({ action: Joi.string().required(), reason: reasonSchema });
 

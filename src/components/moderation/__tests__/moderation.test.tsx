@@ -1,0 +1,84 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { apiMock } from "@/testing/api-mock";
+import { createAccount } from "@/testing/factories/account";
+import { renderApp, runAndSettle } from "@/testing/render-app";
+
+const MODERATOR = { account: createAccount({ role: "moderator" }) };
+
+function mockReport(overrides = {}) {
+  const report = {
+    id: "report-1",
+    reference: "183B8464",
+    status: "open",
+    reason: "spam",
+    details: "",
+    location: "Kanal Geckos",
+    createdAt: "2027-01-04T10:00:00Z",
+    otherOpenReports: [],
+    decisions: [],
+    earlierMeasures: [],
+    availableActions: ["remove_post", "dismiss_report"],
+    ...overrides,
+  };
+  apiMock.onGet(`/moderation/reports/${report.id}`).reply(200, report);
+  return report;
+}
+
+async function renderDecisionSheet() {
+  mockReport();
+  await renderApp("/sheets/report-decision?reportId=report-1", MODERATOR);
+  await screen.findAllByRole("radio");
+}
+
+async function selectAction(name) {
+  await runAndSettle(() => fireEvent.press(screen.getByRole("radio", { name })));
+}
+
+test("a measure suggests a reason that names the reported rule", async () => {
+  await renderDecisionSheet();
+
+  await selectAction(/Beitrag entfernen/);
+
+  expect(screen.getByLabelText("Begründung")).toHaveDisplayValue(/^Spam/);
+});
+
+test("another action replaces the suggested reason", async () => {
+  await renderDecisionSheet();
+  await selectAction(/Beitrag entfernen/);
+
+  await selectAction(/Meldung abweisen/);
+
+  expect(screen.getByLabelText("Begründung")).toHaveDisplayValue(/verstößt nicht/);
+});
+
+test("selecting an action keeps a typed reason", async () => {
+  await renderDecisionSheet();
+  await runAndSettle(() => fireEvent.changeText(screen.getByLabelText("Begründung"), "Werbung"));
+
+  await selectAction(/Beitrag entfernen/);
+
+  expect(screen.getByLabelText("Begründung")).toHaveDisplayValue("Werbung");
+});
+
+test("a resolved report leads to the next open one", async () => {
+  mockReport({ status: "resolved" });
+  const openReport = mockReport({ id: "report-2", reference: "8E71D700" });
+  apiMock
+    .onGet(/\/moderation\/reports(\?|$)/)
+    .reply(200, { items: [openReport], nextCursor: null });
+  await renderApp("/moderation/reports/report-1", MODERATOR);
+
+  fireEvent.press(await screen.findByRole("button", { name: "Nächste Meldung" }));
+
+  expect(await screen.findByText("8E71D700")).toBeOnTheScreen();
+});
+
+test.each([
+  ["Goniurosaurus sinensis", "Wissenschaftlicher Name"],
+  ["Chinesischer Höhlengecko", "Deutscher Name"],
+])("the requested species %s fills the field %s", async (name, label) => {
+  await renderApp(`/moderation/species/new?requestedName=${encodeURIComponent(name)}`, MODERATOR);
+
+  expect(await screen.findByLabelText(label)).toHaveDisplayValue(name);
+});
