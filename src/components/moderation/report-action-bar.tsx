@@ -30,7 +30,10 @@ export function ReportActionBar({ report }: { report: ReportReview }): ReactElem
           label={t(`moderation.review.decide.${report.status}`)}
           variant={isOpen ? "accent" : "secondary"}
           onPress={() =>
-            router.push({ pathname: "/sheets/report-decision", params: { reportId: report.id } })
+            router.navigate({
+              pathname: "/sheets/report-decision",
+              params: { reportId: report.id },
+            })
           }
         />
       )}

@@ -89,7 +89,7 @@ function SnapshotSections({ report }: { report: ReportReview }): ReactElement {
             <ListRow
               icon="tag-outline"
               title={t("moderation.review.openListing")}
-              onPress={() => router.push(`/listings/${report.targetId}`)}
+              onPress={() => router.navigate(`/listings/${report.targetId}`)}
             />
           )}
         </ListGroup>
