@@ -54,6 +54,7 @@ const URLS_BY_PAGE_NAME: Record<string, string | (() => Promise<string>)> = {
   "proof-revoked": async () =>
     (await findProof(await signInDemoUser("pro"), { isRevoked: true })).url,
   "proof-unknown": "/share/proof/unknown",
+  notification: "/share/notification?type=subscription_ended",
   report: "/report",
   "measure-mail": () =>
     getMailUrl(/entfernt/, (seller) => createDecidedReport("remove_listing", { seller })),

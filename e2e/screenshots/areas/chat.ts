@@ -20,6 +20,15 @@ export const chatArea: ScreenArea = {
       login: "newUser",
       url: async (user) => `/chats/new?listingId=${await findListingId(user, "Banana Mojave")}`,
     },
+    {
+      name: "purchase-conversation",
+      route: "/chats/[id]",
+      login: "free",
+      url: async ({ client }) => {
+        const request = listConversations({ client });
+        return `/chats/${(await findRow(request, ({ listing }) => listing.status === "sold")).id}`;
+      },
+    },
     { name: "blocked", route: "/chats/blocked", login: "free", emptyState: "newUser" },
     { name: "notifications", route: "/notifications", login: "free", emptyState: "newUser" },
   ],

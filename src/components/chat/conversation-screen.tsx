@@ -6,6 +6,7 @@ import { Composer } from "@/components/chat/composer";
 import { ConversationHeader } from "@/components/chat/conversation-header";
 import { MessageList, MessageSkeleton } from "@/components/chat/message-list";
 import { PinnedListing } from "@/components/chat/pinned-listing";
+import { RatingPrompt } from "@/components/ratings/rating-prompt";
 import { KeyboardAvoidingContent } from "@/components/ui/keyboard-avoiding-content";
 import { NotFoundState } from "@/components/ui/not-found-state";
 import { Notice } from "@/components/ui/notice";
@@ -45,6 +46,9 @@ export function ConversationScreen(params: ThreadParams) {
 function Conversation({ thread }: { thread: Thread }) {
   const { t } = useTranslation();
   useActiveConversation(thread.id);
+  // Apart from its seller, only its buyer can view a sold listing.
+  const isSeller = thread.partner.id === thread.buyerId;
+  const isPurchase = !isSeller && thread.listing.status === "sold" && thread.listing.isViewable;
 
   return (
     <Screen>
@@ -52,6 +56,7 @@ function Conversation({ thread }: { thread: Thread }) {
         <ConversationHeader thread={thread} />
         <View style={styles.pinned}>
           <PinnedListing listing={thread.listing} />
+          {isPurchase && <RatingPrompt listingId={thread.listing.id} />}
           {thread.isPartnerOnVacation && !thread.restriction && (
             <Notice
               icon="palm-tree"

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ShareListingButton } from "@/components/listings/share-listing-button";
 import { OwnListingOverview } from "@/components/my-listings/own-listing-overview";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
@@ -19,7 +20,10 @@ export function PublishedListingScreen({ listingId }: { listingId: string }): Re
 
   return (
     <Screen>
-      <ScreenHeader backIcon="close" />
+      <ScreenHeader
+        backIcon="close"
+        actions={query.data && <ShareListingButton listing={query.data} />}
+      />
       <QueryView query={query}>
         {(listing) => (
           <>

@@ -92,7 +92,8 @@ const styles = StyleSheet.create({
   favorite: { position: "absolute", top: 2, right: 2 },
   content: { flexGrow: 1, gap: 2, padding: 10 },
   title: { lineHeight: 19 },
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  // The height of the seal, so that cards with and without one line up.
+  row: { minHeight: 20, flexDirection: "row", alignItems: "center", gap: spacing.xs },
   truncated: { flexShrink: 1 },
   distance: { flexShrink: 0 },
   // Aligns the prices of a row whose titles have different line counts.

@@ -32,7 +32,7 @@ export function TextBox({
 }: TextBoxProps) {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? colors.accentText : colors.border;
+  const validBorderColor = isFocused ? colors.text : colors.border;
 
   return (
     <View
