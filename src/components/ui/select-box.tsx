@@ -49,8 +49,6 @@ export function SelectBox({
           titleColor={value ? "text" : "textSecondary"}
           titleLineCount={2}
           subtitleLineCount={2}
-          titleLineCount={2}
-          subtitleLineCount={2}
           hasChevron={!isClearable}
           onPress={() => {
             Keyboard.dismiss();
