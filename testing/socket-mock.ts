@@ -54,7 +54,7 @@ function mockIo(_url: string, options: SocketOptions): FakeSocket {
   return getLatestSocket();
 }
 
-/** Plays the server's side of the app's socket. */
+/** Simulates the server's side of the app's socket. */
 export const socketMock = {
   sockets,
   /** Receives `sendVolatileEvent`. */

@@ -2,8 +2,8 @@ import { useValue } from "@legendapp/state/react";
 import { router, useSegments } from "expo-router";
 import { useEffect } from "react";
 
-import { isModalRoute } from "@/components/navigation/signed-in-stack";
 import { pendingRoute$, type RouteTarget } from "@/state/pending-route";
+import { isModalRoute } from "@/utils/route-presentation";
 
 import { markOpenedNotificationRead } from "./notifications/notification-cache";
 import { useAccount } from "./use-account";

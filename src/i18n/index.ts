@@ -2,12 +2,11 @@ import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
+import type { Language } from "@/api/generated";
 import { settings$ } from "@/state/settings";
 
 import { de } from "./locales/de";
 import { en } from "./locales/en";
-
-export type Language = "de" | "en";
 
 declare module "i18next" {
   interface CustomTypeOptions {

@@ -1,8 +1,10 @@
+import type { Language } from "@/api/generated";
+
 import { createPersistedObservable } from "./storage";
 
 export interface Settings {
   appearance: "system" | "light" | "dark";
-  language: "system" | "de" | "en";
+  language: "system" | Language;
 }
 
 export const settings$ = createPersistedObservable<Settings>("settings", {

@@ -8,7 +8,7 @@ import { formatRelativeDay } from "./format-date";
 
 export type AnimalStatus = { label: string; tone: Tone; icon: IconName };
 
-export function formatDueDate(daysUntilDue: number): string {
+function formatDueDate(daysUntilDue: number): string {
   if (daysUntilDue < 0) return i18n.t("animals.status.overdue", { count: -daysUntilDue });
   if (daysUntilDue === 0) return i18n.t("animals.status.dueToday");
   return i18n.t("animals.status.dueIn", { count: daysUntilDue });

@@ -114,10 +114,14 @@ export function unrotateRectangle(
   rotationDegrees: number,
 ): CropRectangle {
   if (rotationDegrees === 0) return rectangle;
-  const quarterTurnBack = {
+  const rotatedRectangle = {
     originX: rectangle.originY,
     originY: rotatedImageSize.width - rectangle.originX - rectangle.width,
     ...rotateSize(rectangle, 90),
   };
-  return unrotateRectangle(quarterTurnBack, rotateSize(rotatedImageSize, 90), rotationDegrees - 90);
+  return unrotateRectangle(
+    rotatedRectangle,
+    rotateSize(rotatedImageSize, 90),
+    rotationDegrees - 90,
+  );
 }

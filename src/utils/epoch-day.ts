@@ -5,7 +5,7 @@ export function convertToEpochDay(calendarDate: string): number {
   return Date.parse(calendarDate) / millisecondsInDay;
 }
 
-export function convertFromEpochDay(epochDay: number): string {
+function convertFromEpochDay(epochDay: number): string {
   return new Date(epochDay * millisecondsInDay).toISOString().slice(0, "YYYY-MM-DD".length);
 }
 

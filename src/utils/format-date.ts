@@ -7,11 +7,11 @@ import { de } from "date-fns/locale/de";
 import { enGB } from "date-fns/locale/en-GB";
 import { parseISO } from "date-fns/parseISO";
 
+import type { DatePrecision } from "@/api/generated";
 import { i18n } from "@/i18n";
 
 /** A "YYYY-MM-DD" calendar date, an ISO instant or a `Date`. Instants show in local time. */
 export type DateInput = string | Date;
-export type DatePrecision = "day" | "month" | "year";
 
 const GERMAN_PATTERNS = {
   date: "d. MMM yyyy",

@@ -5,7 +5,7 @@ import { formatDecimal, formatPrice } from "@/utils/format-number";
 import { parseDecimal, parsePriceCents } from "@/utils/parse-number";
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 200;
+const MAX_PASSWORD_LENGTH = 200;
 const MAX_PRICE_CENTS = 100_000_000;
 
 // Every schema is required unless its name says otherwise; `.allow("")` makes one optional.

@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AnimalOrigin, Sex } from "@/api/generated";
+import { Sex } from "@/api/generated";
 import { BirthDateField } from "@/components/form/birth-date-field";
-import { ChipsField } from "@/components/form/chips-field";
 import { DateField } from "@/components/form/date-field";
 import { FormScreen } from "@/components/form/form-screen";
 import { FormSection } from "@/components/form/form-section";
@@ -15,6 +14,7 @@ import { MAX_ANIMAL_PHOTO_COUNT } from "@/hooks/animals/animal-form-values";
 import { useAnimalForm, type AnimalFormOptions } from "@/hooks/animals/use-animal-form";
 import { getToday } from "@/utils/calendar-date";
 
+import { CertificateNumberField, MarkingField, OriginField } from "./document-fields";
 import { BrumationField, EnclosureField, FeedingIntervalField } from "./husbandry-fields";
 
 export function AnimalForm({ animal, template }: AnimalFormOptions): ReactElement {
@@ -78,34 +78,15 @@ export function AnimalForm({ animal, template }: AnimalFormOptions): ReactElemen
         title={t("animals.sections.documents")}
         description={t("animals.form.documentsHint")}
       >
-        <ChipsField
-          name="origin"
-          label={t("animals.fields.origin")}
-          options={Object.values(AnimalOrigin).map((value) => ({
-            value,
-            label: t(`animals.origins.${value}`),
-          }))}
-          isClearable
-        />
+        <OriginField isClearable />
         <DateField
           name="acquisitionDate"
           label={t("animals.fields.acquisitionDate")}
           maximumDate={getToday()}
           isClearable
         />
-        <TextField
-          name="marking"
-          label={t("animals.fields.marking")}
-          placeholder={t("animals.form.markingPlaceholder")}
-          autoCorrect={false}
-        />
-        <TextField
-          name="certificateNumber"
-          label={t("animals.fields.certificateNumber")}
-          placeholder={t("animals.form.certificatePlaceholder")}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+        <MarkingField />
+        <CertificateNumberField />
       </FormSection>
     </FormScreen>
   );

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import type { ChannelGroup, ChannelSummary } from "@/api/generated";
+import { ChannelGroup, type ChannelSummary } from "@/api/generated";
 import { getChannelOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { IllustrationField } from "@/components/channel-moderation/illustration-field";
 import { ChipsField } from "@/components/form/chips-field";
@@ -14,18 +14,6 @@ import {
   useChannelForm,
 } from "@/hooks/channel-moderation/use-channel-form";
 
-const GROUPS: ChannelGroup[] = [
-  "snakes",
-  "geckos",
-  "lizards",
-  "turtles",
-  "amphibians",
-  "invertebrates",
-  "equipment",
-  "care",
-  "breeding",
-  "general",
-];
 const LANGUAGES = ["german", "english"] as const;
 
 export function NewChannelScreen() {
@@ -67,7 +55,10 @@ function ChannelForm({ channel }: { channel?: ChannelSummary }) {
       <ChipsField
         name="group"
         label={t("communityModeration.channels.fields.group")}
-        options={GROUPS.map((value) => ({ value, label: t(`community.groups.${value}`) }))}
+        options={Object.values(ChannelGroup).map((value) => ({
+          value,
+          label: t(`community.groups.${value}`),
+        }))}
       />
       <IllustrationField
         name="illustration"

@@ -1,28 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { ChannelIllustration } from "@/api/generated";
+import { ChannelIllustration } from "@/api/generated";
 import { FieldFrame, type FieldProps } from "@/components/form/field-frame";
 import { Illustration } from "@/components/illustrations/illustration";
 import { Panel } from "@/components/ui/panel";
 import { spacing } from "@/constants/theme";
 import { useFormField } from "@/hooks/use-form-field";
 import { useTheme } from "@/hooks/use-theme";
-
-const ILLUSTRATIONS: ChannelIllustration[] = [
-  "snake",
-  "gecko",
-  "agama",
-  "chameleon",
-  "monitor",
-  "tortoise",
-  "frog",
-  "spider",
-  "egg",
-  "terrarium",
-  "lamp",
-  "feeder-insect",
-];
 
 export function IllustrationField({ name, label, hint }: FieldProps) {
   const { t } = useTranslation();
@@ -32,7 +17,7 @@ export function IllustrationField({ name, label, hint }: FieldProps) {
   return (
     <FieldFrame label={label} hint={hint}>
       <View role="radiogroup" style={styles.grid}>
-        {ILLUSTRATIONS.map((illustration) => (
+        {Object.values(ChannelIllustration).map((illustration) => (
           <Panel
             key={illustration}
             role="radio"

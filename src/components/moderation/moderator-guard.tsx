@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { NotFoundState } from "@/components/ui/not-found-state";
-import { Screen } from "@/components/ui/screen";
-import { ScreenHeader } from "@/components/ui/screen-header";
+import { LockedScreen } from "@/components/ui/locked-screen";
 import { useAccount } from "@/hooks/use-account";
 
 /** Shows `children` to moderators, and the locked state to everyone else. */
@@ -13,12 +11,6 @@ export function ModeratorGuard({ children }: { children: ReactElement }): ReactE
   if (role === "moderator") return children;
 
   return (
-    <Screen>
-      <ScreenHeader />
-      <NotFoundState
-        title={t("moderation.locked.title")}
-        message={t("moderation.locked.message")}
-      />
-    </Screen>
+    <LockedScreen title={t("moderation.locked.title")} message={t("moderation.locked.message")} />
   );
 }

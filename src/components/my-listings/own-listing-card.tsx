@@ -43,7 +43,7 @@ export function OwnListingCard({ listing, summary, actions }: OwnListingCardProp
   );
   const menuActions = permittedActions.filter((action) => !buttonActions.includes(action));
   const pendingAction = actions.getPendingAction(listing);
-  const areBoostsUsedUp = summary.boostsPerMonth > 0 && summary.boostsLeft === 0;
+  const isBoostQuotaExhausted = summary.boostsPerMonth > 0 && summary.boostsLeft === 0;
   const pathname = listing.status === "draft" ? "/listings/[id]/edit" : "/listings/[id]";
 
   return (
@@ -63,7 +63,7 @@ export function OwnListingCard({ listing, summary, actions }: OwnListingCardProp
             />
           )}
           {buttonActions.map((action) => {
-            const isDisabled = action === "boost" && areBoostsUsedUp;
+            const isDisabled = action === "boost" && isBoostQuotaExhausted;
             return (
               <TextButton
                 key={action}

@@ -3,20 +3,7 @@ import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useServices } from "@/services/services-context";
-
-/** A route's top-level directory decides whether it is presented as a sheet. */
-const SHEET_HEIGHT_RATIOS: Record<string, number> = { sheets: 0.92, "half-sheets": 0.6 };
-/** These can open on top of a sheet, where iOS would show a pushed screen behind it. */
-const MODAL_ROUTE_NAMES = ["crop-photo", "photo-viewer"];
-
-function getSheetHeightRatio(routeName: string): number | undefined {
-  const [directory = ""] = routeName.split("/");
-  return SHEET_HEIGHT_RATIOS[directory];
-}
-
-export function isModalRoute(routeName: string): boolean {
-  return MODAL_ROUTE_NAMES.includes(routeName) || getSheetHeightRatio(routeName) !== undefined;
-}
+import { getSheetHeightRatio, MODAL_ROUTE_NAMES } from "@/utils/route-presentation";
 
 export function SignedInStack(): ReactElement {
   const { language } = useTranslation().i18n;

@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AnimalOrigin } from "@/api/generated";
-import { ChipsField } from "@/components/form/chips-field";
+import {
+  CertificateNumberField,
+  MarkingField,
+  OriginField,
+} from "@/components/animals/document-fields";
 import { DateField } from "@/components/form/date-field";
 import { FormScreen } from "@/components/form/form-screen";
 import { FormSection } from "@/components/form/form-section";
@@ -79,28 +82,10 @@ function ProofForm({ source }: { source: ProofFormSource }): ReactElement {
         <PartyFields party="seller" />
       </FormSection>
       <FormSection title={t("proofs.form.origin")}>
-        <ChipsField
-          name="origin"
-          label={t("animals.fields.origin")}
-          options={Object.values(AnimalOrigin).map((value) => ({
-            value,
-            label: t(`animals.origins.${value}`),
-          }))}
-        />
-        <TextField
-          name="marking"
-          label={t("animals.fields.marking")}
-          placeholder={t("animals.form.markingPlaceholder")}
-          autoCorrect={false}
-        />
+        <OriginField />
+        <MarkingField />
         {(draft.isCertificateRequired || !!form.initialValues.certificateNumber) && (
-          <TextField
-            name="certificateNumber"
-            label={t("animals.fields.certificateNumber")}
-            placeholder={t("animals.form.certificatePlaceholder")}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
+          <CertificateNumberField />
         )}
       </FormSection>
       <FormSection title={t("proofs.fields.parents")} description={t("proofs.form.parents")}>

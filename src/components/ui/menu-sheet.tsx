@@ -78,7 +78,7 @@ export function MenuSheetHost() {
               ))}
             </ListGroup>
           </ScrollView>
-          <Button label={t("ui.cancel")} variant="secondary" onPress={cancelMenuSheet} />
+          <Button label={t("common.cancel")} variant="secondary" onPress={cancelMenuSheet} />
         </View>
       </View>
     </Modal>

@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { Tier } from "@/api/generated";
 import { AppText } from "@/components/ui/app-text";
 import { useTheme } from "@/hooks/use-theme";
 
 /** Renders nothing for the free tier. */
-export function TierBadge({ tier }: { tier: "free" | "plus" | "pro" }) {
+export function TierBadge({ tier }: { tier: Tier }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (tier === "free") return null;
@@ -22,7 +23,7 @@ export function TierBadge({ tier }: { tier: "free" | "plus" | "pro" }) {
           maxFontSizeMultiplier={1.5}
           style={styles.label}
         >
-          {t(`ui.tier.${tier}`)}
+          {t(`billing.tiers.${tier}`)}
         </AppText>
       </View>
     </View>

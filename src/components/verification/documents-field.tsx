@@ -23,8 +23,8 @@ export function DocumentsField({ name, label, hint, limit }: DocumentsFieldProps
             key={entry.key}
             entry={entry}
             progress={field.getProgress(entry)}
-            onRetry={() => field.retryUpload(entry)}
-            onRemove={() => field.removeDocument(entry)}
+            onRetry={() => field.retryUpload(entry.key)}
+            onRemove={() => field.removeDocument(entry.key)}
           />
         ))}
       </ListGroup>

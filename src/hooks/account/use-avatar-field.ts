@@ -1,17 +1,12 @@
-import { randomUUID } from "expo-crypto";
-
 import { buildMediaUrl } from "@/api/media";
-import type { FormPhoto } from "@/hooks/media/form-photos";
 import { usePhotoPicker } from "@/hooks/media/use-photo-picker";
-import { usePhotoUpload } from "@/hooks/media/use-photo-upload";
-import { useFormField } from "@/hooks/use-form-field";
+import { createUpload, useUploadsField } from "@/hooks/media/use-uploads-field";
 
 /** The value of the field `name` is an array of at most one photo. */
 export function useAvatarField(name: string) {
-  const { value: photos, error, setValue } = useFormField<FormPhoto[]>(name);
+  const { uploads, error, updateUploads, retryUploads } = useUploadsField(name, "avatar", 1);
   const { pickPhotos } = usePhotoPicker();
-  usePhotoUpload(photos, "avatar", (settledPhoto) => setValue([settledPhoto]));
-  const [photo] = photos;
+  const [photo] = uploads;
   const storedUrl = photo?.status === "uploaded" ? buildMediaUrl(photo.mediaId, "small") : null;
 
   return {
@@ -20,11 +15,11 @@ export function useAvatarField(name: string) {
     error: photo?.status === "failed" ? photo.errorMessage : error,
     pickPhoto: async () => {
       const [file] = await pickPhotos({ aspect: "square" });
-      if (file) setValue([{ key: randomUUID(), status: "uploading", file }]);
+      if (file) updateUploads(() => [createUpload(file)]);
     },
     retryUpload: () => {
-      if (photo?.file) setValue([{ key: photo.key, status: "uploading", file: photo.file }]);
+      if (photo) retryUploads(photo.key);
     },
-    removePhoto: () => setValue([]),
+    removePhoto: () => updateUploads(() => []),
   };
 }

@@ -18,6 +18,7 @@ import { removeSnapshots } from "@/state/animal-snapshots";
 import { showToast } from "@/state/toast";
 import { acceptsRecords } from "@/utils/animal";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
+import { createDeleteAction, createEditAction } from "@/utils/menu-actions";
 
 import { refreshAnimalQueries } from "./animal-cache";
 import { openAnimalEditor } from "./animal-navigation";
@@ -77,11 +78,7 @@ export function useAnimalActions(animal: ScheduledAnimal): {
   }
 
   const actions: (MenuAction | false)[] = [
-    !animal.isReadOnly && {
-      label: t("common.edit"),
-      icon: "pencil-outline",
-      onSelect: () => openAnimalEditor(id),
-    },
+    !animal.isReadOnly && createEditAction(() => openAnimalEditor(id)),
     !animal.archived && {
       label: t("animals.actions.createListing"),
       icon: "tag-outline",
@@ -112,12 +109,7 @@ export function useAnimalActions(animal: ScheduledAnimal): {
       icon: "archive-outline",
       onSelect: () => archiveMutation.mutate({ path }),
     },
-    {
-      label: t("common.delete"),
-      icon: "trash-can-outline",
-      isDestructive: true,
-      onSelect: confirmDeletion,
-    },
+    createDeleteAction(confirmDeletion),
   ];
 
   return {

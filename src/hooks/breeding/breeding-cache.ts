@@ -2,7 +2,7 @@ import type { ClutchDetail, MatingDetail } from "@/api/generated";
 import { getClutchOptions, getMatingOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { invalidateOperations, queryClient } from "@/api/query-client";
 
-export function refreshBreedingLists(): Promise<void> {
+function refreshBreedingLists(): Promise<void> {
   return invalidateOperations("listMatings", "listClutches", "listMatingClutches");
 }
 
@@ -11,12 +11,12 @@ export async function refreshBreedingQueries(): Promise<void> {
   await Promise.all([refreshBreedingLists(), invalidateOperations("getMating", "getClutch")]);
 }
 
-export function storeMating(mating: MatingDetail): void {
+export function cacheMating(mating: MatingDetail): void {
   void refreshBreedingQueries();
   queryClient.setQueryData(getMatingOptions({ path: { mating_id: mating.id } }).queryKey, mating);
 }
 
-export function storeClutch(clutch: ClutchDetail): void {
+export function cacheClutch(clutch: ClutchDetail): void {
   void refreshBreedingLists();
   queryClient.setQueryData(getClutchOptions({ path: { clutch_id: clutch.id } }).queryKey, clutch);
 }

@@ -14,8 +14,9 @@ import type { MenuAction } from "@/services/dialogs";
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
 import { getClutchKind, getClutchTitle } from "@/utils/breeding";
+import { createDeleteAction, createEditAction } from "@/utils/menu-actions";
 
-import { refreshBreedingQueries, storeClutch } from "./breeding-cache";
+import { refreshBreedingQueries, cacheClutch } from "./breeding-cache";
 
 export function useClutchActions(clutch: ClutchDetail) {
   const { t } = useTranslation();
@@ -26,8 +27,8 @@ export function useClutchActions(clutch: ClutchDetail) {
   const path = { clutch_id: id };
   const title = getClutchTitle(clutch);
 
-  const failMutation = useMutation({ ...failClutchMutation(), onSuccess: storeClutch });
-  const reopenMutation = useMutation({ ...reopenClutchMutation(), onSuccess: storeClutch });
+  const failMutation = useMutation({ ...failClutchMutation(), onSuccess: cacheClutch });
+  const reopenMutation = useMutation({ ...reopenClutchMutation(), onSuccess: cacheClutch });
   const deleteMutation = useMutation({
     ...deleteClutchMutation(),
     onSuccess: () => {
@@ -61,11 +62,7 @@ export function useClutchActions(clutch: ClutchDetail) {
   }
 
   const menuActions: (MenuAction | false)[] = [
-    {
-      label: t("common.edit"),
-      icon: "pencil-outline",
-      onSelect: () => router.navigate({ pathname: "/clutches/[id]/edit", params: { id } }),
-    },
+    createEditAction(() => router.navigate({ pathname: "/clutches/[id]/edit", params: { id } })),
     status === "hatched" &&
       actions.includes("record_hatch") && {
         label: t("breeding.hatch.correct"),
@@ -82,12 +79,7 @@ export function useClutchActions(clutch: ClutchDetail) {
       icon: "restore",
       onSelect: () => reopenMutation.mutate({ path }),
     },
-    {
-      label: t("common.delete"),
-      icon: "trash-can-outline",
-      isDestructive: true,
-      onSelect: confirmDeletion,
-    },
+    createDeleteAction(confirmDeletion),
   ];
 
   return {

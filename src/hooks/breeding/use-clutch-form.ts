@@ -19,7 +19,7 @@ import { getToday } from "@/utils/calendar-date";
 import { formatDecimalInput, parseDecimal } from "@/utils/parse-number";
 import { createDecimalSchema, createOptionalTextSchema } from "@/utils/validation";
 
-import { storeClutch } from "./breeding-cache";
+import { cacheClutch } from "./breeding-cache";
 import { MAX_NOTE_LENGTH, MAX_TEMPERATURE_C } from "./input-limits";
 
 // The form asks for the infertile eggs, so that a fully fertile clutch needs only one count.
@@ -68,7 +68,7 @@ export function useClutchForm(mating: MatingDetail, clutch?: ClutchDetail) {
       const { data } = clutch
         ? await updateClutch({ path: { clutch_id: clutch.id }, body })
         : await createClutch({ body: { ...body, matingId: mating.id, clientId: getClientId() } });
-      storeClutch(data);
+      cacheClutch(data);
       showToast(t(`breeding.${kind}.saved`));
       if (clutch) goBack();
       else router.replace({ pathname: "/clutches/[id]", params: { id: data.id } });

@@ -7,7 +7,7 @@ import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
 import { getToday } from "@/utils/calendar-date";
 
-import { storeClutch } from "./breeding-cache";
+import { cacheClutch } from "./breeding-cache";
 
 const schema = Joi.object({ hatchedCount: Joi.number().min(1), hatchDate: Joi.string() });
 
@@ -25,7 +25,7 @@ export function useHatchForm(clutch: ClutchDetail) {
     schema,
     onSubmit: async (body) => {
       const { data } = await recordHatch({ path: { clutch_id: clutch.id }, body });
-      storeClutch(data);
+      cacheClutch(data);
       showToast(t("breeding.hatch.saved"));
       goBack();
     },

@@ -7,7 +7,7 @@ import { useForm } from "@/hooks/use-form";
 import { getToday } from "@/utils/calendar-date";
 import { createOptionalTextSchema, createRequiredTextSchema } from "@/utils/validation";
 
-import { storeClutch } from "./breeding-cache";
+import { cacheClutch } from "./breeding-cache";
 import { MAX_NAME_PREFIX_LENGTH, MAX_TEXT_LENGTH } from "./input-limits";
 
 const schema = Joi.object({
@@ -35,7 +35,7 @@ export function useHatchlingsForm(clutch: ClutchDetail) {
       };
       const { data } = await createHatchlings({ path: { clutch_id: clutch.id }, body });
       await syncAnimals();
-      storeClutch(data);
+      cacheClutch(data);
     },
   });
 }

@@ -10,7 +10,7 @@ import { showToast } from "@/state/toast";
 import { getToday } from "@/utils/calendar-date";
 import { createOptionalTextSchema, createRequiredTextSchema } from "@/utils/validation";
 
-import { storeMating } from "./breeding-cache";
+import { cacheMating } from "./breeding-cache";
 import { MAX_NOTE_LENGTH, MAX_TEXT_LENGTH } from "./input-limits";
 
 export const MALE_SOURCES = ["own", "external", "unknown"] as const;
@@ -69,7 +69,7 @@ export function useMatingForm(mating?: MatingDetail) {
       const { data } = mating
         ? await updateMating({ path: { mating_id: mating.id }, body })
         : await createMating({ body: { ...body, clientId: getClientId() } });
-      storeMating(data);
+      cacheMating(data);
       showToast(t("breeding.mating.saved"));
       if (mating) goBack();
       else router.replace({ pathname: "/matings/[id]", params: { id: data.id } });

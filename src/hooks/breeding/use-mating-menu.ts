@@ -7,6 +7,7 @@ import { deleteMatingMutation } from "@/api/generated/@tanstack/react-query.gen"
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
 import { getPairName } from "@/utils/breeding";
+import { createDeleteAction, createEditAction } from "@/utils/menu-actions";
 
 import { refreshBreedingQueries } from "./breeding-cache";
 
@@ -40,17 +41,8 @@ export function useMatingMenu(mating: MatingDetail): () => void {
     dialogs.showMenu({
       title: getPairName(mating),
       actions: [
-        {
-          label: t("common.edit"),
-          icon: "pencil-outline",
-          onSelect: () => router.navigate({ pathname: "/matings/[id]/edit", params: { id } }),
-        },
-        {
-          label: t("common.delete"),
-          icon: "trash-can-outline",
-          isDestructive: true,
-          onSelect: confirmDeletion,
-        },
+        createEditAction(() => router.navigate({ pathname: "/matings/[id]/edit", params: { id } })),
+        createDeleteAction(confirmDeletion),
       ],
     });
 }

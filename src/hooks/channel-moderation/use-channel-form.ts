@@ -44,7 +44,7 @@ export function useChannelForm(channel: ChannelSummary | undefined) {
   const { getClientId } = useClientId();
   const goBack = useGoBack();
 
-  const closeWithToast = async (message: string) => {
+  const closeForm = async (message: string) => {
     await refreshChannelQueries();
     showToast(message);
     goBack();
@@ -56,7 +56,7 @@ export function useChannelForm(channel: ChannelSummary | undefined) {
     onSubmit: async (body) => {
       if (channel) await updateChannel({ path: { channel_id: channel.id }, body });
       else await createChannel({ body: { ...body, clientId: getClientId() } });
-      await closeWithToast(t("communityModeration.channels.saved"));
+      await closeForm(t("communityModeration.channels.saved"));
     },
   });
 
@@ -70,7 +70,7 @@ export function useChannelForm(channel: ChannelSummary | undefined) {
     });
     if (!isConfirmed) return false;
     await (isArchived ? unarchiveChannel : archiveChannel)({ path: { channel_id: id } });
-    await closeWithToast(t(`communityModeration.channels.${action}.result`));
+    await closeForm(t(`communityModeration.channels.${action}.result`));
     return true;
   };
 

@@ -10,7 +10,7 @@ import { groupChannels, type ChannelSection } from "@/utils/community";
 
 export function useManagedChannels() {
   const query = useQuery(listModeratedChannelsOptions());
-  const reordering = useMutation({
+  const reorderMutation = useMutation({
     ...reorderChannelsMutation(),
     onSettled: refreshChannelQueries,
   });
@@ -23,7 +23,7 @@ export function useManagedChannels() {
   ) => {
     const channelIds = section.channels.map(({ id }) => id).filter((id) => id !== channelId);
     channelIds.splice(targetIndex, 0, channelId);
-    reordering.mutate({ body: { group: section.id, channelIds } });
+    reorderMutation.mutate({ body: { group: section.id, channelIds } });
   };
 
   return {
@@ -31,6 +31,6 @@ export function useManagedChannels() {
     sections: groupChannels(channels.filter((channel) => !channel.isArchived)),
     archivedSections: groupChannels(channels.filter((channel) => channel.isArchived)),
     moveChannel,
-    isMoving: reordering.isPending,
+    isMoving: reorderMutation.isPending,
   };
 }

@@ -8,6 +8,7 @@ import type { MenuAction } from "@/services/dialogs";
 import { useServices } from "@/services/services-context";
 import { openReportSheet } from "@/state/report";
 import { showToast } from "@/state/toast";
+import { createDeleteAction, createEditAction } from "@/utils/menu-actions";
 
 /** Returns the function that opens the menu of `post`. */
 export function usePostMenu(post: PostSummary, onDeleted?: () => void): () => void {
@@ -15,7 +16,7 @@ export function usePostMenu(post: PostSummary, onDeleted?: () => void): () => vo
   const { dialogs } = useServices();
   const kind = post.parentId ? "reply" : "post";
 
-  const deletion = useMutation({
+  const deleteMutation = useMutation({
     // The id is an argument, because the list can recycle the row while its menu is open.
     mutationFn: async (postId: string) => {
       const isConfirmed = await dialogs.confirm({
@@ -33,18 +34,10 @@ export function usePostMenu(post: PostSummary, onDeleted?: () => void): () => vo
   });
 
   const menuActions: Record<PostAction, MenuAction> = {
-    edit: {
-      label: t("common.edit"),
-      icon: "pencil-outline",
-      onSelect: () =>
-        router.navigate({ pathname: "/community/posts/[id]/edit", params: { id: post.id } }),
-    },
-    delete: {
-      label: t("common.delete"),
-      icon: "trash-can-outline",
-      isDestructive: true,
-      onSelect: () => deletion.mutate(post.id),
-    },
+    edit: createEditAction(() =>
+      router.navigate({ pathname: "/community/posts/[id]/edit", params: { id: post.id } }),
+    ),
+    delete: createDeleteAction(() => deleteMutation.mutate(post.id)),
     report: {
       label: t("community.report"),
       icon: "flag-outline",

@@ -19,13 +19,13 @@ export function useLinkedAnimal(savedListing: ListingDetail | undefined) {
   const { values, setValues } = useFormikContext<ListingFormValues>();
   const { animals = [] } = useAnimals();
   const { data: listedAnimals = [], isFetchedAfterMount } = useListedAnimals();
-  const hasAskedRef = useRef(false);
+  const hasOpenedPickerRef = useRef(false);
 
   const linkedAnimal = animals.find(({ id }) => id === values.animalId);
   const sourceAnimal = animals.find(({ id }) => id === savedListing?.ownerDetails?.sourceAnimalId);
 
   async function selectAnimal(): Promise<void> {
-    hasAskedRef.current = true;
+    hasOpenedPickerRef.current = true;
     const previousAnimal = linkedAnimal ?? sourceAnimal;
     const unavailableIds = new Set(
       listedAnimals
@@ -44,13 +44,13 @@ export function useLinkedAnimal(savedListing: ListingDetail | undefined) {
     );
   }
 
-  const shouldAsk = !!sourceAnimal && !linkedAnimal && isFetchedAfterMount;
-  const askOnce = useEffectEvent(() => {
-    if (!hasAskedRef.current) void selectAnimal();
+  const shouldOpenPicker = !!sourceAnimal && !linkedAnimal && isFetchedAfterMount;
+  const openPickerOnce = useEffectEvent(() => {
+    if (!hasOpenedPickerRef.current) void selectAnimal();
   });
   useEffect(() => {
-    if (shouldAsk) askOnce();
-  }, [shouldAsk]);
+    if (shouldOpenPicker) openPickerOnce();
+  }, [shouldOpenPicker]);
 
   return { linkedAnimal, selectAnimal };
 }

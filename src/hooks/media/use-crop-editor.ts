@@ -55,7 +55,7 @@ export function useCropEditor({ photo, aspect, onCropped }: CropStep) {
   const frameAspectRatio = isOriginalRatio ? getAspectRatio(rotatedSize) : presetRatio;
   const bounds = canvasSize && getCropBounds(rotatedSize, frameAspectRatio, canvasSize);
 
-  const zoomBy = (factor: number) => {
+  const changeZoom = (factor: number) => {
     if (bounds) transform.set(zoomTransform(transform.get(), factor, { x: 0, y: 0 }, bounds));
   };
 
@@ -77,8 +77,8 @@ export function useCropEditor({ photo, aspect, onCropped }: CropStep) {
     isOriginalRatio,
     isSaving: cropMutation.isPending || cropMutation.isSuccess,
     confirmCrop,
-    zoomIn: () => zoomBy(ZOOM_STEP_FACTOR),
-    zoomOut: () => zoomBy(1 / ZOOM_STEP_FACTOR),
+    zoomIn: () => changeZoom(ZOOM_STEP_FACTOR),
+    zoomOut: () => changeZoom(1 / ZOOM_STEP_FACTOR),
     rotatePhoto: () => {
       setRotationDegrees((rotationDegrees + 90) % 360);
       transform.set(IDENTITY_TRANSFORM);

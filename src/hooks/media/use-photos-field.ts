@@ -1,13 +1,9 @@
-import { randomUUID } from "expo-crypto";
-import { useFormikContext } from "formik";
-
 import type { UploadPurpose } from "@/api/generated";
-import { useFormField } from "@/hooks/use-form-field";
 
 import type { FormPhoto } from "./form-photos";
 import type { CropAspect } from "./photo-requests";
 import { usePhotoPicker } from "./use-photo-picker";
-import { usePhotoUpload } from "./use-photo-upload";
+import { useUploadsField } from "./use-uploads-field";
 
 /** Verification documents are never cropped, so they do not use this field. */
 type PhotoPurpose = Exclude<UploadPurpose, "verification">;
@@ -29,12 +25,6 @@ const CROP_ASPECTS: Record<PhotoPurpose, CropAspect> = {
   avatar: "square",
 };
 
-function restartFailedUpload(photo: FormPhoto): FormPhoto {
-  return photo.status === "failed"
-    ? { key: photo.key, file: photo.file, status: "uploading" }
-    : photo;
-}
-
 function reorderPhotos(photos: FormPhoto[], key: string, targetIndex: number): FormPhoto[] {
   const otherPhotos = photos.filter((photo) => photo.key !== key);
   const movedPhotos = photos.filter((photo) => photo.key === key);
@@ -42,45 +32,29 @@ function reorderPhotos(photos: FormPhoto[], key: string, targetIndex: number): F
 }
 
 export function usePhotosField({ name, purpose, limit, onLimitReached }: PhotosFieldOptions) {
-  const { setFieldValue } = useFormikContext();
-  const { value: photos, error } = useFormField<FormPhoto[]>(name);
+  const field = useUploadsField(name, purpose, limit);
   const { pickPhotos } = usePhotoPicker();
+  const photos = field.uploads;
   const isFull = photos.length >= limit;
 
-  // Uploads finish while the picker or a menu is open, so each change starts from the latest value.
-  const updatePhotos = (update: (current: FormPhoto[]) => FormPhoto[]) =>
-    void setFieldValue(name, update);
-
-  const getProgress = usePhotoUpload(photos, purpose, (settledPhoto) =>
-    updatePhotos((current) =>
-      current.map((photo) => (photo.key === settledPhoto.key ? settledPhoto : photo)),
-    ),
-  );
-
-  const addPhotos = async () => {
+  async function addPhotos(): Promise<void> {
     if (isFull) {
       onLimitReached?.();
       return;
     }
     const files = await pickPhotos({ aspect: CROP_ASPECTS[purpose], limit: limit - photos.length });
-    const addedPhotos = files.map((file): FormPhoto => ({
-      key: randomUUID(),
-      status: "uploading",
-      file,
-    }));
-    updatePhotos((current) => [...current, ...addedPhotos]);
-  };
+    field.addFiles(files);
+  }
 
   return {
     photos,
     isFull,
-    error: error ?? photos.find((photo) => photo.status === "failed")?.errorMessage,
-    getProgress,
+    error: field.error ?? photos.find((photo) => photo.status === "failed")?.errorMessage,
+    getProgress: field.getProgress,
     addPhotos,
-    retryUploads: () => updatePhotos((current) => current.map(restartFailedUpload)),
-    removePhoto: (key: string) =>
-      updatePhotos((current) => current.filter((photo) => photo.key !== key)),
+    retryUploads: () => field.retryUploads(),
+    removePhoto: field.removeUpload,
     movePhoto: (key: string, targetIndex: number) =>
-      updatePhotos((current) => reorderPhotos(current, key, targetIndex)),
+      field.updateUploads((current) => reorderPhotos(current, key, targetIndex)),
   };
 }

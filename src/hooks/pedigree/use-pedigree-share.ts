@@ -24,13 +24,16 @@ export function usePedigreeShare(animalId: string) {
   // A breeder shows the code at expos, often without reception.
   const shareQuery = useQuery({ ...shareOptions, meta: ALWAYS_PERSISTED });
 
-  function storeShare(share: PedigreeShare): void {
+  function cacheShare(share: PedigreeShare): void {
     queryClient.setQueryData(shareOptions.queryKey, share);
     void syncAnimals();
   }
 
-  const creation = useMutation({ ...sharePedigreeMutation(), onSuccess: storeShare });
-  const withdrawal = useMutation({ ...withdrawPedigreeShareMutation(), onSuccess: storeShare });
+  const shareMutation = useMutation({ ...sharePedigreeMutation(), onSuccess: cacheShare });
+  const withdrawMutation = useMutation({
+    ...withdrawPedigreeShareMutation(),
+    onSuccess: cacheShare,
+  });
 
   async function confirmWithdrawal(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
@@ -40,7 +43,9 @@ export function usePedigreeShare(animalId: string) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      withdrawal.mutate(request, { onSuccess: () => showToast(t("pedigree.share.withdrawn")) });
+      withdrawMutation.mutate(request, {
+        onSuccess: () => showToast(t("pedigree.share.withdrawn")),
+      });
     }
   }
 
@@ -48,9 +53,9 @@ export function usePedigreeShare(animalId: string) {
     query: shareQuery,
     animal,
     share: shareQuery.data,
-    isCreating: creation.isPending,
-    isWithdrawing: withdrawal.isPending,
-    createShare: () => creation.mutate(request),
+    isCreating: shareMutation.isPending,
+    isWithdrawing: withdrawMutation.isPending,
+    createShare: () => shareMutation.mutate(request),
     shareLink: (url: string) =>
       sharing.shareLink({ url, title: t("pedigree.title") }).catch(showErrorToast),
     confirmWithdrawal,

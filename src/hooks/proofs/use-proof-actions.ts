@@ -16,11 +16,11 @@ export function useProofActions() {
   const { t } = useTranslation();
   const { dialogs, sharing } = useServices();
 
-  const revocation = useMutation({
+  const revokeMutation = useMutation({
     ...revokeProofMutation(),
     onSettled: (proof) => refreshProofQueries(proof),
   });
-  const pdfShare = useMutation({
+  const sharePdfMutation = useMutation({
     mutationFn: ({ pdfId, number }: OwnProof) =>
       sharing.shareFile({
         path: `/media/${pdfId}/original`,
@@ -36,7 +36,7 @@ export function useProofActions() {
       confirmLabel: t("proofs.revoke.confirm"),
       isDestructive: true,
     });
-    if (isConfirmed) revocation.mutate({ path: { proof_id: id } });
+    if (isConfirmed) revokeMutation.mutate({ path: { proof_id: id } });
   }
 
   function showMenu(proof: OwnProof): void {
@@ -77,8 +77,8 @@ export function useProofActions() {
 
   return {
     showMenu,
-    isRevoking: revocation.isPending,
-    sharePdf: pdfShare.mutate,
-    isSharing: pdfShare.isPending,
+    isRevoking: revokeMutation.isPending,
+    sharePdf: sharePdfMutation.mutate,
+    isSharing: sharePdfMutation.isPending,
   };
 }

@@ -21,7 +21,7 @@ export function useSavedSearches() {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const searchesQuery = useQuery(listSavedSearchesOptions());
-  const deletion = useMutation({
+  const deleteMutation = useMutation({
     ...deleteSavedSearchMutation(),
     onSettled: () => invalidateOperations("listSavedSearches"),
   });
@@ -33,13 +33,13 @@ export function useSavedSearches() {
       confirmLabel: t("common.delete"),
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate({ path: { search_id: search.id } });
+    if (isConfirmed) deleteMutation.mutate({ path: { search_id: search.id } });
   }
 
   return {
     searchesQuery,
     openSearch,
     deleteSearch,
-    deletingSearchId: deletion.isPending ? deletion.variables.path.search_id : null,
+    deletingSearchId: deleteMutation.isPending ? deleteMutation.variables.path.search_id : null,
   };
 }

@@ -36,7 +36,7 @@ export function useScanner() {
     router.navigate(href);
   }
 
-  const imageScan = useMutation({
+  const scanImageMutation = useMutation({
     mutationFn: async () => {
       const { assets } = await launchImageLibraryAsync();
       if (assets?.[0]) openFirstShareLink(await qrScanner.decodeImage(assets[0].uri));
@@ -48,7 +48,7 @@ export function useScanner() {
     isFocused,
     failure,
     handleScan: (text: string) => openFirstShareLink([text]),
-    scanGalleryImage: () => imageScan.mutate(),
-    isScanningImage: imageScan.isPending,
+    scanGalleryImage: () => scanImageMutation.mutate(),
+    isScanningImage: scanImageMutation.isPending,
   };
 }

@@ -20,13 +20,13 @@ export function useHandover(listingId: string) {
     else void refreshTransferQueries();
   }
 
-  const offer = useMutation({ ...offerTransferMutation(), onSettled: handleSettled });
-  const withdrawal = useMutation({ ...withdrawTransferMutation(), onSettled: handleSettled });
+  const offerMutation = useMutation({ ...offerTransferMutation(), onSettled: handleSettled });
+  const withdrawMutation = useMutation({ ...withdrawTransferMutation(), onSettled: handleSettled });
 
   return {
     query,
-    offerTransfer: () => offer.mutate(request),
-    withdrawTransfer: () => withdrawal.mutate(request),
-    isPending: offer.isPending || withdrawal.isPending,
+    offerTransfer: () => offerMutation.mutate(request),
+    withdrawTransfer: () => withdrawMutation.mutate(request),
+    isPending: offerMutation.isPending || withdrawMutation.isPending,
   };
 }

@@ -29,14 +29,14 @@ export function useTransfer(transferId: string) {
     void refreshTransferQueries();
   }
 
-  const acceptance = useMutation({
+  const acceptMutation = useMutation({
     ...acceptTransferMutation(),
     onError: (error) => {
       if (!isQuotaError(error)) showErrorToast(error);
     },
     onSettled: handleSettled,
   });
-  const decline = useMutation({ ...declineTransferMutation(), onSettled: handleSettled });
+  const declineMutation = useMutation({ ...declineTransferMutation(), onSettled: handleSettled });
 
   async function confirmDecline(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
@@ -45,15 +45,15 @@ export function useTransfer(transferId: string) {
       confirmLabel: t("transfers.decline.confirm"),
       isDestructive: true,
     });
-    if (isConfirmed) decline.mutate(request);
+    if (isConfirmed) declineMutation.mutate(request);
   }
 
   return {
     query,
-    acceptTransfer: () => acceptance.mutate(request),
-    isAccepting: acceptance.isPending,
-    isQuotaFull: isQuotaError(acceptance.error),
+    acceptTransfer: () => acceptMutation.mutate(request),
+    isAccepting: acceptMutation.isPending,
+    isQuotaFull: isQuotaError(acceptMutation.error),
     confirmDecline,
-    isDeclining: decline.isPending,
+    isDeclining: declineMutation.isPending,
   };
 }
