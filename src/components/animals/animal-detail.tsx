@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -31,7 +31,6 @@ import { AnimalTabs, type AnimalTab } from "./animal-tabs";
 
 export function AnimalDetail({ animal }: { animal: ScheduledAnimal }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const [tab, setTab] = useState<AnimalTab>("data");
   const kind = tab === "data" || tab === "pedigree" ? null : tab;
   const { records, historyQuery, loadNextPage } = useRecordHistory(animal, kind);
@@ -117,7 +116,7 @@ export function AnimalDetail({ animal }: { animal: ScheduledAnimal }): ReactElem
             <IconButton
               icon="qrcode"
               label={t("animals.actions.share")}
-              onPress={() => router.push(`/animals/${animal.id}/share`)}
+              onPress={() => router.navigate(`/animals/${animal.id}/share`)}
             />
             <IconButton
               icon="dots-horizontal"

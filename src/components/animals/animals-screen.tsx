@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -27,7 +27,6 @@ type AnimalsScreenProps = { segment: "animals" | "due" | "breeding" };
 
 export function AnimalsScreen({ segment }: AnimalsScreenProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const { animals, query } = useScheduledAnimals();
   const activeAnimals = animals?.filter((animal) => !animal.archived) ?? [];
   const dueCount = activeAnimals.filter((animal) => isDue(animal)).length;
@@ -41,7 +40,7 @@ export function AnimalsScreen({ segment }: AnimalsScreenProps): ReactElement {
             <IconButton
               icon="qrcode-scan"
               label={t("animals.scan")}
-              onPress={() => router.push("/scan")}
+              onPress={() => router.navigate("/scan")}
             />
             <AccountButton />
           </>

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -89,7 +89,6 @@ function HatchlingsForm({ clutch }: { clutch: ClutchDetail }): ReactElement {
 
 function ListingOffer({ clutch }: { clutch: ClutchDetail }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const goBack = useGoBack();
   const { hatchlings, canList, isCopying, listNextHatchling } = useHatchlings(
     clutch,

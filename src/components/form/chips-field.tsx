@@ -8,9 +8,7 @@ type ChipValue = string | number | null;
 
 type ChipsFieldProps = FieldProps & {
   options: readonly { value: ChipValue; label: string; icon?: IconName }[];
-  /** The field's value is an array of the selected values. */
-  isMultiple?: boolean;
-  /** Tapping the selected chip of a single-choice field sets the value to null. */
+  /** Tapping the selected chip sets the value to null. */
   isClearable?: boolean;
 };
 
@@ -20,18 +18,9 @@ export function ChipsField({
   hint,
   disabled,
   options,
-  isMultiple = false,
   isClearable = false,
 }: ChipsFieldProps) {
-  const { value, error, setValue } = useFormField<ChipValue | ChipValue[]>(name);
-  const selectedValues = Array.isArray(value) ? value : [value];
-
-  const toggleValue = (chipValue: ChipValue) => {
-    const isSelected = selectedValues.includes(chipValue);
-    if (!isMultiple) setValue(isSelected && isClearable ? null : chipValue);
-    else if (isSelected) setValue(selectedValues.filter((selected) => selected !== chipValue));
-    else setValue([...selectedValues, chipValue]);
-  };
+  const { value, error, setValue } = useFormField<ChipValue>(name);
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
@@ -39,12 +28,12 @@ export function ChipsField({
         {options.map((option) => (
           <Chip
             key={String(option.value)}
-            role={isMultiple ? "checkbox" : "radio"}
+            role="radio"
             label={option.label}
             icon={option.icon}
-            isSelected={selectedValues.includes(option.value)}
+            isSelected={option.value === value}
             disabled={disabled}
-            onPress={() => toggleValue(option.value)}
+            onPress={() => setValue(isClearable && option.value === value ? null : option.value)}
           />
         ))}
       </ChipRow>

@@ -9,7 +9,7 @@ import { useDiscardConfirmation } from "@/hooks/use-discard-confirmation";
 import type { Form } from "@/hooks/use-form";
 
 type FormScreenProps<Values> = FormFooterProps &
-  Pick<ScreenHeaderProps, "title" | "subtitle" | "actions" | "backIcon" | "onBack"> & {
+  Pick<ScreenHeaderProps, "title" | "subtitle" | "actions" | "backIcon"> & {
     form: Form<Values>;
     /** Set to false where typed text is not worth a question, as on sign-in. */
     shouldConfirmDiscard?: boolean;
@@ -22,7 +22,6 @@ export function FormScreen<Values>({
   subtitle,
   actions,
   backIcon,
-  onBack,
   shouldConfirmDiscard = true,
   children,
   ...footerProps
@@ -32,13 +31,7 @@ export function FormScreen<Values>({
   return (
     <FormikProvider value={form}>
       <Screen>
-        <ScreenHeader
-          title={title}
-          subtitle={subtitle}
-          actions={actions}
-          backIcon={backIcon}
-          onBack={onBack}
-        />
+        <ScreenHeader title={title} subtitle={subtitle} actions={actions} backIcon={backIcon} />
         <KeyboardScrollContent footer={<FormFooter {...footerProps} />}>
           {children}
         </KeyboardScrollContent>

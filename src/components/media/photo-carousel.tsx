@@ -15,8 +15,6 @@ type PhotoCarouselProps = {
   mediaIds: string[];
   /** Shown when `mediaIds` is empty. */
   illustration?: IllustrationName;
-  /** Defaults to three quarters of the width. */
-  height?: number;
   /** Fades the lower edge into the screen's background. */
   isFaded?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -25,7 +23,6 @@ type PhotoCarouselProps = {
 export function PhotoCarousel({
   mediaIds,
   illustration,
-  height,
   isFaded = false,
   style,
 }: PhotoCarouselProps) {
@@ -51,12 +48,7 @@ export function PhotoCarousel({
 
   return (
     <View
-      style={[
-        styles.carousel,
-        height ? { height } : styles.defaultRatio,
-        { backgroundColor: colors.surfaceMuted },
-        style,
-      ]}
+      style={[styles.carousel, styles.photoRatio, { backgroundColor: colors.surfaceMuted }, style]}
     >
       {mediaIds.length === 0 ? (
         <Photo mediaId={null} illustration={illustration} style={StyleSheet.absoluteFill} />
@@ -75,7 +67,7 @@ export function PhotoCarousel({
 
 const styles = StyleSheet.create({
   carousel: { width: "100%", overflow: "hidden" },
-  defaultRatio: { aspectRatio: PHOTO_ASPECT_RATIO },
+  photoRatio: { aspectRatio: PHOTO_ASPECT_RATIO },
   fade: { position: "absolute", left: 0, right: 0, bottom: 0, height: "32%" },
   counter: { right: spacing.gutter, bottom: spacing.md },
 });

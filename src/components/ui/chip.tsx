@@ -1,4 +1,3 @@
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -12,7 +11,6 @@ type ChipProps = {
   label: string;
   onPress: () => void;
   icon?: IconName;
-  leading?: ReactNode;
   isSelected?: boolean;
   /** Draws the chip as selected with a cross. `onPress` removes it. */
   isRemovable?: boolean;
@@ -24,7 +22,6 @@ export function Chip({
   label,
   onPress,
   icon,
-  leading,
   isSelected = false,
   isRemovable = false,
   disabled,
@@ -56,7 +53,6 @@ export function Chip({
         ]}
       >
         {icon && <Icon name={icon} size={16} color={foreground} />}
-        {leading}
         <AppText variant="control" color={foreground} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "@/api/errors";
 import { EmptyState } from "@/components/ui/empty-state";
 
-type ErrorStateProps = { error: unknown; onRetry: () => void; isRetrying?: boolean };
+type ErrorStateProps = { error: unknown; onRetry: () => void };
 
-export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps) {
+export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
 
   return (
@@ -13,7 +13,7 @@ export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps) {
       illustration="lamp"
       title={t("ui.error.title")}
       message={getErrorMessage(error)}
-      action={{ label: t("ui.retry"), icon: "refresh", onPress: onRetry, isLoading: isRetrying }}
+      action={{ label: t("ui.retry"), icon: "refresh", onPress: onRetry }}
     />
   );
 }

@@ -16,8 +16,6 @@ export type ScreenHeaderProps = {
   children?: ReactNode;
   actions?: ReactNode;
   backIcon?: "back" | "close";
-  /** Replaces the default back navigation. */
-  onBack?: () => void;
   /** Floats over a photo. Render it after the scrolling content, in a `Screen` with `edges={[]}`. */
   isFloating?: boolean;
 };
@@ -29,7 +27,6 @@ export function ScreenHeader({
   children,
   actions,
   backIcon = "back",
-  onBack,
   isFloating = false,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
@@ -42,7 +39,7 @@ export function ScreenHeader({
         <IconButton
           icon={backIcon === "back" ? "chevron-left" : "close"}
           label={backIcon === "back" ? t("ui.back") : t("ui.close")}
-          onPress={onBack ?? goBack}
+          onPress={goBack}
         />
         <View style={styles.content}>
           {!!title && (

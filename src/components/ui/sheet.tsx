@@ -19,8 +19,6 @@ export type SheetProps = {
   subtitle?: string;
   /** A text action beside the close button. */
   headerAction?: ButtonAction;
-  /** Replaces the default back navigation of the close button. */
-  onClose?: () => void;
   footer?: ReactNode;
   /** Set to false when `children` bring their own list. They then get no gutter. */
   isScrollable?: boolean;
@@ -32,7 +30,6 @@ export function Sheet({
   title,
   subtitle,
   headerAction,
-  onClose,
   footer,
   isScrollable = true,
   children,
@@ -61,7 +58,7 @@ export function Sheet({
             )}
           </View>
           {headerAction && <TextButton {...headerAction} />}
-          <IconButton icon="close" label={t("ui.close")} onPress={onClose ?? goBack} />
+          <IconButton icon="close" label={t("ui.close")} onPress={goBack} />
         </View>
       </View>
       {isScrollable ? (
