@@ -14,7 +14,6 @@ from sonnenplatz.billing.grants import grant_tier
 from sonnenplatz.config import Settings
 from sonnenplatz.errors import ApiError, NotFoundError
 from sonnenplatz.logs import build_api_log_config
-from sonnenplatz.migrations import upgrade_database
 from sonnenplatz.openapi import build_openapi_document
 from sonnenplatz.product_data import load_product_data
 from sonnenplatz.resources import MAX_SOCKET_MESSAGE_BYTES
@@ -35,6 +34,9 @@ cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 @cli.command("migrate")
 def run_migrations() -> None:
     """Upgrade the database to the newest schema."""
+    # Each API worker imports this module, and Alembic would add 8 MB to it.
+    from sonnenplatz.migrations import upgrade_database  # noqa: PLC0415
+
     upgrade_database(Settings().database_url)
 
 
