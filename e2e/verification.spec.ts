@@ -30,6 +30,8 @@ test("an approved application gives the badge and the map opt-in", async ({
   await moderatorPage.getByRole("button", { name: "Annehmen" }).click();
   await moderatorPage.getByRole("button", { name: "Siegel vergeben" }).click();
   await expect(moderatorPage).toHaveURL("/moderation/verifications");
+  await moderatorPage.getByRole("button", { name: "Zurück" }).click();
+  await expect(moderatorPage).toHaveURL("/moderation");
 
   await expect(page.getByRole("heading", { name: "Du bist verifiziert" })).toBeVisible();
   await expect(page.getByRole("img", { name: "Verifiziert" })).toBeVisible();

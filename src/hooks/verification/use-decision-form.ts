@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import Joi from "joi";
 import { useTranslation } from "react-i18next";
 
 import { approveVerification, rejectVerification, withdrawVerification } from "@/api/generated";
 import { invalidateOperations } from "@/api/query-client";
 import { useForm } from "@/hooks/use-form";
+import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
 import { createOptionalTextSchema, createRequiredTextSchema } from "@/utils/validation";
 
@@ -21,6 +21,7 @@ export type DecisionTarget = { requestId: string; decision: Decision };
 
 export function useDecisionForm({ requestId, decision }: DecisionTarget) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const createNoteSchema =
     decision === "approve" ? createOptionalTextSchema : createRequiredTextSchema;
 
@@ -33,7 +34,9 @@ export function useDecisionForm({ requestId, decision }: DecisionTarget) {
         () => void invalidateOperations("getVerification", "listVerifications"),
       );
       showToast(t(`verification.decisions.${decision}.done`));
-      router.dismissTo("/moderation/verifications");
+      // Closes the sheet, then the review. They are in different stacks, so dismissTo would push.
+      goBack();
+      goBack();
     },
   });
 }
