@@ -64,7 +64,12 @@ export function TextBox({
         ]}
       />
       {!!suffix && (
-        <AppText variant={isFigure ? "figure" : "body"} color="textSecondary">
+        <AppText
+          variant={isFigure ? "figure" : "body"}
+          color="textSecondary"
+          numberOfLines={1}
+          style={styles.suffix}
+        >
           {suffix}
         </AppText>
       )}
@@ -92,5 +97,6 @@ const styles = StyleSheet.create({
   },
   figure: { fontFamily: typography.figure.fontFamily },
   rightAligned: { textAlign: "right" },
+  suffix: { maxWidth: "65%" },
   trailing: { marginRight: -10 },
 });
