@@ -40,7 +40,7 @@ export function useReportDecisionForm(reportId: string) {
         path: { report_id: reportId },
         body: { clientId: getClientId(), action, reason },
       }).finally(refreshAfterModeration);
-      showToast(t(`moderation.actions.${entry.action}`));
+      showToast(t("moderation.actionToast", { action: t(`moderation.actions.${entry.action}`) }));
       goBack();
       return true;
     },

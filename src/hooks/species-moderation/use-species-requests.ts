@@ -25,7 +25,7 @@ export function useSpeciesRequests() {
     onSuccess: (_data, { body }) => {
       const action = body.speciesId ? "resolve_species_request" : "dismiss_species_request";
       refreshAfterModeration();
-      showToast(t(`moderation.actions.${action}`));
+      showToast(t("moderation.actionToast", { action: t(`moderation.actions.${action}`) }));
     },
   });
 
