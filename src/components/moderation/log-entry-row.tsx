@@ -13,8 +13,8 @@ export function LogEntryRow({ entry }: { entry: LogEntryDetail }): ReactElement 
   const { t } = useTranslation();
   const facts = [
     entry.undoneAt && t("moderation.log.undone"),
-    entry.affectedUser && getUserName(entry.affectedUser),
     formatRelativeTime(entry.createdAt),
+    entry.affectedUser && getUserName(entry.affectedUser),
   ].filter(Boolean);
 
   return (

@@ -34,7 +34,9 @@ export function ReportDecisionSheet({ reportId }: { reportId: string }): ReactEl
       form={form}
       title={t("moderation.decision.title")}
       submitLabel={
-        action && isDecision(action) ? t(`moderation.decision.options.${action}.title`) : undefined
+        action && isDecision(action)
+          ? t(`moderation.decision.options.${action}.title`)
+          : t("moderation.review.decide.open")
       }
       submitVariant={isMeasure ? "danger" : "accent"}
     >

@@ -126,6 +126,7 @@ function AuthorSection({
         <ListRow
           leading={<UserAvatar user={author} />}
           title={getUserName(author)}
+          titleLineCount={1}
           subtitle={t("moderation.review.memberSince", {
             date: formatCalendarDate(author.createdAt),
           })}
@@ -176,6 +177,7 @@ function ReporterSections({ report }: { report: ReportReview }): ReactElement {
             title={
               reporter ? getUserName(reporter) : reporterName || t("moderation.review.anonymous")
             }
+            titleLineCount={1}
             subtitle={[reporterEmail, formatDateAndTime(report.createdAt)]
               .filter(Boolean)
               .join("\n")}

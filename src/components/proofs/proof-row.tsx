@@ -22,7 +22,9 @@ export function ProofRow({ proof }: { proof: OwnProof }): ReactElement {
     <ListRow
       leading={<AnimalThumbnail animal={{ ...facts, photoIds: photoId ? [photoId] : [] }} />}
       title={details?.animalName ?? getAnimalSpeciesName(facts)}
-      subtitle={`${party}\n${proof.number}`}
+      titleLineCount={1}
+      subtitle={`${proof.number}\n${party}`}
+      subtitleLineCount={3}
       trailing={<ProofStatusPill isRevoked={proof.isRevoked} />}
       onPress={() => openProof(proof.id)}
     />

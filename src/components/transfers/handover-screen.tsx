@@ -119,6 +119,7 @@ function TransferStep({
         <ListRow
           leading={<UserAvatar user={buyer} size={48} />}
           title={getUserName(buyer)}
+          titleLineCount={1}
           trailing={
             status && <Pill tone={STATUS_TONES[status]} label={t(`transfers.statuses.${status}`)} />
           }

@@ -46,6 +46,7 @@ export function VerificationQueueScreen(): ReactElement {
           <ListRow
             leading={<UserAvatar user={user} />}
             title={user.displayName}
+            titleLineCount={1}
             subtitle={`${formatRelativeTime(createdAt)} · ${formatEvidenceKinds(evidenceKinds)}`}
             subtitleLineCount={2}
             onPress={() => router.navigate(`/moderation/verifications/${id}`)}

@@ -78,6 +78,7 @@ function ApplicantRows({ user }: Pick<VerificationReview, "user">): ReactElement
       <ListRow
         leading={<UserAvatar user={user} />}
         title={user.displayName}
+        titleLineCount={1}
         subtitle={facts.filter(Boolean).join(" · ")}
         onPress={() => router.navigate(`/users/${user.id}`)}
       />
