@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -13,13 +14,22 @@ import { formatDecimal, formatTemperature } from "@/utils/format-number";
 export function ClutchFacts({ clutch }: { clutch: ClutchDetail }): ReactElement {
   const { t } = useTranslation();
   const { eggs, fertile, hatchedCount, incubTempC, isLitter, laidDate, mating } = clutch;
+  const openEditor = () => router.navigate(`/clutches/${clutch.id}/edit`);
 
   return (
     <>
       {eggs !== null && fertile !== null && (
         <Columns>
-          <FactTile label={t("breeding.detail.eggs")} value={formatDecimal(eggs)} />
-          <FactTile label={t("breeding.detail.fertile")} value={formatDecimal(fertile)} />
+          <FactTile
+            label={t("breeding.detail.eggs")}
+            value={formatDecimal(eggs)}
+            onPress={openEditor}
+          />
+          <FactTile
+            label={t("breeding.detail.fertile")}
+            value={formatDecimal(fertile)}
+            onPress={openEditor}
+          />
           <FactTile label={t("breeding.clutch.hatched")} value={formatDecimal(hatchedCount)} />
         </Columns>
       )}

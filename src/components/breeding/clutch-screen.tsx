@@ -57,7 +57,7 @@ function ClutchOverview({ clutch, onRefresh }: ClutchOverviewProps): ReactElemen
   const { showMenu, openHatchSheet, openHatchlingsSheet, openMating } = useClutchActions(clutch);
   const { hatchlings, canList, hasListedSibling, isCopying, listNextHatchling } = useHatchlings(
     clutch,
-    router.push,
+    router.navigate,
   );
   const { mating } = clutch;
   const missingSlotCount = clutch.missingProfileCount - useAnimalQuota().freeSlotCount;
@@ -98,7 +98,7 @@ function ClutchOverview({ clutch, onRefresh }: ClutchOverviewProps): ReactElemen
             onPress={openMating}
           />
         </ListGroup>
-        {missingSlotCount > 0 && (
+        {clutch.missingProfileCount > 0 && missingSlotCount > 0 && (
           <AnimalLimitNotice
             message={t("breeding.hatchlings.overLimit", { count: missingSlotCount })}
           />

@@ -8,7 +8,8 @@ import { useAnimals } from "./use-animals";
 export function useAnimalQuota() {
   const limit = useAccount().limits.animals ?? Infinity;
   const { animals = [] } = useAnimals();
-  const freeSlotCount = Math.max(0, limit - animals.filter((animal) => !animal.archived).length);
+  // Negative after a downgrade that left more animals than the limit.
+  const freeSlotCount = limit - animals.filter((animal) => !animal.archived).length;
 
   /** Opens a form that adds `addedCount` animals, or the upgrade prompt if saving it would fail. */
   function openWithinQuota(href: Href, addedCount = 1): void {

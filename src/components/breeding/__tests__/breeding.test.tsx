@@ -75,8 +75,8 @@ test("saving an unchanged clutch sends its stored values", async () => {
   });
 });
 
-async function renderClutchAboveQuota() {
-  mockAnimals(Array.from({ length: 18 }, () => createAnimal()));
+async function renderClutchAboveQuota(animalCount = 18) {
+  mockAnimals(Array.from({ length: animalCount }, () => createAnimal()));
   const clutch = mockClutch({
     status: "hatched",
     hatchedCount: 4,
@@ -87,10 +87,13 @@ async function renderClutchAboveQuota() {
   return screen.findByText(/^Für die Profile fehlen/);
 }
 
-test("a clutch above the quota says how many slots are missing", async () => {
-  const notice = await renderClutchAboveQuota();
+test.each([
+  [18, 2],
+  [25, 9],
+])("with %i of 20 animals, 4 hatchlings lack %i slots", async (animalCount, expectedCount) => {
+  const notice = await renderClutchAboveQuota(animalCount);
 
-  expect(notice).toHaveTextContent(/2 Plätze/);
+  expect(notice).toHaveTextContent(`Tarif ${expectedCount} Plätze`, { exact: false });
 });
 
 test("creating profiles above the quota shows the upgrade prompt", async () => {
