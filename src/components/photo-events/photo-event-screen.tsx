@@ -81,13 +81,8 @@ function OwnEntryNotice({ entry }: { entry: OwnEventEntry }) {
   const { t } = useTranslation();
   const withdrawAction = useWithdrawAction(entry);
   if (entry.removedAt) return <Notice tone="danger" message={t("errors.event_entry_removed")} />;
+  if (entry.winner)
+    return <Notice tone="success" icon="trophy-outline" title={t("photoEvents.hasWon")} />;
 
-  return (
-    <Notice
-      tone="success"
-      icon={entry.winner ? "trophy-outline" : "check-circle-outline"}
-      message={entry.winner ? t("photoEvents.hasWon") : t("photoEvents.hasEntered")}
-      action={withdrawAction}
-    />
-  );
+  return <Notice tone="success" message={t("photoEvents.hasEntered")} action={withdrawAction} />;
 }

@@ -46,7 +46,7 @@ export function FeedingRoundRow({
         />
         <AnimalThumbnail animal={animal} />
         <View style={styles.text}>
-          <AnimalName animal={animal} />
+          <AnimalName animal={animal} lineCount={2} />
           {isSelected && refused ? (
             <AppText variant="secondaryStrong" color="danger">
               {t("records.feeding.refused")}
