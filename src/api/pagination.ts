@@ -1,4 +1,6 @@
-import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
+
+export type PagedQuery<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
 
 /** Spread these into a generated `…InfiniteOptions()` to page by `nextCursor`. */
 export const cursorPagination = {

@@ -31,8 +31,15 @@ async function findDevicePostcode(fallbackPostcode: string): Promise<PostcodeRes
   }
 }
 
+type DevicePostcodeResult = {
+  requestPostcode: () => void;
+  isLocating: boolean;
+  fallbackNote: string | undefined;
+  clearFallbackNote: () => void;
+};
+
 /** `requestPostcode` passes the device's postcode to `onPostcode`, or else the profile's. */
-export function useDevicePostcode(onPostcode: (postcode: string) => void) {
+export function useDevicePostcode(onPostcode: (postcode: string) => void): DevicePostcodeResult {
   const { t } = useTranslation();
   const account = useAccount();
   const mutation = useMutation({

@@ -1,4 +1,4 @@
-import { createContext, useRef } from "react";
+import { createContext, useRef, type RefObject } from "react";
 import { Keyboard, type View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
@@ -16,14 +16,26 @@ type InvalidFields = {
 /** The fields that show an error in the surrounding scroll view. */
 export const InvalidFieldsContext = createContext<InvalidFields | null>(null);
 
-function measureField(field: InvalidField, content: View) {
+function measureField(
+  field: InvalidField,
+  content: View,
+): Promise<InvalidField & { x: number; y: number }> {
   return new Promise<InvalidField & { x: number; y: number }>((resolve) =>
     field.view.measureLayout(content, (x, y) => resolve({ ...field, x, y })),
   );
 }
 
+type InvalidFieldsResult = {
+  scrollViewRef: RefObject<KeyboardAwareScrollViewRef | null>;
+  contentRef: RefObject<View | null>;
+  invalidFields: {
+    registerField: (field: InvalidField) => () => void;
+    revealFirstField: () => Promise<void>;
+  };
+};
+
 /** Attach `contentRef` to the only child of the scroll view. */
-export function useInvalidFields() {
+export function useInvalidFields(): InvalidFieldsResult {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const fieldsRef = useRef(new Set<InvalidField>());

@@ -53,7 +53,11 @@ function truncateSnapshot(node: PedigreeAnimal | null, generation: number): Pedi
 
 /** Builds the tree of `root` from the locally stored `animals`, so that it works offline. */
 export function buildPedigree(root: OwnAnimal, animals: readonly OwnAnimal[]): PedigreeNode {
-  function buildParent(child: OwnAnimal, role: ParentRole, generation: number) {
+  function buildParent(
+    child: OwnAnimal,
+    role: ParentRole,
+    generation: number,
+  ): PedigreeNode | null {
     if (generation > GENERATION_COUNT) return null;
     const { idField, nameField } = PARENT_FIELDS[role];
     const parent = animals.find(({ id }) => id === child[idField]);
@@ -105,8 +109,10 @@ export function formatMorphAndYear(
   return joinDetails(animal.morph ?? getAnimalSpeciesName(animal), year);
 }
 
+type SlotDescription = { relation: string; title: string; detail: string; label: string };
+
 /** Returns the texts of a slot's card or row. `label` is its accessible name. */
-export function describeSlot({ child, role }: ParentSlot, isEditable: boolean) {
+export function describeSlot({ child, role }: ParentSlot, isEditable: boolean): SlotDescription {
   const parent = child[role];
   const relation = i18n.t(`pedigree.relations.${role}`, { name: child.name });
   if (!parent) {

@@ -1,4 +1,5 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { BlockedUser } from "@/api/generated";
@@ -16,7 +17,7 @@ import { useBlockUser } from "@/hooks/blocks/use-block-user";
 import { formatCalendarDate } from "@/utils/format-date";
 import { getUserName } from "@/utils/user-name";
 
-export function BlockedUsersScreen() {
+export function BlockedUsersScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useInfiniteQuery({ ...listBlockedUsersInfiniteOptions(), ...cursorPagination });
   const hasBlockedUsers = !!query.data?.pages[0]?.items.length;
@@ -42,7 +43,7 @@ export function BlockedUsersScreen() {
   );
 }
 
-function BlockedUserRow({ user, blockedAt }: BlockedUser) {
+function BlockedUserRow({ user, blockedAt }: BlockedUser): ReactElement {
   const { t } = useTranslation();
   const { unblockUser, isPending } = useBlockUser();
   const displayName = getUserName(user);

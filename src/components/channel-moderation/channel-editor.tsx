@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ChannelGroup, type ChannelSummary } from "@/api/generated";
@@ -16,17 +17,17 @@ import {
 
 const LANGUAGES = ["german", "english"] as const;
 
-export function NewChannelScreen() {
+export function NewChannelScreen(): ReactElement {
   return <ChannelForm />;
 }
 
-export function EditChannelScreen({ channelId }: { channelId: string }) {
+export function EditChannelScreen({ channelId }: { channelId: string }): ReactElement {
   const query = useQuery(getChannelOptions({ path: { channel_id: channelId } }));
 
   return <QueryScreen query={query}>{(channel) => <ChannelForm channel={channel} />}</QueryScreen>;
 }
 
-function ChannelForm({ channel }: { channel?: ChannelSummary }) {
+function ChannelForm({ channel }: { channel?: ChannelSummary }): ReactElement {
   const { t } = useTranslation();
   const { form, archiveAction } = useChannelForm(channel);
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -9,7 +10,7 @@ import { spacing } from "@/constants/theme";
 import { useFormField } from "@/hooks/use-form-field";
 import { useTheme } from "@/hooks/use-theme";
 
-export function IllustrationField({ name, label, hint }: FieldProps) {
+export function IllustrationField({ name, label, hint }: FieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { value, setValue } = useFormField<ChannelIllustration>(name);

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -23,7 +23,7 @@ import { getChannelDescription, getChannelName, type ChannelSection } from "@/ut
 
 const MODES = ["edit", "order", "archived"] as const;
 
-export function ManageChannelsScreen() {
+export function ManageChannelsScreen(): ReactElement {
   const { t } = useTranslation();
   const [mode, setMode] = useState<(typeof MODES)[number]>("edit");
   const { query, sections, archivedSections, moveChannel, isMoving } = useManagedChannels();
@@ -122,7 +122,7 @@ type MovableRowProps = {
   onMove: (offset: -1 | 1) => void;
 };
 
-function MovableRow({ name, canMoveUp, canMoveDown, onMove }: MovableRowProps) {
+function MovableRow({ name, canMoveUp, canMoveDown, onMove }: MovableRowProps): ReactElement {
   const { t } = useTranslation();
 
   return (

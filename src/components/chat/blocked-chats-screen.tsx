@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ThreadRow } from "@/components/chat/thread-row";
@@ -8,7 +9,7 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useThreadList } from "@/hooks/chat/use-thread-list";
 
-export function BlockedChatsScreen() {
+export function BlockedChatsScreen(): ReactElement {
   const { t } = useTranslation();
   const { query } = useThreadList({ isBlocked: true });
   const hasChats = !!query.data?.pages[0]?.items.length;

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AccountButton } from "@/components/account/account-button";
@@ -13,7 +14,7 @@ import { Screen } from "@/components/ui/screen";
 import { useChatSummary } from "@/hooks/chat/use-chat-summary";
 import { useThreadList } from "@/hooks/chat/use-thread-list";
 
-export function ChatsScreen() {
+export function ChatsScreen(): ReactElement {
   const { t } = useTranslation();
   const { query, unsentInquiries } = useThreadList({ isBlocked: false });
   const { blockedConversationCount } = useChatSummary();

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { QuickInquiryChips } from "@/components/chat/quick-inquiry-chips";
@@ -11,7 +12,7 @@ import { getThreadKey, type Thread } from "@/hooks/chat/thread";
 import { useComposer } from "@/hooks/chat/use-composer";
 import { usePendingWrites } from "@/state/outbox";
 
-export function Composer({ thread }: { thread: Thread }) {
+export function Composer({ thread }: { thread: Thread }): ReactElement {
   const { t } = useTranslation();
   const { text, excessLength, canSend, changeText, sendText, sendPhotos } = useComposer(thread);
   const pendingMessages = usePendingWrites(messageWrite, getThreadKey(thread));
@@ -49,7 +50,11 @@ export function Composer({ thread }: { thread: Thread }) {
   );
 }
 
-function RestrictionNotice({ thread: { restriction, partner } }: { thread: Thread }) {
+function RestrictionNotice({
+  thread: { restriction, partner },
+}: {
+  thread: Thread;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { unblockUser } = useBlockUser();
   if (!restriction) return null;

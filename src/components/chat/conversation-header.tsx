@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -12,7 +13,7 @@ import type { Thread } from "@/hooks/chat/thread";
 import { openPartnerProfile, useConversationMenu } from "@/hooks/chat/use-conversation-menu";
 import { useIsPartnerTyping } from "@/hooks/chat/use-typing";
 
-export function ConversationHeader({ thread }: { thread: Thread }) {
+export function ConversationHeader({ thread }: { thread: Thread }): ReactElement {
   const { t } = useTranslation();
   const showMenu = useConversationMenu(thread);
   const isTyping = useIsPartnerTyping(thread);

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -19,7 +20,7 @@ import { getThreadKey, type Thread } from "@/hooks/chat/thread";
 import { useActiveConversation } from "@/hooks/chat/use-active-conversation";
 import { useThread, type ThreadParams } from "@/hooks/chat/use-thread";
 
-export function ConversationScreen(params: ThreadParams) {
+export function ConversationScreen(params: ThreadParams): ReactElement {
   const { t } = useTranslation();
   const query = useThread(params);
 
@@ -43,7 +44,7 @@ export function ConversationScreen(params: ThreadParams) {
   );
 }
 
-function Conversation({ thread }: { thread: Thread }) {
+function Conversation({ thread }: { thread: Thread }): ReactElement {
   const { t } = useTranslation();
   useActiveConversation(thread.id);
   // Apart from its seller, only its buyer can view a sold listing.

@@ -1,3 +1,5 @@
+import type { ReactElement } from "react";
+
 import { Icon, type IconName } from "@/components/ui/icon";
 import type { ColorName } from "@/constants/theme";
 import type { DeliveryStatus } from "@/hooks/chat/message-rows";
@@ -9,6 +11,6 @@ const ICONS: Record<DeliveryStatus, { name: IconName; color: ColorName }> = {
   read: { name: "check-all", color: "info" },
 };
 
-export function DeliveryIcon({ status }: { status: DeliveryStatus }) {
+export function DeliveryIcon({ status }: { status: DeliveryStatus }): ReactElement {
   return <Icon {...ICONS[status]} size={14} />;
 }

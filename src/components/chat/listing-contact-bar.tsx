@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -9,7 +10,7 @@ import { spacing } from "@/constants/theme";
 import { useListingContact } from "@/hooks/chat/use-listing-contact";
 
 /** The buyer's bottom bar on a listing. Renders nothing for the seller. */
-export function ListingContactBar({ listing }: { listing: ListingDetail }) {
+export function ListingContactBar({ listing }: { listing: ListingDetail }): ReactElement | null {
   const { t } = useTranslation();
   const { thread, openThread } = useListingContact(listing);
   if (listing.isOwn) return null;

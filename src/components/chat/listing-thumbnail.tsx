@@ -1,3 +1,5 @@
+import type { ReactElement } from "react";
+
 import type { ConversationListing } from "@/api/generated";
 import { Photo } from "@/components/media/photo";
 import { radii } from "@/constants/theme";
@@ -5,7 +7,7 @@ import { getListingIllustration } from "@/utils/listing";
 
 type ListingThumbnailProps = { listing: ConversationListing; size: number };
 
-export function ListingThumbnail({ listing, size }: ListingThumbnailProps) {
+export function ListingThumbnail({ listing, size }: ListingThumbnailProps): ReactElement {
   return (
     <Photo
       mediaId={listing.coverPhotoId}

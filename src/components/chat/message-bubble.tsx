@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -20,7 +21,7 @@ const TAIL_RADIUS = 6;
 
 type MessageBubbleProps = { row: MessageRow; partnerName: string };
 
-export function MessageBubble({ row, partnerName }: MessageBubbleProps) {
+export function MessageBubble({ row, partnerName }: MessageBubbleProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { outboxFiles } = useServices();

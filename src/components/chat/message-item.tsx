@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -17,7 +18,7 @@ import { formatDayLabel } from "@/utils/format-date";
 type MessageItemProps = { row: MessageRow; partnerName: string };
 
 /** A bubble with its day separator, safety note and failure actions. */
-export function MessageItem({ row, partnerName }: MessageItemProps) {
+export function MessageItem({ row, partnerName }: MessageItemProps): ReactElement {
   const { t } = useTranslation();
   const safetyNote = row.message?.safetyNote;
 
@@ -37,7 +38,7 @@ export function MessageItem({ row, partnerName }: MessageItemProps) {
   );
 }
 
-function DaySeparator({ sentAt }: { sentAt: string }) {
+function DaySeparator({ sentAt }: { sentAt: string }): ReactElement {
   const now = useNow();
 
   return (
@@ -47,7 +48,7 @@ function DaySeparator({ sentAt }: { sentAt: string }) {
   );
 }
 
-function FailureActions({ clientId, errorCode }: PendingMessage) {
+function FailureActions({ clientId, errorCode }: PendingMessage): ReactElement {
   const { t } = useTranslation();
   const discardMessage = useDiscardMessage();
 

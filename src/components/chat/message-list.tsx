@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
 
@@ -20,7 +20,7 @@ import { getUserName } from "@/utils/user-name";
 /** A new message moves the list only while the user is this close to the newest one. */
 const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
-export function MessageList({ thread }: { thread: Thread }) {
+export function MessageList({ thread }: { thread: Thread }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { rows, query } = useMessages(thread);
@@ -91,7 +91,7 @@ export function MessageList({ thread }: { thread: Thread }) {
   );
 }
 
-export function MessageSkeleton() {
+export function MessageSkeleton(): ReactElement {
   const { t } = useTranslation();
 
   return (

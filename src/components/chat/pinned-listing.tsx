@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -12,7 +13,7 @@ import { Pill } from "@/components/ui/pill";
 import { spacing } from "@/constants/theme";
 import { formatListingPrice } from "@/utils/listing";
 
-export function PinnedListing({ listing }: { listing: ConversationListing }) {
+export function PinnedListing({ listing }: { listing: ConversationListing }): ReactElement {
   const { t } = useTranslation();
   // The listing of a deleted account has neither a title nor a price.
   const title = listing.title || t("listings.removedTitle");

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/components/ui/chip";
@@ -11,7 +11,7 @@ const DOUBLE_TAP_INTERVAL_MS = 1_000;
 
 type QuickInquiryChipsProps = { thread: Thread; onSent?: () => void };
 
-export function QuickInquiryChips({ thread, onSent }: QuickInquiryChipsProps) {
+export function QuickInquiryChips({ thread, onSent }: QuickInquiryChipsProps): ReactElement {
   const { t } = useTranslation();
   const sendMessage = useSendMessage(thread);
   const isLockedRef = useRef(false);

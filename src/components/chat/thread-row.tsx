@@ -1,5 +1,6 @@
 import { isSameDay } from "date-fns/isSameDay";
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -22,7 +23,7 @@ import { usePendingWrites } from "@/state/outbox";
 import { formatDayLabel, formatTime } from "@/utils/format-date";
 import { getUserName } from "@/utils/user-name";
 
-export function ThreadRow({ conversation }: { conversation: ChatConversation }) {
+export function ThreadRow({ conversation }: { conversation: ChatConversation }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const account = useAccount();

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getMessagePreview } from "@/components/chat/message-preview";
@@ -10,7 +11,7 @@ import { useMessageMenu } from "@/hooks/chat/use-message-menu";
 import { useAccount } from "@/hooks/use-account";
 
 /** A failed inquiry opens its menu, because its listing may no longer exist. */
-export function UnsentInquiryRow({ inquiry }: { inquiry: PendingMessage }) {
+export function UnsentInquiryRow({ inquiry }: { inquiry: PendingMessage }): ReactElement {
   const { t } = useTranslation();
   const row = createPendingRow(inquiry, useAccount().id);
   const showMenu = useMessageMenu(row);

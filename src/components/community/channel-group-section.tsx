@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ChannelGroup } from "@/api/generated";
@@ -7,7 +7,7 @@ import { Section } from "@/components/ui/section";
 
 type ChannelGroupSectionProps = { group: ChannelGroup | "followed"; children: ReactNode };
 
-export function ChannelGroupSection({ group, children }: ChannelGroupSectionProps) {
+export function ChannelGroupSection({ group, children }: ChannelGroupSectionProps): ReactElement {
   const { t } = useTranslation();
 
   return (

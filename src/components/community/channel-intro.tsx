@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -17,7 +18,7 @@ import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { getChannelDescription } from "@/utils/community";
 
 /** The cover, description and photo event above a channel's posts. */
-export function ChannelIntro({ channel }: { channel: ChannelDetail }) {
+export function ChannelIntro({ channel }: { channel: ChannelDetail }): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const followToggle = useFollowToggle(channel);

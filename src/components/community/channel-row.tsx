@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ChannelListItem } from "@/api/generated";
@@ -7,7 +8,7 @@ import { Pill } from "@/components/ui/pill";
 import { openChannel } from "@/hooks/community/community-routes";
 import { formatPostCount, getChannelDescription, getChannelName } from "@/utils/community";
 
-export function ChannelRow({ channel }: { channel: ChannelListItem }) {
+export function ChannelRow({ channel }: { channel: ChannelListItem }): ReactElement {
   const { t } = useTranslation();
   const { latestPostExcerpt, newPostCount } = channel;
   const subtitle = latestPostExcerpt ?? getChannelDescription(channel);

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { PostSummary } from "@/api/generated";
@@ -16,7 +17,7 @@ import { openThread } from "@/hooks/community/community-routes";
 import { useChannel } from "@/hooks/community/use-channel";
 import { formatPostCount, getChannelName } from "@/utils/community";
 
-export function ChannelScreen({ channelId }: { channelId: string }) {
+export function ChannelScreen({ channelId }: { channelId: string }): ReactElement {
   const { t } = useTranslation();
   const { channelQuery, postsQuery } = useChannel(channelId);
   const isEmpty = postsQuery.data?.pages[0]?.items.length === 0;
@@ -57,7 +58,7 @@ export function ChannelScreen({ channelId }: { channelId: string }) {
   );
 }
 
-function ThreadPreview({ post }: { post: PostSummary }) {
+function ThreadPreview({ post }: { post: PostSummary }): ReactElement {
   const { t } = useTranslation();
   const { replyCount } = post;
   const onPress = () => openThread(post.id);

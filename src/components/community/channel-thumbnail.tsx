@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { ChannelSummary } from "@/api/generated";
@@ -17,7 +18,7 @@ const BACKGROUND_COLORS = [
 
 type ChannelThumbnailProps = { channel: ChannelSummary; photoId?: string | null };
 
-export function ChannelThumbnail({ channel, photoId }: ChannelThumbnailProps) {
+export function ChannelThumbnail({ channel, photoId }: ChannelThumbnailProps): ReactElement {
   const { colors } = useTheme();
   if (photoId) return <Photo mediaId={photoId} style={styles.thumbnail} />;
 

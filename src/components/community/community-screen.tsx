@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -18,7 +19,7 @@ import { SkeletonList } from "@/components/ui/skeleton-list";
 import { spacing } from "@/constants/theme";
 import { useChannelDirectory } from "@/hooks/community/use-channel-directory";
 
-export function CommunityScreen() {
+export function CommunityScreen(): ReactElement {
   const { t } = useTranslation();
   const directory = useChannelDirectory();
   const { searchText, setSearchText, channelsQuery } = directory;

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -36,7 +37,7 @@ export function PostCard({
   isHighlighted = false,
   onTextPress,
   onDeleted,
-}: PostCardProps) {
+}: PostCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -76,7 +77,7 @@ export function PostCard({
 
 type PostHeaderProps = Pick<PostCardProps, "post" | "onDeleted"> & { author: UserSummary };
 
-function PostHeader({ post, author, onDeleted }: PostHeaderProps) {
+function PostHeader({ post, author, onDeleted }: PostHeaderProps): ReactElement {
   const { t } = useTranslation();
   const showMenu = usePostMenu(post, onDeleted);
   const time = formatRelativeTime(post.createdAt, useNow());

@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { PostDetail } from "@/api/generated";
@@ -17,7 +18,7 @@ import {
 } from "@/hooks/community/use-post-form";
 import { getChannelName } from "@/utils/community";
 
-export function NewPostScreen({ channelId }: { channelId: string }) {
+export function NewPostScreen({ channelId }: { channelId: string }): ReactElement {
   const { t } = useTranslation();
   const { data: channel } = useQuery(getChannelOptions({ path: { channel_id: channelId } }));
   const form = useNewPostForm(channelId);
@@ -36,7 +37,7 @@ export function NewPostScreen({ channelId }: { channelId: string }) {
   );
 }
 
-export function EditPostScreen({ postId }: { postId: string }) {
+export function EditPostScreen({ postId }: { postId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useQuery(getPostOptions({ path: { post_id: postId } }));
 
@@ -53,7 +54,7 @@ export function EditPostScreen({ postId }: { postId: string }) {
   );
 }
 
-function EditPostForm({ post }: { post: PostDetail }) {
+function EditPostForm({ post }: { post: PostDetail }): ReactElement {
   const { t } = useTranslation();
   const form = useEditPostForm(post);
 
@@ -69,7 +70,7 @@ function EditPostForm({ post }: { post: PostDetail }) {
   );
 }
 
-function PostFields({ autoFocus = false }: { autoFocus?: boolean }) {
+function PostFields({ autoFocus = false }: { autoFocus?: boolean }): ReactElement {
   const { t } = useTranslation();
 
   return (

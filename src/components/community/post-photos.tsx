@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -15,7 +16,7 @@ function splitIntoRows(photoIds: string[]): string[][] {
   );
 }
 
-export function PostPhotos({ photoIds }: { photoIds: string[] }) {
+export function PostPhotos({ photoIds }: { photoIds: string[] }): ReactElement {
   const { t } = useTranslation();
 
   return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -5,7 +6,13 @@ import { AppText } from "@/components/ui/app-text";
 import { spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 
-export function QuotedReply({ authorName, text }: { authorName: string; text: string }) {
+export function QuotedReply({
+  authorName,
+  text,
+}: {
+  authorName: string;
+  text: string;
+}): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
 

@@ -1,5 +1,5 @@
 import { FormikProvider, useFormikContext } from "formik";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type TextInput } from "react-native";
 
@@ -26,7 +26,12 @@ type ReplyComposerProps = {
   onSent: (replyId: string) => void;
 };
 
-export function ReplyComposer({ postId, quotedReply, onQuoteCleared, onSent }: ReplyComposerProps) {
+export function ReplyComposer({
+  postId,
+  quotedReply,
+  onQuoteCleared,
+  onSent,
+}: ReplyComposerProps): ReactElement {
   const { t } = useTranslation();
   const form = useReplyForm({
     postId,
@@ -55,7 +60,7 @@ export function ReplyComposer({ postId, quotedReply, onQuoteCleared, onSent }: R
   );
 }
 
-function ReplyFields({ quotedId }: { quotedId?: string }) {
+function ReplyFields({ quotedId }: { quotedId?: string }): ReactElement {
   const { t } = useTranslation();
   const { status, isSubmitting, submitForm } = useFormikContext<PostFormValues>();
   const textField = useFormField<string>("text");

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { useState } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { PostDetail, PostSummary } from "@/api/generated";
@@ -30,7 +30,7 @@ function highlightReply(replyId: string | undefined): void {
   router.setParams({ replyId });
 }
 
-export function ThreadScreen({ postId, replyId }: ThreadScreenProps) {
+export function ThreadScreen({ postId, replyId }: ThreadScreenProps): ReactElement {
   const { t } = useTranslation();
   const query = useQuery({ ...getPostOptions({ path: { post_id: postId } }), staleTime: 0 });
   const channel = query.data?.channel;
@@ -61,7 +61,7 @@ export function ThreadScreen({ postId, replyId }: ThreadScreenProps) {
 
 type ThreadProps = { post: PostDetail; replyId?: string; onRefresh: () => unknown };
 
-function Thread({ post, replyId, onRefresh }: ThreadProps) {
+function Thread({ post, replyId, onRefresh }: ThreadProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const [quotedReply, setQuotedReply] = useState<PostSummary | null>(null);

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -14,7 +14,7 @@ import { useChannelSearch } from "@/hooks/community/use-channel-search";
 import { channelPickerRequest } from "@/hooks/event-moderation/channel-picker";
 import { getChannelName } from "@/utils/community";
 
-export function ChannelPickerSheet() {
+export function ChannelPickerSheet(): ReactElement {
   const { t } = useTranslation();
   const request = channelPickerRequest.useRequest();
   const [searchText, setSearchText] = useState("");

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
@@ -19,17 +20,17 @@ import { useFormField } from "@/hooks/use-form-field";
 import { getToday } from "@/utils/calendar-date";
 import { getChannelName } from "@/utils/community";
 
-export function NewEventScreen() {
+export function NewEventScreen(): ReactElement {
   return <EventForm />;
 }
 
-export function EditEventScreen({ eventId }: { eventId: string }) {
+export function EditEventScreen({ eventId }: { eventId: string }): ReactElement {
   const query = usePhotoEvent(eventId);
 
   return <QueryScreen query={query}>{(event) => <EventForm event={event} />}</QueryScreen>;
 }
 
-function EventForm({ event }: { event?: PhotoEventSummary }) {
+function EventForm({ event }: { event?: PhotoEventSummary }): ReactElement {
   const { t } = useTranslation();
   const { form, deleteEvent } = useEventForm(event);
 
@@ -75,7 +76,7 @@ function EventForm({ event }: { event?: PhotoEventSummary }) {
   );
 }
 
-function ChannelField({ name, label, disabled }: FieldProps) {
+function ChannelField({ name, label, disabled }: FieldProps): ReactElement {
   const { t } = useTranslation();
   const { value, error, setValue } = useFormField<ChannelSummary | null>(name);
 

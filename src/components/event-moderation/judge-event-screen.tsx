@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EntryCard } from "@/components/photo-events/entry-card";
@@ -13,7 +14,7 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 import { TextButton } from "@/components/ui/text-button";
 import { useEventJudging } from "@/hooks/event-moderation/use-event-judging";
 
-export function JudgeEventScreen({ eventId }: { eventId: string }) {
+export function JudgeEventScreen({ eventId }: { eventId: string }): ReactElement {
   const { t } = useTranslation();
   const { eventQuery, entriesQuery, winnerMutation } = useEventJudging(eventId);
   const isEditable = !!eventQuery.data && eventQuery.data.status !== "decided";

@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { listModeratedPhotoEventsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
@@ -14,7 +15,7 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { getChannelName } from "@/utils/community";
 
-export function ManageEventsScreen() {
+export function ManageEventsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useInfiniteQuery({
     ...listModeratedPhotoEventsInfiniteOptions(),

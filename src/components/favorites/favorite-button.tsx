@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { StyleProp, ViewStyle } from "react-native";
 
@@ -10,7 +11,7 @@ type FavoriteButtonProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function FavoriteButton({ listingId, variant, style }: FavoriteButtonProps) {
+export function FavoriteButton({ listingId, variant, style }: FavoriteButtonProps): ReactElement {
   const { t } = useTranslation();
   const { isFavorite, toggleFavorite } = useFavorite(listingId);
   const activeColor = variant === "onPhoto" ? "accent" : "accentText";

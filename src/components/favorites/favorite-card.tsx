@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -10,7 +11,7 @@ import { Pill } from "@/components/ui/pill";
 import { spacing } from "@/constants/theme";
 import { getListingSubtitle } from "@/utils/listing";
 
-export function FavoriteCard({ listing }: { listing: ListingPreview }) {
+export function FavoriteCard({ listing }: { listing: ListingPreview }): ReactElement {
   const { t } = useTranslation();
   const { id, availability } = listing;
   const isAvailable = availability === "available";

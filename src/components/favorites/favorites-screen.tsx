@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { listFavoritesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
@@ -11,7 +12,7 @@ import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 
-export function FavoritesScreen() {
+export function FavoritesScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useInfiniteQuery({ ...listFavoritesInfiniteOptions(), ...cursorPagination });
 

@@ -1,9 +1,11 @@
+import type { ReactElement } from "react";
+
 import { FieldFrame, type FieldProps } from "@/components/form/field-frame";
 import { CheckboxRow } from "@/components/ui/checkbox-row";
 import { Panel } from "@/components/ui/panel";
 import { useFormField } from "@/hooks/use-form-field";
 
-export function CheckboxField({ name, label, hint, disabled }: FieldProps) {
+export function CheckboxField({ name, label, hint, disabled }: FieldProps): ReactElement {
   const { value, error, setValue } = useFormField<boolean>(name);
 
   return (

@@ -1,3 +1,5 @@
+import type { ReactElement } from "react";
+
 import { FieldFrame, type FieldProps } from "@/components/form/field-frame";
 import { Chip } from "@/components/ui/chip";
 import { ChipRow } from "@/components/ui/chip-row";
@@ -19,7 +21,7 @@ export function ChipsField({
   disabled,
   options,
   isClearable = false,
-}: ChipsFieldProps) {
+}: ChipsFieldProps): ReactElement {
   const { value, error, setValue } = useFormField<ChipValue>(name);
 
   return (

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FieldFrame, type FieldProps } from "@/components/form/field-frame";
@@ -27,7 +27,7 @@ export function DateField({
   minimumDate,
   maximumDate,
   isClearable = false,
-}: DateFieldProps) {
+}: DateFieldProps): ReactElement {
   const { t } = useTranslation();
   const { DatePicker } = useServices();
   const { value, error, setValue } = useFormField<string | null>(name);

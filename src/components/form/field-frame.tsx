@@ -1,4 +1,4 @@
-import { use, useEffect, useRef, type ReactNode } from "react";
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -21,7 +21,14 @@ type FieldFrameProps = {
 };
 
 /** The label above a control and the hint or error below it. */
-export function FieldFrame({ label, hint, error, counter, focusInput, children }: FieldFrameProps) {
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  counter,
+  focusInput,
+  children,
+}: FieldFrameProps): ReactElement {
   const invalidFields = use(InvalidFieldsContext);
   const frameRef = useRef<View>(null);
   const message = error ?? hint;

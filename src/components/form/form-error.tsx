@@ -1,5 +1,5 @@
 import { getIn, useFormikContext, type FormikValues } from "formik";
-import { use, useEffect, useEffectEvent } from "react";
+import { use, useEffect, useEffectEvent, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 
@@ -8,7 +8,7 @@ import type { SubmitFailure } from "@/hooks/use-form";
 import { InvalidFieldsContext } from "@/hooks/use-invalid-fields";
 
 /** Says why the last submit failed, and scrolls to the first invalid field. */
-export function FormError() {
+export function FormError(): ReactElement | null {
   const { t } = useTranslation();
   const { status, values, isValid, isSubmitting, submitCount } = useFormikContext<FormikValues>();
   const invalidFields = use(InvalidFieldsContext);

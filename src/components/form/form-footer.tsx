@@ -1,4 +1,5 @@
 import { useFormikContext } from "formik";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FormError } from "@/components/form/form-error";
@@ -21,7 +22,7 @@ export function FormFooter({
   submitVariant,
   isSubmitDisabled,
   secondaryAction,
-}: FormFooterProps) {
+}: FormFooterProps): ReactElement {
   const { t } = useTranslation();
   const { isSubmitting, submitForm } = useFormikContext();
 

@@ -1,5 +1,5 @@
 import { FormikProvider } from "formik";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { FormFooter, type FormFooterProps } from "@/components/form/form-footer";
 import { KeyboardScrollContent } from "@/components/ui/keyboard-scroll-content";
@@ -25,7 +25,7 @@ export function FormScreen<Values>({
   shouldConfirmDiscard = true,
   children,
   ...footerProps
-}: FormScreenProps<Values>) {
+}: FormScreenProps<Values>): ReactElement {
   useDiscardConfirmation(shouldConfirmDiscard && form.hasUnsavedChanges && !form.isSubmitting);
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -6,7 +6,7 @@ import { spacing } from "@/constants/theme";
 
 type FormSectionProps = { title?: string; description?: string; children: ReactNode };
 
-export function FormSection({ title, description, children }: FormSectionProps) {
+export function FormSection({ title, description, children }: FormSectionProps): ReactElement {
   return (
     <View style={styles.section}>
       {!!(title || description) && (

@@ -1,4 +1,5 @@
 import { FormikProvider } from "formik";
+import type { ReactElement } from "react";
 
 import { FormFooter, type FormFooterProps } from "@/components/form/form-footer";
 import { Sheet, type SheetProps } from "@/components/ui/sheet";
@@ -15,7 +16,7 @@ export function FormSheet<Values>({
   headerAction,
   children,
   ...footerProps
-}: FormSheetProps<Values>) {
+}: FormSheetProps<Values>): ReactElement {
   useDiscardConfirmation(form.hasUnsavedChanges && !form.isSubmitting);
 
   return (

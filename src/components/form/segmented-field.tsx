@@ -1,3 +1,5 @@
+import type { ReactElement } from "react";
+
 import { FieldFrame, type FieldProps } from "@/components/form/field-frame";
 import { SegmentedControl, type SegmentOption } from "@/components/ui/segmented-control";
 import { useFormField } from "@/hooks/use-form-field";
@@ -10,7 +12,7 @@ export function SegmentedField<Value extends string | number | boolean | null>({
   hint,
   disabled,
   options,
-}: SegmentedFieldProps<Value>) {
+}: SegmentedFieldProps<Value>): ReactElement {
   const { value, error, setValue } = useFormField<Value>(name);
 
   return (

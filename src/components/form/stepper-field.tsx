@@ -1,3 +1,5 @@
+import type { ReactElement } from "react";
+
 import { FieldFrame, type FieldProps } from "@/components/form/field-frame";
 import { ListRow } from "@/components/ui/list-row";
 import { Panel } from "@/components/ui/panel";
@@ -6,7 +8,12 @@ import { useFormField } from "@/hooks/use-form-field";
 
 type StepperFieldProps = FieldProps & { min?: number; max?: number };
 
-export function StepperField({ name, label, hint, ...stepperProps }: StepperFieldProps) {
+export function StepperField({
+  name,
+  label,
+  hint,
+  ...stepperProps
+}: StepperFieldProps): ReactElement {
   const { value, error, setValue } = useFormField<number>(name);
 
   return (

@@ -1,3 +1,5 @@
+import type { ReactElement } from "react";
+
 import { FieldFrame, type FieldProps } from "@/components/form/field-frame";
 import type { IconName } from "@/components/ui/icon";
 import { Panel } from "@/components/ui/panel";
@@ -10,7 +12,7 @@ export function SwitchField({
   hint,
   disabled,
   icon,
-}: FieldProps & { icon?: IconName }) {
+}: FieldProps & { icon?: IconName }): ReactElement {
   const { value, error, setValue } = useFormField<boolean>(name);
 
   return (

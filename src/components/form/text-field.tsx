@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState } from "react";
+import { useImperativeHandle, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 
@@ -30,7 +30,7 @@ export function TextField({
   onChangeText,
   onBlur,
   ...boxProps
-}: TextFieldProps) {
+}: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const { value, error, setValue, markTouched } = useFormField<string>(name);
   const [isRevealed, setIsRevealed] = useState(false);

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { G, Path } from "react-native-svg";
 
 import { HIGHLIGHT_COLOR, INK_COLOR } from "./colors";
@@ -51,7 +52,11 @@ const PATHS = {
 };
 
 /** A bearded dragon with its beard spread. */
-export function AgamaDrawing({ palette = DEFAULT_PALETTE }: { palette?: typeof DEFAULT_PALETTE }) {
+export function AgamaDrawing({
+  palette = DEFAULT_PALETTE,
+}: {
+  palette?: typeof DEFAULT_PALETTE;
+}): ReactElement {
   return (
     <G>
       <Path d={PATHS.farLegs} fill={palette.body} />

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { G, Path } from "react-native-svg";
 
 import { HIGHLIGHT_COLOR, INK_COLOR } from "./colors";
@@ -54,7 +55,7 @@ export function ChameleonDrawing({
   palette = DEFAULT_PALETTE,
 }: {
   palette?: typeof DEFAULT_PALETTE;
-}) {
+}): ReactElement {
   return (
     <G>
       <Path d={PATHS.farLegs} fill={palette.body} />

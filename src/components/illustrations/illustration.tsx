@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Svg } from "react-native-svg";
 
@@ -43,7 +44,7 @@ type IllustrationProps = {
 };
 
 /** A decorative drawing on a transparent background, hidden from screen readers. */
-export function Illustration({ name, size }: IllustrationProps) {
+export function Illustration({ name, size }: IllustrationProps): ReactElement {
   const Drawing = DRAWINGS[name];
 
   return (

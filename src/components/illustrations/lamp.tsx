@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { G, Path } from "react-native-svg";
 
 import { HIGHLIGHT_COLOR, INK_COLOR } from "./colors";
@@ -29,7 +30,11 @@ const PATHS = {
 };
 
 /** A dome lamp shining on a basking stone. */
-export function LampDrawing({ palette = DEFAULT_PALETTE }: { palette?: typeof DEFAULT_PALETTE }) {
+export function LampDrawing({
+  palette = DEFAULT_PALETTE,
+}: {
+  palette?: typeof DEFAULT_PALETTE;
+}): ReactElement {
   return (
     <G>
       <Path d={PATHS.outerLightCone} fill={palette.light} fillOpacity={0.22} />

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { G, Path } from "react-native-svg";
 
 import { StrokePath } from "./stroke-path";
@@ -14,7 +15,11 @@ const PATHS = {
 };
 
 /** The brand mark: a lizard on a stone in front of the sun. */
-export function MarkDrawing({ palette = DEFAULT_PALETTE }: { palette?: typeof DEFAULT_PALETTE }) {
+export function MarkDrawing({
+  palette = DEFAULT_PALETTE,
+}: {
+  palette?: typeof DEFAULT_PALETTE;
+}): ReactElement {
   return (
     <G>
       <StrokePath d={PATHS.rays} stroke={palette.sun} strokeWidth={11} />

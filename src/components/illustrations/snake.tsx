@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { G, Path } from "react-native-svg";
 
 import { HIGHLIGHT_COLOR, INK_COLOR, TONGUE_COLOR } from "./colors";
@@ -28,7 +29,11 @@ const PATHS = {
 };
 
 /** A coiled ball python. */
-export function SnakeDrawing({ palette = DEFAULT_PALETTE }: { palette?: typeof DEFAULT_PALETTE }) {
+export function SnakeDrawing({
+  palette = DEFAULT_PALETTE,
+}: {
+  palette?: typeof DEFAULT_PALETTE;
+}): ReactElement {
   return (
     <G>
       <StrokePath d={PATHS.tongue} stroke={TONGUE_COLOR} strokeWidth={2.6} />

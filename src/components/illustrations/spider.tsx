@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { G, Path } from "react-native-svg";
 
 import { HIGHLIGHT_COLOR, INK_COLOR } from "./colors";
@@ -33,7 +34,11 @@ const PATHS = {
 };
 
 /** A red-knee tarantula seen from above. */
-export function SpiderDrawing({ palette = DEFAULT_PALETTE }: { palette?: typeof DEFAULT_PALETTE }) {
+export function SpiderDrawing({
+  palette = DEFAULT_PALETTE,
+}: {
+  palette?: typeof DEFAULT_PALETTE;
+}): ReactElement {
   return (
     <G>
       <StrokePath d={PATHS.legHairs} stroke={palette.knee} strokeWidth={1.2} strokeOpacity={0.8} />

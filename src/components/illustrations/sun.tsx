@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { G, Path } from "react-native-svg";
 
 import { StrokePath } from "./stroke-path";
@@ -11,7 +12,11 @@ const PATHS = {
 };
 
 /** A sun rising behind a stone. */
-export function SunDrawing({ palette = DEFAULT_PALETTE }: { palette?: typeof DEFAULT_PALETTE }) {
+export function SunDrawing({
+  palette = DEFAULT_PALETTE,
+}: {
+  palette?: typeof DEFAULT_PALETTE;
+}): ReactElement {
   return (
     <G>
       <StrokePath d={PATHS.rays} stroke={palette.sun} strokeWidth={12} />

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { G, Path } from "react-native-svg";
 
 import { HIGHLIGHT_COLOR, INK_COLOR } from "./colors";
@@ -52,7 +53,7 @@ export function TerrariumDrawing({
   palette = DEFAULT_PALETTE,
 }: {
   palette?: typeof DEFAULT_PALETTE;
-}) {
+}): ReactElement {
   return (
     <G>
       <Path d={PATHS.glass} fill={palette.glass} fillOpacity={0.34} />

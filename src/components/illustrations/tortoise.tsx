@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { G, Path } from "react-native-svg";
 
 import { HIGHLIGHT_COLOR, INK_COLOR } from "./colors";
@@ -39,7 +40,7 @@ export function TortoiseDrawing({
   palette = DEFAULT_PALETTE,
 }: {
   palette?: typeof DEFAULT_PALETTE;
-}) {
+}): ReactElement {
   return (
     <G>
       <Path d={PATHS.farLegs} fill={palette.body} />

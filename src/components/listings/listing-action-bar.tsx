@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -11,7 +12,7 @@ import { useListingActions } from "@/hooks/my-listings/use-listing-actions";
 import { useGoBack } from "@/hooks/use-go-back";
 
 /** The seller's first permitted action on `listing`, and a menu of the others. */
-export function ListingActionBar({ listing }: { listing: ListingDetail }) {
+export function ListingActionBar({ listing }: { listing: ListingDetail }): ReactElement | null {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { runAction, showActionMenu, getPendingAction } = useListingActions({ onDeleted: goBack });

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ListingDetail } from "@/api/generated";
@@ -6,7 +7,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { formatAge, formatCalendarDate } from "@/utils/format-date";
 
-export function ListingAttributes({ listing }: { listing: ListingDetail }) {
+export function ListingAttributes({ listing }: { listing: ListingDetail }): ReactElement | null {
   const { t } = useTranslation();
   const { morph, subspecies, birthDate, birthDatePrecision, publishedAt } = listing;
   const rows = [

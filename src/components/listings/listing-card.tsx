@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -19,7 +20,7 @@ import {
   getListingSubtitle,
 } from "@/utils/listing";
 
-export function ListingCard({ listing }: { listing: ListingCardData }) {
+export function ListingCard({ listing }: { listing: ListingCardData }): ReactElement {
   const { t } = useTranslation();
   const subtitle = getListingSubtitle(listing);
   const price = formatListingPrice(listing);

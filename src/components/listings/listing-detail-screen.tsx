@@ -1,3 +1,5 @@
+import type { ReactElement } from "react";
+
 import { ListingContactBar } from "@/components/chat/listing-contact-bar";
 import { FavoriteButton } from "@/components/favorites/favorite-button";
 import { ListingActionBar } from "@/components/listings/listing-action-bar";
@@ -16,7 +18,7 @@ import { ScrollContent } from "@/components/ui/scroll-content";
 import { useListingDetail } from "@/hooks/listings/use-listing-detail";
 import { getListingIllustration, getListingTitle } from "@/utils/listing";
 
-export function ListingDetailScreen({ listingId }: { listingId: string }) {
+export function ListingDetailScreen({ listingId }: { listingId: string }): ReactElement {
   const { listingQuery, listing, summary, photoIds } = useListingDetail(listingId);
 
   if (!summary) {

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -7,7 +8,11 @@ import { radii, spacing } from "@/constants/theme";
 import { PHOTO_ASPECT_RATIO } from "@/utils/crop-geometry";
 
 /** With `hasHeadline`, it also stands for the photo, the title and the price. */
-export function ListingDetailSkeleton({ hasHeadline = false }: { hasHeadline?: boolean }) {
+export function ListingDetailSkeleton({
+  hasHeadline = false,
+}: {
+  hasHeadline?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const panel = <Skeleton height={66} radius={radii.panel} />;
 

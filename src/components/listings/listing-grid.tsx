@@ -1,4 +1,4 @@
-import type { ComponentProps } from "react";
+import type { ComponentProps, ReactElement } from "react";
 
 import type { ListingCard as ListingCardData } from "@/api/generated";
 import { ListingCard } from "@/components/listings/listing-card";
@@ -10,7 +10,7 @@ type ListingGridProps = Omit<
 >;
 
 /** A `PagedList` of listing cards in two columns. */
-export function ListingGrid(listProps: ListingGridProps) {
+export function ListingGrid(listProps: ListingGridProps): ReactElement {
   return (
     <PagedList
       {...listProps}

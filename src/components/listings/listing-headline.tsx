@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -16,7 +17,11 @@ import {
 /** A longer title would push the price below the fold in the large type. */
 const MAX_LARGE_TITLE_LENGTH = 44;
 
-export function ListingHeadline({ listing }: { listing: ListingCard | ListingDetail }) {
+export function ListingHeadline({
+  listing,
+}: {
+  listing: ListingCard | ListingDetail;
+}): ReactElement {
   const { t } = useTranslation();
   const title = getListingTitle(listing);
   const subtitle = getListingSubtitle(listing);

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -34,7 +34,7 @@ export function ListingRow({
   badge,
   isUnavailable = false,
   onPress,
-}: ListingRowProps) {
+}: ListingRowProps): ReactElement {
   const { t } = useTranslation();
   const content = (
     <>

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ListingDetail } from "@/api/generated";
@@ -7,7 +8,7 @@ import { useBlockUser } from "@/hooks/blocks/use-block-user";
 import { useGoBack } from "@/hooks/use-go-back";
 import { openReportSheet } from "@/state/report";
 
-export function ListingSafetyActions({ listing }: { listing: ListingDetail }) {
+export function ListingSafetyActions({ listing }: { listing: ListingDetail }): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { blockUser, isPending } = useBlockUser({ onBlocked: goBack });

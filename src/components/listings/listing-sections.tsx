@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ListingDetail } from "@/api/generated";
@@ -15,7 +16,7 @@ import { formatBirthDate } from "@/utils/format-date";
 import { formatSex } from "@/utils/sex";
 
 /** The part of the detail screen that a feed card has no data for. */
-export function ListingSections({ listing }: { listing: ListingDetail }) {
+export function ListingSections({ listing }: { listing: ListingDetail }): ReactElement {
   const { t } = useTranslation();
   const { sex, birthDate, birthDatePrecision, protection, description } = listing;
   const isHatched = listing.reproductionMode === "egg_laying";

@@ -1,11 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getListingStatisticsOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { Notice } from "@/components/ui/notice";
 
 /** For the seller. Renders nothing until someone has shown interest. */
-export function ListingStatistics({ listingId }: { listingId: string }) {
+export function ListingStatistics({ listingId }: { listingId: string }): ReactElement | null {
   const { t } = useTranslation();
   const { data } = useQuery(getListingStatisticsOptions({ path: { listing_id: listingId } }));
   if (!data?.favoriteCount && !data?.conversationCount) return null;

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ListingDetail } from "@/api/generated";
@@ -12,7 +13,7 @@ const STATUS_APPEARANCES = {
 } as const;
 
 /** Renders nothing for an active listing that is not reserved. */
-export function ListingStatusNotice({ listing }: { listing: ListingDetail }) {
+export function ListingStatusNotice({ listing }: { listing: ListingDetail }): ReactElement | null {
   const { t } = useTranslation();
   const { status, isReserved, ownerDetails } = listing;
 

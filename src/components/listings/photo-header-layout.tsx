@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { IllustrationName } from "@/components/illustrations/illustration";
@@ -29,7 +29,7 @@ export function PhotoHeaderLayout({
   actions,
   onRefresh,
   children,
-}: PhotoHeaderLayoutProps) {
+}: PhotoHeaderLayoutProps): ReactElement {
   const { isCollapsed, onScroll } = usePhotoHeader();
 
   return (

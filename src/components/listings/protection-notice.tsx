@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import type { ComponentProps } from "react";
+import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -58,7 +58,7 @@ function getLevelNoticeProps(protection: Protection, t: TFunction): ComponentPro
 }
 
 /** What the law asks of sellers and keepers of a species, worded as guidance. */
-export function ProtectionNotice({ protection }: { protection: Protection }) {
+export function ProtectionNotice({ protection }: { protection: Protection }): ReactElement {
   const { t } = useTranslation();
 
   return (

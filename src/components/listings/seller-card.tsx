@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { UserSummary } from "@/api/generated";
@@ -9,7 +10,7 @@ import { UserName } from "@/components/users/user-name";
 import { UserRatingLine } from "@/components/users/user-rating-line";
 import { spacing } from "@/constants/theme";
 
-export function SellerCard({ seller }: { seller: UserSummary }) {
+export function SellerCard({ seller }: { seller: UserSummary }): ReactElement {
   return (
     <Panel
       isPadded={false}

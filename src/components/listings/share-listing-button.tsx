@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getApiUrl } from "@/api/api-url";
@@ -6,7 +7,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { useServices } from "@/services/services-context";
 import type { ListingSummary } from "@/utils/listing";
 
-export function ShareListingButton({ listing }: { listing: ListingSummary }) {
+export function ShareListingButton({ listing }: { listing: ListingSummary }): ReactElement {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const link = { url: `${getApiUrl()}/share/listing/${listing.id}`, title: listing.title };

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
@@ -9,7 +10,7 @@ import { useIsLargeText } from "@/hooks/use-is-large-text";
 import type { ListingSummary } from "@/utils/listing";
 
 /** Renders nothing until there is a listing to show. */
-export function SimilarListings({ listing }: { listing: ListingSummary }) {
+export function SimilarListings({ listing }: { listing: ListingSummary }): ReactElement | null {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const cards = useSimilarListings(listing);

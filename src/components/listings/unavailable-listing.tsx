@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListingDetailSkeleton } from "@/components/listings/listing-detail-skeleton";
@@ -12,7 +13,7 @@ import { ScreenIntro } from "@/components/ui/screen-intro";
 import { useUnavailableListing } from "@/hooks/listings/use-unavailable-listing";
 
 /** Says why a listing left the market, if the user wrote about it or keeps it as a favourite. */
-export function UnavailableListing({ listingId }: { listingId: string }) {
+export function UnavailableListing({ listingId }: { listingId: string }): ReactElement {
   const { t } = useTranslation();
   const { isPending, preview, conversationId } = useUnavailableListing(listingId);
   const browseAction = { label: t("market.browse"), onPress: () => router.dismissTo("/") };

@@ -1,4 +1,5 @@
 import { useFormikContext } from "formik";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Sex } from "@/api/generated";
@@ -15,7 +16,7 @@ import {
   type AnimalCategory,
 } from "@/utils/listing-filters";
 
-export function AnimalFilterFields() {
+export function AnimalFilterFields(): ReactElement {
   const { t } = useTranslation();
   const { values, setValues } = useFormikContext<FilterFormValues>();
 

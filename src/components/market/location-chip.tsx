@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/components/ui/chip";
@@ -9,7 +10,7 @@ import type { ListingFilters } from "@/utils/listing-filters";
 
 type LocationChipProps = { filters: ListingFilters; onOpenFilters: () => void };
 
-export function LocationChip({ filters, onOpenFilters }: LocationChipProps) {
+export function LocationChip({ filters, onOpenFilters }: LocationChipProps): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const postcode = filters.postcode ?? account.postcode;

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -20,7 +21,7 @@ import { formatDistance } from "@/utils/format-number";
 const UNLIMITED_RADIUS = Infinity;
 const RADIUS_STEPS_KM = [10, 20, 30, 50, 75, 100, 150, 200, 300, 500, UNLIMITED_RADIUS];
 
-export function LocationFilterField() {
+export function LocationFilterField(): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const postcodeField = useFormField<string>("postcode");

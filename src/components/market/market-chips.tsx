@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { LocationChip } from "@/components/market/location-chip";
@@ -15,7 +16,7 @@ import {
 type MarketChipsProps = { filters: ListingFilters; onOpenFilters: () => void };
 
 /** The location, the active filters, then the categories that are not selected. */
-export function MarketChips({ filters, onOpenFilters }: MarketChipsProps) {
+export function MarketChips({ filters, onOpenFilters }: MarketChipsProps): ReactElement {
   const { t } = useTranslation();
   const otherCategories = ANIMAL_CATEGORIES.filter(
     (category) => category !== filters.animalCategory,

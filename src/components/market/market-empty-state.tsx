@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ButtonAction } from "@/components/ui/button";
@@ -16,7 +17,7 @@ export function MarketEmptyState({
   hasRadius,
   createAction,
   saveSearchAction,
-}: MarketEmptyStateProps) {
+}: MarketEmptyStateProps): ReactElement {
   const { t } = useTranslation();
 
   if (!isFiltered) {

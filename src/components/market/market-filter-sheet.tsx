@@ -1,5 +1,6 @@
 import { FormikProvider } from "formik";
 import type { TFunction } from "i18next";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AccessoryCategory, ListingKind, type ListingCount } from "@/api/generated";
@@ -25,7 +26,7 @@ function getSubmitLabel(resultCount: ListingCount | undefined, t: TFunction): st
     : t("market.filter.applyCount", { count, value });
 }
 
-export function MarketFilterSheet() {
+export function MarketFilterSheet(): ReactElement {
   const { t } = useTranslation();
   const { form, resultCount, resetValues } = useMarketFilterForm();
   const query = form.values.query.trim();

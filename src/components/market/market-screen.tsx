@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
@@ -23,7 +24,7 @@ function openFilterSheet(): void {
   router.navigate("/sheets/market-filter");
 }
 
-export function MarketScreen() {
+export function MarketScreen(): ReactElement {
   const { t } = useTranslation();
   const { filters, feedQuery, listRef, hasActiveFilters, isEmpty } = useMarketFeed();
   const saveSearchAction = useSaveSearchAction(filters);

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { FieldFrame } from "@/components/form/field-frame";
@@ -5,7 +6,7 @@ import { Columns } from "@/components/ui/columns";
 import { TextBox } from "@/components/ui/text-box";
 import { useFormField } from "@/hooks/use-form-field";
 
-export function PriceRangeField() {
+export function PriceRangeField(): ReactElement {
   const { t } = useTranslation();
   const minField = useFormField<string>("minPrice");
   const maxField = useFormField<string>("maxPrice");

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListingSort } from "@/api/generated";
@@ -14,7 +15,7 @@ const SORT_ICONS: Record<ListingSort, IconName> = {
   distance: "map-marker-distance",
 };
 
-export function SortField() {
+export function SortField(): ReactElement {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const { value, setValue } = useFormField<ListingSort>("sort");

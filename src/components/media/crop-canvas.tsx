@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type AccessibilityActionEvent } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
@@ -33,7 +34,13 @@ type CropCanvasProps = {
   transform: SharedValue<PhotoTransform>;
 };
 
-export function CropCanvas({ uri, rotationDegrees, size, bounds, transform }: CropCanvasProps) {
+export function CropCanvas({
+  uri,
+  rotationDegrees,
+  size,
+  bounds,
+  transform,
+}: CropCanvasProps): ReactElement {
   const { t } = useTranslation();
   const { zoomGesture, photoStyle } = useZoomGestures({ transform, bounds, viewSize: size });
   const unrotatedSize = rotateSize(bounds.baseSize, rotationDegrees);

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, sizes } from "@/constants/theme";
@@ -6,7 +7,7 @@ import type { Size } from "@/utils/crop-geometry";
 type CropOverlayProps = { canvasSize: Size; frameSize: Size };
 
 /** Dims the canvas outside the centred frame and draws the rule-of-thirds grid inside it. */
-export function CropOverlay({ canvasSize, frameSize }: CropOverlayProps) {
+export function CropOverlay({ canvasSize, frameSize }: CropOverlayProps): ReactElement {
   const maskWidth = (canvasSize.width - frameSize.width) / 2;
   const maskHeight = (canvasSize.height - frameSize.height) / 2;
 

@@ -1,4 +1,5 @@
 import { Redirect, Stack } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -16,13 +17,13 @@ import { useCropQueue, type CropStep } from "@/hooks/media/use-crop-queue";
 
 import { CropCanvas } from "./crop-canvas";
 
-export function CropPhotoScreen() {
+export function CropPhotoScreen(): ReactElement {
   const step = useCropQueue();
 
   return step ? <CropEditor key={step.index} step={step} /> : <Redirect href="/" />;
 }
 
-function CropEditor({ step }: { step: CropStep }) {
+function CropEditor({ step }: { step: CropStep }): ReactElement {
   const { t } = useTranslation();
   const editor = useCropEditor(step);
   const position = step.index + 1;

@@ -1,5 +1,5 @@
 import { selectionAsync } from "expo-haptics";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
@@ -28,7 +28,7 @@ export function DraggableCell({
   onDrop,
   children,
   style,
-}: DraggableCellProps) {
+}: DraggableCellProps): ReactElement {
   const { size, onLayout } = useLayoutSize();
   const dragOffset = useSharedValue<Point | null>(null);
 

@@ -1,4 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
@@ -25,7 +26,7 @@ export function PhotoCarousel({
   illustration,
   isFaded = false,
   style,
-}: PhotoCarouselProps) {
+}: PhotoCarouselProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
 

@@ -42,7 +42,7 @@ export function PhotoPager({
   isPagingEnabled = true,
   renderPage,
   counterStyle,
-}: PhotoPagerProps) {
+}: PhotoPagerProps): ReactElement {
   const { t } = useTranslation();
   const { size, onLayout } = useLayoutSize();
   const carouselRef = useRef<CarouselRef>(null);

@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
@@ -38,7 +39,7 @@ export function PhotoThumbnail({
   onMove,
   onRetry,
   onRemove,
-}: PhotoThumbnailProps) {
+}: PhotoThumbnailProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { dialogs } = useServices();

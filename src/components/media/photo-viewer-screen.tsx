@@ -1,6 +1,6 @@
 import { Redirect, Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useState } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,7 +12,7 @@ import { photoViewerRequest } from "@/hooks/media/photo-requests";
 import { PhotoPager } from "./photo-pager";
 import { ZoomablePhoto } from "./zoomable-photo";
 
-export function PhotoViewerScreen() {
+export function PhotoViewerScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const request = photoViewerRequest.useRequest();

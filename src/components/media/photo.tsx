@@ -1,5 +1,5 @@
 import { Image, type ImageProps } from "expo-image";
-import { useState } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { downloadMedia, type MediaSize } from "@/api/generated";
@@ -35,7 +35,13 @@ type PhotoProps = Omit<RemotePhotoProps, "mediaId"> & {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Photo({ mediaId, illustration = "sun", label, style, ...remoteProps }: PhotoProps) {
+export function Photo({
+  mediaId,
+  illustration = "sun",
+  label,
+  style,
+  ...remoteProps
+}: PhotoProps): ReactElement {
   const { colors } = useTheme();
 
   return (
@@ -55,7 +61,7 @@ export function Photo({ mediaId, illustration = "sun", label, style, ...remotePr
   );
 }
 
-function FittedIllustration({ name }: { name: IllustrationName }) {
+function FittedIllustration({ name }: { name: IllustrationName }): ReactElement {
   const { size, onLayout } = useLayoutSize();
 
   return (
@@ -78,7 +84,7 @@ function RemotePhoto({
   allowDownscaling,
   cachePolicy = "memory-disk",
   onLoad,
-}: RemotePhotoProps) {
+}: RemotePhotoProps): ReactElement {
   const source = usePhotoSource(mediaId, size, isPrivate);
   const isOnline = useIsOnline();
   // An id instead of a flag, because lists recycle this component.

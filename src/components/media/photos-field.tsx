@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -18,7 +19,7 @@ const COLUMN_COUNT = 3;
 type PhotosFieldProps = PhotosFieldOptions & { label?: string; hint?: string };
 
 /** Picks, crops and uploads photos. Its value is a `FormPhoto[]`, validated by `photosSchema`. */
-export function PhotosField({ label, hint, ...options }: PhotosFieldProps) {
+export function PhotosField({ label, hint, ...options }: PhotosFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const field = usePhotosField(options);

@@ -1,5 +1,5 @@
 import type { ImageProps } from "expo-image";
-import { useState } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedReaction, useSharedValue, withTiming } from "react-native-reanimated";
@@ -38,7 +38,7 @@ export function ZoomablePhoto({
   isZoomed,
   onZoomChange,
   onDismiss,
-}: ZoomablePhotoProps) {
+}: ZoomablePhotoProps): ReactElement {
   const { mediaId, size, label } = page;
   const [aspectRatio, setAspectRatio] = useState(PHOTO_ASPECT_RATIO);
   const transform = useSharedValue(IDENTITY_TRANSFORM);

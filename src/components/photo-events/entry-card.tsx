@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -17,7 +17,7 @@ import { PHOTO_ASPECT_RATIO } from "@/utils/crop-geometry";
 
 type EntryCardProps = { entry: EventEntryDetail; isLarge?: boolean; children?: ReactNode };
 
-export function EntryCard({ entry, isLarge = false, children }: EntryCardProps) {
+export function EntryCard({ entry, isLarge = false, children }: EntryCardProps): ReactElement {
   const { t } = useTranslation();
   const showMenu = useEntryMenu(entry);
   const isOwnEntry = useAccount().id === entry.user.id;

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -17,14 +18,14 @@ import { formatCalendarDate } from "@/utils/format-date";
 import { formatDecimal } from "@/utils/format-number";
 import { formatEventStatus } from "@/utils/photo-events";
 
-export function EventStatusPill({ event }: { event: PhotoEventSummary }) {
+export function EventStatusPill({ event }: { event: PhotoEventSummary }): ReactElement {
   const now = useNow();
   const tonesByStatus = { open: "accent", judging: "info", decided: "success" } as const;
 
   return <Pill tone={tonesByStatus[event.status]} label={formatEventStatus(event, now)} />;
 }
 
-export function EventHeadline({ event }: { event: PhotoEventSummary }) {
+export function EventHeadline({ event }: { event: PhotoEventSummary }): ReactElement {
   const { t } = useTranslation();
 
   return (

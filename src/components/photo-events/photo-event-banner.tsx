@@ -1,4 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -14,7 +15,7 @@ import { useTheme } from "@/hooks/use-theme";
 import { getChannelName } from "@/utils/community";
 import { formatEventStatus } from "@/utils/photo-events";
 
-export function PhotoEventBanner({ event }: { event: PhotoEventSummary }) {
+export function PhotoEventBanner({ event }: { event: PhotoEventSummary }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const { colors } = useTheme();

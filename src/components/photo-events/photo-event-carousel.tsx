@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import type { PhotoEventSummary } from "@/api/generated";
@@ -9,7 +10,7 @@ import { useLayoutSize } from "@/hooks/media/use-layout-size";
 const NEXT_BANNER_WIDTH = spacing.xl;
 
 /** Belongs in a parent with the gutter: the row scrolls through it to the screen's edges. */
-export function PhotoEventCarousel({ events }: { events: PhotoEventSummary[] }) {
+export function PhotoEventCarousel({ events }: { events: PhotoEventSummary[] }): ReactNode {
   const { size, onLayout } = useLayoutSize();
   if (events.length <= 1) return events[0] && <PhotoEventBanner event={events[0]} />;
 

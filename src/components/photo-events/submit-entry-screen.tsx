@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { PhotoEventDetail } from "@/api/generated";
@@ -11,7 +12,7 @@ import { useEntryForm } from "@/hooks/photo-events/use-entry-form";
 import { usePhotoEvent } from "@/hooks/photo-events/use-photo-event";
 import { getChannelName } from "@/utils/community";
 
-export function SubmitEntryScreen({ eventId }: { eventId: string }) {
+export function SubmitEntryScreen({ eventId }: { eventId: string }): ReactElement {
   const { t } = useTranslation();
   const query = usePhotoEvent(eventId);
 
@@ -31,7 +32,7 @@ export function SubmitEntryScreen({ eventId }: { eventId: string }) {
   );
 }
 
-function EntryForm({ event }: { event: PhotoEventDetail }) {
+function EntryForm({ event }: { event: PhotoEventDetail }): ReactElement {
   const { t } = useTranslation();
   const form = useEntryForm(event.id);
 

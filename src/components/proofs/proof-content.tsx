@@ -24,7 +24,7 @@ export function ProofContent({ proof }: { proof: OwnProof }): ReactElement {
   const { t } = useTranslation();
   const { facts, details } = proof;
 
-  function listKeyFacts(details: ProofDetails) {
+  function listKeyFacts(details: ProofDetails): { title: string; value: string }[] {
     return [
       { title: t("animals.fields.origin"), value: t(`animals.origins.${details.origin}`) },
       { title: t("proofs.fields.parents"), value: formatParents(details) },

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Purchase } from "@/api/generated";
@@ -12,7 +13,7 @@ import { UserAvatar } from "@/components/users/user-avatar";
 import { formatCalendarDate, formatDayAndMonth } from "@/utils/format-date";
 import { getUserName } from "@/utils/user-name";
 
-export function PurchaseCard({ purchase }: { purchase: Purchase }) {
+export function PurchaseCard({ purchase }: { purchase: Purchase }): ReactElement {
   const { t } = useTranslation();
   const { listing, seller, isSellerVisible } = purchase;
   const openListing = () =>

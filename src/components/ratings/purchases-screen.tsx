@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { listPurchasesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
@@ -10,7 +11,7 @@ import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 
-export function PurchasesScreen() {
+export function PurchasesScreen(): ReactElement {
   const { t } = useTranslation();
   // Sellers add purchases at any time, so a cached list is never current.
   const query = useInfiniteQuery({

@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getPurchaseOptions } from "@/api/generated/@tanstack/react-query.gen";
@@ -10,7 +11,7 @@ import { QueryFallback } from "@/components/ui/query-fallback";
 import { Sheet } from "@/components/ui/sheet";
 import { SkeletonList } from "@/components/ui/skeleton-list";
 
-export function RatePurchaseSheet({ listingId }: { listingId: string }) {
+export function RatePurchaseSheet({ listingId }: { listingId: string }): ReactElement {
   const { t } = useTranslation();
   const purchaseQuery = useQuery(getPurchaseOptions({ path: { listing_id: listingId } }));
   const purchase = purchaseQuery.data;

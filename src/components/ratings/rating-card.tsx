@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -15,7 +16,7 @@ import { formatCalendarDate } from "@/utils/format-date";
 
 const AVATAR_SIZE = 36;
 
-export function RatingCard({ rating }: { rating: SellerRating }) {
+export function RatingCard({ rating }: { rating: SellerRating }): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const { buyer } = rating;

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -12,7 +13,7 @@ import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { formatDecimal, formatRating } from "@/utils/format-number";
 
 /** Renders nothing for a seller without ratings. */
-export function RatingDistribution({ seller }: { seller: SellerProfile }) {
+export function RatingDistribution({ seller }: { seller: SellerProfile }): ReactElement | null {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const { ratingAvg, ratingCount, ratingDistribution } = seller;

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Purchase } from "@/api/generated";
@@ -8,7 +9,11 @@ import { StarsField } from "@/components/ratings/stars-field";
 import { Panel } from "@/components/ui/panel";
 import { MAX_RATING_TEXT_LENGTH, useRatingForm } from "@/hooks/ratings/use-rating-form";
 
-export function RatingForm({ purchase: { listing, seller } }: { purchase: Purchase }) {
+export function RatingForm({
+  purchase: { listing, seller },
+}: {
+  purchase: Purchase;
+}): ReactElement {
   const { t } = useTranslation();
   const form = useRatingForm(listing.id);
 

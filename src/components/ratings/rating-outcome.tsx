@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { OwnRating } from "@/api/generated";
@@ -5,7 +6,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { StarRating } from "@/components/ui/star-rating";
 
 /** The buyer's rating of a purchase that can no longer be rated. */
-export function RatingOutcome({ rating }: { rating: OwnRating | null }) {
+export function RatingOutcome({ rating }: { rating: OwnRating | null }): ReactElement {
   const { t } = useTranslation();
 
   if (!rating) {

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -12,7 +13,7 @@ import { useFormField } from "@/hooks/use-form-field";
 const GRADES = ["bad", "poor", "fair", "good", "excellent"] as const;
 
 /** The stars for `seller`. The value is 0 until one is chosen. */
-export function StarsField({ name, seller }: { name: string; seller: UserSummary }) {
+export function StarsField({ name, seller }: { name: string; seller: UserSummary }): ReactElement {
   const { t } = useTranslation();
   const { value, error, setValue } = useFormField<number>(name);
 

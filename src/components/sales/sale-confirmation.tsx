@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ListingDetail } from "@/api/generated";
@@ -11,7 +12,7 @@ import { useGoBack } from "@/hooks/use-go-back";
 import { getListingIllustration } from "@/utils/listing";
 
 /** The last step of the sell sheet, for the seller of the sold `listing`. */
-export function SaleConfirmation({ listing }: { listing: ListingDetail }) {
+export function SaleConfirmation({ listing }: { listing: ListingDetail }): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const outcome = listing.ownerDetails?.buyerId ? "withBuyer" : "elsewhere";

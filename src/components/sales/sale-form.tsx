@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getErrorMessage } from "@/api/errors";
@@ -20,7 +21,7 @@ const AVATAR_SIZE = 40;
 
 type SaleFormProps = { listing: ListingDetail; initialBuyerId?: string };
 
-export function SaleForm({ listing, initialBuyerId }: SaleFormProps) {
+export function SaleForm({ listing, initialBuyerId }: SaleFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useSaleForm(listing.id, initialBuyerId);
 

@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isNotFoundError } from "@/api/errors";
@@ -12,7 +13,10 @@ import { SkeletonList } from "@/components/ui/skeleton-list";
 
 type SellListingSheetProps = { listingId: string; initialBuyerId?: string };
 
-export function SellListingSheet({ listingId, initialBuyerId }: SellListingSheetProps) {
+export function SellListingSheet({
+  listingId,
+  initialBuyerId,
+}: SellListingSheetProps): ReactElement {
   const { t } = useTranslation();
   const listingQuery = useQuery(getListingOptions({ path: { listing_id: listingId } }));
   const listing = isNotFoundError(listingQuery.error) ? undefined : listingQuery.data;

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -16,7 +17,7 @@ import { spacing } from "@/constants/theme";
 import { useSavedSearches } from "@/hooks/saved-searches/use-saved-searches";
 import { formatSearchArea, formatSearchCriteria } from "@/utils/saved-search";
 
-export function SavedSearchesScreen() {
+export function SavedSearchesScreen(): ReactElement {
   const { t } = useTranslation();
   const { searchesQuery, openSearch, deleteSearch, deletingSearchId } = useSavedSearches();
 

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { UserSummary } from "@/api/generated";
@@ -7,7 +8,7 @@ import { useBlockUser } from "@/hooks/blocks/use-block-user";
 import { useServices } from "@/services/services-context";
 import { openReportSheet } from "@/state/report";
 
-export function SellerMenuButton({ seller }: { seller: UserSummary }) {
+export function SellerMenuButton({ seller }: { seller: UserSummary }): ReactElement {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   // The previous screen usually shows a listing or post that the block has just hidden.

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -17,7 +18,7 @@ import { formatRating } from "@/utils/format-number";
 /** A longer name would break inside its words in the large type. */
 const MAX_LARGE_NAME_LENGTH = 18;
 
-export function SellerOverview({ seller }: { seller: SellerProfile }) {
+export function SellerOverview({ seller }: { seller: SellerProfile }): ReactElement {
   const { t } = useTranslation();
   const { ratingAvg, createdAt } = seller;
   const rating =

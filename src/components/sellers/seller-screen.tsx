@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { SellerProfile } from "@/api/generated";
@@ -18,7 +19,13 @@ import { useSellerPage, type SellerTab } from "@/hooks/sellers/use-seller-page";
 import { useAccount } from "@/hooks/use-account";
 import { formatDecimal } from "@/utils/format-number";
 
-export function SellerScreen({ userId, initialTab }: { userId: string; initialTab: SellerTab }) {
+export function SellerScreen({
+  userId,
+  initialTab,
+}: {
+  userId: string;
+  initialTab: SellerTab;
+}): ReactElement {
   const { t } = useTranslation();
   const isOwnPage = useAccount().id === userId;
   const { tab, setTab, profileQuery, listingsQuery, ratingsQuery } = useSellerPage(

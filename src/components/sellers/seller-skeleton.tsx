@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Columns } from "@/components/ui/columns";
@@ -6,7 +7,7 @@ import { Skeleton } from "@/components/ui/skeleton";
 import { SkeletonGrid } from "@/components/ui/skeleton-grid";
 import { radii, sizes, spacing } from "@/constants/theme";
 
-export function SellerSkeleton() {
+export function SellerSkeleton(): ReactElement {
   const tile = <Skeleton height={66} radius={radii.panel} />;
 
   return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import {
   Pressable,
   StyleSheet,
@@ -9,7 +10,11 @@ import {
 type AppPressableProps = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
 
 /** A `Pressable` with the button role and the app's pressed and disabled feedback. */
-export function AppPressable({ style, disabled, ...pressableProps }: AppPressableProps) {
+export function AppPressable({
+  style,
+  disabled,
+  ...pressableProps
+}: AppPressableProps): ReactElement {
   return (
     <Pressable
       role="button"

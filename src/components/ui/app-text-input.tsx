@@ -1,4 +1,4 @@
-import type { Ref } from "react";
+import type { ReactElement, Ref } from "react";
 import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { useTheme } from "@/hooks/use-theme";
@@ -6,7 +6,7 @@ import { useTheme } from "@/hooks/use-theme";
 export type AppTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
 /** A borderless `TextInput` in the theme's colours. The parent draws its frame and focus state. */
-export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
+export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactElement {
   const { colors, isDark } = useTheme();
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { typography, type ColorName, type TextVariant } from "@/constants/theme";
@@ -35,7 +35,7 @@ export function AppText({
   style,
   children,
   ...textProps
-}: AppTextProps) {
+}: AppTextProps): ReactElement {
   const { colors } = useTheme();
   const { fontSize } = typography[variant];
   const colorName = color ?? (MUTED_VARIANTS.includes(variant) ? "textSecondary" : "text");

@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -8,7 +9,7 @@ import { useTheme } from "@/hooks/use-theme";
 type AvatarProps = { name: string; imageUrl?: string | null; size?: number };
 
 /** Shows the initial of `name` until `imageUrl` has loaded, and when there is none. */
-export function Avatar({ name, imageUrl, size = 44 }: AvatarProps) {
+export function Avatar({ name, imageUrl, size = 44 }: AvatarProps): ReactElement {
   const { colors } = useTheme();
   const initial = Array.from(name.trim())[0]?.toUpperCase();
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -5,7 +6,7 @@ import { sizes, spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 
 /** The footer below a screen's scrolling content. Children stack vertically. */
-export function BottomBar({ style, ...viewProps }: ViewProps) {
+export function BottomBar({ style, ...viewProps }: ViewProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { AppPressable } from "@/components/ui/app-pressable";
@@ -42,7 +43,7 @@ export function Button({
   isCompact = false,
   "aria-label": accessibleLabel,
   style,
-}: ButtonProps) {
+}: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background, border } = VARIANT_COLORS[variant];
 

@@ -1,3 +1,5 @@
+import type { ReactElement } from "react";
+
 import { Icon } from "@/components/ui/icon";
 import { ListRow, type ListRowProps } from "@/components/ui/list-row";
 
@@ -6,7 +8,7 @@ type CheckboxRowProps = Pick<ListRowProps, "title" | "subtitle" | "disabled"> & 
   onChange: (value: boolean) => void;
 };
 
-export function CheckboxRow({ value, onChange, ...rowProps }: CheckboxRowProps) {
+export function CheckboxRow({ value, onChange, ...rowProps }: CheckboxRowProps): ReactElement {
   return (
     <ListRow
       {...rowProps}

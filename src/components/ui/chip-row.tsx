@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { spacing } from "@/constants/theme";
@@ -12,7 +12,7 @@ type ChipRowProps = {
 };
 
 /** Belongs in a parent with the gutter: the row scrolls through it to the screen's edges. */
-export function ChipRow({ ref, children, isWrapping = false, style }: ChipRowProps) {
+export function ChipRow({ ref, children, isWrapping = false, style }: ChipRowProps): ReactElement {
   if (isWrapping) return <View style={[styles.wrapping, style]}>{children}</View>;
 
   return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -26,7 +27,7 @@ export function Chip({
   isRemovable = false,
   disabled,
   role = "button",
-}: ChipProps) {
+}: ChipProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isFilled = isSelected || isRemovable;

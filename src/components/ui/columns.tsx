@@ -1,11 +1,11 @@
-import { Children, type ReactNode } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/constants/theme";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
 
 /** Lays its children out in equal columns, and stacks them at large font scales. */
-export function Columns({ children }: { children: ReactNode }) {
+export function Columns({ children }: { children: ReactNode }): ReactElement {
   const isLargeText = useIsLargeText();
 
   return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppTextInput, type AppTextInputProps } from "@/components/ui/app-text-input";
@@ -12,7 +13,11 @@ type ComposerRowProps = Omit<AppTextInputProps, "style"> & {
 };
 
 /** A growing text input between a photo button and a send button. */
-export function ComposerRow({ photoAction, sendAction, ...inputProps }: ComposerRowProps) {
+export function ComposerRow({
+  photoAction,
+  sendAction,
+  ...inputProps
+}: ComposerRowProps): ReactElement {
   const { colors } = useTheme();
 
   return (

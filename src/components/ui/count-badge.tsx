@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -9,7 +10,7 @@ const MAX_DISPLAYED_COUNT = 99;
 type CountBadgeProps = { count: number; style?: StyleProp<ViewStyle> };
 
 /** Renders nothing when `count` is 0. */
-export function CountBadge({ count, style }: CountBadgeProps) {
+export function CountBadge({ count, style }: CountBadgeProps): ReactElement | null {
   const { colors } = useTheme();
   if (count <= 0) return null;
 

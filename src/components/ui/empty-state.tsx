@@ -1,4 +1,4 @@
-import type { ComponentProps } from "react";
+import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Illustration } from "@/components/illustrations/illustration";
@@ -24,7 +24,7 @@ export function EmptyState({
   action,
   secondaryAction,
   isCompact = false,
-}: EmptyStateProps) {
+}: EmptyStateProps): ReactElement {
   const isLargeText = useIsLargeText();
 
   return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getErrorMessage } from "@/api/errors";
@@ -5,7 +6,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 
 type ErrorStateProps = { error: unknown; onRetry: () => void };
 
-export function ErrorState({ error, onRetry }: ErrorStateProps) {
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
 
   return (

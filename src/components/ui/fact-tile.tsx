@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -21,7 +22,7 @@ export function FactTile({
   detail,
   detailColor,
   onPress,
-}: FactTileProps) {
+}: FactTileProps): ReactElement {
   return (
     <Panel
       accessible

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -5,7 +6,7 @@ import { Button, type ButtonAction } from "@/components/ui/button";
 import { floatingShadow, spacing } from "@/constants/theme";
 
 /** The last child of a `Screen`. Pass `hasFloatingButton` to the list behind it. */
-export function FloatingActionButton({ icon = "plus", ...action }: ButtonAction) {
+export function FloatingActionButton({ icon = "plus", ...action }: ButtonAction): ReactElement {
   const insets = useSafeAreaInsets();
 
   return (

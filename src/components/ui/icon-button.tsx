@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { AppPressable } from "@/components/ui/app-pressable";
@@ -39,7 +40,7 @@ export function IconButton({
   isLoading = false,
   disabled = false,
   style,
-}: IconButtonProps) {
+}: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background, border } = VARIANT_COLORS[isActive ? "accent" : variant];
   const isOnPhoto = variant === "onPhoto";

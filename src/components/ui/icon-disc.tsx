@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/icon";
@@ -12,7 +13,12 @@ type IconDiscProps = {
   backgroundColor?: string;
 };
 
-export function IconDisc({ icon, size = 36, tone = "accent", backgroundColor }: IconDiscProps) {
+export function IconDisc({
+  icon,
+  size = 36,
+  tone = "accent",
+  backgroundColor,
+}: IconDiscProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
 

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import type { ReactNode, Ref } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, View, type ScrollViewProps } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -56,7 +56,7 @@ export function ItemList<Item extends object>({
   onRefresh,
   onEndReached,
   onScroll,
-}: ItemListProps<Item>) {
+}: ItemListProps<Item>): ReactElement {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const paddingBottom = useScrollPadding(hasFloatingButton);

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -21,7 +21,7 @@ export function KeyboardScrollContent({
   children,
   footer,
   isBehindKeyboard = true,
-}: KeyboardScrollContentProps) {
+}: KeyboardScrollContentProps): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardOverlap = useKeyboardOverlap();
   const [footerHeight, setFooterHeight] = useState(0);

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type AccessibilityProps } from "react-native";
 
 import { AppPressable } from "@/components/ui/app-pressable";
@@ -48,7 +48,7 @@ export function ListRow({
   onPress,
   onLongPress,
   ...accessibilityProps
-}: ListRowProps) {
+}: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   const isChevronVisible = hasChevron ?? (!!onPress && !trailing && !isDestructive);
   const resolvedValueVariant = valueVariant ?? (onPress ? "body" : "bodyStrong");

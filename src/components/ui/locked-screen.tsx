@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/ui/empty-state";
@@ -6,7 +7,7 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 import { useGoBack } from "@/hooks/use-go-back";
 
 /** Replaces a screen that the user may not use. */
-export function LockedScreen({ title, message }: { title: string; message: string }) {
+export function LockedScreen({ title, message }: { title: string; message: string }): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
 

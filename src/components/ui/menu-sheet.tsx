@@ -1,5 +1,6 @@
 import { observable, ObservableHint, type OpaqueObject } from "@legendapp/state";
 import { useValue } from "@legendapp/state/react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
@@ -30,7 +31,7 @@ function cancelMenuSheet(): void {
 onSessionEnd(cancelMenuSheet);
 
 /** Draws the menu of `showMenuSheet`. Mount it once. */
-export function MenuSheetHost() {
+export function MenuSheetHost(): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();

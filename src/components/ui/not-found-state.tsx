@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState, type EmptyStateProps } from "@/components/ui/empty-state";
@@ -5,7 +6,7 @@ import { useGoBack } from "@/hooks/use-go-back";
 
 type NotFoundStateProps = Partial<Pick<EmptyStateProps, "title" | "message" | "action">>;
 
-export function NotFoundState({ title, message, action }: NotFoundStateProps) {
+export function NotFoundState({ title, message, action }: NotFoundStateProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
 

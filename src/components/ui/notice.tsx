@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -26,7 +27,14 @@ type NoticeProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Notice({ tone = "info", icon, title, message, action, style }: NoticeProps) {
+export function Notice({
+  tone = "info",
+  icon,
+  title,
+  message,
+  action,
+  style,
+}: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -8,7 +9,7 @@ import { useIsOnline } from "@/hooks/use-is-online";
 import { useTheme } from "@/hooks/use-theme";
 
 /** Renders nothing while online. `PageHeader` and `ScreenHeader` already include it. */
-export function OfflineBanner() {
+export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnline = useIsOnline();

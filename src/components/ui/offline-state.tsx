@@ -1,8 +1,9 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/ui/empty-state";
 
-export function OfflineState({ onRetry }: { onRetry: () => void }) {
+export function OfflineState({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -11,7 +11,7 @@ const MIN_FULL_SIZE_WIDTH = 360;
 type PageHeaderProps = { title: string; actions?: ReactNode };
 
 /** The header of a tab's root screen. Includes the offline banner. */
-export function PageHeader({ title, actions }: PageHeaderProps) {
+export function PageHeader({ title, actions }: PageHeaderProps): ReactElement {
   const { width } = useWindowDimensions();
 
   return (

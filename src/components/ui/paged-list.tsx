@@ -1,5 +1,5 @@
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
@@ -28,7 +28,7 @@ export function PagedList<Item extends object>({
   footer,
   onRefresh,
   ...listProps
-}: PagedListProps<Item>) {
+}: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const data = isNotFoundError(query.error) ? undefined : query.data;

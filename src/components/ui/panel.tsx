@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { AppPressable } from "@/components/ui/app-pressable";
@@ -18,7 +19,7 @@ export function Panel({
   onPress,
   style,
   ...viewProps
-}: PanelProps) {
+}: PanelProps): ReactElement {
   const { colors } = useTheme();
   const panelStyle = [
     styles.panel,

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -7,7 +8,7 @@ import { useTheme } from "@/hooks/use-theme";
 
 type PillProps = { label: string; tone?: Tone; icon?: IconName; style?: StyleProp<ViewStyle> };
 
-export function Pill({ label, tone = "neutral", icon, style }: PillProps) {
+export function Pill({ label, tone = "neutral", icon, style }: PillProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
 

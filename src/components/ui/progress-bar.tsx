@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { radii, type ColorName } from "@/constants/theme";
@@ -12,7 +13,12 @@ type ProgressBarProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function ProgressBar({ progress, label, color = "accent", style }: ProgressBarProps) {
+export function ProgressBar({
+  progress,
+  label,
+  color = "accent",
+  style,
+}: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
 

@@ -14,7 +14,7 @@ export type QueryStatus = Pick<QueryObserverBaseResult, "isPaused" | "isFetching
 type QueryFallbackProps = { query: QueryStatus; skeleton: ReactNode; notFound?: ReactNode };
 
 /** The state of a query that has no data to show. */
-export function QueryFallback({ query, skeleton, notFound }: QueryFallbackProps) {
+export function QueryFallback({ query, skeleton, notFound }: QueryFallbackProps): ReactNode {
   const retryQuery = () => void query.refetch();
 
   if (isNotFoundError(query.error)) return notFound ?? <NotFoundState />;

@@ -11,7 +11,7 @@ type QueryScreenProps<Data> = {
 };
 
 /** A `QueryView` for children that render their own `Screen`, such as a `FormScreen`. */
-export function QueryScreen<Data>({ query, children }: QueryScreenProps<Data>) {
+export function QueryScreen<Data>({ query, children }: QueryScreenProps<Data>): ReactNode {
   // Cached data also wins over a 404, because unmounting a form would discard its input.
   if (query.data !== undefined) return children(query.data);
 

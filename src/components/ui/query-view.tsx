@@ -25,7 +25,7 @@ export function QueryView<Data>({
   skeleton = DEFAULT_SKELETON,
   notFound,
   children,
-}: QueryViewProps<Data>) {
+}: QueryViewProps<Data>): ReactNode {
   if (query.data !== undefined && !isNotFoundError(query.error)) return children(query.data);
 
   return <QueryFallback query={query} skeleton={skeleton} notFound={notFound} />;

@@ -1,3 +1,5 @@
+import type { ReactElement } from "react";
+
 import { Icon } from "@/components/ui/icon";
 import { ListRow, type ListRowProps } from "@/components/ui/list-row";
 
@@ -6,7 +8,7 @@ type RadioRowProps = Pick<ListRowProps, "title" | "subtitle" | "icon" | "leading
   onPress: () => void;
 };
 
-export function RadioRow({ isSelected, ...rowProps }: RadioRowProps) {
+export function RadioRow({ isSelected, ...rowProps }: RadioRowProps): ReactElement {
   return (
     <ListRow
       {...rowProps}

@@ -1,4 +1,4 @@
-import type { Ref } from "react";
+import type { ReactElement, Ref } from "react";
 import { ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
 
 import { spacing } from "@/constants/theme";
@@ -22,7 +22,7 @@ export function ScrollContent({
   onRefresh,
   contentContainerStyle,
   ...scrollViewProps
-}: ScrollContentProps) {
+}: ScrollContentProps): ReactElement {
   const paddingBottom = useScrollPadding(hasFloatingButton);
   const refreshControl = useRefreshControl(onRefresh);
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
@@ -23,7 +24,7 @@ export function SearchField({
   placeholder,
   style,
   ...inputProps
-}: SearchFieldProps) {
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -17,7 +17,14 @@ type SectionProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Section({ title, caption, action, footnote, children, style }: SectionProps) {
+export function Section({
+  title,
+  caption,
+  action,
+  footnote,
+  children,
+  style,
+}: SectionProps): ReactElement {
   const heading = title ?? caption;
 
   return (

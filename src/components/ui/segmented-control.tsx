@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { AppPressable } from "@/components/ui/app-pressable";
@@ -27,7 +28,7 @@ export function SegmentedControl<Value extends string | number | boolean | null 
   label,
   disabled,
   style,
-}: SegmentedControlProps<Value>) {
+}: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   // Four equal segments are too narrow for labels such as "Unbestimmt".

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
@@ -34,7 +34,7 @@ export function SelectBox({
   onPress,
   onClear,
   ...rowProps
-}: SelectBoxProps) {
+}: SelectBoxProps): ReactElement {
   const { t } = useTranslation();
   const isClearable = !!value && !!onClear && !rowProps.disabled;
 

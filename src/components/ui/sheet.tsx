@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 
@@ -33,7 +33,7 @@ export function Sheet({
   footer,
   isScrollable = true,
   children,
-}: SheetProps) {
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const goBack = useGoBack();

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -6,7 +7,7 @@ import { radii, sizes, spacing } from "@/constants/theme";
 
 const FIELD_COUNT = 5;
 
-export function SkeletonForm() {
+export function SkeletonForm(): ReactElement {
   const { t } = useTranslation();
 
   return (

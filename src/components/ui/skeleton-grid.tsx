@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -12,7 +13,7 @@ type SkeletonGridProps = {
   tileAspectRatio?: number;
 };
 
-export function SkeletonGrid({ rowCount = 3, tileAspectRatio }: SkeletonGridProps) {
+export function SkeletonGrid({ rowCount = 3, tileAspectRatio }: SkeletonGridProps): ReactElement {
   const { t } = useTranslation();
 
   const cell = tileAspectRatio ? (

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -7,7 +8,10 @@ import { spacing } from "@/constants/theme";
 
 type SkeletonListProps = { rowCount?: number; hasThumbnail?: boolean };
 
-export function SkeletonList({ rowCount = 6, hasThumbnail = true }: SkeletonListProps) {
+export function SkeletonList({
+  rowCount = 6,
+  hasThumbnail = true,
+}: SkeletonListProps): ReactElement {
   const { t } = useTranslation();
 
   return (

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, type ReactElement } from "react";
 import type { DimensionValue, StyleProp, ViewStyle } from "react-native";
 import Animated, {
   cancelAnimation,
@@ -29,7 +29,7 @@ export function Skeleton({
   aspectRatio,
   radius = radii.thumbnail,
   style,
-}: SkeletonProps) {
+}: SkeletonProps): ReactElement {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));

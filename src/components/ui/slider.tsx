@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
@@ -29,7 +29,7 @@ export function Slider({
   formatValue,
   disabled = false,
   style,
-}: SliderProps) {
+}: SliderProps): ReactElement {
   const { colors } = useTheme();
   const [trackWidth, setTrackWidth] = useState(0);
   const lastIndex = steps.length - 1;

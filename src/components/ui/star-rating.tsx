@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -21,7 +22,7 @@ function getStarIcon(starValue: number, rating: number): IconName {
   return rating >= starValue - 0.75 ? "star-half-full" : "star-outline";
 }
 
-export function StarRating({ value, onChange, size }: StarRatingProps) {
+export function StarRating({ value, onChange, size }: StarRatingProps): ReactElement {
   const { t } = useTranslation();
 
   if (!onChange) {

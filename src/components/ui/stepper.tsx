@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -24,7 +24,7 @@ export function Stepper({
   min = 0,
   max = 999,
   disabled = false,
-}: StepperProps) {
+}: StepperProps): ReactElement {
   const { t } = useTranslation();
   // Holds text that is empty or below `min` while the user is still typing.
   const [draft, setDraft] = useState<string | null>(null);

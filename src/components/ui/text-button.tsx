@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { AppPressable } from "@/components/ui/app-pressable";
@@ -18,7 +19,7 @@ export function TextButton({
   disabled = false,
   color = "accentText",
   style,
-}: TextButtonProps) {
+}: TextButtonProps): ReactElement {
   const { colors } = useTheme();
 
   return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -6,7 +7,7 @@ import { AppText } from "@/components/ui/app-text";
 import { useTheme } from "@/hooks/use-theme";
 
 /** Renders nothing for the free tier. */
-export function TierBadge({ tier }: { tier: Tier }) {
+export function TierBadge({ tier }: { tier: Tier }): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (tier === "free") return null;

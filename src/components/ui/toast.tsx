@@ -1,5 +1,5 @@
 import { useValue } from "@legendapp/state/react";
-import { useEffect } from "react";
+import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -21,7 +21,7 @@ const TONE_ICONS: Record<ToastTone, IconName> = {
 };
 
 /** Draws the toast of `showToast`. Mount it once, after the navigator. It never takes a touch. */
-export function ToastHost() {
+export function ToastHost(): ReactElement | null {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const toast = useValue(toast$);

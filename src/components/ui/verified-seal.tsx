@@ -1,9 +1,10 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 
-export function VerifiedSeal({ size = 16 }: { size?: number }) {
+export function VerifiedSeal({ size = 16 }: { size?: number }): ReactElement {
   const { t } = useTranslation();
 
   return (

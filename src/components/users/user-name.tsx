@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -10,7 +11,11 @@ import { spacing, type TextVariant } from "@/constants/theme";
 type UserNameProps = { user: UserSummary; variant?: TextVariant; hasTierBadge?: boolean };
 
 /** The display name with the verified seal and the tier badge. */
-export function UserName({ user, variant = "bodyStrong", hasTierBadge = true }: UserNameProps) {
+export function UserName({
+  user,
+  variant = "bodyStrong",
+  hasTierBadge = true,
+}: UserNameProps): ReactElement {
   const { t } = useTranslation();
 
   if (user.isDeleted) {

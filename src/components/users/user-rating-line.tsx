@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -8,7 +9,7 @@ import { spacing } from "@/constants/theme";
 import { formatDecimal, formatRating } from "@/utils/format-number";
 
 /** "4,9 (38) · dabei seit 2024", with "Neu" in place of a missing rating. */
-export function UserRatingLine({ user }: { user: UserSummary }) {
+export function UserRatingLine({ user }: { user: UserSummary }): ReactElement {
   const { t } = useTranslation();
   const { ratingAvg, ratingCount } = user;
   const average = ratingAvg === null ? null : formatRating(ratingAvg);

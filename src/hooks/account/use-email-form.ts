@@ -2,12 +2,14 @@ import Joi from "joi";
 
 import { setCachedAccount } from "@/api/authentication";
 import { requestEmailChange } from "@/api/generated";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { emailSchema } from "@/utils/validation";
 
 const schema = Joi.object({ email: emailSchema, password: Joi.string().required() });
 
-export function useEmailForm() {
+type EmailFormValues = { email: string; password: string };
+
+export function useEmailForm(): Form<EmailFormValues> {
   return useForm({
     initialValues: { email: "", password: "" },
     schema,

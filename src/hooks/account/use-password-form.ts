@@ -3,14 +3,16 @@ import { useTranslation } from "react-i18next";
 
 import { setCachedAccount } from "@/api/authentication";
 import { changePassword } from "@/api/generated";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
 import { passwordSchema } from "@/utils/validation";
 
 const schema = Joi.object({ password: Joi.string().required(), newPassword: passwordSchema });
 
-export function usePasswordForm() {
+type PasswordFormValues = { password: string; newPassword: string };
+
+export function usePasswordForm(): Form<PasswordFormValues> {
   const { t } = useTranslation();
   const goBack = useGoBack();
 

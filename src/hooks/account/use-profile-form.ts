@@ -2,11 +2,16 @@ import Joi from "joi";
 import { useTranslation } from "react-i18next";
 
 import { setCachedAccount } from "@/api/authentication";
-import { updateProfile } from "@/api/generated";
+import { updateProfile, type SellerType } from "@/api/generated";
 import { queryClient } from "@/api/query-client";
-import { convertToFormPhotos, convertToMediaIds, photosSchema } from "@/hooks/media/form-photos";
+import {
+  convertToFormPhotos,
+  convertToMediaIds,
+  photosSchema,
+  type FormPhoto,
+} from "@/hooks/media/form-photos";
 import { useAccount } from "@/hooks/use-account";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
 import { displayNameSchema } from "@/utils/account-validation";
@@ -30,7 +35,16 @@ const schema = Joi.object({
   }),
 });
 
-export function useProfileForm() {
+type ProfileFormValues = {
+  avatar: FormPhoto[];
+  displayName: string;
+  postcode: string;
+  bio: string;
+  sellerType: SellerType;
+  imprint: string;
+};
+
+export function useProfileForm(): Form<ProfileFormValues> {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { avatarId, displayName, postcode, bio, sellerType, imprint } = useAccount();

@@ -31,8 +31,23 @@ function sortAnimals(animals: ScheduledAnimal[], order: AnimalSortOrder): Schedu
   }
 }
 
+type AnimalListResult = {
+  visibleAnimals: ScheduledAnimal[];
+  limit: number | null;
+  isGrid: boolean;
+  searchText: string | null;
+  setSearchText: (value: string | null) => void;
+  enclosures: string[];
+  enclosure: string | null;
+  setEnclosure: (value: string | null) => void;
+  resetFilters: () => void;
+  showSortMenu: () => void;
+  showMenu: () => void;
+  addAnimal: () => void;
+};
+
 /** Searches, filters and sorts `animals`, which are the unarchived ones. */
-export function useAnimalList(animals: ScheduledAnimal[]) {
+export function useAnimalList(animals: ScheduledAnimal[]): AnimalListResult {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const limit = useAccount().limits.animals;

@@ -2,7 +2,7 @@ import Joi from "joi";
 import { useTranslation } from "react-i18next";
 
 import { updateAnimal, type AnimalProfile } from "@/api/generated";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
 
@@ -15,7 +15,9 @@ import { syncAnimals } from "./animal-sync";
 
 const schema = Joi.object({ feedingIntervalDays: feedingIntervalSchema });
 
-export function useFeedingScheduleForm(animal: AnimalProfile) {
+type FeedingScheduleFormValues = { feedingIntervalDays: string; isBrumating: boolean };
+
+export function useFeedingScheduleForm(animal: AnimalProfile): Form<FeedingScheduleFormValues> {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { feedingIntervalDays, isBrumating } = convertToFormValues(animal);

@@ -2,12 +2,19 @@ import Joi from "joi";
 import { useState } from "react";
 
 import { requestPasswordReset } from "@/api/generated";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { emailSchema } from "@/utils/validation";
 
 const schema = Joi.object({ email: emailSchema });
 
-export function usePasswordResetForm(initialEmail: string) {
+type PasswordResetFormValues = { email: string };
+
+type PasswordResetFormResult = {
+  form: Form<PasswordResetFormValues>;
+  requestedEmail: string | null;
+};
+
+export function usePasswordResetForm(initialEmail: string): PasswordResetFormResult {
   const [requestedEmail, setRequestedEmail] = useState<string | null>(null);
 
   const form = useForm({

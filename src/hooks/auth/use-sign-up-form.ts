@@ -5,7 +5,7 @@ import { useState } from "react";
 import { completeSignIn } from "@/api/authentication";
 import { getFieldErrors } from "@/api/errors";
 import { register } from "@/api/generated";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { getLanguage } from "@/i18n";
 import { displayNameSchema } from "@/utils/account-validation";
 import { emailSchema, passwordSchema, postcodeSchema } from "@/utils/validation";
@@ -30,7 +30,17 @@ const INITIAL_VALUES = {
   consentAccepted: false,
 };
 
-export function useSignUpForm() {
+type SignUpFormValues = {
+  email: string;
+  password: string;
+  displayName: string;
+  postcode: string;
+  consentAccepted: boolean;
+};
+
+type SignUpFormResult = { form: Form<SignUpFormValues>; step: SignUpStep };
+
+export function useSignUpForm(): SignUpFormResult {
   const [step, setStep] = useState<SignUpStep>("credentials");
 
   async function registerAccount(values: typeof INITIAL_VALUES): Promise<void> {

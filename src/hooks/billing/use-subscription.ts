@@ -1,4 +1,9 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,7 +14,16 @@ import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
 import { getPlansAbove } from "@/utils/plans";
 
-export function useSubscription(initialTier?: string) {
+type SubscriptionResult = {
+  query: UseQueryResult<{ plans: BillingPlan[]; entitlement: Entitlement }>;
+  upgrades: BillingPlan[];
+  selectedPlan: BillingPlan | undefined;
+  selectTier: (value: string | undefined) => void;
+  purchase: UseMutationResult<Entitlement, Error, BillingPlan>;
+  restore: UseMutationResult<Entitlement, Error, void>;
+};
+
+export function useSubscription(initialTier?: string): SubscriptionResult {
   const { t } = useTranslation();
   const { billing } = useServices();
   const [selectedTier, selectTier] = useState(initialTier);

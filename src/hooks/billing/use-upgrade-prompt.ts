@@ -1,6 +1,7 @@
 import type { Plan, TierLimits } from "@/api/generated";
 import { useAccount } from "@/hooks/use-account";
 import { i18n } from "@/i18n";
+import type { BillingPlan } from "@/services/billing";
 import { getAllowance, getPlansAbove } from "@/utils/plans";
 
 import { upgradePromptRequest, type TierLimit } from "./upgrade-prompt";
@@ -20,8 +21,15 @@ function describeBenefit(plan: Plan, limit: TierLimit): string {
   return i18n.t(`billing.benefits.${limit}`, { allowance });
 }
 
+type UpgradePromptResult = {
+  limit: TierLimit;
+  allowance: number | null;
+  isLoading: boolean;
+  offers: { plan: BillingPlan; benefit: string }[];
+};
+
 /** Returns `null` when the route was opened by a link. */
-export function useUpgradePrompt() {
+export function useUpgradePrompt(): UpgradePromptResult | null {
   const request = useRequest();
   const { tier, limits } = useAccount();
   const plansQuery = usePlans();

@@ -18,7 +18,14 @@ import { createDeleteAction, createEditAction } from "@/utils/menu-actions";
 
 import { refreshBreedingQueries, cacheClutch } from "./breeding-cache";
 
-export function useClutchActions(clutch: ClutchDetail) {
+type ClutchActionsResult = {
+  showMenu: () => void;
+  openHatchSheet: () => void;
+  openHatchlingsSheet: () => void;
+  openMating: () => void;
+};
+
+export function useClutchActions(clutch: ClutchDetail): ClutchActionsResult {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { dialogs } = useServices();

@@ -11,7 +11,7 @@ import {
 } from "@/api/generated";
 import { usePushPermissionPrompt } from "@/hooks/notifications/use-push-permission-prompt";
 import { useClientId } from "@/hooks/use-client-id";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
 import { getClutchKind, getOffspringKind, type ClutchKind } from "@/utils/breeding";
@@ -30,7 +30,16 @@ const schema = Joi.object({
   note: createOptionalTextSchema(MAX_NOTE_LENGTH),
 });
 
-function getInitialValues(clutch?: ClutchDetail) {
+type ClutchFormValues = {
+  laidDate: string;
+  eggs: number;
+  infertile: number;
+  temperature: string;
+  bornCount: number;
+  note: string;
+};
+
+function getInitialValues(clutch?: ClutchDetail): ClutchFormValues {
   const eggs = clutch?.eggs ?? 1;
   return {
     laidDate: clutch?.laidDate ?? getToday(),
@@ -42,17 +51,16 @@ function getInitialValues(clutch?: ClutchDetail) {
   };
 }
 
-function buildContent(
-  values: ReturnType<typeof getInitialValues>,
-  kind: ClutchKind,
-): ClutchContent {
+function buildContent(values: ClutchFormValues, kind: ClutchKind): ClutchContent {
   const { laidDate, eggs, infertile, temperature, bornCount, note } = values;
   if (kind === "litter") return { laidDate, bornCount, note };
   return { laidDate, eggs, fertile: eggs - infertile, incubTempC: parseDecimal(temperature), note };
 }
 
+type ClutchFormResult = { form: Form<ClutchFormValues>; kind: ClutchKind };
+
 /** Edits `clutch`, or adds a clutch to `mating` without one. */
-export function useClutchForm(mating: MatingDetail, clutch?: ClutchDetail) {
+export function useClutchForm(mating: MatingDetail, clutch?: ClutchDetail): ClutchFormResult {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { getClientId } = useClientId();

@@ -2,7 +2,7 @@ import Joi from "joi";
 import { useTranslation } from "react-i18next";
 
 import { recordHatch, type ClutchDetail } from "@/api/generated";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
 import { getToday } from "@/utils/calendar-date";
@@ -11,7 +11,11 @@ import { cacheClutch } from "./breeding-cache";
 
 const schema = Joi.object({ hatchedCount: Joi.number().min(1), hatchDate: Joi.string() });
 
-export function useHatchForm(clutch: ClutchDetail) {
+type HatchFormValues = { hatchedCount: number; hatchDate: string };
+
+type HatchFormResult = { form: Form<HatchFormValues>; maxCount: number };
+
+export function useHatchForm(clutch: ClutchDetail): HatchFormResult {
   const { t } = useTranslation();
   const goBack = useGoBack();
   // Without a fertile egg, the server's refusal says what to correct.

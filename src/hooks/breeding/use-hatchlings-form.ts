@@ -3,7 +3,7 @@ import Joi from "joi";
 import { createHatchlings, type ClutchDetail } from "@/api/generated";
 import { feedingIntervalSchema, parseFeedingInterval } from "@/hooks/animals/animal-form-values";
 import { syncAnimals } from "@/hooks/animals/animal-sync";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { getToday } from "@/utils/calendar-date";
 import { createOptionalTextSchema, createRequiredTextSchema } from "@/utils/validation";
 
@@ -17,7 +17,15 @@ const schema = Joi.object({
   feedingIntervalDays: feedingIntervalSchema,
 });
 
-export function useHatchlingsForm(clutch: ClutchDetail) {
+type HatchlingsFormValues = {
+  hatchDate: string;
+  namePrefix: string;
+  morph: string;
+  enclosure: string;
+  feedingIntervalDays: string;
+};
+
+export function useHatchlingsForm(clutch: ClutchDetail): Form<HatchlingsFormValues> {
   return useForm({
     initialValues: {
       hatchDate: clutch.hatchDate ?? getToday(),

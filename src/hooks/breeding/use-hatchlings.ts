@@ -1,14 +1,32 @@
 import { useQuery } from "@tanstack/react-query";
 import type { Href } from "expo-router";
 
-import type { ClutchDetail } from "@/api/generated";
+import type { ClutchDetail, ListedAnimal } from "@/api/generated";
 import { getListingOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { useAnimals } from "@/hooks/animals/use-animals";
 import { useListedAnimals } from "@/hooks/listing-editor/use-listed-animals";
 import { useListingActions } from "@/hooks/my-listings/use-listing-actions";
+import type { OwnAnimal } from "@/utils/animal";
+
+export type Hatchling = {
+  animal: OwnAnimal;
+  listing: ListedAnimal | undefined;
+  isPublished: boolean;
+};
+
+type HatchlingsResult = {
+  hatchlings: Hatchling[];
+  canList: boolean;
+  hasListedSibling: boolean;
+  isCopying: boolean;
+  listNextHatchling: () => void;
+};
 
 /** The profiles of a clutch with their open listings. `navigate` opens the listing editor. */
-export function useHatchlings(clutch: ClutchDetail, navigate: (href: Href) => void) {
+export function useHatchlings(
+  clutch: ClutchDetail,
+  navigate: (href: Href) => void,
+): HatchlingsResult {
   const { animals = [] } = useAnimals();
   const { data: listedAnimals = [] } = useListedAnimals();
   const listingActions = useListingActions({
@@ -46,5 +64,3 @@ export function useHatchlings(clutch: ClutchDetail, navigate: (href: Href) => vo
     listNextHatchling,
   };
 }
-
-export type Hatchling = ReturnType<typeof useHatchlings>["hatchlings"][number];

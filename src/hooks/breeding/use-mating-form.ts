@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { createMating, updateMating, type MatingDetail } from "@/api/generated";
 import { useClientId } from "@/hooks/use-client-id";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
 import { getToday } from "@/utils/calendar-date";
@@ -51,7 +51,7 @@ function getInitialValues(mating?: MatingDetail): MatingFormValues {
 }
 
 /** Edits `mating`, or creates a mating without one. */
-export function useMatingForm(mating?: MatingDetail) {
+export function useMatingForm(mating?: MatingDetail): Form<MatingFormValues> {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { getClientId } = useClientId();

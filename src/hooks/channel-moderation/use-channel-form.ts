@@ -12,7 +12,7 @@ import {
 import type { ButtonAction } from "@/components/ui/button";
 import { refreshChannelQueries } from "@/hooks/community/community-cache";
 import { useClientId } from "@/hooks/use-client-id";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
@@ -37,8 +37,10 @@ const schema = Joi.object({
   englishDescription: createRequiredTextSchema(MAX_CHANNEL_DESCRIPTION_LENGTH),
 });
 
+type ChannelFormResult = { form: Form<ChannelAttributes>; archiveAction: ButtonAction | undefined };
+
 /** Edits `channel`, or creates a channel without it. */
-export function useChannelForm(channel: ChannelSummary | undefined) {
+export function useChannelForm(channel: ChannelSummary | undefined): ChannelFormResult {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const { getClientId } = useClientId();

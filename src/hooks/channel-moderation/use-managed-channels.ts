@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import type { ChannelSummary } from "@/api/generated";
 import {
@@ -8,7 +8,19 @@ import {
 import { refreshChannelQueries } from "@/hooks/community/community-cache";
 import { groupChannels, type ChannelSection } from "@/utils/community";
 
-export function useManagedChannels() {
+type ManagedChannelsResult = {
+  query: UseQueryResult<ChannelSummary[]>;
+  sections: ChannelSection<ChannelSummary>[];
+  archivedSections: ChannelSection<ChannelSummary>[];
+  moveChannel: (
+    section: ChannelSection<ChannelSummary>,
+    channelId: string,
+    targetIndex: number,
+  ) => void;
+  isMoving: boolean;
+};
+
+export function useManagedChannels(): ManagedChannelsResult {
   const query = useQuery(listModeratedChannelsOptions());
   const reorderMutation = useMutation({
     ...reorderChannelsMutation(),

@@ -1,8 +1,8 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useFocusEffect } from "expo-router";
 import { useState } from "react";
 
-import type { ChannelGroup, ChannelListItem } from "@/api/generated";
+import type { ChannelGroup, ChannelListItem, PhotoEventSummary } from "@/api/generated";
 import { listOpenPhotoEventsOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { invalidateOperations } from "@/api/query-client";
 import { useChannelSearch } from "@/hooks/community/use-channel-search";
@@ -27,7 +27,19 @@ function refreshDirectory(): void {
   void invalidateOperations("listChannels", "listOpenPhotoEvents");
 }
 
-export function useChannelDirectory() {
+type ChannelDirectoryResult = {
+  searchText: string | null;
+  setSearchText: (value: string | null) => void;
+  filters: ChannelFilter[];
+  filter: ChannelFilter;
+  setFilter: (value: ChannelFilter) => void;
+  channelsQuery: UseQueryResult<ChannelListItem[]>;
+  sections: DirectorySection[];
+  events: PhotoEventSummary[];
+  refetchAll: () => Promise<unknown>;
+};
+
+export function useChannelDirectory(): ChannelDirectoryResult {
   // `null` while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
   const [filter, setFilter] = useState<ChannelFilter>("all");

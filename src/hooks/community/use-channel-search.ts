@@ -1,10 +1,11 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
+import type { ChannelListItem } from "@/api/generated";
 import { listChannelsOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 
 /** Lists the channels that match `searchText`, or all channels while it is blank. */
-export function useChannelSearch(searchText: string) {
+export function useChannelSearch(searchText: string): UseQueryResult<ChannelListItem[]> {
   const query = useDebouncedValue(searchText.trim()) || undefined;
 
   return useQuery({

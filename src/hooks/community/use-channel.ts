@@ -1,16 +1,32 @@
-import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { followChannel, unfollowChannel, type ChannelDetail } from "@/api/generated";
+import {
+  followChannel,
+  unfollowChannel,
+  type ChannelDetail,
+  type PagePostSummary,
+} from "@/api/generated";
 import {
   getChannelOptions,
   listPostsInfiniteOptions,
   markChannelReadMutation,
 } from "@/api/generated/@tanstack/react-query.gen";
-import { cursorPagination } from "@/api/pagination";
+import { cursorPagination, type PagedQuery } from "@/api/pagination";
 import { invalidateOperations } from "@/api/query-client";
 
-export function useChannel(channelId: string) {
+type ChannelResult = {
+  channelQuery: UseQueryResult<ChannelDetail>;
+  postsQuery: PagedQuery<PagePostSummary>;
+};
+
+export function useChannel(channelId: string): ChannelResult {
   const path = { channel_id: channelId };
   const channelQuery = useQuery(getChannelOptions({ path }));
   const postsQuery = useInfiniteQuery({
@@ -38,7 +54,10 @@ function useReadPosition(channelId: string, readUntil: string | undefined): void
   }, [channelId, readUntil, mutate]);
 }
 
-export function useFollowToggle({ id, isFollowed }: ChannelDetail) {
+export function useFollowToggle({
+  id,
+  isFollowed,
+}: ChannelDetail): UseMutationResult<unknown, Error, void> {
   const sendRequest = isFollowed ? unfollowChannel : followChannel;
 
   return useMutation({

@@ -1,13 +1,20 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, type RefObject } from "react";
 
-import type { PostSummary } from "@/api/generated";
+import type { PostSummary, ReplyPage } from "@/api/generated";
 import { listRepliesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { cursorPagination, flattenPages } from "@/api/pagination";
+import { cursorPagination, flattenPages, type PagedQuery } from "@/api/pagination";
+
+type RepliesResult = {
+  listRef: RefObject<FlashListRef<PostSummary> | null>;
+  repliesQuery: PagedQuery<ReplyPage>;
+  hasSkippedReplies: boolean;
+  isReplyMissing: boolean;
+};
 
 /** Loads the replies around `replyId`, or from the start without it, and scrolls to that reply. */
-export function useReplies(postId: string, replyId: string | undefined) {
+export function useReplies(postId: string, replyId: string | undefined): RepliesResult {
   const listRef = useRef<FlashListRef<PostSummary>>(null);
   const repliesQuery = useInfiniteQuery({
     ...listRepliesInfiniteOptions({ path: { post_id: postId }, query: { replyId } }),

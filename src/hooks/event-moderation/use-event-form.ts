@@ -12,7 +12,7 @@ import {
 } from "@/api/generated";
 import { refreshEventQueries } from "@/hooks/community/community-cache";
 import { useClientId } from "@/hooks/use-client-id";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
@@ -37,8 +37,13 @@ const schema = Joi.object({
   lastDay: Joi.string().required(),
 });
 
+type EventFormResult = {
+  form: Form<EventFormValues>;
+  deleteEvent: (eventId: string) => Promise<void>;
+};
+
 /** Edits `event`, or creates an event without it. */
-export function useEventForm(event: PhotoEventSummary | undefined) {
+export function useEventForm(event: PhotoEventSummary | undefined): EventFormResult {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const { getClientId } = useClientId();

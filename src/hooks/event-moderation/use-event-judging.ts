@@ -1,19 +1,36 @@
-import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
+import {
+  useInfiniteQuery,
+  useMutation,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import {
   pickPhotoEventWinner,
   type EventEntryDetail,
+  type PageEventEntryDetail,
+  type PhotoEventDetail,
   type PhotoEventStatus,
 } from "@/api/generated";
 import { listModeratedEventEntriesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { cursorPagination } from "@/api/pagination";
+import { cursorPagination, type PagedQuery } from "@/api/pagination";
 import { refreshEventQueries } from "@/hooks/community/community-cache";
 import { usePhotoEvent } from "@/hooks/photo-events/use-photo-event";
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
 
-export function useEventJudging(eventId: string) {
+type EventJudgingResult = {
+  eventQuery: UseQueryResult<PhotoEventDetail>;
+  entriesQuery: PagedQuery<PageEventEntryDetail>;
+  winnerMutation: UseMutationResult<
+    void,
+    Error,
+    { entry: EventEntryDetail; status: PhotoEventStatus }
+  >;
+};
+
+export function useEventJudging(eventId: string): EventJudgingResult {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const path = { event_id: eventId };

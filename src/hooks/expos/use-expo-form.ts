@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { createExpo, deleteExpo, updateExpo, type ExpoDetail } from "@/api/generated";
 import { invalidateOperations } from "@/api/query-client";
 import { useClientId } from "@/hooks/use-client-id";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
@@ -36,7 +36,20 @@ const schema = Joi.object({
   postcode: postcodeSchema,
 });
 
-function getInitialValues(expo?: ExpoDetail) {
+type ExpoFormValues = {
+  name: string;
+  description: string;
+  websiteUrl: string;
+  date: string;
+  endDate: string | null;
+  opensAt: string;
+  closesAt: string;
+  venue: string;
+  street: string;
+  postcode: string;
+};
+
+function getInitialValues(expo?: ExpoDetail): ExpoFormValues {
   return {
     name: expo?.name ?? "",
     description: expo?.description ?? "",
@@ -51,8 +64,13 @@ function getInitialValues(expo?: ExpoDetail) {
   };
 }
 
+type ExpoFormResult = {
+  form: Form<ExpoFormValues>;
+  confirmDeletion: (expo: ExpoDetail) => Promise<void>;
+};
+
 /** Edits `expo`, or creates an expo without one. */
-export function useExpoForm(expo?: ExpoDetail) {
+export function useExpoForm(expo?: ExpoDetail): ExpoFormResult {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const { getClientId } = useClientId();

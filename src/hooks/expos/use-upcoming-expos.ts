@@ -1,8 +1,9 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 
+import type { PageExpoDetail } from "@/api/generated";
 import { listExposInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { cursorPagination } from "@/api/pagination";
+import { cursorPagination, type PagedQuery } from "@/api/pagination";
 
-export function useUpcomingExpos() {
+export function useUpcomingExpos(): PagedQuery<PageExpoDetail> {
   return useInfiniteQuery({ ...listExposInfiniteOptions(), ...cursorPagination });
 }

@@ -22,8 +22,10 @@ async function sendChange({ listingId, isFavorite }: FavoriteChange): Promise<vo
   await (isFavorite ? addFavorite({ path }) : removeFavorite({ path }));
 }
 
+type FavoriteResult = { isFavorite: boolean; toggleFavorite: () => void };
+
 /** `toggleFavorite` shows its result at once, and reverts it if the request fails. */
-export function useFavorite(listingId: string) {
+export function useFavorite(listingId: string): FavoriteResult {
   const { data: isFavorite = false } = useQuery({
     ...listFavoriteListingIdsOptions(),
     meta: ALWAYS_PERSISTED,

@@ -6,14 +6,20 @@ import type { ListingDetail } from "@/api/generated";
 import { useAnimals } from "@/hooks/animals/use-animals";
 import { useAccount } from "@/hooks/use-account";
 import { openAnimalPicker } from "@/state/animal-picker";
+import type { OwnAnimal } from "@/utils/animal";
 import { listSiblings } from "@/utils/pedigree";
 
 import { applyAnimal } from "./animal-values";
 import type { ListingFormValues } from "./listing-form-values";
 import { useListedAnimals } from "./use-listed-animals";
 
+type LinkedAnimalResult = {
+  linkedAnimal: OwnAnimal | undefined;
+  selectAnimal: () => Promise<void>;
+};
+
 /** Selects the form's animal profile. The copy of a linked listing opens the picker by itself. */
-export function useLinkedAnimal(savedListing: ListingDetail | undefined) {
+export function useLinkedAnimal(savedListing: ListingDetail | undefined): LinkedAnimalResult {
   const { t } = useTranslation();
   const { limits } = useAccount();
   const { values, setValues } = useFormikContext<ListingFormValues>();

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { publishListing, type Account, type ListingDetail } from "@/api/generated";
+import { publishListing, type Account, type ListingDetail, type Protection } from "@/api/generated";
 import { refreshListingQueries } from "@/hooks/my-listings/listing-cache";
 import { sendWithPrompts } from "@/hooks/my-listings/listing-prompts";
 import { useAccount } from "@/hooks/use-account";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
@@ -40,7 +40,15 @@ function createInitialValues(
   return animal ? applyAnimal(values, { animal, photoLimit: limits.photosPerListing }) : values;
 }
 
-export function useListingForm({ listing, animal }: ListingFormSource) {
+type ListingFormResult = {
+  form: Form<ListingFormValues>;
+  savedListing: ListingDetail | undefined;
+  isDraft: boolean;
+  protection: Protection | null;
+  saveDraft: () => Promise<void>;
+};
+
+export function useListingForm({ listing, animal }: ListingFormSource): ListingFormResult {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const account = useAccount();

@@ -14,8 +14,13 @@ async function sendUpdate(listingId: string, body: UpdateListingRequest): Promis
   return data;
 }
 
+type SaveListingResult = {
+  savedListing: ListingDetail | undefined;
+  saveListing: (body: UpdateListingRequest) => Promise<ListingDetail>;
+};
+
 /** Without `initialListing`, the first save creates a draft. Every later save updates that row. */
-export function useSaveListing(initialListing: ListingDetail | undefined) {
+export function useSaveListing(initialListing: ListingDetail | undefined): SaveListingResult {
   const { getClientId } = useClientId();
   const [savedListing, setSavedListing] = useState(initialListing);
   const hasSentCreateRef = useRef(false);

@@ -1,8 +1,8 @@
 import { useValue } from "@legendapp/state/react";
-import { useQuery, type InfiniteData } from "@tanstack/react-query";
+import { useQuery, type InfiniteData, type UseQueryResult } from "@tanstack/react-query";
 
 import { isNotFoundError } from "@/api/errors";
-import type { ListingCard, PageListingCard } from "@/api/generated";
+import type { ListingCard, ListingDetail, PageListingCard } from "@/api/generated";
 import {
   getListingOptions,
   listListingsInfiniteQueryKey,
@@ -22,7 +22,14 @@ function findCachedCard(listingId: string): ListingCard | undefined {
     .find((card) => card.id === listingId);
 }
 
-export function useListingDetail(listingId: string) {
+type ListingDetailResult = {
+  listingQuery: UseQueryResult<ListingDetail>;
+  listing: ListingDetail | undefined;
+  summary: ListingCard | ListingDetail | undefined;
+  photoIds: string[];
+};
+
+export function useListingDetail(listingId: string): ListingDetailResult {
   // The distance starts at the same postcode as in the feed.
   const postcode = useValue(marketFilters$.postcode);
   const listingQuery = useQuery(

@@ -21,8 +21,14 @@ function convertToPreview(listing: ConversationListing): ListingPreview | undefi
   return hasReason ? { ...listing, availability: status } : undefined;
 }
 
+type UnavailableListingResult = {
+  isPending: boolean;
+  conversationId: string | undefined;
+  preview: ListingPreview | undefined;
+};
+
 /** What the user's chat or favourites still show of a listing that answers 404. */
-export function useUnavailableListing(listingId: string) {
+export function useUnavailableListing(listingId: string): UnavailableListingResult {
   const { data, isPending } = useQuery({
     ...getListingConversationOptions({ path: { listing_id: listingId } }),
     // The cached conversation can be from before the listing left the market.

@@ -7,8 +7,17 @@ const ORIGIN_ZOOM = 7.5;
 const GERMANY_CENTER = { lat: 51.3, lng: 10.45 };
 const GERMANY_LNG_SPAN = 10.6;
 
+type MapCameraResult = {
+  camera: MapCamera;
+  targetCamera: MapCamera;
+  onCameraChange: (value: MapCamera) => void;
+  moveCamera: (newCamera: MapCamera) => void;
+  showOrigin: () => void;
+  showCountry: () => void;
+};
+
 /** Follows `origin`, and shows all of Germany while it is unknown. */
-export function useMapCamera(origin: Coordinates | undefined, width: number) {
+export function useMapCamera(origin: Coordinates | undefined, width: number): MapCameraResult {
   const createCountryCamera = (): MapCamera => ({
     ...GERMANY_CENTER,
     zoom: convertLngSpanToZoom(GERMANY_LNG_SPAN, width),

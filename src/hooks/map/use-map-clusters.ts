@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { router, useIsFocused } from "expo-router";
 
 import type { MapCluster } from "@/api/generated";
@@ -11,11 +11,18 @@ import { useVisibleLayers } from "./use-visible-layers";
 /** Panning creates many queries, which would otherwise displace others from the offline cache. */
 export const MAP_CACHE_OPTIONS = { staleTime: 0, gcTime: 30_000 };
 
+type MapClustersResult = {
+  query: UseQueryResult<MapCluster[]>;
+  hasLayers: boolean;
+  clusters: MapCluster[];
+  openCluster: (cluster: MapCluster) => void;
+};
+
 export function useMapClusters(
   camera: MapCamera,
   size: Size,
   moveCamera: (camera: MapCamera) => void,
-) {
+): MapClustersResult {
   const layers = useVisibleLayers();
   const hasLayers = layers.length > 0;
   const isFocused = useIsFocused();

@@ -1,15 +1,15 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
-import type { MapBounds } from "@/api/generated";
+import type { MapBounds, PageMapPin } from "@/api/generated";
 import { listMapPinsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { cursorPagination } from "@/api/pagination";
+import { cursorPagination, type PagedQuery } from "@/api/pagination";
 
 import { MAP_CACHE_OPTIONS } from "./use-map-clusters";
 import { useVisibleLayers } from "./use-visible-layers";
 
 /** Pages through the pins of the visible layers inside `bounds`. */
-export function useMapPins(bounds: MapBounds) {
+export function useMapPins(bounds: MapBounds): PagedQuery<PageMapPin> {
   const layers = useVisibleLayers();
   const isFocused = useIsFocused();
 

@@ -1,21 +1,29 @@
 import { useValue } from "@legendapp/state/react";
 import type { FlashListRef } from "@shopify/flash-list";
 import { hashKey, useInfiniteQuery, type InfiniteData } from "@tanstack/react-query";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, type RefObject } from "react";
 
 import type { ListingCard, PageListingCard } from "@/api/generated";
 import { listListingsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { cursorPagination } from "@/api/pagination";
+import { cursorPagination, type PagedQuery } from "@/api/pagination";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { marketFilters$ } from "@/state/market-filters";
 import { getActiveFilterChips } from "@/utils/listing-filter-chips";
-import { buildFilterParameters } from "@/utils/listing-filters";
+import { buildFilterParameters, type ListingFilters } from "@/utils/listing-filters";
 
 function isFeedEmpty(feed: InfiniteData<PageListingCard> | undefined): boolean {
   return feed?.pages[0]?.items.length === 0;
 }
 
-export function useMarketFeed() {
+type MarketFeedResult = {
+  filters: ListingFilters;
+  feedQuery: PagedQuery<PageListingCard>;
+  listRef: RefObject<FlashListRef<ListingCard> | null>;
+  hasActiveFilters: boolean;
+  isEmpty: boolean;
+};
+
+export function useMarketFeed(): MarketFeedResult {
   const filters = useValue(marketFilters$);
   const debouncedQuery = useDebouncedValue(filters.query);
   // Only typing is debounced: clearing the search applies at once.

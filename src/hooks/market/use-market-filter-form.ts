@@ -9,7 +9,7 @@ import {
 import { queryClient } from "@/api/query-client";
 import { useAccount } from "@/hooks/use-account";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { marketFilters$, updateMarketFilters } from "@/state/market-filters";
 import {
@@ -41,8 +41,14 @@ function useResultCount(
   return isValid ? countQuery.data : undefined;
 }
 
+type MarketFilterFormResult = {
+  form: Form<FilterFormValues>;
+  resultCount: ListingCount | undefined;
+  resetValues: () => void;
+};
+
 /** Edits a copy of the market filters, which replaces them on submit. */
-export function useMarketFilterForm() {
+export function useMarketFilterForm(): MarketFilterFormResult {
   const { postcode: profilePostcode } = useAccount();
   const goBack = useGoBack();
   const [appliedFilters] = useState(() => marketFilters$.peek());

@@ -1,7 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useSharedValue } from "react-native-reanimated";
+import type { LayoutChangeEvent } from "react-native";
+import { useSharedValue, type SharedValue } from "react-native-reanimated";
 
 import { showToast } from "@/state/toast";
 import {
@@ -15,6 +16,7 @@ import {
   unrotateRectangle,
   zoomTransform,
   type CropRectangle,
+  type PhotoTransform,
   type Size,
   type ZoomBounds,
 } from "@/utils/crop-geometry";
@@ -39,7 +41,22 @@ function getCropBounds(imageSize: Size, frameAspectRatio: number, canvasSize: Si
   };
 }
 
-export function useCropEditor({ photo, aspect, onCropped }: CropStep) {
+type CropEditorResult = {
+  canvasSize: Size | null;
+  onCanvasLayout: (event: LayoutChangeEvent) => void;
+  bounds: ZoomBounds | null;
+  transform: SharedValue<PhotoTransform>;
+  rotationDegrees: number;
+  isOriginalRatio: boolean;
+  isSaving: boolean;
+  confirmCrop: () => void;
+  zoomIn: () => void;
+  zoomOut: () => void;
+  rotatePhoto: () => void;
+  selectRatio: (isOriginal: boolean) => void;
+};
+
+export function useCropEditor({ photo, aspect, onCropped }: CropStep): CropEditorResult {
   const { t } = useTranslation();
   const { size: canvasSize, onLayout: onCanvasLayout } = useLayoutSize();
   const [rotationDegrees, setRotationDegrees] = useState(0);

@@ -31,7 +31,23 @@ function reorderPhotos(photos: FormPhoto[], key: string, targetIndex: number): F
   return [...otherPhotos.slice(0, targetIndex), ...movedPhotos, ...otherPhotos.slice(targetIndex)];
 }
 
-export function usePhotosField({ name, purpose, limit, onLimitReached }: PhotosFieldOptions) {
+type PhotosFieldResult = {
+  photos: FormPhoto[];
+  isFull: boolean;
+  error: string | undefined;
+  getProgress: (upload: FormPhoto) => number;
+  addPhotos: () => Promise<void>;
+  retryUploads: () => void;
+  removePhoto: (key: string) => void;
+  movePhoto: (key: string, targetIndex: number) => void;
+};
+
+export function usePhotosField({
+  name,
+  purpose,
+  limit,
+  onLimitReached,
+}: PhotosFieldOptions): PhotosFieldResult {
   const field = useUploadsField(name, purpose, limit);
   const { pickPhotos } = usePhotoPicker();
   const photos = field.uploads;

@@ -1,11 +1,19 @@
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
+import type { PageLogEntryDetail } from "@/api/generated";
 import { listLogEntriesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { cursorPagination } from "@/api/pagination";
+import { cursorPagination, type PagedQuery } from "@/api/pagination";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 
-export function useLogEntries() {
+type LogEntriesResult = {
+  query: PagedQuery<PageLogEntryDetail>;
+  searchText: string;
+  setSearchText: (value: string) => void;
+  isSearching: boolean;
+};
+
+export function useLogEntries(): LogEntriesResult {
   const [searchText, setSearchText] = useState("");
   const reference = useDebouncedValue(searchText.trim());
   const query = useInfiniteQuery({

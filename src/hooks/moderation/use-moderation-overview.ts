@@ -1,9 +1,10 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 
+import type { ModerationOverview } from "@/api/generated";
 import { getModerationOverviewOptions } from "@/api/generated/@tanstack/react-query.gen";
 
 /** Refetches the open counts each time the screen gains focus. */
-export function useModerationOverview() {
+export function useModerationOverview(): UseQueryResult<ModerationOverview> {
   return useQuery({ ...getModerationOverviewOptions(), staleTime: 0, subscribed: useIsFocused() });
 }

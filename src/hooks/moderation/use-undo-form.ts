@@ -2,7 +2,7 @@ import Joi from "joi";
 import { useTranslation } from "react-i18next";
 
 import { undoLogEntry } from "@/api/generated";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
 
@@ -11,7 +11,9 @@ import { reasonSchema } from "./reason-schema";
 
 const schema = Joi.object({ reason: reasonSchema });
 
-export function useUndoForm(entryId: string) {
+type UndoFormValues = { reason: string };
+
+export function useUndoForm(entryId: string): Form<UndoFormValues> {
   const { t } = useTranslation();
   const goBack = useGoBack();
 

@@ -1,14 +1,21 @@
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useInfiniteQuery, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 
-import type { ListingStatus } from "@/api/generated";
+import type { ListingStatus, OwnListingsSummary, PageOwnListing } from "@/api/generated";
 import {
   getOwnListingsSummaryOptions,
   listOwnListingsInfiniteOptions,
 } from "@/api/generated/@tanstack/react-query.gen";
-import { cursorPagination } from "@/api/pagination";
+import { cursorPagination, type PagedQuery } from "@/api/pagination";
 
-export function useMyListings() {
+type MyListingsResult = {
+  status: ListingStatus;
+  setStatus: (value: ListingStatus) => void;
+  summaryQuery: UseQueryResult<OwnListingsSummary>;
+  listingsQuery: PagedQuery<PageOwnListing>;
+};
+
+export function useMyListings(): MyListingsResult {
   const [status, setStatus] = useState<ListingStatus>("active");
   const summaryQuery = useQuery(getOwnListingsSummaryOptions());
   const listingsQuery = useInfiniteQuery({

@@ -1,12 +1,12 @@
 import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 
-import type { NotificationItem } from "@/api/generated";
+import type { NotificationItem, PageNotificationItem } from "@/api/generated";
 import {
   listNotificationsInfiniteOptions,
   markAllNotificationsReadMutation,
 } from "@/api/generated/@tanstack/react-query.gen";
-import { cursorPagination } from "@/api/pagination";
+import { cursorPagination, type PagedQuery } from "@/api/pagination";
 import { getNotificationRoute } from "@/utils/notification-route";
 
 import { refreshNotificationQueries, markOpenedNotificationRead } from "./notification-cache";
@@ -18,7 +18,15 @@ function openNotification({ id, payload, readAt }: NotificationItem): void {
   if (screen) router.navigate(screen);
 }
 
-export function useNotificationInbox() {
+type NotificationInboxResult = {
+  query: PagedQuery<PageNotificationItem>;
+  unreadCount: number;
+  openNotification: (item: NotificationItem) => void;
+  markAllRead: () => void;
+  isMarkingAllRead: boolean;
+};
+
+export function useNotificationInbox(): NotificationInboxResult {
   const query = useInfiniteQuery({ ...listNotificationsInfiniteOptions(), ...cursorPagination });
   const unreadCount = useUnreadNotificationCount();
   const markAllMutation = useMutation({

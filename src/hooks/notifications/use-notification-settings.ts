@@ -1,7 +1,7 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { showErrorToast } from "@/api/errors";
-import type { NotificationSetting } from "@/api/generated";
+import type { NotificationSetting, NotificationSettings } from "@/api/generated";
 import {
   getNotificationSettingsOptions,
   updateNotificationSettingMutation,
@@ -16,7 +16,12 @@ async function cacheSetting(setting: NotificationSetting): Promise<void> {
   queryClient.setQueryData(queryKey, (data) => data && { items: data.items.map(replaceItem) });
 }
 
-export function useNotificationSettings() {
+type NotificationSettingsResult = {
+  query: UseQueryResult<NotificationSettings>;
+  saveSetting: (body: NotificationSetting) => void;
+};
+
+export function useNotificationSettings(): NotificationSettingsResult {
   const query = useQuery(getNotificationSettingsOptions());
   const { mutate } = useMutation({
     ...updateNotificationSettingMutation(),

@@ -1,7 +1,16 @@
+import type { QueryStatus } from "@/components/ui/query-fallback";
 import { useAnimal, useAnimals } from "@/hooks/animals/use-animals";
-import { buildPedigree, listOffspring } from "@/utils/pedigree";
+import type { OwnAnimal } from "@/utils/animal";
+import { buildPedigree, listOffspring, type PedigreeNode } from "@/utils/pedigree";
 
-export function useOwnPedigree(animalId: string) {
+type OwnPedigreeResult = {
+  query: QueryStatus;
+  animal: OwnAnimal | undefined;
+  root: PedigreeNode | null;
+  offspring: OwnAnimal[];
+};
+
+export function useOwnPedigree(animalId: string): OwnPedigreeResult {
   const { animal, query } = useAnimal(animalId);
   const { animals = [] } = useAnimals();
 

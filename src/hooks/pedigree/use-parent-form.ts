@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { updateAnimal } from "@/api/generated";
 import { refreshAnimalQueries } from "@/hooks/animals/animal-cache";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
 import type { OwnAnimal } from "@/utils/animal";
@@ -28,7 +28,13 @@ const parentSchema = Joi.object({
   }),
 });
 
-export function useParentForm(child: OwnAnimal, role: ParentRole) {
+type ParentFormResult = {
+  form: Form<ParentFormValues>;
+  hasParent: boolean;
+  removeParent: () => Promise<void>;
+};
+
+export function useParentForm(child: OwnAnimal, role: ParentRole): ParentFormResult {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { idField, nameField } = PARENT_FIELDS[role];

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { showErrorToast } from "@/api/errors";
@@ -14,8 +14,20 @@ import { syncAnimals } from "@/hooks/animals/animal-sync";
 import { useAnimal } from "@/hooks/animals/use-animals";
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
+import type { OwnAnimal } from "@/utils/animal";
 
-export function usePedigreeShare(animalId: string) {
+type PedigreeShareResult = {
+  query: UseQueryResult<PedigreeShare>;
+  animal: OwnAnimal | undefined;
+  share: PedigreeShare | undefined;
+  isCreating: boolean;
+  isWithdrawing: boolean;
+  createShare: () => void;
+  shareLink: (url: string) => Promise<void>;
+  confirmWithdrawal: () => Promise<void>;
+};
+
+export function usePedigreeShare(animalId: string): PedigreeShareResult {
   const { t } = useTranslation();
   const { dialogs, sharing } = useServices();
   const { animal } = useAnimal(animalId);

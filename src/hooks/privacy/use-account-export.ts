@@ -1,5 +1,6 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
+import type { ExportOverview } from "@/api/generated";
 import {
   getAccountExportOptions,
   getAccountExportQueryKey,
@@ -10,7 +11,13 @@ import { useClientId } from "@/hooks/use-client-id";
 
 const POLL_INTERVAL_MS = 3_000;
 
-export function useAccountExport() {
+type AccountExportResult = {
+  query: UseQueryResult<ExportOverview>;
+  isRequesting: boolean;
+  requestExport: () => void;
+};
+
+export function useAccountExport(): AccountExportResult {
   const { getClientId, resetClientId } = useClientId();
   const query = useQuery({
     ...getAccountExportOptions(),

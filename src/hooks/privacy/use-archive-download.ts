@@ -6,7 +6,13 @@ import { useServices } from "@/services/services-context";
 
 const ARCHIVE_PATH: DownloadAccountExportData["url"] = "/account/export/archive";
 
-export function useArchiveDownload({ fileName, sizeBytes }: ExportDetail) {
+type ArchiveDownloadResult = {
+  isDownloading: boolean;
+  progress: number;
+  downloadArchive: () => void;
+};
+
+export function useArchiveDownload({ fileName, sizeBytes }: ExportDetail): ArchiveDownloadResult {
   const { sharing } = useServices();
   const [byteCount, setByteCount] = useState(0);
   const mutation = useMutation({

@@ -1,12 +1,14 @@
 import Joi from "joi";
 
 import { deleteAccount } from "@/api/generated";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { endDeletedAccountSession } from "@/state/session";
 
 const schema = Joi.object({ password: Joi.string().required() });
 
-export function useDeletionForm() {
+type DeletionFormValues = { password: string };
+
+export function useDeletionForm(): Form<DeletionFormValues> {
   return useForm({
     initialValues: { password: "" },
     schema,

@@ -12,7 +12,14 @@ import { openReportSheet } from "@/state/report";
 import { refreshProofQueries } from "./proof-cache";
 import { openProofForm } from "./proof-navigation";
 
-export function useProofActions() {
+type ProofActionsResult = {
+  showMenu: (proof: OwnProof) => void;
+  isRevoking: boolean;
+  sharePdf: (proof: OwnProof) => void;
+  isSharing: boolean;
+};
+
+export function useProofActions(): ProofActionsResult {
   const { t } = useTranslation();
   const { dialogs, sharing } = useServices();
 

@@ -1,14 +1,21 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { Linking } from "react-native";
 
 import { getApiUrl } from "@/api/api-url";
 import { showErrorToast } from "@/api/errors";
+import type { ProofVerification } from "@/api/generated";
 import { verifyProofOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { useGoBack } from "@/hooks/use-go-back";
 import { openRouteWhenSignedIn } from "@/state/pending-route";
 import { session$ } from "@/state/session";
 
-export function useProofVerification(token: string) {
+type ProofVerificationResult = {
+  query: UseQueryResult<ProofVerification>;
+  verification: ProofVerification | undefined;
+  reportProof: (proofId: string) => void;
+};
+
+export function useProofVerification(token: string): ProofVerificationResult {
   const goBack = useGoBack();
   const query = useQuery({ ...verifyProofOptions({ path: { token } }), staleTime: 0 });
   // A cached "valid" may have been revoked since.

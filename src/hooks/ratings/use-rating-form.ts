@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ratePurchase } from "@/api/generated";
 import { invalidateOperations } from "@/api/query-client";
 import { useClientId } from "@/hooks/use-client-id";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
 import { createOptionalTextSchema } from "@/utils/validation";
@@ -16,7 +16,9 @@ const schema = Joi.object({
   text: createOptionalTextSchema(MAX_RATING_TEXT_LENGTH),
 });
 
-export function useRatingForm(listingId: string) {
+type RatingFormValues = { stars: number; text: string };
+
+export function useRatingForm(listingId: string): Form<RatingFormValues> {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { getClientId } = useClientId();

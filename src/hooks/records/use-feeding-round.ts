@@ -3,7 +3,7 @@ import Joi from "joi";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
 import { getAnimalSpeciesName, joinDetails } from "@/utils/animal";
@@ -43,8 +43,19 @@ function mergeChoices(
   return { ...values, choicesByAnimalId: choices };
 }
 
+type FeedingRoundResult = {
+  form: Form<RoundValues>;
+  rows: RoundRow[];
+  isDueOnly: boolean;
+  setIsDueOnly: (value: boolean) => void;
+  enclosures: string[];
+  toggleEnclosure: (name: string) => void;
+  updateRows: (rows: RoundRow[], changes: Partial<RoundChoice>) => void;
+  changePortion: (rows: RoundRow[], subtitle: string) => Promise<void>;
+};
+
 /** Logs one feeding for each selected row. Animals that the filters hide are not fed. */
-export function useFeedingRound(animals: ScheduledAnimal[]) {
+export function useFeedingRound(animals: ScheduledAnimal[]): FeedingRoundResult {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const enqueueOnce = useEnqueueOnce();

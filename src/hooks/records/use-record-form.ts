@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { RecordKind, WeightPoint } from "@/api/generated";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
@@ -17,6 +17,7 @@ import {
   convertToFormValues,
   createDefaultValues,
   SCHEMAS_BY_KIND,
+  type RecordFormValues,
 } from "./record-form-values";
 import { editRecord, removeRecord } from "./record-write";
 import { useEnqueueOnce } from "./use-enqueue-once";
@@ -30,7 +31,18 @@ export type RecordFormOptions = {
   record?: RecordItem;
 };
 
-export function useRecordForm({ animal, kind, history, record }: RecordFormOptions) {
+type RecordFormResult = {
+  form: Form<RecordFormValues>;
+  previousWeight: WeightPoint | undefined;
+  confirmDeletion: (deletedRecord: RecordItem) => Promise<void>;
+};
+
+export function useRecordForm({
+  animal,
+  kind,
+  history,
+  record,
+}: RecordFormOptions): RecordFormResult {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const goBack = useGoBack();

@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { createReport, type ReportReason, type ReportReceipt } from "@/api/generated";
 import { useClientId } from "@/hooks/use-client-id";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import type { ReportTarget } from "@/state/report";
 import { createOptionalTextSchema } from "@/utils/validation";
 
@@ -14,11 +14,15 @@ const schema = Joi.object({
   details: createOptionalTextSchema(MAX_DETAILS_LENGTH),
 });
 
-export function useReportForm(target: ReportTarget) {
+type ReportFormValues = { reason: ReportReason | null; details: string };
+
+type ReportFormResult = { form: Form<ReportFormValues>; receipt: ReportReceipt | null };
+
+export function useReportForm(target: ReportTarget): ReportFormResult {
   const { getClientId } = useClientId();
   const [receipt, setReceipt] = useState<ReportReceipt | null>(null);
 
-  const form = useForm<{ reason: ReportReason | null; details: string }>({
+  const form = useForm<ReportFormValues>({
     initialValues: { reason: null, details: "" },
     schema,
     onSubmit: async ({ reason, details }) => {

@@ -1,14 +1,24 @@
 import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
+import type { PageBuyerCandidate } from "@/api/generated";
 import {
   listBuyerCandidatesInfiniteOptions,
   sellListingMutation,
 } from "@/api/generated/@tanstack/react-query.gen";
-import { cursorPagination } from "@/api/pagination";
+import { cursorPagination, type PagedQuery } from "@/api/pagination";
 import { refreshListingQueries } from "@/hooks/my-listings/listing-cache";
 
-export function useSaleForm(listingId: string, initialBuyerId: string | undefined) {
+type SaleFormResult = {
+  candidatesQuery: PagedQuery<PageBuyerCandidate>;
+  buyerId: string | null | undefined;
+  setBuyerId: (value: string | null | undefined) => void;
+  submitSale: () => void;
+  isSubmitting: boolean;
+  error: Error | null;
+};
+
+export function useSaleForm(listingId: string, initialBuyerId: string | undefined): SaleFormResult {
   const path = { listing_id: listingId };
   // Null is a sale outside the app, and undefined is no choice yet.
   const [buyerId, setBuyerId] = useState<string | null | undefined>(initialBuyerId);

@@ -1,8 +1,8 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import type { SavedSearchDetail } from "@/api/generated";
+import type { SavedSearchDetail, SavedSearchList } from "@/api/generated";
 import {
   deleteSavedSearchMutation,
   listSavedSearchesOptions,
@@ -17,7 +17,14 @@ function openSearch(search: SavedSearchDetail): void {
   router.dismissTo("/");
 }
 
-export function useSavedSearches() {
+type SavedSearchesResult = {
+  searchesQuery: UseQueryResult<SavedSearchList>;
+  openSearch: (search: SavedSearchDetail) => void;
+  deleteSearch: (search: SavedSearchDetail) => Promise<void>;
+  deletingSearchId: string | null;
+};
+
+export function useSavedSearches(): SavedSearchesResult {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const searchesQuery = useQuery(listSavedSearchesOptions());

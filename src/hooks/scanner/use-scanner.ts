@@ -11,7 +11,15 @@ import { resolveShareLink } from "@/utils/share-links";
 
 type ScanFailure = "foreignCode" | "noCode" | "unreadableImage";
 
-export function useScanner() {
+type ScannerResult = {
+  isFocused: boolean;
+  failure: ScanFailure | null;
+  handleScan: (text: string) => void;
+  scanGalleryImage: () => void;
+  isScanningImage: boolean;
+};
+
+export function useScanner(): ScannerResult {
   const isFocused = useIsFocused();
   const { qrScanner } = useServices();
   const { animals } = useAnimals();

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { createSpecies, updateSpecies, type ManagedSpecies } from "@/api/generated";
 import { refreshAfterModeration } from "@/hooks/moderation/moderation-cache";
 import { useClientId } from "@/hooks/use-client-id";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
@@ -24,7 +24,10 @@ function isTradeNewlyRestricted(species: ManagedSpecies, values: SpeciesFormValu
   return isNewlyProhibited || (species.euAnnex !== "A" && values.euAnnex === "A");
 }
 
-export function useSpeciesForm({ species, requestedName }: SpeciesFormOptions) {
+export function useSpeciesForm({
+  species,
+  requestedName,
+}: SpeciesFormOptions): Form<SpeciesFormValues> {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const { getClientId } = useClientId();

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import type { Handover } from "@/api/generated";
 import {
@@ -10,7 +10,14 @@ import { queryClient } from "@/api/query-client";
 
 import { refreshTransferQueries } from "./transfer-cache";
 
-export function useHandover(listingId: string) {
+type HandoverResult = {
+  query: UseQueryResult<Handover>;
+  offerTransfer: () => void;
+  withdrawTransfer: () => void;
+  isPending: boolean;
+};
+
+export function useHandover(listingId: string): HandoverResult {
   const request = { path: { listing_id: listingId } };
   const options = getHandoverOptions(request);
   const query = useQuery({ ...options, staleTime: 0 });

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { getErrorCode, showErrorToast } from "@/api/errors";
@@ -17,7 +17,16 @@ function isQuotaError(error: unknown): boolean {
   return getErrorCode(error) === "animal_limit_reached";
 }
 
-export function useTransfer(transferId: string) {
+type TransferResult = {
+  query: UseQueryResult<TransferOffer>;
+  acceptTransfer: () => void;
+  isAccepting: boolean;
+  isQuotaFull: boolean;
+  confirmDecline: () => Promise<void>;
+  isDeclining: boolean;
+};
+
+export function useTransfer(transferId: string): TransferResult {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const request = { path: { transfer_id: transferId } };

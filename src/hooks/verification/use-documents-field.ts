@@ -1,8 +1,19 @@
+import type { FormPhoto } from "@/hooks/media/form-photos";
 import { useUploadsField } from "@/hooks/media/use-uploads-field";
 
 import { useDocumentPicker, type PickDocuments } from "./use-document-picker";
 
-export function useDocumentsField(name: string, limit: number) {
+type DocumentsFieldResult = {
+  documents: FormPhoto[];
+  error: string | undefined;
+  getProgress: (upload: FormPhoto) => number;
+  addPhotos: () => Promise<void>;
+  addFiles: () => Promise<void>;
+  retryUpload: (key?: string | undefined) => void;
+  removeDocument: (key: string) => void;
+};
+
+export function useDocumentsField(name: string, limit: number): DocumentsFieldResult {
   const { uploads, error, getProgress, addFiles, retryUploads, removeUpload } = useUploadsField(
     name,
     "verification",

@@ -4,7 +4,7 @@ import { requestVerification, type EvidenceKind } from "@/api/generated";
 import { invalidateOperations } from "@/api/query-client";
 import { convertToMediaIds, type FormPhoto } from "@/hooks/media/form-photos";
 import { useClientId } from "@/hooks/use-client-id";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 
 /** The server renders every PDF page before it answers. */
@@ -22,11 +22,13 @@ const schema = Joi.object({
     .messages({ "array.min": "verification.documents.missing" }),
 });
 
-export function useVerificationForm() {
+type VerificationFormValues = { evidenceKinds: EvidenceKind[]; documents: FormPhoto[] };
+
+export function useVerificationForm(): Form<VerificationFormValues> {
   const goBack = useGoBack();
   const { getClientId } = useClientId();
 
-  return useForm<{ evidenceKinds: EvidenceKind[]; documents: FormPhoto[] }>({
+  return useForm<VerificationFormValues>({
     initialValues: { evidenceKinds: [], documents: [] },
     schema,
     fieldAliases: { documentIds: "documents" },

@@ -9,7 +9,9 @@ import { parseCalendarDate, serializeCalendarDate } from "@/utils/calendar-date"
 
 import type { DatePickerProps } from "../date-picker";
 
-function getDateRange({ minimumDate, maximumDate }: DatePickerProps) {
+type DateRange = { minimumDate: Date | undefined; maximumDate: Date | undefined };
+
+function getDateRange({ minimumDate, maximumDate }: DatePickerProps): DateRange {
   return {
     minimumDate: minimumDate ? parseCalendarDate(minimumDate) : undefined,
     maximumDate: maximumDate ? parseCalendarDate(maximumDate) : undefined,

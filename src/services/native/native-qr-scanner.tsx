@@ -1,9 +1,10 @@
 import { Camera, CameraView, scanFromURLAsync } from "expo-camera";
+import type { ReactElement } from "react";
 import { Linking, StyleSheet } from "react-native";
 
 import type { QrCameraProps, QrScanner } from "../qr-scanner";
 
-function NativeQrCamera({ isTorchOn, onScan }: QrCameraProps) {
+function NativeQrCamera({ isTorchOn, onScan }: QrCameraProps): ReactElement {
   return (
     <CameraView
       style={StyleSheet.absoluteFill}

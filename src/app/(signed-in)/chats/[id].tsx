@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
 
 import { ConversationScreen } from "@/components/chat/conversation-screen";
 
-export default function ConversationRoute() {
+export default function ConversationRoute(): ReactElement {
   const { id, listingId } = useLocalSearchParams<{ id: string; listingId?: string }>();
 
   return <ConversationScreen id={id} listingId={listingId} />;

@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
 
 import { SellListingSheet } from "@/components/sales/sell-listing-sheet";
 
-export default function SellListingRoute() {
+export default function SellListingRoute(): ReactElement {
   const { listingId, buyerId } = useLocalSearchParams<{ listingId: string; buyerId?: string }>();
 
   return <SellListingSheet listingId={listingId} initialBuyerId={buyerId} />;
