@@ -43,7 +43,7 @@ test("the editor saves a typed time in the API's format", async () => {
   fireEvent.changeText(screen.getByLabelText("Geöffnet bis"), "17 Uhr");
   fireEvent.press(screen.getByRole("button", { name: "Speichern" }));
 
-  await screen.findByText("Börse gespeichert.");
+  await screen.findByText("Börse gespeichert");
   expect(JSON.parse(apiMock.history.put[0]?.data)).toMatchObject({
     opensAt: "09:30",
     closesAt: "17:00",
