@@ -5,6 +5,7 @@ import { i18n } from "@/i18n";
 import { getAnimalSpeciesName } from "./animal";
 import { isDue, type ScheduledAnimal } from "./feeding-schedule";
 import { formatRelativeDay } from "./format-date";
+import { joinLabels } from "./join-text";
 
 export type AnimalStatus = { label: string; tone: Tone; icon: IconName };
 
@@ -41,7 +42,7 @@ export function getAnimalStatus(animal: ScheduledAnimal): AnimalStatus | null {
 
 /** The accessible name of an animal's card or row. */
 export function describeAnimal(animal: ScheduledAnimal): string {
-  return [
+  return joinLabels(
     animal.name,
     animal.sex !== "unknown" && i18n.t(`common.sex.${animal.sex}`),
     getAnimalSpeciesName(animal),
@@ -50,7 +51,5 @@ export function describeAnimal(animal: ScheduledAnimal): string {
     getDueStatus(animal)?.label,
     animal.lastFedOn &&
       i18n.t("animals.status.lastFed", { day: formatRelativeDay(animal.lastFedOn) }),
-  ]
-    .filter(Boolean)
-    .join(", ");
+  );
 }

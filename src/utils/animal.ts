@@ -18,11 +18,6 @@ export function getAnimalIllustration({
   return species ? getGroupIllustration(species.group) : "terrarium";
 }
 
-/** Joins the parts that have a value: "Königspython · Pastel". */
-export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(" · ");
-}
-
 export function searchAnimals<Animal extends AnimalProfile>(
   animals: Animal[],
   query: string,

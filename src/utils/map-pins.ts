@@ -1,6 +1,7 @@
 import type { Href } from "expo-router";
 
 import type { MapPin } from "@/api/generated";
+import { joinDetails } from "@/utils/join-text";
 import { formatListingDistance } from "@/utils/listing";
 
 type PinSubject = { id: string; postcode: string; city: string; distanceKm: number };
@@ -22,7 +23,5 @@ export function getPinHref(pin: MapPin): Href {
 
 /** "59065 Hamm · 102 km" */
 export function formatPinLocation(subject: PinSubject): string {
-  return [`${subject.postcode} ${subject.city}`, formatListingDistance(subject)]
-    .filter(Boolean)
-    .join(" · ");
+  return joinDetails(`${subject.postcode} ${subject.city}`, formatListingDistance(subject));
 }

@@ -1,7 +1,8 @@
 import type { PedigreeAnimal } from "@/api/generated";
 import { i18n } from "@/i18n";
 
-import { getAnimalSpeciesName, joinDetails, type OwnAnimal } from "./animal";
+import { getAnimalSpeciesName, type OwnAnimal } from "./animal";
+import { joinDetails } from "./join-text";
 
 const GENERATION_COUNT = 3;
 

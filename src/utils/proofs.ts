@@ -1,8 +1,8 @@
 import type { ProofDetails, ProofFacts, PublicProof } from "@/api/generated";
 import { i18n } from "@/i18n";
 
-import { joinDetails } from "./animal";
 import { formatBirthDate } from "./format-date";
+import { joinDetails } from "./join-text";
 import { formatSex } from "./sex";
 import { getUserName } from "./user-name";
 

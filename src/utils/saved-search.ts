@@ -1,6 +1,7 @@
 import type { SavedSearchDetail } from "@/api/generated";
 import { i18n } from "@/i18n";
 import { formatDistance } from "@/utils/format-number";
+import { joinDetails } from "@/utils/join-text";
 import { getActiveFilterChips } from "@/utils/listing-filter-chips";
 import {
   buildFilterParameters,
@@ -42,7 +43,7 @@ export function isSameSearch(
 export function formatSearchCriteria(search: SavedSearchDetail): string {
   const query = search.query && i18n.t("savedSearches.query", { query: search.query });
   const labels = getActiveFilterChips(convertToListingFilters(search)).map((chip) => chip.label);
-  return [query, ...labels].filter(Boolean).join(" · ") || i18n.t("savedSearches.allListings");
+  return joinDetails(query, ...labels) || i18n.t("savedSearches.allListings");
 }
 
 /** "Köln · 100 km" or "Ganz Deutschland" */

@@ -10,14 +10,10 @@ import { spacing } from "@/constants/theme";
 import { openAnimalEditor } from "@/hooks/animals/animal-navigation";
 import { usePhotoHeaderHeight } from "@/hooks/media/use-photo-header";
 import { useTheme } from "@/hooks/use-theme";
-import {
-  acceptsRecords,
-  getAnimalIllustration,
-  getAnimalSpeciesName,
-  joinDetails,
-} from "@/utils/animal";
+import { acceptsRecords, getAnimalIllustration, getAnimalSpeciesName } from "@/utils/animal";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 import { formatAge } from "@/utils/format-date";
+import { joinDetails } from "@/utils/join-text";
 
 import { AnimalName } from "./animal-name";
 

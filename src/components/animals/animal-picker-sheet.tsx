@@ -14,7 +14,8 @@ import { SkeletonList } from "@/components/ui/skeleton-list";
 import { spacing } from "@/constants/theme";
 import { useAnimals } from "@/hooks/animals/use-animals";
 import { animalPickerRequest } from "@/state/animal-picker";
-import { getAnimalSpeciesName, joinDetails, searchAnimals } from "@/utils/animal";
+import { getAnimalSpeciesName, searchAnimals } from "@/utils/animal";
+import { joinDetails } from "@/utils/join-text";
 import { SEX_NOTATIONS } from "@/utils/sex";
 
 import { AnimalThumbnail } from "./animal-thumbnail";

@@ -7,9 +7,10 @@ import { Pill } from "@/components/ui/pill";
 import { spacing } from "@/constants/theme";
 import { openAnimal } from "@/hooks/animals/animal-navigation";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
-import { getAnimalSpeciesName, joinDetails } from "@/utils/animal";
+import { getAnimalSpeciesName } from "@/utils/animal";
 import { describeAnimal, type AnimalStatus } from "@/utils/animal-status";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
+import { joinDetails } from "@/utils/join-text";
 
 import { AnimalName } from "./animal-name";
 import { AnimalThumbnail } from "./animal-thumbnail";

@@ -15,9 +15,10 @@ import { SkeletonGrid } from "@/components/ui/skeleton-grid";
 import { SkeletonList } from "@/components/ui/skeleton-list";
 import { spacing } from "@/constants/theme";
 import { useScheduledAnimals } from "@/hooks/animals/use-scheduled-animals";
-import { acceptsRecords, joinDetails } from "@/utils/animal";
+import { acceptsRecords } from "@/utils/animal";
 import { isDue } from "@/utils/feeding-schedule";
 import { formatDecimal } from "@/utils/format-number";
+import { joinDetails } from "@/utils/join-text";
 
 import { CARD_ASPECT_RATIO } from "./animal-card";
 import { AnimalList } from "./animal-list";

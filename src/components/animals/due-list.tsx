@@ -8,7 +8,6 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { FloatingActionButton } from "@/components/ui/floating-action-button";
 import { ItemList } from "@/components/ui/item-list";
 import { syncAnimals } from "@/hooks/animals/animal-sync";
-import { joinDetails } from "@/utils/animal";
 import {
   DUE_GROUPS,
   getDueGroup,
@@ -18,6 +17,7 @@ import {
 } from "@/utils/feeding-schedule";
 import { getLastPortion } from "@/utils/foods";
 import { formatDecimal } from "@/utils/format-number";
+import { joinDetails } from "@/utils/join-text";
 
 import { DueRow } from "./due-row";
 import { NoAnimalsState } from "./no-animals-state";

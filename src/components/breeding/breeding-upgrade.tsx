@@ -13,9 +13,9 @@ import { ScrollContent } from "@/components/ui/scroll-content";
 import { spacing } from "@/constants/theme";
 import { usePlans } from "@/hooks/billing/use-plans";
 import { useBreedingAccess } from "@/hooks/breeding/use-breeding-access";
-import { joinDetails } from "@/utils/animal";
 import { countDays } from "@/utils/epoch-day";
 import { formatCountdown, getHatchProgress } from "@/utils/hatch-progress";
+import { joinDetails } from "@/utils/join-text";
 import { formatPlanPrice } from "@/utils/plans";
 
 import { HatchRing } from "./hatch-ring";

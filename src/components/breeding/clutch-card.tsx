@@ -10,7 +10,7 @@ import { Panel } from "@/components/ui/panel";
 import { Pill } from "@/components/ui/pill";
 import { spacing } from "@/constants/theme";
 import { useToday } from "@/hooks/use-today";
-import { getAnimalSpeciesName, joinDetails } from "@/utils/animal";
+import { getAnimalSpeciesName } from "@/utils/animal";
 import { formatOutcome, getClutchBadge, getClutchTitle, getPairName } from "@/utils/breeding";
 import { countDays } from "@/utils/epoch-day";
 import { formatCalendarDate, formatShortDayAndMonth } from "@/utils/format-date";
@@ -20,6 +20,7 @@ import {
   getCountdownTone,
   getHatchProgress,
 } from "@/utils/hatch-progress";
+import { joinDetails } from "@/utils/join-text";
 
 import { HatchBar } from "./hatch-bar";
 import { ParentPhotos } from "./parent-photos";

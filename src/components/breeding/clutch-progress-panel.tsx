@@ -9,11 +9,12 @@ import { Icon } from "@/components/ui/icon";
 import { Panel } from "@/components/ui/panel";
 import { spacing } from "@/constants/theme";
 import { useToday } from "@/hooks/use-today";
-import { getAnimalIllustration, joinDetails } from "@/utils/animal";
+import { getAnimalIllustration } from "@/utils/animal";
 import { formatOutcome } from "@/utils/breeding";
 import { countDays } from "@/utils/epoch-day";
 import { formatDayAndMonth, formatLongDate } from "@/utils/format-date";
 import { formatCountdown, formatHatchWindow, getHatchProgress } from "@/utils/hatch-progress";
+import { joinDetails } from "@/utils/join-text";
 
 import { HatchRing } from "./hatch-ring";
 

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -53,7 +53,6 @@ type ClutchOverviewProps = { clutch: ClutchDetail; onRefresh: () => unknown };
 
 function ClutchOverview({ clutch, onRefresh }: ClutchOverviewProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const { showMenu, openHatchSheet, openHatchlingsSheet, openMating } = useClutchActions(clutch);
   const { hatchlings, canList, hasListedSibling, isCopying, listNextHatchling } = useHatchlings(
     clutch,

@@ -8,8 +8,8 @@ import { StepperField } from "@/components/form/stepper-field";
 import { ScreenIntro } from "@/components/ui/screen-intro";
 import { useHatchForm } from "@/hooks/breeding/use-hatch-form";
 import { useToday } from "@/hooks/use-today";
-import { joinDetails } from "@/utils/animal";
 import { getClutchTitle, getPairName } from "@/utils/breeding";
+import { joinDetails } from "@/utils/join-text";
 
 import { ClutchSheet } from "./clutch-sheet";
 

@@ -7,9 +7,10 @@ import { FloatingActionButton } from "@/components/ui/floating-action-button";
 import { ListRow } from "@/components/ui/list-row";
 import { PagedList } from "@/components/ui/paged-list";
 import { useMatings } from "@/hooks/breeding/use-breeding-queries";
-import { getAnimalSpeciesName, joinDetails } from "@/utils/animal";
+import { getAnimalSpeciesName } from "@/utils/animal";
 import { getOffspringKind, getPairName } from "@/utils/breeding";
 import { formatCalendarDate } from "@/utils/format-date";
+import { joinDetails } from "@/utils/join-text";
 
 import { ParentPhotos } from "./parent-photos";
 

@@ -21,9 +21,10 @@ import { useAnimal } from "@/hooks/animals/use-animals";
 import { useBreedingAccess } from "@/hooks/breeding/use-breeding-access";
 import { useMating, useMatingClutches } from "@/hooks/breeding/use-breeding-queries";
 import { useMatingMenu } from "@/hooks/breeding/use-mating-menu";
-import { getAnimalIllustration, getAnimalSpeciesName, joinDetails } from "@/utils/animal";
+import { getAnimalIllustration, getAnimalSpeciesName } from "@/utils/animal";
 import { getOffspringKind, getPairName } from "@/utils/breeding";
 import { formatCalendarDate } from "@/utils/format-date";
+import { joinDetails } from "@/utils/join-text";
 
 import { ClutchCard } from "./clutch-card";
 import { NoteSection } from "./note-section";

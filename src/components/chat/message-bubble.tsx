@@ -16,6 +16,7 @@ import { useTheme } from "@/hooks/use-theme";
 import { useServices } from "@/services/services-context";
 import { PHOTO_ASPECT_RATIO } from "@/utils/crop-geometry";
 import { formatTime } from "@/utils/format-date";
+import { joinLabels } from "@/utils/join-text";
 
 const TAIL_RADIUS = 6;
 
@@ -47,7 +48,7 @@ export function MessageBubble({ row, partnerName }: MessageBubbleProps): ReactEl
 
   return (
     <AppPressable
-      aria-label={[summary, time, statusLabel].filter(Boolean).join(", ")}
+      aria-label={joinLabels(summary, time, statusLabel)}
       accessibilityActions={showMenu && [{ name: "longpress", label: t("common.more") }]}
       onAccessibilityAction={showMenu}
       onPress={handlePress}

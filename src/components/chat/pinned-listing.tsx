@@ -11,6 +11,7 @@ import { Icon } from "@/components/ui/icon";
 import { Panel } from "@/components/ui/panel";
 import { Pill } from "@/components/ui/pill";
 import { spacing } from "@/constants/theme";
+import { joinLabels } from "@/utils/join-text";
 import { formatListingPrice } from "@/utils/listing";
 
 export function PinnedListing({ listing }: { listing: ConversationListing }): ReactElement {
@@ -28,7 +29,7 @@ export function PinnedListing({ listing }: { listing: ConversationListing }): Re
   return (
     <Panel
       accessible
-      aria-label={[title, price, badge?.label].filter(Boolean).join(", ")}
+      aria-label={joinLabels(title, price, badge?.label)}
       isPadded={false}
       onPress={canOpen ? openListing : undefined}
       style={styles.panel}

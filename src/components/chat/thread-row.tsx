@@ -21,6 +21,7 @@ import { useAccount } from "@/hooks/use-account";
 import { useNow } from "@/hooks/use-now";
 import { usePendingWrites } from "@/state/outbox";
 import { formatDayLabel, formatTime } from "@/utils/format-date";
+import { joinDetails, joinLabels } from "@/utils/join-text";
 import { getUserName } from "@/utils/user-name";
 
 export function ThreadRow({ conversation }: { conversation: ChatConversation }): ReactElement {
@@ -34,9 +35,7 @@ export function ThreadRow({ conversation }: { conversation: ChatConversation }):
   const { status, sentAt } = latestRow;
   const isUnread = unreadCount > 0;
   const time = isSameDay(sentAt, now) ? formatTime(sentAt) : formatDayLabel(sentAt, now);
-  const subject = [getListingStatusBadge(listing)?.label, listing.title]
-    .filter(Boolean)
-    .join(" · ");
+  const subject = joinDetails(getListingStatusBadge(listing)?.label, listing.title);
   const preview = getMessagePreview(latestRow);
   const labelParts = [
     getUserName(partner),
@@ -49,7 +48,7 @@ export function ThreadRow({ conversation }: { conversation: ChatConversation }):
 
   return (
     <AppPressable
-      aria-label={labelParts.filter(Boolean).join(", ")}
+      aria-label={joinLabels(...labelParts)}
       onPress={() => router.navigate({ pathname: "/chats/[id]", params: { id } })}
       style={styles.row}
     >

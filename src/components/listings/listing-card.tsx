@@ -13,6 +13,7 @@ import { SexIcon } from "@/components/ui/sex-icon";
 import { VerifiedSeal } from "@/components/ui/verified-seal";
 import { spacing } from "@/constants/theme";
 import { PHOTO_ASPECT_RATIO } from "@/utils/crop-geometry";
+import { joinLabels } from "@/utils/join-text";
 import {
   formatListingDistance,
   formatListingPrice,
@@ -40,7 +41,7 @@ export function ListingCard({ listing }: { listing: ListingCardData }): ReactEle
   return (
     <View style={styles.card}>
       <Panel
-        aria-label={labelParts.filter(Boolean).join(", ")}
+        aria-label={joinLabels(...labelParts)}
         isPadded={false}
         onPress={() => router.navigate({ pathname: "/listings/[id]", params: { id: listing.id } })}
         style={styles.card}

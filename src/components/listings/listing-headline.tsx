@@ -7,6 +7,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Pill } from "@/components/ui/pill";
 import { spacing } from "@/constants/theme";
+import { joinDetails } from "@/utils/join-text";
 import {
   formatListingDistance,
   formatListingPrice,
@@ -62,7 +63,7 @@ export function ListingHeadline({
         <View style={styles.location}>
           <Icon name="map-marker-outline" size={16} color="textSecondary" />
           <AppText variant="secondary" style={styles.locationText}>
-            {locationParts.filter(Boolean).join(" · ")}
+            {joinDetails(...locationParts)}
           </AppText>
         </View>
       </View>

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { getListingStatisticsOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { Notice } from "@/components/ui/notice";
+import { joinDetails } from "@/utils/join-text";
 
 /** For the seller. Renders nothing until someone has shown interest. */
 export function ListingStatistics({ listingId }: { listingId: string }): ReactElement | null {
@@ -20,7 +21,7 @@ export function ListingStatistics({ listingId }: { listingId: string }): ReactEl
     <Notice
       tone="accent"
       icon="chart-line"
-      title={titleParts.filter(Boolean).join(" · ")}
+      title={joinDetails(...titleParts)}
       message={t("listings.statistics.hint")}
     />
   );

@@ -10,7 +10,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { VerifiedSeal } from "@/components/ui/verified-seal";
 import { UserAvatar } from "@/components/users/user-avatar";
 import { radii } from "@/constants/theme";
-import { joinDetails } from "@/utils/animal";
+import { joinDetails } from "@/utils/join-text";
 import { formatListingPrice, getListingIllustration, getListingSubtitle } from "@/utils/listing";
 import { formatPinLocation } from "@/utils/map-pins";
 

@@ -15,6 +15,7 @@ import { useTheme } from "@/hooks/use-theme";
 import type { MenuAction } from "@/services/dialogs";
 import { useServices } from "@/services/services-context";
 import { PHOTO_ASPECT_RATIO } from "@/utils/crop-geometry";
+import { joinLabels } from "@/utils/join-text";
 
 import { Photo } from "./photo";
 
@@ -83,7 +84,7 @@ export function PhotoThumbnail({
   return (
     <View>
       <AppPressable
-        aria-label={labelParts.filter(Boolean).join(", ")}
+        aria-label={joinLabels(...labelParts)}
         onPress={photo.status === "failed" ? onRetry : showMenu}
         style={[styles.thumbnail, { backgroundColor: colors.surfaceMuted }]}
       >

@@ -11,6 +11,7 @@ import { Panel } from "@/components/ui/panel";
 import { Pill } from "@/components/ui/pill";
 import { radii, spacing } from "@/constants/theme";
 import { formatRelativeTime } from "@/utils/format-date";
+import { joinDetails, joinLabels } from "@/utils/join-text";
 import { getReportTone, TARGET_ICONS } from "@/utils/moderation";
 import { getUserName } from "@/utils/user-name";
 
@@ -25,17 +26,15 @@ export function ReportCard({ report }: { report: ReportSummary }): ReactElement 
   const photoId = target?.photoIds[0];
   const reason = t(`reports.reasons.${report.reason}`);
   const time = formatRelativeTime(report.createdAt);
-  const title = [
+  const title = joinDetails(
     t(`moderation.targets.${targetType}`),
     target?.author && getUserName(target.author),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
   const excerpt = (target?.text || report.details).replace(/\n+/g, " · ");
 
   return (
     <Panel
-      aria-label={[reason, title, excerpt, time].filter(Boolean).join(", ")}
+      aria-label={joinLabels(reason, title, excerpt, time)}
       onPress={() => router.navigate(`/moderation/reports/${report.id}`)}
       style={styles.card}
     >

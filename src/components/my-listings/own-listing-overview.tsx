@@ -10,6 +10,7 @@ import { Pill } from "@/components/ui/pill";
 import { radii, spacing } from "@/constants/theme";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { PHOTO_ASPECT_RATIO } from "@/utils/crop-geometry";
+import { joinLabels } from "@/utils/join-text";
 import {
   formatListingPrice,
   getListingIllustration,
@@ -31,11 +32,7 @@ export function OwnListingOverview({ listing, onPress }: OwnListingOverviewProps
   const labelParts = [title, subtitle, price, ...badges.map((badge) => badge.label)];
 
   return (
-    <AppPressable
-      aria-label={labelParts.filter(Boolean).join(", ")}
-      onPress={onPress}
-      style={styles.overview}
-    >
+    <AppPressable aria-label={joinLabels(...labelParts)} onPress={onPress} style={styles.overview}>
       <View style={[styles.content, !isLargeText && styles.row]}>
         <Photo
           mediaId={listing.photoIds[0]}

@@ -11,6 +11,7 @@ import { radii, spacing } from "@/constants/theme";
 import { useNow } from "@/hooks/use-now";
 import { useTheme } from "@/hooks/use-theme";
 import { formatRelativeTime } from "@/utils/format-date";
+import { joinLabels } from "@/utils/join-text";
 import { getNotificationContent } from "@/utils/notification-content";
 
 const PICTURE_SIZE = 44;
@@ -26,11 +27,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const labelParts = [isUnread && t("notifications.unread"), title, body, time];
 
   return (
-    <AppPressable
-      aria-label={labelParts.filter(Boolean).join(", ")}
-      onPress={onPress}
-      style={styles.row}
-    >
+    <AppPressable aria-label={joinLabels(...labelParts)} onPress={onPress} style={styles.row}>
       {notification.actor ? (
         <View>
           <UserAvatar user={notification.actor} size={PICTURE_SIZE} />

@@ -8,7 +8,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { SexIcon } from "@/components/ui/sex-icon";
 import { openAnimal } from "@/hooks/animals/animal-navigation";
-import { joinDetails, type OwnAnimal } from "@/utils/animal";
+import type { OwnAnimal } from "@/utils/animal";
+import { joinDetails } from "@/utils/join-text";
 import { formatMorphAndYear } from "@/utils/pedigree";
 
 const PAGE_SIZE = 12;

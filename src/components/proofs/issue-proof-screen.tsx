@@ -17,7 +17,7 @@ import { Notice } from "@/components/ui/notice";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { useProofForm, type ProofFormSource } from "@/hooks/proofs/use-proof-form";
 import { useProofFormSource } from "@/hooks/proofs/use-proof-form-source";
-import { joinDetails } from "@/utils/animal";
+import { joinDetails } from "@/utils/join-text";
 import { PARENT_ROLES } from "@/utils/pedigree";
 
 import { PartyFields } from "./party-fields";

@@ -11,8 +11,8 @@ import { IconButton } from "@/components/ui/icon-button";
 import { spacing } from "@/constants/theme";
 import type { RoundChoice, RoundRow } from "@/hooks/records/use-feeding-round";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
-import { joinDetails } from "@/utils/animal";
 import { formatPortion } from "@/utils/foods";
+import { joinDetails } from "@/utils/join-text";
 
 type FeedingRoundRowProps = {
   row: RoundRow;

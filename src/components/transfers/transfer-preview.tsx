@@ -13,8 +13,9 @@ import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
 import { radii, spacing } from "@/constants/theme";
-import { getAnimalIllustration, getAnimalSpeciesName, joinDetails } from "@/utils/animal";
+import { getAnimalIllustration, getAnimalSpeciesName } from "@/utils/animal";
 import { formatDecimal } from "@/utils/format-number";
+import { joinDetails } from "@/utils/join-text";
 import { getUserName } from "@/utils/user-name";
 
 const RECORD_KINDS = ["weight", "shedding", "feeding"] as const;

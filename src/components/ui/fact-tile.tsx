@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Panel } from "@/components/ui/panel";
 import { spacing, type ColorName } from "@/constants/theme";
+import { joinLabels } from "@/utils/join-text";
 
 type FactTileProps = {
   label: string;
@@ -26,7 +27,7 @@ export function FactTile({
   return (
     <Panel
       accessible
-      aria-label={[label, value, detail].filter(Boolean).join(", ")}
+      aria-label={joinLabels(label, value, detail)}
       onPress={onPress}
       style={styles.tile}
     >

@@ -17,6 +17,7 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { UserAvatar } from "@/components/users/user-avatar";
 import type { Decision } from "@/hooks/verification/use-decision-form";
+import { joinDetails } from "@/utils/join-text";
 
 import { DocumentPages } from "./document-pages";
 import { VerificationFacts } from "./verification-facts";
@@ -79,7 +80,7 @@ function ApplicantRows({ user }: Pick<VerificationReview, "user">): ReactElement
         leading={<UserAvatar user={user} />}
         title={user.displayName}
         titleLineCount={1}
-        subtitle={facts.filter(Boolean).join(" · ")}
+        subtitle={joinDetails(...facts)}
         onPress={() => router.navigate(`/users/${user.id}`)}
       />
       {!!user.imprint && (

@@ -6,10 +6,11 @@ import { useTranslation } from "react-i18next";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
-import { getAnimalSpeciesName, joinDetails } from "@/utils/animal";
+import { getAnimalSpeciesName } from "@/utils/animal";
 import { getToday } from "@/utils/calendar-date";
 import { isDue, type ScheduledAnimal } from "@/utils/feeding-schedule";
 import { getLastPortion, suggestFoods, type Portion } from "@/utils/foods";
+import { joinDetails } from "@/utils/join-text";
 import { sortByText } from "@/utils/text-search";
 
 import { portionRequest } from "./record-requests";
