@@ -4,6 +4,7 @@ import {
   BREEDING_PATH,
   createBreeder,
   createHatchlingProfiles,
+  publishFirstHatchling,
   recordClutch,
   recordHatch,
   recordMating,
@@ -48,9 +49,7 @@ test("the listing of a sibling takes over the first one's price", async ({ openA
   await recordClutch(page);
   await recordHatch(page, 2);
   await createHatchlingProfiles(page);
-  await page.getByRole("button", { name: "Jetzt inserieren" }).click();
-  await page.getByLabel("Preis", { exact: true }).fill("240");
-  await page.getByRole("button", { name: "Veröffentlichen" }).click();
+  await publishFirstHatchling(page, "240");
   await page.getByRole("button", { name: "Anzeige ansehen" }).waitFor();
   await page.getByRole("button", { name: "Schließen" }).click();
 

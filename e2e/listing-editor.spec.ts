@@ -5,12 +5,15 @@ import { getListing, getOwnListingsSummary, listOwnListings } from "@/api/genera
 import { grantTier } from "./support/billing";
 import { expect, test } from "./support/fixtures";
 import { publishListing } from "./support/listings";
-import { applyRadius, getListingCard, searchMarket } from "./support/market";
+import {
+  applyRadius,
+  BUYER_POSTCODE,
+  getListingCard,
+  POSTCODE_30_KM_AWAY,
+  searchMarket,
+} from "./support/market";
 import { pickAndCropPhoto, uploadPhoto } from "./support/photos";
 import { createUniqueEmail, createUniqueName, registerUser, type TestUser } from "./support/users";
-
-const BUYER_POSTCODE = "50667";
-const POSTCODE_30_KM_AWAY = "53175";
 
 async function submitSignUp(page: Page, postcode: string) {
   await page.getByRole("button", { name: "Konto erstellen" }).click();

@@ -1,11 +1,14 @@
 import { API_URL } from "./support/environment";
 import { expect, test } from "./support/fixtures";
 import { publishListing } from "./support/listings";
-import { applyRadius, getListingCard, searchMarket } from "./support/market";
+import {
+  applyRadius,
+  BUYER_POSTCODE,
+  getListingCard,
+  POSTCODE_30_KM_AWAY,
+  searchMarket,
+} from "./support/market";
 import { createUniqueName, registerUser } from "./support/users";
-
-const BUYER_POSTCODE = "50667";
-const POSTCODE_30_KM_AWAY = "53175";
 
 test("a listing 30 km away is hidden at 20 km and opens at 50 km", async ({ openApp }) => {
   const { title } = await publishListing(await registerUser({ postcode: POSTCODE_30_KM_AWAY }));

@@ -5,6 +5,7 @@ import {
   BREEDING_PATH,
   createBreeder,
   createHatchlingProfiles,
+  publishFirstHatchling,
   recordClutch,
   recordHatch,
   recordMating,
@@ -48,9 +49,7 @@ test("a mating leads to the buyer's profile, with pedigree and proof", async ({ 
   await recordClutch(sellerPage);
   await recordHatch(sellerPage, 2);
   await createHatchlingProfiles(sellerPage);
-  await sellerPage.getByRole("button", { name: "Jetzt inserieren" }).click();
-  await sellerPage.getByLabel("Preis", { exact: true }).fill("240");
-  await sellerPage.getByRole("button", { name: "Veröffentlichen" }).click();
+  await publishFirstHatchling(sellerPage, "240");
   await sellerPage.getByRole("button", { name: "Anzeige ansehen" }).click();
 
   const { data: listings } = await listOwnListings({ client: breeder.client });

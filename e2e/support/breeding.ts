@@ -56,3 +56,10 @@ export async function createHatchlingProfiles(page: Page) {
   await page.getByRole("button", { name: /^\d+ Profile? anlegen/ }).click();
   await page.getByRole("button", { name: "Jetzt inserieren" }).waitFor();
 }
+
+/** Leads from the offer to list the hatchlings to the first published listing. */
+export async function publishFirstHatchling(page: Page, price: string) {
+  await page.getByRole("button", { name: "Jetzt inserieren" }).click();
+  await page.getByLabel("Preis", { exact: true }).fill(price);
+  await page.getByRole("button", { name: "Veröffentlichen" }).click();
+}

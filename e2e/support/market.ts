@@ -1,5 +1,8 @@
 import { expect, type Page } from "@playwright/test";
 
+export const BUYER_POSTCODE = "50667";
+export const POSTCODE_30_KM_AWAY = "53175";
+
 const RADIUS_STEPS_KM = [10, 20, 30, 50, 75, 100, 150, 200, 300, 500, Infinity];
 const THUMB_SIZE = 26;
 
