@@ -54,6 +54,11 @@ export function JudgeEventScreen({ eventId }: { eventId: string }): ReactElement
                 illustration="egg"
                 title={t("photoEvents.empty.title")}
                 message={isEditable ? t("communityModeration.events.noEntries") : undefined}
+                action={
+                  isEditable
+                    ? { label: t("communityModeration.events.edit"), onPress: openEditor }
+                    : undefined
+                }
               />
             }
             onRefresh={eventQuery.refetch}
