@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { OwnEventEntry, PhotoEventDetail } from "@/api/generated";
@@ -16,7 +17,7 @@ import { Section } from "@/components/ui/section";
 import { useWithdrawAction } from "@/hooks/photo-events/use-entry-actions";
 import { useEventEntries, usePhotoEvent } from "@/hooks/photo-events/use-photo-event";
 
-export function PhotoEventScreen({ eventId }: { eventId: string }) {
+export function PhotoEventScreen({ eventId }: { eventId: string }): ReactElement {
   const { t } = useTranslation();
   const eventQuery = usePhotoEvent(eventId);
   const entriesQuery = useEventEntries(eventId);
@@ -64,7 +65,7 @@ export function PhotoEventScreen({ eventId }: { eventId: string }) {
   );
 }
 
-function EventIntro({ event }: { event: PhotoEventDetail }) {
+function EventIntro({ event }: { event: PhotoEventDetail }): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -77,7 +78,7 @@ function EventIntro({ event }: { event: PhotoEventDetail }) {
   );
 }
 
-function OwnEntryNotice({ entry }: { entry: OwnEventEntry }) {
+function OwnEntryNotice({ entry }: { entry: OwnEventEntry }): ReactElement {
   const { t } = useTranslation();
   const withdrawAction = useWithdrawAction(entry);
   if (entry.removedAt) return <Notice tone="danger" message={t("errors.event_entry_removed")} />;

@@ -5,7 +5,9 @@ import { useAccount } from "@/hooks/use-account";
 
 import { useAnimals } from "./use-animals";
 
-export function useAnimalQuota() {
+type AnimalQuotaResult = { freeSlotCount: number; openWithinQuota: (href: Href) => void };
+
+export function useAnimalQuota(): AnimalQuotaResult {
   const limit = useAccount().limits.animals ?? Infinity;
   const { animals = [] } = useAnimals();
   // Negative after a downgrade that left more animals than the limit.

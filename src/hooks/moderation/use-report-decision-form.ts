@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { decideReport, type ModerationAction } from "@/api/generated";
 import { useClientId } from "@/hooks/use-client-id";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
@@ -15,7 +15,7 @@ export type DecisionValues = { action: ModerationAction | null; reason: string }
 
 const schema = Joi.object({ action: Joi.string().required(), reason: reasonSchema });
 
-export function useReportDecisionForm(reportId: string) {
+export function useReportDecisionForm(reportId: string): Form<DecisionValues> {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const { getClientId } = useClientId();

@@ -2,17 +2,23 @@ import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import type { PageSpeciesRequest } from "@/api/generated";
 import {
   decideSpeciesRequestMutation,
   listSpeciesRequestsInfiniteOptions,
 } from "@/api/generated/@tanstack/react-query.gen";
-import { cursorPagination } from "@/api/pagination";
+import { cursorPagination, type PagedQuery } from "@/api/pagination";
 import { refreshAfterModeration } from "@/hooks/moderation/moderation-cache";
 import { useServices } from "@/services/services-context";
 import { openSpeciesPicker } from "@/state/species-picker";
 import { showToast } from "@/state/toast";
 
-export function useSpeciesRequests() {
+type SpeciesRequestsResult = {
+  query: PagedQuery<PageSpeciesRequest>;
+  showRequestMenu: (name: string) => void;
+};
+
+export function useSpeciesRequests(): SpeciesRequestsResult {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const query = useInfiniteQuery({

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { approveVerification, rejectVerification, withdrawVerification } from "@/api/generated";
 import { invalidateOperations } from "@/api/query-client";
-import { useForm } from "@/hooks/use-form";
+import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
 import { createOptionalTextSchema, createRequiredTextSchema } from "@/utils/validation";
@@ -19,7 +19,9 @@ const OPERATIONS_BY_DECISION = {
 export type Decision = keyof typeof OPERATIONS_BY_DECISION;
 export type DecisionTarget = { requestId: string; decision: Decision };
 
-export function useDecisionForm({ requestId, decision }: DecisionTarget) {
+type DecisionFormValues = { note: string };
+
+export function useDecisionForm({ requestId, decision }: DecisionTarget): Form<DecisionFormValues> {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const createNoteSchema =
