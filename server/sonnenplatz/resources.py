@@ -123,6 +123,9 @@ def create_celery(settings: Settings) -> Celery:
     celery.conf.update(
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
+            # With the emulation, a worker can crash while it restores its prefetched tasks to a
+            # stopped Redis. Periodic scans repeat the work of a lost task.
+            "ack_emulation": False,
             # Publishing fails at once during an outage instead of delaying the response.
             "max_retries": 0,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,

@@ -3,7 +3,7 @@ import os
 import re
 import signal
 import sys
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -46,6 +46,8 @@ async def run_worker_process(settings, *, scheduled_tasks, log_file):
     try:
         yield WorkerProcess(log_file)
     finally:
-        os.killpg(process.pid, signal.SIGKILL)
+        # A crashed worker has already exited, and its log must still be shown.
+        with suppress(ProcessLookupError):
+            os.killpg(process.pid, signal.SIGKILL)
         await process.wait()
         sys.stderr.write(log_file.read_text())
