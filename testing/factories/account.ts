@@ -30,7 +30,13 @@ export function createAccount(overrides: Partial<Account> = {}): Account {
     isShownOnMap: false,
     isEmailConfirmed: true,
     isAdultConfirmed: true,
-    limits: { listings: 20, animals: 20, photosPerListing: 5, boostsPerMonth: 0 },
+    limits: {
+      listings: 20,
+      animals: 20,
+      photosPerListing: 5,
+      boostsPerMonth: 0,
+      hasBreeding: false,
+    },
     ...overrides,
   };
 }

@@ -17,7 +17,6 @@ def build_plans(settings: Settings) -> list[Plan]:
             period=settings.billing_period,
             limits=TIER_LIMITS[tier],
             has_badge=tier != Tier.FREE,
-            has_breeding=tier == Tier.PRO,
         )
         for tier in Tier
     ]

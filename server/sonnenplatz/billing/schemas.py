@@ -12,7 +12,6 @@ class Plan(ApiModel):
     period: BillingPeriod
     limits: TierLimits
     has_badge: bool
-    has_breeding: bool
 
 
 class Entitlement(ApiModel):

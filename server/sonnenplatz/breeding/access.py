@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from sonnenplatz.accounts.models import User
-from sonnenplatz.accounts.tiers import Tier
 from sonnenplatz.animals.models import Animal
 from sonnenplatz.breeding.errors import BreedingRequiresProError
 from sonnenplatz.breeding.models import Clutch, Mating
@@ -15,7 +14,7 @@ from sonnenplatz.errors import NotFoundError
 
 
 def check_breeding_tier(user: User) -> None:
-    if user.tier != Tier.PRO:
+    if not user.limits.has_breeding:
         raise BreedingRequiresProError(f"Tier {user.tier} allows no new mating or clutch")
 
 

@@ -11,11 +11,11 @@ from tests.factories.accounts import create_auth_headers, create_user
 
 
 @pytest.mark.parametrize(
-    ("tier", "quota", "photo_count", "boost_count"),
-    [(Tier.FREE, 20, 5, 0), (Tier.PLUS, 50, 10, 3), (Tier.PRO, None, 10, 5)],
+    ("tier", "quota", "photo_count", "boost_count", "has_breeding"),
+    [(Tier.FREE, 20, 5, 0, False), (Tier.PLUS, 50, 10, 3, False), (Tier.PRO, None, 10, 5, True)],
 )
 async def test_account_carries_the_limits_of_its_tier(
-    client, session, tier, quota, photo_count, boost_count
+    client, session, tier, quota, photo_count, boost_count, has_breeding
 ):
     headers = await create_auth_headers(session, await create_user(session, tier=tier))
 
@@ -26,6 +26,7 @@ async def test_account_carries_the_limits_of_its_tier(
         "animals": quota,
         "photosPerListing": photo_count,
         "boostsPerMonth": boost_count,
+        "hasBreeding": has_breeding,
     }
 
 

@@ -26,7 +26,7 @@ type PlanComparisonProps = { plans: Plan[]; selectedPlan: Plan };
 
 function getFeatureValue(plan: Plan, feature: Feature): FeatureValue {
   if (feature === "badge") return plan.hasBadge ? "included" : "excluded";
-  if (feature === "breeding") return plan.hasBreeding ? "included" : "excluded";
+  if (feature === "breeding") return plan.limits.hasBreeding ? "included" : "excluded";
   const allowance = getAllowance(plan.limits, feature);
   return allowance === 0 ? "excluded" : (allowance ?? "unlimited");
 }

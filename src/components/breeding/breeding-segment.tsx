@@ -24,13 +24,13 @@ const VIEWS = ["incubating", "finished", "matings"] as const;
 
 export function BreedingSegment(): ReactElement {
   const { t } = useTranslation();
-  const { isPro, openNewMating } = useBreedingAccess();
+  const { hasBreeding, openNewMating } = useBreedingAccess();
   const matingsQuery = useMatings();
   const { animals } = useAnimals();
   const hasMatings = matingsQuery.data?.pages.some(({ items }) => items.length > 0);
 
   if (hasMatings) return <BreedingLists />;
-  if (!isPro && !matingsQuery.isPending) return <BreedingUpgrade />;
+  if (!hasBreeding && !matingsQuery.isPending) return <BreedingUpgrade />;
 
   return (
     <ScrollContent onRefresh={matingsQuery.refetch}>
@@ -58,10 +58,10 @@ export function BreedingSegment(): ReactElement {
 
 function BreedingLists(): ReactElement {
   const { t } = useTranslation();
-  const { isPro, openNewMating, showProPlan } = useBreedingAccess();
+  const { hasBreeding, openNewMating, showProPlan } = useBreedingAccess();
   const [view, setView] = useState<(typeof VIEWS)[number]>("incubating");
 
-  const downgradeNotice = !isPro && (
+  const downgradeNotice = !hasBreeding && (
     <Notice
       tone="accent"
       icon="lock-outline"

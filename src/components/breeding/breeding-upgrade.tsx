@@ -36,7 +36,7 @@ const BENEFITS = [
 export function BreedingUpgrade(): ReactElement {
   const { t } = useTranslation();
   const { showProPlan } = useBreedingAccess();
-  const plan = usePlans().data?.find(({ hasBreeding }) => hasBreeding);
+  const plan = usePlans().data?.find(({ limits }) => limits.hasBreeding);
   const { laidDate, hatchWindow, today } = EXAMPLE;
 
   return (

@@ -10,7 +10,7 @@ import { usePlans } from "./use-plans";
 const { useRequest } = upgradePromptRequest;
 
 function raisesLimit(plan: Plan, limit: TierLimit, currentLimits: TierLimits): boolean {
-  if (limit === "breeding") return plan.hasBreeding;
+  if (limit === "breeding") return plan.limits.hasBreeding;
   const allowance = getAllowance(plan.limits, limit) ?? Infinity;
   return allowance > (getAllowance(currentLimits, limit) ?? Infinity);
 }

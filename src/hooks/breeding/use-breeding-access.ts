@@ -4,24 +4,24 @@ import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
 import { useAccount } from "@/hooks/use-account";
 
 type BreedingAccessResult = {
-  isPro: boolean;
+  hasBreeding: boolean;
   openNewMating: () => void;
   openMatingSelection: () => void;
   openNewClutch: (matingId: string) => void;
   showProPlan: () => void;
 };
 
-/** Without Pro, the `open…` functions show the upgrade prompt instead of a form that would fail. */
+/** Without `hasBreeding`, the `open…` functions show the upgrade prompt instead of the form. */
 export function useBreedingAccess(): BreedingAccessResult {
-  const isPro = useAccount().tier === "pro";
+  const { hasBreeding } = useAccount().limits;
 
   function openForm(href: Href): void {
-    if (isPro) router.navigate(href);
+    if (hasBreeding) router.navigate(href);
     else showUpgradePrompt("breeding");
   }
 
   return {
-    isPro,
+    hasBreeding,
     openNewMating: () => openForm("/matings/new"),
     openMatingSelection: () => openForm("/clutches/new"),
     openNewClutch: (matingId: string) =>
