@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { getErrorCode } from "@/api/errors";
 import { createAnimal, updateAnimal, type AnimalProfile } from "@/api/generated";
 import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
-import { useClientId } from "@/hooks/use-client-id";
+import { useCreateRequest } from "@/hooks/use-create-request";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 
@@ -26,11 +26,15 @@ export type AnimalFormOptions = {
 
 export function useAnimalForm({ animal, template }: AnimalFormOptions): Form<AnimalFormValues> {
   const goBack = useGoBack();
-  const { getClientId } = useClientId();
+  const { sendCreate } = useCreateRequest();
 
   async function saveNewAnimal(values: AnimalFormValues): Promise<void> {
-    const body = { ...convertToRequest(values), clientId: getClientId() };
-    const { data } = await createAnimal({ body }).catch((error: unknown) => {
+    const content = convertToRequest(values);
+    const { data } = await sendCreate({
+      content,
+      create: (body) => createAnimal({ body }),
+      update: ({ id }) => updateAnimal({ path: { animal_id: id }, body: content }),
+    }).catch((error: unknown) => {
       if (getErrorCode(error) === "animal_limit_reached") showUpgradePrompt("animals");
       throw error;
     });

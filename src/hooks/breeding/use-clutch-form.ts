@@ -10,7 +10,7 @@ import {
   type MatingDetail,
 } from "@/api/generated";
 import { usePushPermissionPrompt } from "@/hooks/notifications/use-push-permission-prompt";
-import { useClientId } from "@/hooks/use-client-id";
+import { useCreateRequest } from "@/hooks/use-create-request";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
@@ -63,7 +63,7 @@ type ClutchFormResult = { form: Form<ClutchFormValues>; kind: ClutchKind };
 export function useClutchForm(mating: MatingDetail, clutch?: ClutchDetail): ClutchFormResult {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { getClientId } = useClientId();
+  const { sendCreate } = useCreateRequest();
   const promptForPush = usePushPermissionPrompt();
   const kind = clutch ? getClutchKind(clutch) : getOffspringKind(mating);
 
@@ -72,10 +72,16 @@ export function useClutchForm(mating: MatingDetail, clutch?: ClutchDetail): Clut
     schema,
     fieldAliases: { fertile: "infertile", incubTempC: "temperature" },
     onSubmit: async (values) => {
-      const body = buildContent(values, kind);
+      const content = buildContent(values, kind);
+      const update = ({ id }: ClutchDetail) =>
+        updateClutch({ path: { clutch_id: id }, body: content });
       const { data } = clutch
-        ? await updateClutch({ path: { clutch_id: clutch.id }, body })
-        : await createClutch({ body: { ...body, matingId: mating.id, clientId: getClientId() } });
+        ? await update(clutch)
+        : await sendCreate({
+            content,
+            create: (body) => createClutch({ body: { ...body, matingId: mating.id } }),
+            update,
+          });
       cacheClutch(data);
       showToast(t(`breeding.${kind}.saved`));
       if (clutch) goBack();

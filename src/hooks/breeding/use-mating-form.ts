@@ -3,7 +3,7 @@ import Joi from "joi";
 import { useTranslation } from "react-i18next";
 
 import { createMating, updateMating, type MatingDetail } from "@/api/generated";
-import { useClientId } from "@/hooks/use-client-id";
+import { useCreateRequest } from "@/hooks/use-create-request";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
@@ -54,21 +54,23 @@ function getInitialValues(mating?: MatingDetail): MatingFormValues {
 export function useMatingForm(mating?: MatingDetail): Form<MatingFormValues> {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { getClientId } = useClientId();
+  const { sendCreate } = useCreateRequest();
 
   return useForm<MatingFormValues>({
     initialValues: getInitialValues(mating),
     schema: createSchema(mating),
     fieldAliases: { fatherId: "maleId", motherId: "femaleId" },
     onSubmit: async ({ maleSource, maleId, externalMale, ...values }) => {
-      const body = {
+      const content = {
         ...values,
         maleId: maleSource === "own" ? maleId : null,
         externalMale: maleSource === "external" ? externalMale : null,
       };
+      const update = ({ id }: MatingDetail) =>
+        updateMating({ path: { mating_id: id }, body: content });
       const { data } = mating
-        ? await updateMating({ path: { mating_id: mating.id }, body })
-        : await createMating({ body: { ...body, clientId: getClientId() } });
+        ? await update(mating)
+        : await sendCreate({ content, create: (body) => createMating({ body }), update });
       cacheMating(data);
       showToast(t("breeding.mating.saved"));
       if (mating) goBack();

@@ -11,7 +11,7 @@ import {
 } from "@/api/generated";
 import type { ButtonAction } from "@/components/ui/button";
 import { refreshChannelQueries } from "@/hooks/community/community-cache";
-import { useClientId } from "@/hooks/use-client-id";
+import { useCreateRequest } from "@/hooks/use-create-request";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/services/services-context";
@@ -43,7 +43,7 @@ type ChannelFormResult = { form: Form<ChannelAttributes>; archiveAction: ButtonA
 export function useChannelForm(channel: ChannelSummary | undefined): ChannelFormResult {
   const { t } = useTranslation();
   const { dialogs } = useServices();
-  const { getClientId } = useClientId();
+  const { sendCreate } = useCreateRequest();
   const goBack = useGoBack();
 
   const closeForm = async (message: string) => {
@@ -55,9 +55,11 @@ export function useChannelForm(channel: ChannelSummary | undefined): ChannelForm
   const form = useForm<ChannelAttributes>({
     initialValues: channel ?? EMPTY_VALUES,
     schema,
-    onSubmit: async (body) => {
-      if (channel) await updateChannel({ path: { channel_id: channel.id }, body });
-      else await createChannel({ body: { ...body, clientId: getClientId() } });
+    onSubmit: async (content) => {
+      const update = ({ id }: ChannelSummary) =>
+        updateChannel({ path: { channel_id: id }, body: content });
+      if (channel) await update(channel);
+      else await sendCreate({ content, create: (body) => createChannel({ body }), update });
       await closeForm(t("communityModeration.channels.saved"));
     },
   });

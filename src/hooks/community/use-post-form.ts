@@ -16,7 +16,7 @@ import {
   photosSchema,
   type FormPhoto,
 } from "@/hooks/media/form-photos";
-import { useClientId } from "@/hooks/use-client-id";
+import { useCreateRequest } from "@/hooks/use-create-request";
 import { useDiscardConfirmation } from "@/hooks/use-discard-confirmation";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
@@ -41,15 +41,9 @@ function convertToContent({ text, photos }: PostFormValues): Content {
   return { text, photoIds: convertToMediaIds(photos) };
 }
 
-/** A retry after a lost response returns the first attempt's post, without later changes. */
-async function applyLatestContent(post: PostDetail, content: Content): Promise<void> {
-  if (post.text === content.text && post.photoIds.join() === content.photoIds.join()) return;
-  await updatePost({ path: { post_id: post.id }, body: content });
-}
-
 export function useNewPostForm(channelId: string): Form<PostFormValues> {
   const { t } = useTranslation();
-  const { getClientId } = useClientId();
+  const { sendCreate } = useCreateRequest();
   const goBack = useGoBack();
 
   return useForm({
@@ -57,11 +51,11 @@ export function useNewPostForm(channelId: string): Form<PostFormValues> {
     initialValues: EMPTY_VALUES,
     onSubmit: async (values) => {
       const content = convertToContent(values);
-      const { data: post } = await createPost({
-        path: { channel_id: channelId },
-        body: { ...content, clientId: getClientId() },
+      await sendCreate({
+        content,
+        create: (body) => createPost({ path: { channel_id: channelId }, body }),
+        update: ({ id }) => updatePost({ path: { post_id: id }, body: content }),
       });
-      await applyLatestContent(post, content);
       await refreshPostQueries();
       showToast(t("community.editor.published"));
       goBack();
@@ -88,18 +82,18 @@ export function useEditPostForm(post: PostDetail): Form<PostFormValues> {
 type ReplyFormOptions = { postId: string; quotedId?: string; onSent: (replyId: string) => void };
 
 export function useReplyForm({ postId, quotedId, onSent }: ReplyFormOptions): Form<PostFormValues> {
-  const { getClientId, resetClientId } = useClientId();
+  const { sendCreate, resetCreate } = useCreateRequest();
   const form = useForm({
     ...FORM_OPTIONS,
     initialValues: EMPTY_VALUES,
     onSubmit: async (values, helpers) => {
       const content = convertToContent(values);
-      const { data: reply } = await createReply({
-        path: { post_id: postId },
-        body: { ...content, quotedId, clientId: getClientId() },
+      const { data: reply } = await sendCreate({
+        content,
+        create: (body) => createReply({ path: { post_id: postId }, body: { ...body, quotedId } }),
+        update: ({ id }) => updatePost({ path: { post_id: id }, body: content }),
       });
-      await applyLatestContent(reply, content);
-      resetClientId();
+      resetCreate();
       helpers.resetForm();
       Keyboard.dismiss();
       void refreshPostQueries();

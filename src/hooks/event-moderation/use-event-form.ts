@@ -11,7 +11,7 @@ import {
   type PhotoEventSummary,
 } from "@/api/generated";
 import { refreshEventQueries } from "@/hooks/community/community-cache";
-import { useClientId } from "@/hooks/use-client-id";
+import { useCreateRequest } from "@/hooks/use-create-request";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/services/services-context";
@@ -46,7 +46,7 @@ type EventFormResult = {
 export function useEventForm(event: PhotoEventSummary | undefined): EventFormResult {
   const { t } = useTranslation();
   const { dialogs } = useServices();
-  const { getClientId } = useClientId();
+  const { sendCreate } = useCreateRequest();
   const goBack = useGoBack();
 
   const form = useForm<EventFormValues>({
@@ -60,11 +60,16 @@ export function useEventForm(event: PhotoEventSummary | undefined): EventFormRes
     fieldAliases: { channelId: "channel" },
     onSubmit: async ({ channel, theme, description, lastDay }) => {
       if (!channel || !lastDay) throw new Error("channel or lastDay passed validation as null.");
-      const body = { theme, description, lastDay };
-      if (event) await updatePhotoEvent({ path: { event_id: event.id }, body });
+      const content = { theme, description, lastDay };
+      const update = ({ id }: PhotoEventSummary) =>
+        updatePhotoEvent({ path: { event_id: id }, body: content });
+      if (event) await update(event);
       else
-        await createPhotoEvent({
-          body: { ...body, channelId: channel.id, clientId: getClientId() },
+        await sendCreate({
+          content,
+          scope: channel.id,
+          create: (body) => createPhotoEvent({ body: { ...body, channelId: channel.id } }),
+          update,
         });
       await refreshEventQueries();
       showToast(t("communityModeration.events.saved"));

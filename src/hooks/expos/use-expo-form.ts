@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { createExpo, deleteExpo, updateExpo, type ExpoDetail } from "@/api/generated";
 import { invalidateOperations } from "@/api/query-client";
-import { useClientId } from "@/hooks/use-client-id";
+import { useCreateRequest } from "@/hooks/use-create-request";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/services/services-context";
@@ -73,7 +73,7 @@ type ExpoFormResult = {
 export function useExpoForm(expo?: ExpoDetail): ExpoFormResult {
   const { t } = useTranslation();
   const { dialogs } = useServices();
-  const { getClientId } = useClientId();
+  const { sendCreate } = useCreateRequest();
   const goBack = useGoBack();
 
   const closeForm = async (message: string) => {
@@ -86,9 +86,10 @@ export function useExpoForm(expo?: ExpoDetail): ExpoFormResult {
     initialValues: getInitialValues(expo),
     schema,
     onSubmit: async (values) => {
-      const body = { ...values, endDate: values.endDate ?? values.date };
-      if (expo) await updateExpo({ path: { expo_id: expo.id }, body });
-      else await createExpo({ body: { ...body, clientId: getClientId() } });
+      const content = { ...values, endDate: values.endDate ?? values.date };
+      const update = ({ id }: ExpoDetail) => updateExpo({ path: { expo_id: id }, body: content });
+      if (expo) await update(expo);
+      else await sendCreate({ content, create: (body) => createExpo({ body }), update });
       await closeForm(t("expos.form.saved"));
     },
   });

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 
 import {
   createListing,
@@ -7,12 +7,7 @@ import {
   type UpdateListingRequest,
 } from "@/api/generated";
 import { refreshListingQueries } from "@/hooks/my-listings/listing-cache";
-import { useClientId } from "@/hooks/use-client-id";
-
-async function sendUpdate(listingId: string, body: UpdateListingRequest): Promise<ListingDetail> {
-  const { data } = await updateListing({ path: { listing_id: listingId }, body });
-  return data;
-}
+import { useCreateRequest } from "@/hooks/use-create-request";
 
 type SaveListingResult = {
   savedListing: ListingDetail | undefined;
@@ -21,20 +16,15 @@ type SaveListingResult = {
 
 /** Without `initialListing`, the first save creates a draft. Every later save updates that row. */
 export function useSaveListing(initialListing: ListingDetail | undefined): SaveListingResult {
-  const { getClientId } = useClientId();
+  const { sendCreate } = useCreateRequest();
   const [savedListing, setSavedListing] = useState(initialListing);
-  const hasSentCreateRef = useRef(false);
 
-  async function createDraft(body: UpdateListingRequest): Promise<ListingDetail> {
-    const isRetry = hasSentCreateRef.current;
-    hasSentCreateRef.current = true;
-    const { data: draft } = await createListing({ body: { ...body, clientId: getClientId() } });
-    // If only the response was lost, a retry returns the row with the first attempt's content.
-    return isRetry ? sendUpdate(draft.id, body) : draft;
-  }
-
-  async function saveListing(body: UpdateListingRequest): Promise<ListingDetail> {
-    const listing = await (savedListing ? sendUpdate(savedListing.id, body) : createDraft(body));
+  async function saveListing(content: UpdateListingRequest): Promise<ListingDetail> {
+    const update = ({ id }: ListingDetail) =>
+      updateListing({ path: { listing_id: id }, body: content });
+    const { data: listing } = savedListing
+      ? await update(savedListing)
+      : await sendCreate({ content, create: (body) => createListing({ body }), update });
     setSavedListing(listing);
     void refreshListingQueries(listing);
     return listing;

@@ -2,7 +2,7 @@ import Joi from "joi";
 import { useTranslation } from "react-i18next";
 
 import { decideReport, type ModerationAction } from "@/api/generated";
-import { useClientId } from "@/hooks/use-client-id";
+import { useCreateRequest } from "@/hooks/use-create-request";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/services/services-context";
@@ -18,7 +18,7 @@ const schema = Joi.object({ action: Joi.string().required(), reason: reasonSchem
 export function useReportDecisionForm(reportId: string): Form<DecisionValues> {
   const { t } = useTranslation();
   const { dialogs } = useServices();
-  const { getClientId } = useClientId();
+  const { sendCreate } = useCreateRequest();
   const goBack = useGoBack();
 
   const confirmRevocation = () =>
@@ -36,9 +36,9 @@ export function useReportDecisionForm(reportId: string): Form<DecisionValues> {
       if (!action) return false;
       if (action === "revoke_proof" && !(await confirmRevocation())) return false;
       // A refusal also needs the refetch, because another moderator may have decided first.
-      const { data: entry } = await decideReport({
-        path: { report_id: reportId },
-        body: { clientId: getClientId(), action, reason },
+      const { data: entry } = await sendCreate({
+        content: { action, reason },
+        create: (body) => decideReport({ path: { report_id: reportId }, body }),
       }).finally(refreshAfterModeration);
       showToast(t("moderation.actionToast", { action: t(`moderation.actions.${entry.action}`) }));
       goBack();

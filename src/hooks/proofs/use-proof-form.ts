@@ -1,3 +1,4 @@
+import { hashKey } from "@tanstack/react-query";
 import { router } from "expo-router";
 import Joi from "joi";
 
@@ -9,7 +10,7 @@ import {
   type ProofParty,
 } from "@/api/generated";
 import { syncAnimals } from "@/hooks/animals/animal-sync";
-import { useClientId } from "@/hooks/use-client-id";
+import { useCreateRequest } from "@/hooks/use-create-request";
 import { useForm, type Form } from "@/hooks/use-form";
 import { getToday } from "@/utils/calendar-date";
 import { createOptionalTextSchema, createRequiredTextSchema } from "@/utils/validation";
@@ -33,6 +34,8 @@ type ProofFormValues = {
   fatherIdentifier: string;
   motherIdentifier: string;
 };
+
+type ProofContent = ProofFormValues & { origin: AnimalOrigin };
 
 const partySchema = Joi.object({
   name: createRequiredTextSchema(MAX_TEXT_LENGTH),
@@ -67,23 +70,42 @@ function createInitialValues({ draft, replacedProof }: ProofFormSource): ProofFo
   };
 }
 
+function hasContent({ details }: OwnProof, content: ProofContent): boolean {
+  if (!details) return false;
+  const storedValues: ProofFormValues = {
+    buyer: details.buyer,
+    seller: details.seller,
+    handoverDate: details.handoverDate,
+    origin: details.origin,
+    marking: details.marking ?? "",
+    certificateNumber: details.certificateNumber ?? "",
+    fatherIdentifier: details.father.identifier,
+    motherIdentifier: details.mother.identifier,
+  };
+  return hashKey([storedValues]) === hashKey([content]);
+}
+
 export function useProofForm(source: ProofFormSource): Form<ProofFormValues> {
-  const { getClientId } = useClientId();
+  const { sendCreate } = useCreateRequest();
+
+  function sendProof(content: ProofContent, replacedProofId?: string): Promise<{ data: OwnProof }> {
+    const path = { animal_id: source.animalId };
+    return sendCreate({
+      content,
+      scope: replacedProofId,
+      create: (body) => issueProof({ path, body: { ...body, replacedProofId } }),
+      // A proof is immutable, so one with an earlier attempt's content is revoked and reissued.
+      update: async (proof) =>
+        hasContent(proof, content) ? { data: proof } : sendProof(content, proof.id),
+    });
+  }
 
   return useForm({
     initialValues: createInitialValues(source),
     schema: createSchema(source.draft),
     onSubmit: async ({ origin, ...values }) => {
       if (!origin) return false;
-      const { data: proof } = await issueProof({
-        path: { animal_id: source.animalId },
-        body: {
-          ...values,
-          origin,
-          clientId: getClientId(),
-          replacedProofId: source.replacedProof?.id,
-        },
-      });
+      const { data: proof } = await sendProof({ ...values, origin }, source.replacedProof?.id);
       refreshProofQueries(proof);
       void syncAnimals();
       router.replace({ pathname: "/proofs/[id]", params: { id: proof.id } });

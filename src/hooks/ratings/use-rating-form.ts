@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { ratePurchase } from "@/api/generated";
 import { invalidateOperations } from "@/api/query-client";
-import { useClientId } from "@/hooks/use-client-id";
+import { useCreateRequest } from "@/hooks/use-create-request";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
@@ -21,15 +21,15 @@ type RatingFormValues = { stars: number; text: string };
 export function useRatingForm(listingId: string): Form<RatingFormValues> {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { getClientId } = useClientId();
+  const { sendCreate } = useCreateRequest();
 
   return useForm({
     initialValues: { stars: 0, text: "" },
     schema,
     onSubmit: async (values) => {
-      await ratePurchase({
-        path: { listing_id: listingId },
-        body: { ...values, clientId: getClientId() },
+      await sendCreate({
+        content: values,
+        create: (body) => ratePurchase({ path: { listing_id: listingId }, body }),
       });
       goBack();
       showToast(t("ratings.form.result"));

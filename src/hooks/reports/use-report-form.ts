@@ -2,7 +2,7 @@ import Joi from "joi";
 import { useState } from "react";
 
 import { createReport, type ReportReason, type ReportReceipt } from "@/api/generated";
-import { useClientId } from "@/hooks/use-client-id";
+import { useCreateRequest } from "@/hooks/use-create-request";
 import { useForm, type Form } from "@/hooks/use-form";
 import type { ReportTarget } from "@/state/report";
 import { createOptionalTextSchema } from "@/utils/validation";
@@ -19,15 +19,16 @@ type ReportFormValues = { reason: ReportReason | null; details: string };
 type ReportFormResult = { form: Form<ReportFormValues>; receipt: ReportReceipt | null };
 
 export function useReportForm(target: ReportTarget): ReportFormResult {
-  const { getClientId } = useClientId();
+  const { sendCreate } = useCreateRequest();
   const [receipt, setReceipt] = useState<ReportReceipt | null>(null);
 
   const form = useForm<ReportFormValues>({
     initialValues: { reason: null, details: "" },
     schema,
     onSubmit: async ({ reason, details }) => {
-      const { data } = await createReport({
-        body: { ...target, clientId: getClientId(), reason: reason!, details },
+      const { data } = await sendCreate({
+        content: { ...target, reason: reason!, details },
+        create: (body) => createReport({ body }),
       });
       setReceipt(data);
     },

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { createSpecies, updateSpecies, type ManagedSpecies } from "@/api/generated";
 import { refreshAfterModeration } from "@/hooks/moderation/moderation-cache";
-import { useClientId } from "@/hooks/use-client-id";
+import { useCreateRequest } from "@/hooks/use-create-request";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/services/services-context";
@@ -30,7 +30,7 @@ export function useSpeciesForm({
 }: SpeciesFormOptions): Form<SpeciesFormValues> {
   const { t } = useTranslation();
   const { dialogs } = useServices();
-  const { getClientId } = useClientId();
+  const { sendCreate } = useCreateRequest();
   const goBack = useGoBack();
 
   const confirmRestriction = () =>
@@ -46,12 +46,18 @@ export function useSpeciesForm({
     schema: speciesSchema,
     onSubmit: async (values) => {
       if (!values.group) return false;
-      const body = convertToContent(values, values.group);
+      const content = convertToContent(values, values.group);
+      const update = ({ id }: ManagedSpecies) =>
+        updateSpecies({ path: { species_id: id }, body: content });
       if (species) {
         if (isTradeNewlyRestricted(species, values) && !(await confirmRestriction())) return false;
-        await updateSpecies({ path: { species_id: species.id }, body });
+        await update(species);
       } else {
-        await createSpecies({ body: { ...body, clientId: getClientId(), requestedName } });
+        await sendCreate({
+          content,
+          create: (body) => createSpecies({ body: { ...body, requestedName } }),
+          update,
+        });
       }
       refreshAfterModeration();
       showToast(t("speciesModeration.saved"));

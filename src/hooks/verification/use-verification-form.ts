@@ -3,7 +3,7 @@ import Joi from "joi";
 import { requestVerification, type EvidenceKind } from "@/api/generated";
 import { invalidateOperations } from "@/api/query-client";
 import { convertToMediaIds, type FormPhoto } from "@/hooks/media/form-photos";
-import { useClientId } from "@/hooks/use-client-id";
+import { useCreateRequest } from "@/hooks/use-create-request";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 
@@ -26,16 +26,16 @@ type VerificationFormValues = { evidenceKinds: EvidenceKind[]; documents: FormPh
 
 export function useVerificationForm(): Form<VerificationFormValues> {
   const goBack = useGoBack();
-  const { getClientId } = useClientId();
+  const { sendCreate } = useCreateRequest();
 
   return useForm<VerificationFormValues>({
     initialValues: { evidenceKinds: [], documents: [] },
     schema,
     fieldAliases: { documentIds: "documents" },
     onSubmit: async ({ evidenceKinds, documents }) => {
-      await requestVerification({
-        body: { clientId: getClientId(), evidenceKinds, documentIds: convertToMediaIds(documents) },
-        timeout: SUBMIT_TIMEOUT_MS,
+      await sendCreate({
+        content: { evidenceKinds, documentIds: convertToMediaIds(documents) },
+        create: (body) => requestVerification({ body, timeout: SUBMIT_TIMEOUT_MS }),
       });
       await invalidateOperations("getOwnVerification");
       goBack();

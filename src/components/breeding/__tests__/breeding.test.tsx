@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { ClutchDetail, MatingItem } from "@/api/generated";
 import { apiMock } from "@/testing/api-mock";
+import { createAccount } from "@/testing/factories/account";
 import { createAnimal, mockAnimals } from "@/testing/factories/animals";
 import { createClutch, createMating } from "@/testing/factories/breeding";
 import { renderApp } from "@/testing/render-app";
@@ -24,6 +25,16 @@ test("a user without Pro sees what breeding offers", async () => {
   await renderSegmentWithoutPro([], []);
 
   expect(await screen.findByText("Schlupffenster mit Erinnerung")).toBeOnTheScreen();
+});
+
+test("the account's limits unlock breeding, whatever its tier", async () => {
+  const limits = { ...createAccount().limits, hasBreeding: true };
+  mockAnimals([createAnimal()]);
+  apiMock.onGet("/matings").reply(200, { items: [], nextCursor: null });
+
+  await renderApp("/animals?segment=breeding", { account: createAccount({ limits }) });
+
+  expect(await screen.findByRole("button", { name: "Verpaarung eintragen" })).toBeOnTheScreen();
 });
 
 test("clutches stay listed after a downgrade", async () => {
@@ -73,6 +84,22 @@ test("saving an unchanged clutch sends its stored values", async () => {
     incubTempC: 31.5,
     note: "",
   });
+});
+
+test("a note added after a lost response updates the stored clutch", async () => {
+  const clutch = mockClutch();
+  apiMock.onGet(`/matings/${clutch.matingId}`).reply(200, clutch.mating);
+  apiMock.onPost("/clutches").networkErrorOnce().onPost("/clutches").reply(201, clutch);
+  apiMock.onPut(`/clutches/${clutch.id}`).reply(200, clutch);
+  await renderApp(`/clutches/new?matingId=${clutch.matingId}`);
+  fireEvent.press(await screen.findByRole("button", { name: "Speichern" }));
+  await screen.findByText(/Keine Verbindung zum Server/);
+
+  fireEvent.changeText(screen.getByLabelText(/Notiz/), "Zweite Box");
+  fireEvent.press(screen.getByRole("button", { name: "Speichern" }));
+
+  await waitFor(() => expect(apiMock.history.put).toHaveLength(1));
+  expect(JSON.parse(apiMock.history.put[0]?.data as string)).toMatchObject({ note: "Zweite Box" });
 });
 
 async function renderClutchAboveQuota(animalCount = 18) {

@@ -54,7 +54,7 @@ test("a retry repeats the clientId", async () => {
 
 test("text changed after a lost response updates the stored reply", async () => {
   apiMock.onPost(REPLIES_PATH).timeoutOnce().onPost(REPLIES_PATH).reply(201, REPLY);
-  apiMock.onPut("/posts/reply-1").reply(200);
+  apiMock.onPut("/posts/reply-1").reply(200, REPLY);
   await renderThread();
 
   await sendReply(REPLY.text);
