@@ -17,9 +17,8 @@ from sonnenplatz.moderation.models import LogEntry
 from sonnenplatz.notifications.payloads import PhotoEventWinPayload
 from sonnenplatz.notifications.service import withdraw_notifications
 from sonnenplatz.photo_events import moderation as event_moderation
-from sonnenplatz.photo_events.errors import PhotoEventExistsError
 from sonnenplatz.photo_events.models import EventEntry, PhotoEvent
-from sonnenplatz.photo_events.service import find_undecided_event, lock_event
+from sonnenplatz.photo_events.service import lock_event
 
 
 class PhotoEventState(BaseModel):
@@ -78,6 +77,10 @@ async def restore_event(session: AsyncSession, entry: LogEntry) -> None:
     event.theme, event.description, event.ends_at = state.theme, state.description, state.ends_at
 
 
+async def restore_deleted_event(session: AsyncSession, entry: LogEntry) -> None:
+    await event_moderation.restore_deleted_event(session, event_id=entry.get_target_id())
+
+
 async def restore_winner(session: AsyncSession, entry: LogEntry) -> None:
     """Return to the previous winner or, without one, to the undecided event."""
     state = PhotoEventState.model_validate(entry.previous_state)
@@ -87,10 +90,7 @@ async def restore_winner(session: AsyncSession, entry: LogEntry) -> None:
             session, event_id=event.id, entry_id=state.winning_entry_id
         )
         return
-    # `create_event` takes the same lock before it looks for an undecided event.
-    await session.refresh(event.channel, with_for_update={"key_share": True})
-    if await find_undecided_event(session, channel_id=event.channel_id):
-        raise PhotoEventExistsError(f"Channel {event.channel_id} has an undecided photo event")
+    await event_moderation.check_no_undecided_event(session, channel=event.channel)
     await session.execute(update(EventEntry).filter_by(event_id=event.id).values(winner=False))
     event.decided_at, event.ends_at = None, state.ends_at
     payload = PhotoEventWinPayload(channel_id=event.channel_id, event_id=event.id)

@@ -27,7 +27,7 @@ from sonnenplatz.notifications.payloads import (
 )
 from sonnenplatz.notifications.service import withdraw_notifications
 from sonnenplatz.photo_events.models import EventEntry
-from sonnenplatz.photo_events.service import lock_event
+from sonnenplatz.photo_events.service import lock_any_event
 from sonnenplatz.ratings import service as rating_service
 from sonnenplatz.ratings.models import Rating
 from sonnenplatz.realtime.server import emit_to_user
@@ -169,7 +169,7 @@ async def set_event_entry_removed(
     event_id = await session.scalar(select(EventEntry.event_id).where(is_target))
     if event_id is None:
         return []
-    event = await lock_event(session, event_id=event_id)
+    event = await lock_any_event(session, event_id=event_id)
     event_entry = await session.scalar(select(EventEntry).where(is_target))
     if event_entry is None:
         return []

@@ -34,7 +34,9 @@ async def build_overview(session: AsyncSession) -> ModerationOverview:
     open_reports = select(Report.id).filter_by(status=ReportStatus.OPEN)
     pending_requests = select(VerificationRequest.id).filter_by(status=VerificationStatus.PENDING)
     judging_events = select(PhotoEvent.id).where(
-        PhotoEvent.decided_at.is_(None), PhotoEvent.ends_at <= get_current_time()
+        PhotoEvent.decided_at.is_(None),
+        PhotoEvent.deleted_at.is_(None),
+        PhotoEvent.ends_at <= get_current_time(),
     )
     return ModerationOverview(
         open_report_count=await count_rows(session, open_reports),

@@ -40,6 +40,7 @@ UNDO_FUNCTIONS = {
     ModerationAction.REORDER_CHANNELS: catalog_undo.restore_channel_order,
     ModerationAction.CREATE_PHOTO_EVENT: catalog_undo.delete_empty_event,
     ModerationAction.UPDATE_PHOTO_EVENT: catalog_undo.restore_event,
+    ModerationAction.DELETE_PHOTO_EVENT: catalog_undo.restore_deleted_event,
     ModerationAction.PICK_WINNER: catalog_undo.restore_winner,
     ModerationAction.CREATE_EXPO: catalog_undo.delete_expo,
     ModerationAction.UPDATE_EXPO: catalog_undo.restore_expo,

@@ -26,7 +26,7 @@ class PhotoEvent(Entity):
             "ix_photo_events_undecided",
             "channel_id",
             unique=True,
-            postgresql_where=text("decided_at IS NULL"),
+            postgresql_where=text("decided_at IS NULL AND deleted_at IS NULL"),
         ),
         Index(None, "channel_id", "decided_at"),
         Index(None, "created_at", "id"),
@@ -38,6 +38,8 @@ class PhotoEvent(Entity):
     description: Mapped[str] = mapped_column(default="")
     ends_at: Mapped[datetime]
     decided_at: Mapped[datetime | None]
+    # A deleted event keeps its entries, so that the deletion can be undone.
+    deleted_at: Mapped[datetime | None]
 
     channel: Mapped[Channel] = relationship(lazy="raise")
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm import contains_eager, joinedload
 
 from sonnenplatz.channels.models import Channel
 from sonnenplatz.clock import get_current_time
@@ -14,7 +14,12 @@ MAX_LISTED_OPEN_EVENT_COUNT = 10
 
 
 def select_events() -> Select[PhotoEvent]:
-    return select(PhotoEvent).join(PhotoEvent.channel).options(contains_eager(PhotoEvent.channel))
+    return (
+        select(PhotoEvent)
+        .where(PhotoEvent.deleted_at.is_(None))
+        .join(PhotoEvent.channel)
+        .options(contains_eager(PhotoEvent.channel))
+    )
 
 
 async def get_event(session: AsyncSession, *, event_id: UUID) -> PhotoEvent:
@@ -28,6 +33,17 @@ async def lock_event(session: AsyncSession, *, event_id: UUID) -> PhotoEvent:
     """Serialise changes to the event and its entries until the transaction ends."""
     await session.execute(select(PhotoEvent.id).where(PhotoEvent.id == event_id).with_for_update())
     return await get_event(session, event_id=event_id)
+
+
+async def lock_any_event(session: AsyncSession, *, event_id: UUID) -> PhotoEvent:
+    """Like `lock_event`, but also finds a deleted event. `event_id` must exist."""
+    events = await session.scalars(
+        select(PhotoEvent)
+        .where(PhotoEvent.id == event_id)
+        .options(joinedload(PhotoEvent.channel, innerjoin=True))
+        .with_for_update(of=PhotoEvent)
+    )
+    return events.one()
 
 
 async def find_undecided_event(session: AsyncSession, *, channel_id: UUID) -> PhotoEvent | None:
