@@ -8,7 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sonnenplatz.languages import Language
 from sonnenplatz.mail.models import OutgoingMail
 from sonnenplatz.mail.tasks import send_due_mails
+from sonnenplatz.resources import PUBLIC_URL_KEY
 from sonnenplatz.worker import enqueue_task
+
+IMPRINT_LABELS = {Language.GERMAN: "Impressum", Language.ENGLISH: "Legal notice"}
 
 templates = Environment(
     loader=PackageLoader("sonnenplatz.mail"),
@@ -39,7 +42,13 @@ def queue_mail(
     button_url: str | None = None,
 ) -> None:
     """Store a mail in the transaction of `session`. The worker sends it after the commit."""
-    context = {"language": language, "content": content, "button_url": button_url}
+    context = {
+        "language": language,
+        "content": content,
+        "button_url": button_url,
+        "imprint_label": IMPRINT_LABELS[language],
+        "imprint_url": f"{session.info[PUBLIC_URL_KEY]}/legal/imprint",
+    }
     session.add(
         OutgoingMail(
             recipient=normalize_recipient(recipient),

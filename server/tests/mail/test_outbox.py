@@ -54,6 +54,15 @@ async def test_unsendable_mail_does_not_block_the_next(session, deliver_mails):
     assert [mail.to for mail in await deliver_mails()] == ["lena@example.com"]
 
 
+async def test_both_bodies_link_to_the_imprint(session, deliver_mails):
+    await create_mail(session)
+
+    [mail] = await deliver_mails()
+
+    assert "Impressum: https://sonnenplatz.example/legal/imprint" in mail.text
+    assert 'href="https://sonnenplatz.example/legal/imprint"' in mail.html
+
+
 async def test_user_text_stays_text_in_both_bodies(session, deliver_mails):
     await create_mail(session, paragraph="Işık & Łąka <GbR>")
 

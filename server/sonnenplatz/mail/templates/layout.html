@@ -45,6 +45,7 @@
             </tr>
           </table>
           <p class="secondary" style="margin: 24px 0 0; color: #6a5740; font-size: 13px; line-height: 18px">{{ taglines[language] }}</p>
+          <p style="margin: 8px 0 0; font-size: 13px; line-height: 18px"><a class="secondary" href="{{ imprint_url }}" style="color: #6a5740">{{ imprint_label }}</a></p>
         </td>
       </tr>
     </table>
