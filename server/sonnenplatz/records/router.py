@@ -5,6 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Body, Query
 
 from sonnenplatz.accounts.dependencies import CurrentUser
+from sonnenplatz.accounts.rate_limits import limit_by_user
 from sonnenplatz.animals.dependencies import LockedOwnAnimal, OwnAnimal
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.pagination import Page, PageDependency
@@ -25,6 +26,9 @@ from sonnenplatz.records.schemas import (
 
 # The largest integer that a JavaScript number holds exactly.
 MAX_REVISION = 2**53 - 1
+# Allows five rounds of 1,000 animals, which a phone can queue while it is offline.
+RECORD_WRITE_RATE = "5000/hour"
+RECORD_WRITE_LIMIT = limit_by_user("record", RECORD_WRITE_RATE)
 
 router = APIRouter(tags=["records"])
 
@@ -54,7 +58,7 @@ async def list_weight_points(
     return await weight_chart.fetch_weight_points(session, animal=animal, start_date=start_date)
 
 
-@router.post("/animals/{animal_id}/feedings", status_code=201)
+@router.post("/animals/{animal_id}/feedings", status_code=201, dependencies=[RECORD_WRITE_LIMIT])
 async def create_feeding(
     animal: LockedOwnAnimal, body: CreateFeedingRequest, session: SessionDependency
 ) -> SavedRecord:
@@ -64,7 +68,7 @@ async def create_feeding(
     return await snapshots.build_saved_record(session, animal=animal, record=record)
 
 
-@router.post("/animals/{animal_id}/weights", status_code=201)
+@router.post("/animals/{animal_id}/weights", status_code=201, dependencies=[RECORD_WRITE_LIMIT])
 async def create_weight(
     animal: LockedOwnAnimal, body: CreateWeightRequest, session: SessionDependency
 ) -> SavedRecord:
@@ -74,7 +78,7 @@ async def create_weight(
     return await snapshots.build_saved_record(session, animal=animal, record=record)
 
 
-@router.post("/animals/{animal_id}/sheddings", status_code=201)
+@router.post("/animals/{animal_id}/sheddings", status_code=201, dependencies=[RECORD_WRITE_LIMIT])
 async def create_shedding(
     animal: LockedOwnAnimal, body: CreateSheddingRequest, session: SessionDependency
 ) -> SavedRecord:
@@ -84,7 +88,9 @@ async def create_shedding(
     return await snapshots.build_saved_record(session, animal=animal, record=record)
 
 
-@router.post("/animals/{animal_id}/diary-entries", status_code=201)
+@router.post(
+    "/animals/{animal_id}/diary-entries", status_code=201, dependencies=[RECORD_WRITE_LIMIT]
+)
 async def create_diary_entry(
     animal: LockedOwnAnimal, body: CreateDiaryEntryRequest, session: SessionDependency
 ) -> SavedRecord:
@@ -94,7 +100,7 @@ async def create_diary_entry(
     return await snapshots.build_saved_record(session, animal=animal, record=record)
 
 
-@router.put("/animals/{animal_id}/records/{record_id}")
+@router.put("/animals/{animal_id}/records/{record_id}", dependencies=[RECORD_WRITE_LIMIT])
 async def update_record(
     animal: LockedOwnAnimal,
     record_id: UUID,
@@ -105,7 +111,7 @@ async def update_record(
     return await snapshots.build_saved_record(session, animal=animal, record=record)
 
 
-@router.delete("/animals/{animal_id}/records/{record_id}")
+@router.delete("/animals/{animal_id}/records/{record_id}", dependencies=[RECORD_WRITE_LIMIT])
 async def delete_record(
     animal: LockedOwnAnimal, record_id: UUID, session: SessionDependency
 ) -> AnimalSnapshot:
