@@ -19,14 +19,20 @@ import { getClutchTitle, getPairName } from "@/utils/breeding";
 import { ParentPhotos } from "./parent-photos";
 
 export function NewClutchScreen({ matingId }: { matingId: string }): ReactElement {
+  const { t } = useTranslation();
   const query = useMating(matingId);
-  return <QueryScreen query={query}>{(mating) => <ClutchForm mating={mating} />}</QueryScreen>;
+  return (
+    <QueryScreen query={query} title={t("breeding.clutch.add")}>
+      {(mating) => <ClutchForm mating={mating} />}
+    </QueryScreen>
+  );
 }
 
 export function EditClutchScreen({ clutchId }: { clutchId: string }): ReactElement {
+  const { t } = useTranslation();
   const query = useClutch(clutchId);
   return (
-    <QueryScreen query={query}>
+    <QueryScreen query={query} title={t("common.edit")}>
       {(clutch) => <ClutchForm mating={clutch.mating} clutch={clutch} />}
     </QueryScreen>
   );

@@ -19,8 +19,13 @@ import { useToday } from "@/hooks/use-today";
 import { openAnimalPicker } from "@/state/animal-picker";
 
 export function EditMatingScreen({ matingId }: { matingId: string }): ReactElement {
+  const { t } = useTranslation();
   const query = useMating(matingId);
-  return <QueryScreen query={query}>{(mating) => <MatingForm mating={mating} />}</QueryScreen>;
+  return (
+    <QueryScreen query={query} title={t("breeding.mating.edit")}>
+      {(mating) => <MatingForm mating={mating} />}
+    </QueryScreen>
+  );
 }
 
 export function MatingForm({ mating }: { mating?: MatingDetail }): ReactElement {

@@ -22,9 +22,14 @@ export function NewChannelScreen(): ReactElement {
 }
 
 export function EditChannelScreen({ channelId }: { channelId: string }): ReactElement {
+  const { t } = useTranslation();
   const query = useQuery(getChannelOptions({ path: { channel_id: channelId } }));
 
-  return <QueryScreen query={query}>{(channel) => <ChannelForm channel={channel} />}</QueryScreen>;
+  return (
+    <QueryScreen query={query} title={t("communityModeration.channels.edit")}>
+      {(channel) => <ChannelForm channel={channel} />}
+    </QueryScreen>
+  );
 }
 
 function ChannelForm({ channel }: { channel?: ChannelSummary }): ReactElement {

@@ -42,7 +42,7 @@ export function EditPostScreen({ postId }: { postId: string }): ReactElement {
   const query = useQuery(getPostOptions({ path: { post_id: postId } }));
 
   return (
-    <QueryScreen query={query}>
+    <QueryScreen query={query} title={t("community.editor.editTitle")}>
       {(post) =>
         post.actions.includes("edit") ? (
           <EditPostForm post={post} />

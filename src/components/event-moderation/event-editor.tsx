@@ -25,9 +25,14 @@ export function NewEventScreen(): ReactElement {
 }
 
 export function EditEventScreen({ eventId }: { eventId: string }): ReactElement {
+  const { t } = useTranslation();
   const query = usePhotoEvent(eventId);
 
-  return <QueryScreen query={query}>{(event) => <EventForm event={event} />}</QueryScreen>;
+  return (
+    <QueryScreen query={query} title={t("communityModeration.events.edit")}>
+      {(event) => <EventForm event={event} />}
+    </QueryScreen>
+  );
 }
 
 function EventForm({ event }: { event?: PhotoEventSummary }): ReactElement {

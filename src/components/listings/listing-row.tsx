@@ -51,7 +51,9 @@ export function ListingRow({
           {subtitle ?? getListingSubtitle(listing)}
         </AppText>
         <View style={styles.priceRow}>
-          <AppText variant="figure">{formatListingPrice(listing)}</AppText>
+          {listing.priceCents !== null && (
+            <AppText variant="figure">{formatListingPrice(listing)}</AppText>
+          )}
           {badge}
         </View>
       </View>

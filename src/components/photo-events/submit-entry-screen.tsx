@@ -17,7 +17,7 @@ export function SubmitEntryScreen({ eventId }: { eventId: string }): ReactElemen
   const query = usePhotoEvent(eventId);
 
   return (
-    <QueryScreen query={query}>
+    <QueryScreen query={query} title={t("photoEvents.submit")}>
       {(event) =>
         event.canSubmit ? (
           <EntryForm event={event} />

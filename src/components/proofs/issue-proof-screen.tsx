@@ -29,9 +29,14 @@ export function IssueProofScreen({
   animalId,
   replacedProofId,
 }: IssueProofScreenProps): ReactElement {
+  const { t } = useTranslation();
   const query = useProofFormSource(animalId, replacedProofId);
 
-  return <QueryScreen query={query}>{(source) => <ProofForm source={source} />}</QueryScreen>;
+  return (
+    <QueryScreen query={query} title={t("proofs.title")}>
+      {(source) => <ProofForm source={source} />}
+    </QueryScreen>
+  );
 }
 
 function ProofForm({ source }: { source: ProofFormSource }): ReactElement {

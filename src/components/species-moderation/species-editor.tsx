@@ -24,6 +24,7 @@ import { getToday } from "@/utils/calendar-date";
 const keyPrefix = "speciesModeration.form";
 
 export function EditSpeciesScreen({ speciesId }: { speciesId: string }): ReactElement {
+  const { t } = useTranslation();
   // Saving writes every field, so a cached row could overwrite another moderator's edit.
   const query = useQuery({
     ...getManagedSpeciesOptions({ path: { species_id: speciesId } }),
@@ -31,7 +32,11 @@ export function EditSpeciesScreen({ speciesId }: { speciesId: string }): ReactEl
     gcTime: 0,
   });
 
-  return <QueryScreen query={query}>{(species) => <SpeciesForm species={species} />}</QueryScreen>;
+  return (
+    <QueryScreen query={query} title={t("speciesModeration.edit")}>
+      {(species) => <SpeciesForm species={species} />}
+    </QueryScreen>
+  );
 }
 
 export function SpeciesForm({ species, requestedName }: SpeciesFormOptions): ReactElement {

@@ -7,17 +7,19 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 
 type QueryScreenProps<Data> = {
   query: QueryStatus & { data: Data | undefined };
+  /** Shown until `children` render their own header. */
+  title: string;
   children: (data: Data) => ReactNode;
 };
 
 /** A `QueryView` for children that render their own `Screen`, such as a `FormScreen`. */
-export function QueryScreen<Data>({ query, children }: QueryScreenProps<Data>): ReactNode {
+export function QueryScreen<Data>({ query, title, children }: QueryScreenProps<Data>): ReactNode {
   // Cached data also wins over a 404, because unmounting a form would discard its input.
   if (query.data !== undefined) return children(query.data);
 
   return (
     <Screen>
-      <ScreenHeader />
+      <ScreenHeader title={title} />
       <QueryView query={query}>{children}</QueryView>
     </Screen>
   );

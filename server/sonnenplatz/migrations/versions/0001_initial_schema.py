@@ -244,6 +244,7 @@ def upgrade() -> None:
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["channel_id"], ["channels.id"], name=op.f("fk_photo_events_channel_id")
@@ -265,7 +266,7 @@ def upgrade() -> None:
         "photo_events",
         ["channel_id"],
         unique=True,
-        postgresql_where=sa.text("decided_at IS NULL"),
+        postgresql_where=sa.text("decided_at IS NULL AND deleted_at IS NULL"),
     )
     op.create_table(
         "users",
