@@ -1,86 +1,64 @@
-"""Groups pins into markers that keep their distance on the screen. Lengths are screen points."""
+"""Merges cells into markers that keep their distance on the screen. Lengths are screen points."""
 
 import math
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
-from datetime import date
 from itertools import product
-from typing import NamedTuple
 
+from sonnenplatz.map.cells import CELL_SIZE, Cell, ScreenPoint, project_coordinates
 from sonnenplatz.map.schemas import MapBounds, MapCluster
 
-WORLD_SIZE_AT_ZOOM_0 = 256
-# The app's markers are 60 points wide.
-MIN_MARKER_DISTANCE = 60
-# A cluster of this extent must split, even if the app rounds the zoom down by half a level.
-SPLIT_EXTENT = 200
-# Centers that would need a higher zoom, less than about 300 m apart, count as one.
+MIN_MARKER_DISTANCE = CELL_SIZE
+# A cluster spans at most three cells, so one of this extent must split, even if the app rounds
+# the zoom down by half a level.
+SPLIT_EXTENT = 256
+# Centers that would need a higher zoom, less than about 400 m apart, count as one.
 MAX_SPLIT_ZOOM = 16
-# Larger than a tablet's viewport with its margin. It bounds the number of markers in a response.
+# Larger than a tablet's viewport with its margin. It bounds the number of cells in a request.
 MAX_VIEWPORT_EXTENT = 2048
-
-ScreenPoint = tuple[float, float]
-
-
-class Location(NamedTuple):
-    """The pins at one postcode center."""
-
-    lat: float
-    lng: float
-    listing_count: int
-    expo_count: int
-    breeder_count: int
-    first_expo_date: date | None
 
 
 @dataclass(frozen=True)
-class LocationGroup:
-    """`position` belongs to the first of the `locations`."""
+class CellGroup:
+    """`position` belongs to the first of the `cells`."""
 
     position: ScreenPoint
-    locations: list[Location]
+    cells: list[Cell]
 
 
-def cluster_locations(locations: Iterable[Location], *, zoom: float) -> list[MapCluster]:
-    """Put each location into exactly one cluster. The order of `locations` has no effect."""
-    return [_build_cluster(group.locations) for group in _group_locations(locations, zoom)]
+def cluster_cells(cells: Iterable[Cell], *, zoom: float) -> list[MapCluster]:
+    """Put each cell into exactly one cluster. The order of `cells` has no effect."""
+    return [_build_cluster(group.cells) for group in _group_cells(cells, zoom)]
 
 
 def limit_zoom(zoom: float, *, viewport: MapBounds) -> float:
     return min(zoom, _calculate_zoom(viewport, extent=MAX_VIEWPORT_EXTENT))
 
 
-def project_coordinates(lat: float, lng: float, *, zoom: float) -> ScreenPoint:
-    """Apply the Web Mercator projection, which Apple's and Google's maps use."""
-    radius = WORLD_SIZE_AT_ZOOM_0 * 2**zoom / math.tau
-    return radius * math.radians(lng), radius * math.asinh(math.tan(math.radians(lat)))
-
-
-def _group_locations(locations: Iterable[Location], zoom: float) -> list[LocationGroup]:
-    """Let each location, largest first, join a group in range or else start its own."""
-    groups: list[LocationGroup] = []
-    # A group is registered in its grid cell and the eight around it, so a lookup reads one cell.
-    groups_by_cell: defaultdict[ScreenPoint, list[LocationGroup]] = defaultdict(list)
-    for location in sorted(locations, key=_get_priority, reverse=True):
-        position = project_coordinates(location.lat, location.lng, zoom=zoom)
+def _group_cells(cells: Iterable[Cell], zoom: float) -> list[CellGroup]:
+    """Let each cell, largest first, join a group in range or else start its own."""
+    groups: list[CellGroup] = []
+    # A group is registered at its grid index and the eight around it, so a lookup reads one entry.
+    groups_by_index: defaultdict[tuple[float, float], list[CellGroup]] = defaultdict(list)
+    for cell in sorted(cells, key=_get_priority, reverse=True):
+        position = project_coordinates(cell.lat, cell.lng, zoom=zoom)
         column, row = position[0] // MIN_MARKER_DISTANCE, position[1] // MIN_MARKER_DISTANCE
-        group = _find_nearest_group(groups_by_cell[column, row], position)
+        group = _find_nearest_group(groups_by_index[column, row], position)
         if group is None:
-            group = LocationGroup(position, [])
+            group = CellGroup(position, [])
             groups.append(group)
             for column_offset, row_offset in product((-1, 0, 1), repeat=2):
-                groups_by_cell[column + column_offset, row + row_offset].append(group)
-        group.locations.append(location)
+                groups_by_index[column + column_offset, row + row_offset].append(group)
+        group.cells.append(cell)
     return groups
 
 
-def _get_priority(location: Location) -> tuple[int, float, float]:
-    pin_count = location.listing_count + location.expo_count + location.breeder_count
-    return pin_count, location.lat, location.lng
+def _get_priority(cell: Cell) -> tuple[int, float, float]:
+    return cell.listing_count + cell.expo_count + cell.breeder_count, cell.lat, cell.lng
 
 
-def _find_nearest_group(groups: list[LocationGroup], position: ScreenPoint) -> LocationGroup | None:
+def _find_nearest_group(groups: list[CellGroup], position: ScreenPoint) -> CellGroup | None:
     nearest_group, nearest_distance = None, float(MIN_MARKER_DISTANCE)
     for group in groups:
         distance = math.dist(group.position, position)
@@ -89,17 +67,22 @@ def _find_nearest_group(groups: list[LocationGroup], position: ScreenPoint) -> L
     return nearest_group
 
 
-def _build_cluster(locations: list[Location]) -> MapCluster:
-    lats, lngs, listing_counts, expo_counts, breeder_counts, dates = zip(*locations, strict=True)
-    bounds = MapBounds(min_lat=min(lats), max_lat=max(lats), min_lng=min(lngs), max_lng=max(lngs))
+def _build_cluster(cells: list[Cell]) -> MapCluster:
+    bounds = MapBounds(
+        min_lat=min(cell.min_lat for cell in cells),
+        max_lat=max(cell.max_lat for cell in cells),
+        min_lng=min(cell.min_lng for cell in cells),
+        max_lng=max(cell.max_lng for cell in cells),
+    )
+    expo_dates = [cell.first_expo_date for cell in cells if cell.first_expo_date]
     split_zoom = _calculate_zoom(bounds, extent=SPLIT_EXTENT)
     return MapCluster(
-        lat=lats[0],
-        lng=lngs[0],
-        listing_count=sum(listing_counts),
-        expo_count=sum(expo_counts),
-        breeder_count=sum(breeder_counts),
-        first_expo_date=min(filter(None, dates), default=None),
+        lat=cells[0].lat,
+        lng=cells[0].lng,
+        listing_count=sum(cell.listing_count for cell in cells),
+        expo_count=sum(cell.expo_count for cell in cells),
+        breeder_count=sum(cell.breeder_count for cell in cells),
+        first_expo_date=min(expo_dates, default=None),
         bounds=bounds,
         split_zoom=round(split_zoom, 2) if split_zoom <= MAX_SPLIT_ZOOM else None,
     )

@@ -1,4 +1,4 @@
-"""Counts a viewer's pins per postcode center."""
+"""Selects the locations of the pins that a viewer sees."""
 
 from datetime import date
 from functools import lru_cache
@@ -9,6 +9,7 @@ from sqlalchemy import (
     ColumnElement,
     Date,
     Executable,
+    Integer,
     Select,
     SQLColumnExpression,
     func,
@@ -32,11 +33,15 @@ from sonnenplatz.geo.distance import build_box_condition
 from sonnenplatz.geo.models import Postcode
 from sonnenplatz.listings.access import IS_ACTIVE
 from sonnenplatz.listings.models import Listing
-from sonnenplatz.map.clustering import Location
+from sonnenplatz.map.cells import Cell, build_grid_parameters, select_cells
 from sonnenplatz.map.models import IS_BREEDER_ON_MAP, ListingCountDelta
 from sonnenplatz.map.schemas import MapFilter, MapLayer
 
 LocatedModel = type[Expo | Listing | ListingCountDelta | Postcode]
+
+ZERO = literal(0)
+ONE = literal(1)
+NO_DATE = null().cast(Date)
 
 
 def build_bounds_condition(model: LocatedModel) -> ColumnElement[bool]:
@@ -52,56 +57,64 @@ def select_visible_breeders() -> Select[User]:
     )
 
 
-async def fetch_locations(
-    session: AsyncSession, *, viewer_id: UUID, map_filter: MapFilter
-) -> list[Location]:
-    statement = _select_locations(frozenset(map_filter.layers), get_current_berlin_date())
+async def fetch_cells(
+    session: AsyncSession, *, viewer_id: UUID, map_filter: MapFilter, zoom: float
+) -> list[Cell]:
+    statement = _select_layer_cells(frozenset(map_filter.layers), get_current_berlin_date())
+    parameters = {**vars(map_filter), **build_grid_parameters(zoom), "viewer_id": viewer_id}
     # The connection skips the session's ORM result processing.
     connection = await session.connection()
-    rows = await connection.execute(statement, {**vars(map_filter), "viewer_id": viewer_id})
-    return list(map(Location._make, rows.all()))
+    rows = await connection.execute(statement, parameters)
+    return list(map(Cell._make, rows.all()))
 
 
 @lru_cache(maxsize=8)
-def _select_locations(layers: frozenset[MapLayer], _current_date: date) -> Executable:
+def _select_layer_cells(layers: frozenset[MapLayer], _current_date: date) -> Executable:
     """`_current_date` renews the cache, because the expos' statement holds that date."""
-
-    def select_counts(
-        layer: MapLayer, rows: Select[Any], model: LocatedModel, count: SQLColumnExpression[int]
-    ) -> Select[*tuple[Any, ...]]:
-        return rows.where(build_bounds_condition(model)).with_only_columns(
-            literal(layer.value).label("layer"),
-            model.lat,
-            model.lng,
-            count.label("pin_count"),
-            (Expo.date if model is Expo else null().cast(Date)).label("date"),
-        )
-
-    # The stored counts are the same for all viewers, so each hidden listing is subtracted.
-    counts = union_all(
-        select_counts(
-            MapLayer.LISTINGS, select(ListingCountDelta), ListingCountDelta, ListingCountDelta.delta
+    locations_by_layer = {
+        MapLayer.LISTINGS: _select_listing_locations(),
+        MapLayer.EXPOS: select_upcoming_expos()
+        .where(build_bounds_condition(Expo))
+        .with_only_columns(
+            Expo.lat, Expo.lng, *_label_counts(expo_count=ONE, first_expo_date=Expo.date)
         ),
-        select_counts(MapLayer.LISTINGS, _select_hidden_listings(), Listing, literal(-1)),
-        select_counts(MapLayer.EXPOS, select_upcoming_expos(), Expo, literal(1)),
-        select_counts(MapLayer.BREEDERS, select_visible_breeders(), Postcode, literal(1)),
+        MapLayer.BREEDERS: select_visible_breeders()
+        .where(build_bounds_condition(Postcode))
+        .with_only_columns(Postcode.lat, Postcode.lng, *_label_counts(breeder_count=ONE)),
+    }
+    return select_cells(union_all(*(locations_by_layer[layer] for layer in layers)).subquery())
+
+
+def _label_counts(
+    *,
+    listing_count: SQLColumnExpression[int] = ZERO,
+    expo_count: SQLColumnExpression[int] = ZERO,
+    breeder_count: SQLColumnExpression[int] = ZERO,
+    first_expo_date: SQLColumnExpression[date] = NO_DATE,
+) -> list[ColumnElement[Any]]:
+    return [
+        listing_count.label("listing_count"),
+        expo_count.label("expo_count"),
+        breeder_count.label("breeder_count"),
+        first_expo_date.label("first_expo_date"),
+    ]
+
+
+def _select_listing_locations() -> Select[*tuple[Any, ...]]:
+    """Sum per center, so that a center without visible listings has no effect on its cell."""
+    stored_deltas = select(ListingCountDelta.lat, ListingCountDelta.lng, ListingCountDelta.delta)
+    # The stored counts are the same for all viewers, so each hidden listing is subtracted.
+    hidden_deltas = _select_hidden_listings().with_only_columns(Listing.lat, Listing.lng, -ONE)
+    deltas = union_all(
+        stored_deltas.where(build_bounds_condition(ListingCountDelta)),
+        hidden_deltas.where(build_bounds_condition(Listing)),
     ).subquery()
-
-    def sum_counts(layer: MapLayer) -> ColumnElement[int]:
-        return func.coalesce(func.sum(counts.c.pin_count).filter(counts.c.layer == layer.value), 0)
-
+    # PostgreSQL adds up the default type, bigint, with slower numeric arithmetic.
+    listing_count = func.sum(deltas.c.delta).cast(Integer)
     return (
-        select(
-            counts.c.lat,
-            counts.c.lng,
-            sum_counts(MapLayer.LISTINGS),
-            sum_counts(MapLayer.EXPOS),
-            sum_counts(MapLayer.BREEDERS),
-            func.min(counts.c.date),
-        )
-        .where(counts.c.layer.in_([layer.value for layer in layers]))
-        .group_by(counts.c.lat, counts.c.lng)
-        .having(func.sum(counts.c.pin_count) > 0)
+        select(deltas.c.lat, deltas.c.lng, *_label_counts(listing_count=listing_count))
+        .group_by(deltas.c.lat, deltas.c.lng)
+        .having(listing_count > 0)
     )
 
 

@@ -1,12 +1,11 @@
-import asyncio
 from typing import Annotated
 
 from fastapi import APIRouter, Query
 
 from sonnenplatz.accounts.dependencies import CurrentUser
 from sonnenplatz.database import SessionDependency
-from sonnenplatz.map.clustering import cluster_locations, limit_zoom
-from sonnenplatz.map.locations import fetch_locations
+from sonnenplatz.map.clustering import cluster_cells, limit_zoom
+from sonnenplatz.map.locations import fetch_cells
 from sonnenplatz.map.pins import fetch_pin_page
 from sonnenplatz.map.schemas import ClusterRequest, MapCluster, MapPin, PinRequest
 from sonnenplatz.pagination import Page
@@ -19,10 +18,9 @@ async def list_map_clusters(
     session: SessionDependency, user: CurrentUser, request: Annotated[ClusterRequest, Query()]
 ) -> list[MapCluster]:
     """Return the markers of a viewport. A `zoom` that is too high for its size is lowered."""
-    locations = await fetch_locations(session, viewer_id=user.id, map_filter=request)
     zoom = limit_zoom(request.zoom, viewport=request)
-    # Clustering all of Germany would block the event loop for about 30 ms.
-    return await asyncio.to_thread(cluster_locations, locations, zoom=zoom)
+    cells = await fetch_cells(session, viewer_id=user.id, map_filter=request, zoom=zoom)
+    return cluster_cells(cells, zoom=zoom)
 
 
 @router.get("/pins")

@@ -117,6 +117,16 @@ async def test_listing_hidden_for_two_reasons_is_subtracted_once(
     assert await count_pins() == NO_PINS | {"listings": 1}
 
 
+async def test_center_of_a_hidden_listing_has_no_effect_on_a_marker(session, get_json, user):
+    await create_listing(session, seller=user, postcode="50667")
+    expected = await get_json("/map/clusters", zoom=6)
+    seller = await create_user(session)
+    await create_listing(session, seller=seller, postcode="50937")
+    await create_block(session, blocker=user, blocked=seller)
+
+    assert await get_json("/map/clusters", zoom=6) == expected
+
+
 async def test_bounds_of_a_cluster_list_its_pins(session, get_json, user):
     listing = await create_listing(session, seller=user, postcode="01067")
     await create_listing(session, seller=user, postcode="50667")
