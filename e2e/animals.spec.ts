@@ -49,7 +49,7 @@ test("a feeding round logged offline survives a restart and syncs once", async (
   expect(await fetchFeedings(keeper, odin.id)).toEqual([]);
 });
 
-test("a keeper adds an animal, logs its weight and corrects it", async ({ openApp }) => {
+test("saving a new animal opens its profile", async ({ openApp }) => {
   const page = await openApp(await registerUser(), "/animals");
 
   await page.getByRole("button", { name: "Tier anlegen" }).click();
@@ -57,10 +57,19 @@ test("a keeper adds an animal, logs its weight and corrects it", async ({ openAp
   await page.getByRole("button", { name: /^Art/ }).click();
   await page.getByRole("button", { name: /^Leopardgecko/ }).click();
   await page.getByRole("button", { name: "Speichern" }).click();
+
+  await expect(page.getByRole("tab", { name: "Gewicht" })).toBeVisible();
+});
+
+test("a corrected weight updates the chart", async ({ openApp }) => {
+  const keeper = await registerUser();
+  const animal = await createAnimal(keeper);
+  const page = await openApp(keeper, `/animals/${animal.id}`);
   await page.getByRole("tab", { name: "Gewicht" }).click();
   await page.getByRole("button", { name: "Gewicht eintragen" }).click();
   await page.getByRole("textbox", { name: "Gewicht" }).fill("12,5");
   await page.getByRole("button", { name: "Speichern" }).click();
+
   await page.getByRole("button", { name: /^12,5\sg/ }).click();
   await page.getByRole("textbox", { name: "Gewicht" }).fill("13,5");
   await page.getByRole("button", { name: "Speichern" }).click();

@@ -41,7 +41,7 @@ test("4 hatched eggs become 4 animals with both parents linked", async ({ openAp
   expect(offspring).toHaveLength(4);
 });
 
-test("the listing of a sibling takes over the first one's price", async ({ openApp }) => {
+test("the listing of a sibling copies the first one's price", async ({ openApp }) => {
   const { breeder } = await createBreeder();
   await confirmAdult({ client: breeder.client });
   const page = await openApp(breeder, BREEDING_PATH);

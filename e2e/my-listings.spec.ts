@@ -59,7 +59,7 @@ test("a paused listing moves to its tab and returns when resumed", async ({ open
   await expect(page.getByRole("button", { name: `${title},` })).toBeVisible();
 });
 
-test("deleting a listing frees its share of the quota", async ({ openApp }) => {
+test("deleting a listing reduces the used quota", async ({ openApp }) => {
   const seller = await registerUser();
   const { title } = await publishListing(seller);
   const page = await openApp(seller, "/account/listings");

@@ -104,7 +104,7 @@ test("a listing created from a profile shows its pedigree", async ({ openApp }) 
   await expect(page.getByLabel("Vater von Nala: Balu")).toBeVisible();
 });
 
-test("the copy of a linked listing offers a sibling first and takes over its data", async ({
+test("the copy of a linked listing is filled from the first offered sibling", async ({
   openApp,
 }) => {
   const { keeper, father, daughter } = await createFamily();

@@ -48,7 +48,7 @@ function acceptWrites() {
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 const getDeliveredRows = () => cacheRow.mock.calls.map(([row]) => row);
 
-async function enqueueOffline(payload: string) {
+async function enqueueOfflineWrite(payload: string) {
   createRow.mockRejectedValue(NETWORK_ERROR);
   const clientId = enqueueWrite(kind, payload);
   await advanceTime();
@@ -88,7 +88,7 @@ describe("sending", () => {
     expect(result.current).toEqual([]);
   });
 
-  it("renders no reader of another kind", async () => {
+  it("does not rerender a subscriber of another kind", async () => {
     const useOtherWrites = jest.fn(() => usePendingWrites({ ...kind, name: "other" }));
     renderHook(useOtherWrites);
 
@@ -116,7 +116,7 @@ describe("sending", () => {
 
   it("sends at once when the network returns", async () => {
     connection$.hasNetwork.set(false);
-    await enqueueOffline("a1");
+    await enqueueOfflineWrite("a1");
 
     connection$.hasNetwork.set(true);
     await advanceTime();
@@ -135,7 +135,7 @@ describe("a batch for 150 queues", () => {
     expect(getDeliveredRows()).toEqual(payloads);
   });
 
-  it("costs four attempts while offline", async () => {
+  it("causes four attempts while offline", async () => {
     createRow.mockRejectedValue(NETWORK_ERROR);
 
     enqueueWrites(kind, payloads);
@@ -166,7 +166,7 @@ describe("failures", () => {
     expect(getDeliveredRows()).toEqual(["a1"]);
   });
 
-  it("gives up after five internal server errors", async () => {
+  it("fails an entry after five internal server errors", async () => {
     createRow.mockRejectedValue(createRefusal(500));
 
     enqueueWrite(kind, "a1");
@@ -176,13 +176,21 @@ describe("failures", () => {
     expect(outboxEntries$.peek()).toMatchObject([{ status: "failed" }]);
   });
 
-  it("keeps a refused entry and continues with its queue", async () => {
+  it("keeps a refused entry with its error code", async () => {
     createRow.mockRejectedValueOnce(createRefusal(403));
 
     enqueueWrites(kind, ["a1", "a2"]);
     await advanceTime();
 
     expect(outboxEntries$.peek()).toMatchObject([{ status: "failed", errorCode: "forbidden" }]);
+  });
+
+  it("continues with the queue of a refused entry", async () => {
+    createRow.mockRejectedValueOnce(createRefusal(403));
+
+    enqueueWrites(kind, ["a1", "a2"]);
+    await advanceTime();
+
     expect(getDeliveredRows()).toEqual(["a2"]);
   });
 
@@ -211,7 +219,7 @@ describe("failures", () => {
 
 describe("changing a pending entry", () => {
   it("updates the row of an entry whose acknowledgement was lost", async () => {
-    const clientId = await enqueueOffline("a1");
+    const clientId = await enqueueOfflineWrite("a1");
     createRow.mockResolvedValue("a1");
 
     editWrite(kind, clientId, "a1 edited");
@@ -221,16 +229,16 @@ describe("changing a pending entry", () => {
   });
 
   it("deletes the row of a discarded entry whose acknowledgement was lost", async () => {
-    discardWrite(await enqueueOffline("a1"));
+    discardWrite(await enqueueOfflineWrite("a1"));
     await advanceTime();
 
     expect(kind.deleteRow).toHaveBeenCalledWith("a1", expect.anything());
   });
 
   it("never sends an entry that was discarded before its first attempt", async () => {
-    await enqueueOffline("a1");
+    await enqueueOfflineWrite("a1");
 
-    discardWrite(await enqueueOffline("a2"));
+    discardWrite(await enqueueOfflineWrite("a2"));
     await advanceTime();
 
     expect(createRow).toHaveBeenCalledTimes(1);
@@ -260,7 +268,7 @@ describe("stored entries", () => {
   });
 
   it("neither shows nor sends them for another user", async () => {
-    await enqueueOffline("a1");
+    await enqueueOfflineWrite("a1");
 
     endSession();
     signIn("tom");
@@ -271,7 +279,7 @@ describe("stored entries", () => {
   });
 
   it("sends them after their user's next sign-in", async () => {
-    await enqueueOffline("a1");
+    await enqueueOfflineWrite("a1");
 
     endSession();
     signIn("lena");

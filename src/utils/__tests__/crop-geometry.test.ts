@@ -10,7 +10,7 @@ import {
   zoomTransform,
 } from "@/utils/crop-geometry";
 
-const CENTRE = { x: 0, y: 0 };
+const CENTER = { x: 0, y: 0 };
 const PORTRAIT_IMAGE = { width: 3000, height: 4000 };
 const BOUNDS = {
   baseSize: { width: 360, height: 480 },
@@ -73,11 +73,11 @@ describe("zoomTransform", () => {
   });
 
   it("stops at the maximum zoom", () => {
-    expect(zoomTransform(IDENTITY_TRANSFORM, 10, CENTRE, BOUNDS).zoom).toBe(4);
+    expect(zoomTransform(IDENTITY_TRANSFORM, 10, CENTER, BOUNDS).zoom).toBe(4);
   });
 
   it("keeps the frame covered when zooming out from a corner", () => {
-    expect(zoomTransform({ zoom: 2, x: 180, y: 345 }, 0.1, CENTRE, BOUNDS)).toEqual({
+    expect(zoomTransform({ zoom: 2, x: 180, y: 345 }, 0.1, CENTER, BOUNDS)).toEqual({
       zoom: 1,
       x: 0,
       y: 105,

@@ -8,7 +8,7 @@ import { renderApp } from "@/testing/render-app";
 
 beforeEach(() => animalSettings$.isReminderEnabled.set(false));
 
-test("the quota leaves out archived animals", async () => {
+test("the quota excludes archived animals", async () => {
   mockAnimals([createAnimal(), createAnimal({ archived: true })]);
 
   await renderApp("/animals");
@@ -115,4 +115,24 @@ test("a similar animal starts with the enclosure but not the name", async () => 
 
   expect(await screen.findByLabelText("Becken oder Rack")).toHaveDisplayValue("Rack A");
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("");
+});
+
+test("a name changed after a lost response updates the stored animal", async () => {
+  const animal = createAnimal();
+  mockAnimals([animal]);
+  apiMock.onPost("/animals").networkErrorOnce().onPost("/animals").reply(201, animal);
+  apiMock.onPatch(`/animals/${animal.id}`).reply(200, animal);
+  await renderApp("/animals");
+  await screen.findByText("Nala");
+  act(() => router.push(`/animals/new?templateId=${animal.id}`));
+
+  for (const name of ["Kirra", "Kira"]) {
+    const input = await screen.findByLabelText("Name");
+    await act(async () => fireEvent.changeText(input, name));
+    fireEvent.press(screen.getByRole("button", { name: "Speichern" }));
+    await act(() => jest.advanceTimersByTimeAsync(500));
+  }
+
+  await waitFor(() => expect(screen).toHavePathname(`/animals/${animal.id}`));
+  expect(JSON.parse(apiMock.history.patch[0].data)).toMatchObject({ name: "Kira" });
 });

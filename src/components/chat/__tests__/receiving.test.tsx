@@ -8,7 +8,7 @@ import { CONVERSATION_ID, createMessage, PARTNER_ID } from "@/testing/factories/
 import { runAndSettle } from "@/testing/render-app";
 import { socketMock } from "@/testing/socket-mock";
 
-const [first, second, third] = [
+const [firstMessage, secondMessage, thirdMessage] = [
   createMessage(),
   createMessage({ sequence: 2 }),
   createMessage({ sequence: 3 }),
@@ -21,48 +21,48 @@ async function emitToApp(eventName: string, payload: unknown) {
 it("shows a repeated live message once", async () => {
   await renderConversation();
 
-  await emitToApp("message:new", { message: second });
-  await emitToApp("message:new", { message: second });
+  await emitToApp("message:new", { message: secondMessage });
+  await emitToApp("message:new", { message: secondMessage });
 
-  expect(screen.getAllByText(second.text)).toHaveLength(1);
+  expect(screen.getAllByText(secondMessage.text)).toHaveLength(1);
 });
 
 it("fetches the messages that it missed while disconnected", async () => {
   await renderConversation();
   socketMock.dropConnection();
-  mockMessages([second, first]);
+  mockMessages([secondMessage, firstMessage]);
 
   await runAndSettle(socketMock.acceptConnection);
 
-  expect(screen.getByText(second.text)).toBeOnTheScreen();
+  expect(screen.getByText(secondMessage.text)).toBeOnTheScreen();
 });
 
 it("fetches missed messages after the access token has expired", async () => {
   await renderConversation();
   socketMock.dropConnection();
-  mockMessages([second, first]);
+  mockMessages([secondMessage, firstMessage]);
   apiMock.onPost("/auth/refresh").reply(200, { accessToken: "renewed", refreshToken: "next" });
 
   await runAndSettle(() => socketMock.refuseConnection(401));
   await runAndSettle(() => expect(socketMock.acceptConnection()).toEqual({ token: "renewed" }));
 
-  expect(screen.getByText(second.text)).toBeOnTheScreen();
+  expect(screen.getByText(secondMessage.text)).toBeOnTheScreen();
 });
 
 it("fetches a message whose event was lost when the next one arrives", async () => {
   await renderConversation();
-  mockMessages([third, second, first]);
+  mockMessages([thirdMessage, secondMessage, firstMessage]);
 
-  await emitToApp("message:new", { message: third });
+  await emitToApp("message:new", { message: thirdMessage });
 
-  expect(screen.getByText(second.text)).toBeOnTheScreen();
+  expect(screen.getByText(secondMessage.text)).toBeOnTheScreen();
 });
 
 it("reports a message on the open screen as read", async () => {
   await renderConversation();
   socketMock.emitWithAck.mockResolvedValue({ data: null });
 
-  await emitToApp("message:new", { message: { ...second, readAt: null } });
+  await emitToApp("message:new", { message: { ...secondMessage, readAt: null } });
 
   expect(socketMock.emitWithAck).toHaveBeenCalledWith("read", {
     conversationId: CONVERSATION_ID,
@@ -74,7 +74,7 @@ it("leaves a message unread while another screen covers the conversation", async
   await renderConversation();
   await runAndSettle(() => router.push("/chats/blocked"));
 
-  await emitToApp("message:new", { message: { ...second, readAt: null } });
+  await emitToApp("message:new", { message: { ...secondMessage, readAt: null } });
 
   expect(socketMock.emitWithAck).not.toHaveBeenCalled();
 });
@@ -88,7 +88,7 @@ it("marks an own message when the partner has read it", async () => {
     conversationId: CONVERSATION_ID,
     sequence: 1,
     readerId: PARTNER_ID,
-    readAt: first.readAt,
+    readAt: firstMessage.readAt,
   });
 
   expect(screen.getByLabelText("Du: Nachricht 1, 14:00, gelesen")).toBeOnTheScreen();
@@ -125,7 +125,7 @@ it("says that the partner is on vacation", async () => {
 it("offers to copy and report a received message on a long press", async () => {
   const { services } = await renderConversation();
 
-  fireEvent(screen.getByText(first.text), "longPress");
+  fireEvent(screen.getByText(firstMessage.text), "longPress");
 
   const actions = jest.mocked(services.dialogs.showMenu).mock.lastCall?.[0].actions;
   expect(actions?.map((action) => action.label)).toEqual(["Text kopieren", "Nachricht melden"]);

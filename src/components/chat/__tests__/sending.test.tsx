@@ -95,13 +95,21 @@ describe("a refused message", () => {
   });
 });
 
-it("keeps a text that is too long and says by how much", async () => {
+it("counts the characters above the length limit", async () => {
   await renderConversation();
   const text = "a".repeat(5003);
 
   await sendText(text);
 
   expect(screen.getByText("Deine Nachricht ist 3 Zeichen zu lang.")).toBeOnTheScreen();
+});
+
+it("keeps a text that is too long", async () => {
+  await renderConversation();
+  const text = "a".repeat(5003);
+
+  await sendText(text);
+
   expect(screen.getByLabelText("Nachricht")).toHaveDisplayValue(text);
 });
 

@@ -31,13 +31,21 @@ test("a sent reply empties the input", async () => {
   expect(screen.getByLabelText("Antwort schreiben")).toHaveDisplayValue("");
 });
 
-test("a failed reply keeps its text and shows the error", async () => {
+test("a failed reply keeps its text", async () => {
   apiMock.onPost(REPLIES_PATH).reply(429, { code: "rate_limited" });
   await renderThread();
 
   await sendReply("Wieg ihn monatlich.");
 
   expect(screen.getByLabelText("Antwort schreiben")).toHaveDisplayValue("Wieg ihn monatlich.");
+});
+
+test("a failed reply shows the error", async () => {
+  apiMock.onPost(REPLIES_PATH).reply(429, { code: "rate_limited" });
+  await renderThread();
+
+  await sendReply("Wieg ihn monatlich.");
+
   expect(screen.getByText(/zu viele Versuche/)).toBeOnTheScreen();
 });
 
@@ -48,8 +56,8 @@ test("a retry repeats the clientId", async () => {
   await sendReply(REPLY.text);
   await sendReply(REPLY.text);
 
-  const [first, second] = apiMock.history.post.map((request) => JSON.parse(request.data));
-  expect(second.clientId).toBe(first.clientId);
+  const [firstBody, secondBody] = apiMock.history.post.map((request) => JSON.parse(request.data));
+  expect(secondBody.clientId).toBe(firstBody.clientId);
 });
 
 test("text changed after a lost response updates the stored reply", async () => {

@@ -15,7 +15,7 @@ const LISTING_URL = "/listings/listing-1";
 test.each<[ListingStatus, string]>([
   ["sold", "Schon verkauft"],
   ["paused", "Gerade pausiert"],
-])("a chat partner learns that a listing is %s", async (status, expectedTitle) => {
+])("a chat partner sees that a listing is %s", async (status, expectedTitle) => {
   const conversation = createConversation();
   conversation.listing.status = status;
   apiMock.onGet(LISTING_URL).reply(404, { code: "not_found" });
@@ -26,7 +26,7 @@ test.each<[ListingStatus, string]>([
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
-test("similar listings leave out the open listing", async () => {
+test("similar listings exclude the open listing", async () => {
   const items = [
     createListingCard({ title: "Banana, offen" }),
     createListingCard({ id: "listing-2", title: "Banana Mojave" }),
@@ -39,7 +39,7 @@ test("similar listings leave out the open listing", async () => {
   expect(await screen.findByText(/^Banana/)).toHaveTextContent("Banana Mojave");
 });
 
-test("the seller sees the interest in a listing", async () => {
+test("the seller sees a listing's statistics", async () => {
   const listing = createListingDetail({ isOwn: true, ownerDetails: createOwnerDetails() });
   apiMock.onGet(LISTING_URL).reply(200, listing);
   apiMock.onGet(`${LISTING_URL}/statistics`).reply(200, { favoriteCount: 3, conversationCount: 1 });

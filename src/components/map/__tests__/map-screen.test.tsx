@@ -40,7 +40,7 @@ function TestMapView({ targetCamera: { lat, lng, zoom }, markers }: MapViewProps
   );
 }
 
-function replyWithPins(items: object[]) {
+function mockPins(items: object[]) {
   apiMock.onGet(/^\/map\/pins/).reply(200, { items, nextCursor: null });
 }
 
@@ -88,7 +88,7 @@ test("zooms into a cluster that can split", async () => {
 });
 
 test("lists the pins that share one center", async () => {
-  replyWithPins([EXPO_PIN, LISTING_PIN]);
+  mockPins([EXPO_PIN, LISTING_PIN]);
   await renderMap([createMapCluster({ expoCount: 1 })]);
 
   fireEvent.press(await screen.findByRole("button", { name: "1 Anzeige, 1 Börse" }));
@@ -102,7 +102,7 @@ test.each([
   ["/expos/expo-1", EXPO_PIN, "Börse ansehen"],
   ["/users/other-user", BREEDER_PIN, "Profil ansehen"],
 ])("a pin's preview leads to %s", async (pathname, pin, buttonName) => {
-  replyWithPins([pin]);
+  mockPins([pin]);
   await renderApp("/half-sheets/map-pins?minLat=51&maxLat=51&minLng=7&maxLng=7");
 
   fireEvent.press(await screen.findByRole("button", { name: buttonName }));
@@ -143,7 +143,7 @@ test("loads the markers on retry after a failure", async () => {
 });
 
 test("lists the nearby pins in a build without a map", async () => {
-  replyWithPins([BREEDER_PIN, LISTING_PIN]);
+  mockPins([BREEDER_PIN, LISTING_PIN]);
 
   await renderApp("/map", { services: { MapView: null } });
 

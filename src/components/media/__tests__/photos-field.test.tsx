@@ -128,9 +128,9 @@ describe("after a retry", () => {
   });
 
   it("has sent the same clientId twice", () => {
-    const [first, second] = apiMock.history.post.map(({ data }) => data.get("clientId"));
+    const [firstId, secondId] = apiMock.history.post.map(({ data }) => data.get("clientId"));
 
-    expect([first, second]).toEqual([expect.any(String), first]);
+    expect([firstId, secondId]).toEqual([expect.any(String), firstId]);
   });
 });
 

@@ -4,7 +4,7 @@ import { apiMock } from "@/testing/api-mock";
 import { createAccount } from "@/testing/factories/account";
 import { renderApp, runAndSettle } from "@/testing/render-app";
 
-const MODERATOR = { account: createAccount({ role: "moderator" }) };
+const MODERATOR_OPTIONS = { account: createAccount({ role: "moderator" }) };
 
 function mockReport(overrides = {}) {
   const report = {
@@ -27,7 +27,7 @@ function mockReport(overrides = {}) {
 
 async function renderDecisionSheet() {
   mockReport();
-  await renderApp("/sheets/report-decision?reportId=report-1", MODERATOR);
+  await renderApp("/sheets/report-decision?reportId=report-1", MODERATOR_OPTIONS);
   await screen.findAllByRole("radio");
 }
 
@@ -67,7 +67,7 @@ test("a resolved report leads to the next open one", async () => {
   apiMock
     .onGet(/\/moderation\/reports(\?|$)/)
     .reply(200, { items: [openReport], nextCursor: null });
-  await renderApp("/moderation/reports/report-1", MODERATOR);
+  await renderApp("/moderation/reports/report-1", MODERATOR_OPTIONS);
 
   fireEvent.press(await screen.findByRole("button", { name: "Nächste Meldung" }));
 
@@ -78,7 +78,10 @@ test.each([
   ["Goniurosaurus sinensis", "Wissenschaftlicher Name"],
   ["Chinesischer Höhlengecko", "Deutscher Name"],
 ])("the requested species %s fills the field %s", async (name, label) => {
-  await renderApp(`/moderation/species/new?requestedName=${encodeURIComponent(name)}`, MODERATOR);
+  await renderApp(
+    `/moderation/species/new?requestedName=${encodeURIComponent(name)}`,
+    MODERATOR_OPTIONS,
+  );
 
   expect(await screen.findByLabelText(label)).toHaveDisplayValue(name);
 });

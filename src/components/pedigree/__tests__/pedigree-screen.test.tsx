@@ -27,7 +27,7 @@ test("the tree ends with the grandparents", async () => {
   expect(screen.queryByLabelText(/^Vater von Odin/)).toBeNull();
 });
 
-test("tapping an ancestor goes further back", async () => {
+test("tapping an ancestor opens its pedigree", async () => {
   await renderPedigree(ANIMAL.id);
 
   fireEvent.press(await screen.findByLabelText(/^Vater von Nala: Balu/));

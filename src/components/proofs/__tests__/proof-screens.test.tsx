@@ -64,6 +64,31 @@ describe("a correction", () => {
     });
   });
 
+  describe("whose marking is edited after a network error", () => {
+    /** Returns each request's `replacedProofId`. The retry's response has `storedMarking`. */
+    async function retryWithMarking(marking: string, storedMarking: string) {
+      const details = { ...PROOF_DETAILS, marking: storedMarking };
+      const newProof = createProof({ id: "proof-2", number: "HN-2027-000413", details });
+      apiMock.onPost("/animals/animal-1/proofs").networkErrorOnce();
+      apiMock.onPost("/animals/animal-1/proofs").reply(201, newProof);
+      apiMock.onGet("/proofs/proof-2").reply(200, newProof);
+      await submitCorrection();
+      await screen.findByText(/Keine Verbindung zum Server/);
+      fireEvent.changeText(screen.getByLabelText(/^Kennzeichnung/), marking);
+      fireEvent.press(screen.getByRole("button", { name: "Widerrufen und neu ausstellen" }));
+      await screen.findByText("HN-2027-000413");
+      return apiMock.history.post.map(({ data }) => JSON.parse(data).replacedProofId);
+    }
+
+    test("replaces the proof of the first attempt", async () => {
+      expect(await retryWithMarking("276099", "276098")).toEqual(["proof-1", "proof-1", "proof-2"]);
+    });
+
+    test("keeps a proof that has the edit", async () => {
+      expect(await retryWithMarking("276099", "276099")).toEqual(["proof-1", "proof-1"]);
+    });
+  });
+
   test("names an unprintable character as the cause of its refusal", async () => {
     const code = "unprintable_character";
     apiMock

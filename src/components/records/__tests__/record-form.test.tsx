@@ -88,7 +88,7 @@ test("an entry keeps the phone's date when it is sent days later", async () => {
   expect(getLastPostBody().date).toBe("2026-07-01");
 });
 
-test("a weight is typed the German way", async () => {
+test("a weight is parsed in German number format", async () => {
   await renderDetail();
 
   await enterWeight("1.012,5");
@@ -118,7 +118,7 @@ test("an entry that the server refuses shows as not sent", async () => {
   expect(await screen.findByText("nicht gesendet")).toBeOnTheScreen();
 });
 
-test("a deleted entry leaves the history", async () => {
+test("a deleted entry is removed from the history", async () => {
   await renderDetail();
   apiMock
     .onDelete(`${animalUrl}/records/${feeding.id}`)

@@ -11,12 +11,20 @@ async function submitReport() {
   fireEvent.press(screen.getByRole("button", { name: "Meldung senden" }));
 }
 
-test("a report of the target ends with its receipt", async () => {
+test("a sent report shows its receipt", async () => {
   apiMock.onPost("/reports").reply(201, { id: "report-1", reference: "4F2A91C0" });
 
   await submitReport();
 
   expect(await screen.findByText("4F2A91C0")).toBeOnTheScreen();
+});
+
+test("the request names the target and the reason", async () => {
+  apiMock.onPost("/reports").reply(201, { id: "report-1", reference: "4F2A91C0" });
+
+  await submitReport();
+
+  await screen.findByText("4F2A91C0");
   expect(JSON.parse(apiMock.history.post[0].data)).toMatchObject({
     targetType: "listing",
     targetId: "listing-1",

@@ -22,7 +22,7 @@ it.each([
   expect(await screen.findByRole("heading", { name: "Verpaarung bearbeiten" })).toBeOnTheScreen();
 });
 
-it("promises no saved content in the offline banner", async () => {
+it("mentions no cached content in the offline banner", async () => {
   connection$.isServerReachable.set(false);
 
   renderWithoutData(null);

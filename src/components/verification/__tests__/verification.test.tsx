@@ -36,7 +36,7 @@ test("a HEIC file is uploaded as a JPEG", async () => {
   );
 });
 
-test("files past the server's limit are left out", async () => {
+test("files above the server's limit are omitted", async () => {
   await pickFiles(["a.pdf", "b.pdf", "c.pdf"]);
 
   expect(screen.getAllByText(/\.pdf$/)).toHaveLength(2);
@@ -51,18 +51,24 @@ test("a failed upload can be retried", async () => {
   expect(await screen.findByText("Hochgeladen")).toBeOnTheScreen();
 });
 
-test("a rejection shows the note and offers a new application", async () => {
-  mockOverview({
-    status: "rejected",
-    note: "Das Foto ist unscharf.",
-    evidenceKinds: ["permit"],
-    createdAt: "2027-01-04T10:00:00Z",
+describe("a rejection", () => {
+  beforeEach(async () => {
+    mockOverview({
+      status: "rejected",
+      note: "Das Foto ist unscharf.",
+      evidenceKinds: ["permit"],
+      createdAt: "2027-01-04T10:00:00Z",
+    });
+    await renderApp("/account/verification");
   });
 
-  await renderApp("/account/verification");
+  test("shows the moderator's note", async () => {
+    expect(await screen.findByText("Das Foto ist unscharf.")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText("Das Foto ist unscharf.")).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Erneut beantragen" })).toBeOnTheScreen();
+  test("offers a new application", async () => {
+    expect(await screen.findByRole("button", { name: "Erneut beantragen" })).toBeOnTheScreen();
+  });
 });
 
 test("the queue is locked without the moderator role", async () => {

@@ -2,7 +2,7 @@ import { createAnimal } from "@/testing/factories/animals";
 
 import { planFeedingReminders } from "../feeding-reminders";
 
-function planAtNoon(daysUntilDueValues: number[], hour: number) {
+function planRemindersAtNoon(daysUntilDueValues: number[], hour: number) {
   jest.useFakeTimers({ now: new Date(2026, 2, 27, 12) });
   const animals = daysUntilDueValues.map((daysUntilDue) => ({
     ...createAnimal(),
@@ -13,15 +13,15 @@ function planAtNoon(daysUntilDueValues: number[], hour: number) {
 }
 
 test("the first reminder comes on the due date in local time", () => {
-  expect(planAtNoon([2], 18)[0]?.time).toEqual(new Date(2026, 2, 29, 18));
+  expect(planRemindersAtNoon([2], 18)[0]?.time).toEqual(new Date(2026, 2, 29, 18));
 });
 
 test("a time that has passed today is skipped", () => {
-  expect(planAtNoon([0], 9)[0]?.time).toEqual(new Date(2026, 2, 28, 9));
+  expect(planRemindersAtNoon([0], 9)[0]?.time).toEqual(new Date(2026, 2, 28, 9));
 });
 
 test("each reminder counts the animals due by its day", () => {
-  const bodies = planAtNoon([-1, 1], 18).map((reminder) => reminder.body);
+  const bodies = planRemindersAtNoon([-1, 1], 18).map((reminder) => reminder.body);
 
   expect(bodies.slice(0, 2)).toEqual(["Ein Tier ist heute dran.", "2 Tiere sind heute dran."]);
 });

@@ -11,7 +11,7 @@ function createOwnAnimal(overrides: Partial<AnimalSnapshot>) {
   return { ...createAnimal(overrides), isReadOnly: false };
 }
 
-test("the listing takes over the profile's data", () => {
+test("the listing copies the profile's data", () => {
   const fields = {
     subspecies: "occidentalis",
     morph: "Hypo",

@@ -27,7 +27,7 @@ it("requests the permission after the user agreed", async () => {
   expect(push.register).toHaveBeenCalled();
 });
 
-it("does not use up the system's dialog when the user declines", async () => {
+it("does not request the permission when the user declines", async () => {
   const { showPrompt, push } = renderPrompt({ isAccepted: false });
 
   await showPrompt("chat");
