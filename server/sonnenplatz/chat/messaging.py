@@ -7,6 +7,7 @@ from sqlalchemy import Select, Uuid, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.models import User
+from sonnenplatz.blocks.service import find_block_pairs
 from sonnenplatz.chat import storage
 from sonnenplatz.chat.conversations import get_partner_id
 from sonnenplatz.chat.errors import OwnListingInquiryError
@@ -102,15 +103,20 @@ async def mark_conversation_read(
         reader_id=reader_id,
         read_at=get_current_time(),
     )
+    await mark_payload_read(
+        session, user_id=reader_id, payload=ChatPayload(conversation_id=conversation.id)
+    )
+    partner_id = conversation.get_partner_id(reader_id)
+    if await find_block_pairs(session, user_id=reader_id, other_user_ids=[partner_id]):
+        # The partner could fetch a stored `read_at`, so only the reader gets the event.
+        emit_to_user(session, user_id=reader_id, event=event)
+        return
     await storage.mark_messages_read(
         session,
         conversation=conversation,
         reader_id=reader_id,
         sequence=event.sequence,
         read_at=event.read_at,
-    )
-    await mark_payload_read(
-        session, user_id=reader_id, payload=ChatPayload(conversation_id=conversation.id)
     )
     for user_id in (conversation.buyer_id, conversation.seller_id):
         emit_to_user(session, user_id=user_id, event=event)

@@ -4,6 +4,7 @@ from sonnenplatz.chat.events import handle_read
 from sonnenplatz.chat.schemas import ReadRequest
 from sonnenplatz.errors import NotFoundError
 from tests.chat.helpers import list_recipient_ids
+from tests.factories.blocks import create_block
 from tests.factories.chat import create_message
 
 
@@ -68,3 +69,24 @@ async def test_receipt_is_emitted_to_both_members(
 async def test_non_member_cannot_mark_messages_read(read_first_message, user):
     with pytest.raises(NotFoundError):
         await read_first_message(user)
+
+
+async def test_read_time_is_not_stored_during_a_block(
+    session, read_first_message, fetch_messages, buyer, seller, conversation
+):
+    await create_block(session, blocker=seller, blocked=buyer)
+
+    await read_first_message(seller)
+
+    [message] = await fetch_messages(buyer, conversation)
+    assert message["readAt"] is None
+
+
+async def test_receipt_does_not_cross_a_block(
+    session, read_first_message, emitted_events, buyer, seller
+):
+    await create_block(session, blocker=seller, blocked=buyer)
+
+    await read_first_message(seller)
+
+    assert set(list_recipient_ids(emitted_events, "read")) == {seller.id}
