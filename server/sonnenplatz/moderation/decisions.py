@@ -80,7 +80,7 @@ async def find_available_actions(
             target_ids[ModerationAction.WITHDRAW_BADGE] = request_id
         if author.suspended_at is None and author.id != moderator.id:
             target_ids[ModerationAction.SUSPEND_USER] = author.id
-    if report.status == ReportStatus.OPEN:
+    if report.status == ReportStatus.OPEN and author is not moderator:
         target_ids[ModerationAction.DISMISS_REPORT] = report.id
         target_ids[ModerationAction.CLOSE_REPORT] = report.id
     return target_ids

@@ -235,3 +235,12 @@ async def test_revocation_is_final(
 
     assert (await undo_entry()).json()["code"] == "undo_unavailable"
     assert (await client.get(f"/public/proof/{proof.token}")).json()["status"] == "revoked"
+
+
+@pytest.mark.parametrize("action", ["dismiss_report", "close_report"])
+async def test_moderator_cannot_dismiss_a_report_about_themselves(
+    send_report, decide_report, moderator, action
+):
+    response = await decide_report(await send_report("user", moderator), action)
+
+    assert response.json()["code"] == "decision_unavailable"
