@@ -1,6 +1,7 @@
 """What a listing and its seller must satisfy before other users see the listing."""
 
 from pydantic.alias_generators import to_camel
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.models import User
@@ -12,6 +13,8 @@ from sonnenplatz.listings.errors import (
     VacationActiveError,
 )
 from sonnenplatz.listings.models import Listing, ListingKind
+from sonnenplatz.media.errors import MediaUnavailableError
+from sonnenplatz.media.models import Media
 from sonnenplatz.species.protection import (
     Protection,
     resolve_protection,
@@ -53,6 +56,13 @@ async def check_species(session: AsyncSession, *, listing: Listing) -> None:
         raise CertificateNumberRequiredError(
             "An Annex A species needs certificateNumber", field="certificateNumber"
         )
+
+
+async def check_photos_are_readable(session: AsyncSession, *, listing: Listing) -> None:
+    """A draft can share photos with a listing that a moderator removed."""
+    withheld_ids = select(Media.id).where(Media.id.in_(listing.photo_ids), Media.is_withheld)
+    if withheld_id := await session.scalar(withheld_ids):
+        raise MediaUnavailableError(f"Photo {withheld_id} is withheld", field="photoIds")
 
 
 def check_not_on_vacation(seller: User) -> None:

@@ -58,3 +58,8 @@ class ListingAlreadyFeaturedError(ApiError):
 class AnimalAlreadyListedError(ApiError):
     code = "animal_already_listed"
     status_code = 409
+
+
+class DraftLimitReachedError(ApiError):
+    code = "draft_limit_reached"
+    status_code = 409

@@ -13,7 +13,11 @@ from sonnenplatz.clock import get_current_time
 from sonnenplatz.errors import ApiError, InvalidValueError
 from sonnenplatz.listings.access import select_own_listings_for_update
 from sonnenplatz.listings.actions import ListingAction, check_action
-from sonnenplatz.listings.checks import check_listing_is_publishable, check_not_on_vacation
+from sonnenplatz.listings.checks import (
+    check_listing_is_publishable,
+    check_not_on_vacation,
+    check_photos_are_readable,
+)
 from sonnenplatz.listings.models import Listing, ListingStatus, PauseReason
 from sonnenplatz.listings.quota import check_listing_limit, count_own_listings
 
@@ -23,6 +27,7 @@ async def publish_listing(session: AsyncSession, *, listing: Listing) -> None:
         return
     check_action(listing, ListingAction.PUBLISH)
     check_not_on_vacation(listing.seller)
+    await check_photos_are_readable(session, listing=listing)
     await check_listing_is_publishable(session, listing=listing)
     counts = await count_own_listings(session, seller_id=listing.seller_id)
     check_listing_limit(listing.seller, listing_count=counts.quota_used)

@@ -4,9 +4,15 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.models import User
-from sonnenplatz.listings.errors import ListingLimitReachedError, PhotoLimitReachedError
+from sonnenplatz.listings.errors import (
+    DraftLimitReachedError,
+    ListingLimitReachedError,
+    PhotoLimitReachedError,
+)
 from sonnenplatz.listings.models import Listing
 from sonnenplatz.listings.schemas import ListingStatusCounts
+
+MAX_DRAFT_COUNT = 5_000
 
 
 async def count_own_listings(session: AsyncSession, *, seller_id: UUID) -> ListingStatusCounts:
@@ -25,6 +31,12 @@ def check_listing_limit(seller: User, *, listing_count: int) -> None:
         raise ListingLimitReachedError(
             f"Tier {seller.tier} allows {limit} listings; {listing_count} are used"
         )
+
+
+async def check_draft_limit(session: AsyncSession, *, seller_id: UUID) -> None:
+    counts = await count_own_listings(session, seller_id=seller_id)
+    if counts.draft >= MAX_DRAFT_COUNT:
+        raise DraftLimitReachedError(f"A seller can have at most {MAX_DRAFT_COUNT} drafts")
 
 
 def check_photo_limit(seller: User, *, photo_count: int) -> None:

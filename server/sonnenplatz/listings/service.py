@@ -15,7 +15,7 @@ from sonnenplatz.listings.actions import ListingAction, check_action
 from sonnenplatz.listings.checks import check_listing_is_publishable, check_required_fields
 from sonnenplatz.listings.content import apply_content
 from sonnenplatz.listings.models import Listing, ListingStatus
-from sonnenplatz.listings.quota import check_photo_limit
+from sonnenplatz.listings.quota import check_draft_limit, check_photo_limit
 from sonnenplatz.listings.schemas import CreateListingRequest, ListingContent, UpdateListingRequest
 from sonnenplatz.media.models import MediaPurpose
 from sonnenplatz.media.service import detach_media, replace_attached_media, retain_media
@@ -75,6 +75,7 @@ async def insert_draft(
     session: AsyncSession, *, seller: User, client_id: UUID, content: ListingContent
 ) -> Listing:
     """Store a draft. The caller has added one reference to each photo of `content`."""
+    await check_draft_limit(session, seller_id=seller.id)
     listing = Listing(seller=seller, client_id=client_id)
     await apply_content(session, listing=listing, content=content)
     session.add(listing)
