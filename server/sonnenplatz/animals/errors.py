@@ -44,3 +44,8 @@ class OffspringNotYoungerError(ApiError):
 class SexConflictsWithOffspringError(ApiError):
     code = "sex_conflicts_with_offspring"
     status_code = 422
+
+
+class StoredAnimalLimitReachedError(ApiError):
+    code = "stored_animal_limit_reached"
+    status_code = 409

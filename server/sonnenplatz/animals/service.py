@@ -8,12 +8,19 @@ from sqlalchemy.orm import joinedload
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.service import lock_user
-from sonnenplatz.animals.errors import AnimalLimitReachedError, AnimalReadOnlyError
+from sonnenplatz.animals.errors import (
+    AnimalLimitReachedError,
+    AnimalReadOnlyError,
+    StoredAnimalLimitReachedError,
+)
 from sonnenplatz.animals.models import Animal
 from sonnenplatz.animals.schemas import AnimalContent
 from sonnenplatz.birth_dates import normalize_birth_date
 from sonnenplatz.errors import NotFoundError, RequiredError
 from sonnenplatz.species.service import get_optional_species
+
+# Includes archived animals and applies to every tier.
+MAX_STORED_ANIMAL_COUNT = 50_000
 
 # Each pair holds either a reference or a typed name.
 NAME_FIELDS_BY_ID_FIELD = {
@@ -84,6 +91,14 @@ async def check_animal_limit(session: AsyncSession, *, owner: User, added_count:
         raise AnimalLimitReachedError(
             f"Tier {owner.tier} allows {limit} animals; {used_count} are used"
             f" and {added_count} requested"
+        )
+
+
+async def check_stored_animal_limit(session: AsyncSession, *, owner_id: UUID) -> None:
+    statement = select(func.count()).where(Animal.owner_id == owner_id)
+    if (await session.scalars(statement)).one() >= MAX_STORED_ANIMAL_COUNT:
+        raise StoredAnimalLimitReachedError(
+            f"A keeper can store at most {MAX_STORED_ANIMAL_COUNT} animals"
         )
 
 
