@@ -19,7 +19,13 @@ export function Viewfinder({ children }: { children: ReactNode }): ReactElement 
     <View style={styles.viewfinder}>
       <View style={StyleSheet.absoluteFill}>{children}</View>
       <Svg width={FRAME_SIZE} height={FRAME_SIZE} viewBox="0 0 100 100">
-        <Path d={CORNERS_PATH} fill="none" stroke={colors.dark.accent} strokeWidth={2} strokeLinecap="round" />
+        <Path
+          d={CORNERS_PATH}
+          fill="none"
+          stroke={colors.dark.accent}
+          strokeWidth={2}
+          strokeLinecap="round"
+        />
       </Svg>
       <View style={styles.hint}>
         <AppText variant="secondaryStrong" color="onPhoto" align="center">

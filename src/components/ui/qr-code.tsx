@@ -37,7 +37,13 @@ export function QrCode({ value, size, label }: QrCodeProps): ReactElement {
   const { path, sideLength } = encodeAsPath(value);
 
   return (
-    <View accessible role="img" aria-label={label} accessibilityIgnoresInvertColors style={styles.frame}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      accessibilityIgnoresInvertColors
+      style={styles.frame}
+    >
       <Svg width={size} height={size} viewBox={`0 0 ${sideLength} ${sideLength}`}>
         <Path d={path} fill={colors.dark.background} />
       </Svg>
