@@ -5,7 +5,10 @@ import { useAccount } from "@/hooks/use-account";
 
 import { useAnimals } from "./use-animals";
 
-type AnimalQuotaResult = { freeSlotCount: number; openWithinQuota: (href: Href) => void };
+type AnimalQuotaResult = {
+  freeSlotCount: number;
+  openWithinQuota: (href: Href, addedCount?: number) => void;
+};
 
 export function useAnimalQuota(): AnimalQuotaResult {
   const limit = useAccount().limits.animals ?? Infinity;
