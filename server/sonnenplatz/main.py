@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 import socketio
 from fastapi import FastAPI
 
+from sonnenplatz.allocator import pin_mmap_threshold
 from sonnenplatz.body_limits import BodyLimitMiddleware
 from sonnenplatz.config import Settings
 from sonnenplatz.discovery import import_domain_modules
@@ -40,6 +41,7 @@ def create_app_from_environment() -> FastAPI:
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    pin_mmap_threshold()
     # A garbage collection would block the event loop for 100 ms to visit the imported modules.
     gc.collect()
     gc.freeze()

@@ -21,7 +21,7 @@ class Coordinates(Protocol):
     def lng(self) -> float: ...
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class Point:
     lat: float
     lng: float

@@ -1,4 +1,5 @@
 import json
+from collections.abc import Iterator
 from pathlib import Path
 
 from sqlalchemy import text
@@ -19,8 +20,8 @@ UPSERT_POSTCODES = text("""
 
 async def load_postcodes(session: AsyncSession) -> None:
     """Insert or update the bundled postcodes. None is deleted, since other rows refer to them."""
-    await session.execute(UPSERT_POSTCODES, {"rows": json.dumps(read_postcode_rows())})
+    await session.execute(UPSERT_POSTCODES, {"rows": json.dumps(list(read_postcode_rows()))})
 
 
-def read_postcode_rows() -> list[dict[str, str]]:
+def read_postcode_rows() -> Iterator[dict[str, str]]:
     return read_csv_rows(POSTCODES_FILE)

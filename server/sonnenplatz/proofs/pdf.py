@@ -1,6 +1,7 @@
 """Draws a proof on one A4 page."""
 
 import asyncio
+import gc
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from datetime import date
@@ -67,7 +68,14 @@ class ProofDocument:
 
 
 async def render_pdf(document: ProofDocument) -> bytes:
-    return await asyncio.wrap_future(render_executor.submit(_draw_document, document))
+    return await asyncio.wrap_future(render_executor.submit(_render_document, document))
+
+
+def _render_document(document: ProofDocument) -> bytes:
+    content = _draw_document(document)
+    # ReportLab leaves the photo's 2 MB of pixels in a reference cycle, and the API collects rarely.
+    gc.collect(generation=1)
+    return content
 
 
 def _draw_document(document: ProofDocument) -> bytes:

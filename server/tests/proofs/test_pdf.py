@@ -1,11 +1,14 @@
+import gc
 import unicodedata
 from datetime import date
 
 import pypdfium2
 import pytest
 import zxingcpp
+from reportlab.lib.utils import ImageReader
 
 from dev.pdf_reader import render_page
+from sonnenplatz.main import YOUNG_OBJECT_THRESHOLD
 from sonnenplatz.proofs.pdf import DECLARATION_TOP
 from tests.factories.animals import create_animal
 from tests.factories.proofs import BUYER, download_pdf, post_proof, read_pdf_text
@@ -93,3 +96,21 @@ async def test_longest_values_fit_above_the_declaration_on_one_page(client, anim
         [page] = document
         body_text = page.get_textpage().get_text_bounded(bottom=DECLARATION_TOP)
     assert body_text.count("Ж") == str([profile, body]).count("Ж")
+
+
+@pytest.fixture
+def api_gc_threshold():
+    thresholds = gc.get_threshold()
+    gc.set_threshold(YOUNG_OBJECT_THRESHOLD)
+    yield
+    gc.set_threshold(*thresholds)
+
+
+@pytest.mark.usefixtures("api_gc_threshold")
+async def test_rendered_pdf_leaves_no_photo_in_memory(client, animal):
+    gc.collect()
+
+    response = await post_proof(client, animal.id)
+
+    assert response.json()["photoId"]
+    assert ImageReader not in map(type, gc.get_objects())
