@@ -49,7 +49,7 @@ export const animalsArea: ScreenArea = {
         await page.getByRole("textbox", { name: texts.animals.fields.name }).fill("Mango");
         await page.getByRole("button", { name: new RegExp(`^${texts.species.label}`) }).click();
         await page.getByRole("button", { name: /Eublepharis macularius/ }).click();
-        await page.getByRole("button", { name: texts.common.save }).click();
+        await page.getByRole("button", { name: texts.form.save }).click();
         await page.getByRole("button", { name: texts.records.add }).waitFor();
       },
     },
