@@ -51,7 +51,7 @@ export async function recordHatch(page: Page, hatchedCount: number) {
 
 /** Leads from a hatched clutch to the offer to list its profiles, KP-26-01 and the following. */
 export async function createHatchlingProfiles(page: Page) {
-  await page.getByRole("button", { name: "Schlüpflinge zu Profilen" }).click();
+  await page.getByRole("button", { name: "Schlüpflinge anlegen" }).click();
   await page.getByRole("textbox", { name: "Namenskürzel" }).fill("KP");
   await page.getByRole("button", { name: /^\d+ Profile? anlegen/ }).click();
   await page.getByRole("button", { name: "Jetzt inserieren" }).waitFor();

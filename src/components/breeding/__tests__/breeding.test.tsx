@@ -126,7 +126,7 @@ test.each([
 test("creating profiles above the quota shows the upgrade prompt", async () => {
   await renderClutchAboveQuota();
 
-  fireEvent.press(screen.getByText("Schlüpflinge zu Profilen"));
+  fireEvent.press(screen.getByText("Schlüpflinge anlegen"));
 
   expect(await screen.findByText("Tierlimit erreicht")).toBeOnTheScreen();
 });
