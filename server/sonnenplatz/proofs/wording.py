@@ -24,9 +24,9 @@ NOT_STATED = BilingualText("keine Angabe", "not stated")
 TRADE_PROHIBITED = BilingualText("Vermarktungsverbot", "trade prohibited")
 
 SEX_TEXTS = {
-    Sex.MALE: BilingualText("1.0 männlich", "male"),
-    Sex.FEMALE: BilingualText("0.1 weiblich", "female"),
-    Sex.UNKNOWN: BilingualText("0.0.1 unbestimmt", "undetermined"),
+    Sex.MALE: BilingualText("1.0 Männlich", "male"),
+    Sex.FEMALE: BilingualText("0.1 Weiblich", "female"),
+    Sex.UNKNOWN: BilingualText("0.0.1 Unbestimmt", "undetermined"),
 }
 
 ORIGIN_TEXTS = {

@@ -27,7 +27,7 @@ async def test_pdf_holds_what_authorities_ask_for(client, proof):
         "Art / Species Königspython",
         "Scientific name Python regius",
         "Morph Pastel",
-        "Sex 0.1 weiblich / female",
+        "Sex 0.1 Weiblich / female",
         "Date of birth 28.07.2026",
         "Marking Chip 999",
         "Protection status Anhang B",

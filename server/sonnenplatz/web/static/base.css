@@ -115,6 +115,17 @@ a {
   background: var(--surface);
 }
 
+/* Keeps headings such as "Datenschutzerklärung" on one line. */
+@media (max-width: 389px) {
+  h1 {
+    font-size: 1.375rem;
+  }
+
+  .panel {
+    padding: 16px;
+  }
+}
+
 .secondary,
 .hint,
 label [lang="en"] {

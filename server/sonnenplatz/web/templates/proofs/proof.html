@@ -63,7 +63,7 @@
   {% endif %}
   <div>
     <dt>Geschlecht <span lang="en">Sex</span></dt>
-    <dd>{{ sex_texts[facts.sex].german }} <span lang="en">{{ sex_texts[facts.sex].english }}</span></dd>
+    <dd>{{ sex_texts[facts.sex].german }} <span lang="en">{{ sex_texts[facts.sex].english | capitalize }}</span></dd>
   </div>
   {% if facts.birth_date %}
   <div>

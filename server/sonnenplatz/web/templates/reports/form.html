@@ -64,7 +64,7 @@ id="{{ name }}" name="{{ name }}" aria-describedby="{{ name }}-hint" aria-invali
     <input {{ render_attributes("good_faith") }} type="checkbox" required{% if values.get("good_faith") %} checked{% endif %}>
     <span>Meine Angaben sind nach bestem Wissen richtig und vollständig <span lang="en">I believe in good faith that this report is accurate and complete</span></span>
   </label>
-  {{ render_hint("good_faith", "Diese Erklärung verlangt Art. 16 DSA", "Required by Article 16 DSA") }}
+  {{ render_hint("good_faith", "Pflichtangabe nach Art. 16 DSA", "Required by Article 16 DSA") }}
 
   <button class="button">Meldung senden <span lang="en">Send report</span></button>
 </form>
