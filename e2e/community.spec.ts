@@ -15,7 +15,7 @@ test("a keeper finds a channel and posts with photos", async ({ openApp }) => {
   await page.getByRole("textbox", { name: "Dein Text" }).fill("Das erste Wachtelei ist drin!");
   await pickAndCropPhoto(page);
   await pickAndCropPhoto(page);
-  await expect(page.getByText("2/4")).toBeVisible();
+  await expect(page.getByText("2 / 4")).toBeVisible();
   await expect(page.getByRole("progressbar")).toHaveCount(0);
   await page.getByRole("button", { name: "Veröffentlichen" }).click();
 

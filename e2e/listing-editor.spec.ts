@@ -96,7 +96,7 @@ test("a Plus account's 11th photo is refused", async ({ openApp }) => {
   const listing = await publishListing(seller, { photoIds });
   const page = await openApp(seller, `/listings/${listing.id}/edit`);
   await pickAndCropPhoto(page);
-  await expect(page.getByText("10/10")).toBeVisible();
+  await expect(page.getByText("10 / 10", { exact: true })).toBeVisible();
 
   await page.getByRole("button", { name: "Fotos hinzufügen" }).click();
 

@@ -7,6 +7,7 @@ import { Illustration } from "@/components/illustrations/illustration";
 import { AppText } from "@/components/ui/app-text";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { NotFoundState } from "@/components/ui/not-found-state";
@@ -48,6 +49,7 @@ function ExpoSections({ expo, onOpenUrl }: ExpoSectionsProps): ReactElement {
             icon="web"
             title={t("expos.detail.website")}
             subtitle={new URL(websiteUrl).hostname}
+            trailing={<Icon name="open-in-new" size={18} color="textSecondary" />}
             onPress={() => onOpenUrl(websiteUrl)}
           />
         </ListGroup>

@@ -13,7 +13,7 @@ export type FormFooterProps = {
   submitVariant?: "accent" | "danger";
   /** For states such as a running upload. Invalid input leaves the button enabled. */
   isSubmitDisabled?: boolean;
-  secondaryAction?: ButtonAction;
+  secondaryAction?: ButtonAction & { isDestructive?: boolean };
 };
 
 export function FormFooter({
@@ -40,7 +40,7 @@ export function FormFooter({
       {secondaryAction && (
         <Button
           {...secondaryAction}
-          variant="ghost"
+          variant={secondaryAction.isDestructive ? "danger" : "ghost"}
           isCompact
           disabled={isSubmitting || secondaryAction.disabled}
         />

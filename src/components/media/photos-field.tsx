@@ -33,7 +33,7 @@ export function PhotosField({ label, hint, ...options }: PhotosFieldProps): Reac
       label={label}
       hint={photoCount > 1 ? t("media.field.reorderHint") : hint}
       error={field.error}
-      counter={limit > 1 ? `${photoCount}/${limit}` : undefined}
+      counter={limit > 1 ? `${photoCount} / ${limit}` : undefined}
     >
       <View style={styles.grid}>
         {field.photos.map((photo, index) => (

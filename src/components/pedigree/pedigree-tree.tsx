@@ -18,7 +18,7 @@ import { PedigreeConnector } from "./pedigree-connector";
 import { PedigreeList } from "./pedigree-list";
 
 const REGULAR_SIZES = { root: 112, parent: 76, grandparent: 48, connector: 48 };
-const COMPACT_SIZES = { root: 56, parent: 56, grandparent: 40, connector: 24 };
+const COMPACT_SIZES = { root: 56, parent: 56, grandparent: 40, connector: 32 };
 
 type PedigreeTreeProps = {
   root: PedigreeNode;

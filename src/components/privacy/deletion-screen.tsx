@@ -17,7 +17,7 @@ import { TopicRow } from "./topic-row";
 
 const LOST_TOPICS = [
   { key: "profile", icon: "account-outline" },
-  { key: "animals", icon: "snake" },
+  { key: "animals", icon: "turtle" },
   { key: "listings", icon: "tag-multiple-outline" },
   { key: "files", icon: "image-multiple-outline" },
 ] as const;

@@ -17,7 +17,7 @@ import { ArchiveFacts } from "./archive-facts";
 import { TopicRow } from "./topic-row";
 
 const CONTENTS = [
-  { key: "animals", icon: "snake", tone: "success" },
+  { key: "animals", icon: "turtle", tone: "success" },
   { key: "market", icon: "tag-multiple-outline", tone: "accent" },
   { key: "community", icon: "forum-outline", tone: "info" },
   { key: "files", icon: "image-multiple-outline", tone: "neutral" },

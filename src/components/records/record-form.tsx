@@ -60,6 +60,7 @@ export function RecordForm(options: RecordFormOptions): ReactElement {
         record && {
           label: t("records.delete"),
           icon: "trash-can-outline",
+          isDestructive: true,
           onPress: () => confirmDeletion(record),
         }
       }

@@ -58,5 +58,10 @@ export function KeyboardScrollContent({
 const styles = StyleSheet.create({
   scrollView: { flex: 1 },
   container: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.gutter },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+  },
 });

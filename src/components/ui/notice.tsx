@@ -37,6 +37,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  const actionColor = tone === "neutral" ? "accentText" : foreground;
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
@@ -54,7 +55,7 @@ export function Notice({
             </AppText>
           )}
         </View>
-        {action && <TextButton {...action} color={foreground} style={styles.action} />}
+        {action && <TextButton {...action} color={actionColor} style={styles.action} />}
       </View>
     </View>
   );
