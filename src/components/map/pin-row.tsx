@@ -26,6 +26,7 @@ export function PinRow({ pin, onPress }: { pin: MapPin; onPress: () => void }): 
       <ListRow
         leading={<UserAvatar user={pin.breeder} size={THUMBNAIL_SIZE} />}
         title={pin.breeder.displayName}
+        titleLineCount={1}
         subtitle={`${t("map.preview.breeders.title")}\n${formatPinLocation(pin.breeder)}`}
         trailing={<VerifiedSeal />}
         hasChevron

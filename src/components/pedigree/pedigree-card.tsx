@@ -47,6 +47,7 @@ export function PedigreeCard({
       onPress={onPress}
       style={[
         styles.card,
+        { paddingHorizontal: hasSmallText ? spacing.xs : spacing.sm },
         !hasProfile && [styles.dashed, { borderColor: colors.borderStrong }],
         style,
       ]}
@@ -86,7 +87,7 @@ export function PedigreeCard({
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: "center", paddingHorizontal: spacing.xs, paddingVertical: 10 },
+  card: { alignItems: "center", paddingVertical: 10 },
   dashed: { borderWidth: 1, borderStyle: "dashed", backgroundColor: "transparent" },
   portrait: {
     alignItems: "center",
@@ -94,6 +95,13 @@ const styles = StyleSheet.create({
     marginBottom: 6,
     borderRadius: radii.pill,
   },
-  titleRow: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 2 },
+  titleRow: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: 2,
+  },
   title: { flexShrink: 1, minWidth: 0 },
 });

@@ -11,6 +11,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { spacing } from "@/constants/theme";
 import type { RoundChoice, RoundRow } from "@/hooks/records/use-feeding-round";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { formatPortion } from "@/utils/foods";
 import { joinDetails } from "@/utils/join-text";
 
@@ -27,6 +28,7 @@ export function FeedingRoundRow({
 }: FeedingRoundRowProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
   const { animal, isSelected, portion, refused } = row;
   const portionText = portion ? formatPortion(portion) : t("records.round.noFood");
 
@@ -44,7 +46,7 @@ export function FeedingRoundRow({
           size={24}
           color={isSelected ? "accentText" : "textSecondary"}
         />
-        <AnimalThumbnail animal={animal} />
+        {!isNarrowScreen && <AnimalThumbnail animal={animal} />}
         <View style={styles.text}>
           <AnimalName animal={animal} lineCount={2} />
           {isSelected && refused ? (

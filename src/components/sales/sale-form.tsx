@@ -57,6 +57,7 @@ export function SaleForm({ listing, initialBuyerId }: SaleFormProps): ReactEleme
           <RadioRow
             leading={<UserAvatar user={buyer} size={AVATAR_SIZE} />}
             title={buyer.displayName}
+            titleLineCount={2}
             subtitle={t("sales.lastMessage", { time: formatRelativeTime(lastMessageAt) })}
             isSelected={buyer.id === form.buyerId}
             onPress={() => form.setBuyerId(buyer.id)}

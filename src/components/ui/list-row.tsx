@@ -7,6 +7,8 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { spacing, type ColorName, type TextVariant } from "@/constants/theme";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
 
+const MAX_INLINE_VALUE_LENGTH = 36;
+
 export type ListRowProps = Pick<AccessibilityProps, "role" | "aria-label" | "aria-checked"> & {
   title: string;
   /** Defaults to `body` beside a `value`, else `bodyStrong`. */
@@ -50,6 +52,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const isValueBelowTitle = isLargeText || (value?.length ?? 0) > MAX_INLINE_VALUE_LENGTH;
   const isChevronVisible = hasChevron ?? (!!onPress && !trailing && !isDestructive);
   const resolvedValueVariant = valueVariant ?? (onPress ? "body" : "bodyStrong");
 
@@ -57,7 +60,7 @@ export function ListRow({
     <AppText
       variant={resolvedValueVariant}
       color={resolvedValueVariant === "body" ? "textSecondary" : undefined}
-      style={!isLargeText && styles.value}
+      style={!isValueBelowTitle && styles.value}
     >
       {value}
     </AppText>
@@ -80,9 +83,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
-        {isLargeText && valueText}
+        {isValueBelowTitle && valueText}
       </View>
-      {!isLargeText && valueText}
+      {!isValueBelowTitle && valueText}
       {!!trailing && <View>{trailing}</View>}
       {isChevronVisible && <Icon name="chevron-right" size={20} color="textSecondary" />}
     </>

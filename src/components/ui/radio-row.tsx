@@ -3,7 +3,10 @@ import type { ReactElement } from "react";
 import { Icon } from "@/components/ui/icon";
 import { ListRow, type ListRowProps } from "@/components/ui/list-row";
 
-type RadioRowProps = Pick<ListRowProps, "title" | "subtitle" | "icon" | "leading" | "disabled"> & {
+type RadioRowProps = Pick<
+  ListRowProps,
+  "title" | "titleLineCount" | "subtitle" | "icon" | "leading" | "disabled"
+> & {
   isSelected: boolean;
   onPress: () => void;
 };
