@@ -30,7 +30,7 @@ export function BreedingSegment(): ReactElement {
   const hasMatings = matingsQuery.data?.pages.some(({ items }) => items.length > 0);
 
   if (hasMatings) return <BreedingLists />;
-  if (!hasBreeding && !matingsQuery.isPending) return <BreedingUpgrade />;
+  if (!hasBreeding && matingsQuery.data) return <BreedingUpgrade />;
 
   return (
     <ScrollContent onRefresh={matingsQuery.refetch}>

@@ -32,11 +32,14 @@ import { NoteSection } from "./note-section";
 import { ParentPhotos } from "./parent-photos";
 
 export function ClutchScreen({ clutchId }: { clutchId: string }): ReactElement {
+  const { t } = useTranslation();
   const query = useClutch(clutchId);
 
   return (
     <Screen>
-      {(!query.data || isNotFoundError(query.error)) && <ScreenHeader />}
+      {(!query.data || isNotFoundError(query.error)) && (
+        <ScreenHeader title={t("breeding.clutch.fallbackTitle")} />
+      )}
       <QueryView query={query} skeleton={<SkeletonDetail aspectRatio={1} />}>
         {(clutch) => (
           <ClutchOverview

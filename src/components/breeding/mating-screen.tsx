@@ -30,11 +30,14 @@ import { ClutchCard } from "./clutch-card";
 import { NoteSection } from "./note-section";
 
 export function MatingScreen({ matingId }: { matingId: string }): ReactElement {
+  const { t } = useTranslation();
   const query = useMating(matingId);
 
   return (
     <Screen>
-      {(!query.data || isNotFoundError(query.error)) && <ScreenHeader />}
+      {(!query.data || isNotFoundError(query.error)) && (
+        <ScreenHeader title={t("breeding.mating.title")} />
+      )}
       <QueryView query={query}>
         {(mating) => <MatingOverview mating={mating} onRefresh={query.refetch} />}
       </QueryView>

@@ -30,7 +30,7 @@ export function ConversationScreen(params: ThreadParams): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader />
+      <ScreenHeader title={t("chat.fallbackTitle")} />
       <ScrollContent>
         <QueryFallback
           query={query}

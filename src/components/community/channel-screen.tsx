@@ -30,7 +30,13 @@ export function ChannelScreen({ channelId }: { channelId: string }): ReactElemen
 
   return (
     <Screen>
-      <ScreenHeader title={channelQuery.data && getChannelName(channelQuery.data)} />
+      <ScreenHeader
+        title={
+          channelQuery.data
+            ? getChannelName(channelQuery.data)
+            : t("community.channel.fallbackTitle")
+        }
+      />
       <QueryView query={channelQuery} skeleton={<SkeletonDetail aspectRatio={2} />}>
         {(channel) => (
           <>

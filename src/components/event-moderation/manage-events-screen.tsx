@@ -52,10 +52,12 @@ export function ManageEventsScreen(): ReactElement {
           />
         }
       />
-      <FloatingActionButton
-        label={t("communityModeration.events.new")}
-        onPress={() => router.navigate("/moderation/photo-events/new")}
-      />
+      {!query.isLoadingError && (
+        <FloatingActionButton
+          label={t("communityModeration.events.new")}
+          onPress={() => router.navigate("/moderation/photo-events/new")}
+        />
+      )}
     </Screen>
   );
 }

@@ -34,10 +34,12 @@ export function ManageExposScreen(): ReactElement {
           />
         }
       />
-      <FloatingActionButton
-        label={t("expos.form.createTitle")}
-        onPress={() => router.navigate("/moderation/expos/new")}
-      />
+      {!query.isLoadingError && (
+        <FloatingActionButton
+          label={t("expos.form.createTitle")}
+          onPress={() => router.navigate("/moderation/expos/new")}
+        />
+      )}
     </Screen>
   );
 }

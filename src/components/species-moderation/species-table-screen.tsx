@@ -15,12 +15,13 @@ export function SpeciesTableScreen(): ReactElement {
       <ScreenHeader title={t("speciesModeration.title")} />
       <SpeciesSearch
         hasChevrons
-        hasFloatingButton
         onSelect={({ id }) => router.navigate(`/moderation/species/${id}`)}
-      />
-      <FloatingActionButton
-        label={t("speciesModeration.new")}
-        onPress={() => router.navigate("/moderation/species/new")}
+        floatingButton={
+          <FloatingActionButton
+            label={t("speciesModeration.new")}
+            onPress={() => router.navigate("/moderation/species/new")}
+          />
+        }
       />
     </Screen>
   );

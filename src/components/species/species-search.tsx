@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -22,14 +22,15 @@ type SpeciesSearchProps = {
   /** Offers the search text as the name of a species that the table lacks. */
   onTypedName?: (name: string) => void;
   hasChevrons?: boolean;
-  hasFloatingButton?: boolean;
+  /** Hidden while the error state shows its retry button. */
+  floatingButton?: ReactNode;
 };
 
 export function SpeciesSearch({
   onSelect,
   onTypedName,
   hasChevrons = false,
-  hasFloatingButton = false,
+  floatingButton,
 }: SpeciesSearchProps): ReactElement {
   const { t } = useTranslation();
   const { searchText, setSearchText, group, setGroup, speciesQuery } = useSpeciesSearch();
@@ -64,7 +65,7 @@ export function SpeciesSearch({
         key={speciesQuery.data?.pages[0]?.items[0]?.id}
         query={speciesQuery}
         isGrouped
-        hasFloatingButton={hasFloatingButton}
+        hasFloatingButton={!!floatingButton}
         renderItem={(species) => (
           <ListRow
             aria-label={`${getSpeciesName(species)}, ${species.scientificName}`}
@@ -102,6 +103,7 @@ export function SpeciesSearch({
           )
         }
       />
+      {!speciesQuery.isLoadingError && floatingButton}
     </>
   );
 }
