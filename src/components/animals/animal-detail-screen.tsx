@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { ScrollContent } from "@/components/ui/scroll-content";
+import { SkeletonDetail } from "@/components/ui/skeleton-detail";
 import { useScheduledAnimal } from "@/hooks/animals/use-scheduled-animals";
 
 import { AnimalDetail } from "./animal-detail";
@@ -15,9 +15,7 @@ export function AnimalDetailScreen({ animalId }: { animalId: string }): ReactEle
   return (
     <Screen>
       <ScreenHeader />
-      <ScrollContent>
-        <AnimalFallback />
-      </ScrollContent>
+      <AnimalFallback skeleton={<SkeletonDetail aspectRatio={4 / 3} />} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { NotFoundState } from "@/components/ui/not-found-state";
 import { QueryFallback } from "@/components/ui/query-fallback";
-import { SkeletonList } from "@/components/ui/skeleton-list";
+import { SkeletonForm } from "@/components/ui/skeleton-form";
 import { useAnimals } from "@/hooks/animals/use-animals";
 
 /** The state of a screen whose animal is not on the phone. */
@@ -12,7 +12,7 @@ export function AnimalFallback({ skeleton }: { skeleton?: ReactNode }): ReactEle
   const { animals, query } = useAnimals();
 
   if (!animals || query.isFetching || query.error) {
-    return <QueryFallback query={query} skeleton={skeleton ?? <SkeletonList />} />;
+    return <QueryFallback query={query} skeleton={skeleton ?? <SkeletonForm />} />;
   }
   return (
     <NotFoundState

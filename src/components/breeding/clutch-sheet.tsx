@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { ClutchDetail } from "@/api/generated";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { Sheet } from "@/components/ui/sheet";
-import { SkeletonList } from "@/components/ui/skeleton-list";
+import { SkeletonForm } from "@/components/ui/skeleton-form";
 import { useClutch } from "@/hooks/breeding/use-breeding-queries";
 
 type ClutchSheetProps = {
@@ -19,7 +19,7 @@ export function ClutchSheet({ clutchId, title, children }: ClutchSheetProps): Re
 
   return (
     <Sheet title={title}>
-      <QueryFallback query={query} skeleton={<SkeletonList rowCount={2} />} />
+      <QueryFallback query={query} skeleton={<SkeletonForm />} />
     </Sheet>
   );
 }

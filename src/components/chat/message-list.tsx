@@ -95,7 +95,7 @@ export function MessageSkeleton(): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <View accessible aria-label={t("ui.loading")} style={styles.skeleton}>
+    <View accessible role="progressbar" aria-label={t("ui.loading")} style={styles.skeleton}>
       <Skeleton style={[styles.skeletonBubble, styles.ownSkeletonBubble]} />
       <Skeleton style={styles.skeletonBubble} />
       <Skeleton style={[styles.skeletonBubble, styles.ownSkeletonBubble]} />
@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
   },
   spinner: { padding: spacing.lg },
-  skeleton: { gap: spacing.sm },
+  skeleton: { flexGrow: 1, justifyContent: "flex-end", gap: spacing.sm },
   skeletonBubble: { width: "70%", height: 56, borderRadius: radii.panel },
   ownSkeletonBubble: { width: "50%", alignSelf: "flex-end" },
 });

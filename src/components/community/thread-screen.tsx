@@ -18,6 +18,7 @@ import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Section } from "@/components/ui/section";
+import { SkeletonDetail } from "@/components/ui/skeleton-detail";
 import { SkeletonList } from "@/components/ui/skeleton-list";
 import { openChannel } from "@/hooks/community/community-routes";
 import { useReplies } from "@/hooks/community/use-replies";
@@ -51,7 +52,7 @@ export function ThreadScreen({ postId, replyId }: ThreadScreenProps): ReactEleme
             )
           }
         />
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={<SkeletonDetail aspectRatio={4 / 3} />}>
           {(post) => <Thread post={post} replyId={replyId} onRefresh={query.refetch} />}
         </QueryView>
       </KeyboardAvoidingContent>

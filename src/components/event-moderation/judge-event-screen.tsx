@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { EntryCard } from "@/components/photo-events/entry-card";
 import { EventHeadline } from "@/components/photo-events/event-headline";
+import { EventSkeleton } from "@/components/photo-events/event-skeleton";
 import { Divider } from "@/components/ui/divider";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
@@ -31,7 +32,7 @@ export function JudgeEventScreen({ eventId }: { eventId: string }): ReactElement
           )
         }
       />
-      <QueryView query={eventQuery}>
+      <QueryView query={eventQuery} skeleton={<EventSkeleton />}>
         {(event) => (
           <PagedList
             query={entriesQuery}

@@ -7,7 +7,7 @@ import { QueryFallback } from "@/components/ui/query-fallback";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { SkeletonList } from "@/components/ui/skeleton-list";
+import { SkeletonForm } from "@/components/ui/skeleton-form";
 
 import { ExpoForm } from "./expo-form";
 
@@ -24,7 +24,7 @@ export function EditExpoScreen({ expoId }: { expoId: string }): ReactElement {
         query={query}
         skeleton={
           <ScrollContent>
-            <SkeletonList hasThumbnail={false} />
+            <SkeletonForm />
           </ScrollContent>
         }
       />

@@ -8,7 +8,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { SkeletonList } from "@/components/ui/skeleton-list";
+import { SkeletonForm } from "@/components/ui/skeleton-form";
 import { useAnimal } from "@/hooks/animals/use-animals";
 import { useListedAnimals } from "@/hooks/listing-editor/use-listed-animals";
 import { getAnimalIllustration, type OwnAnimal } from "@/utils/animal";
@@ -28,9 +28,7 @@ export function AnimalListingScreen({ animalId }: { animalId: string }): ReactEl
   return (
     <Screen>
       <ScreenHeader title={t("listingEditor.newTitle")} backIcon="close" />
-      <ScrollContent>
-        {animal ? <SkeletonList /> : <AnimalFallback skeleton={<SkeletonList />} />}
-      </ScrollContent>
+      <ScrollContent>{animal ? <SkeletonForm /> : <AnimalFallback />}</ScrollContent>
     </Screen>
   );
 }

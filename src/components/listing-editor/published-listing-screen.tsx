@@ -12,6 +12,7 @@ import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
+import { SkeletonIntro } from "@/components/ui/skeleton-intro";
 import { usePublishedListing } from "@/hooks/listing-editor/use-published-listing";
 
 export function PublishedListingScreen({ listingId }: { listingId: string }): ReactElement {
@@ -24,7 +25,7 @@ export function PublishedListingScreen({ listingId }: { listingId: string }): Re
         backIcon="close"
         actions={query.data && <ShareListingButton listing={query.data} />}
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonIntro />}>
         {(listing) => (
           <>
             <ScrollContent>

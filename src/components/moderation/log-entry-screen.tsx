@@ -14,6 +14,7 @@ import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
+import { SkeletonIntro } from "@/components/ui/skeleton-intro";
 import { formatDateAndTime, getTargetLabel } from "@/utils/moderation";
 import { getUserName } from "@/utils/user-name";
 
@@ -27,7 +28,7 @@ export function LogEntryScreen({ entryId }: { entryId: string }): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t("moderation.log.entry")} subtitle={query.data?.reference} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonIntro />}>
         {(entry) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

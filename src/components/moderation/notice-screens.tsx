@@ -17,6 +17,7 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { Section } from "@/components/ui/section";
+import { SkeletonIntro } from "@/components/ui/skeleton-intro";
 import { showToast } from "@/state/toast";
 import { formatCalendarDate } from "@/utils/format-date";
 import { isDismissal } from "@/utils/moderation";
@@ -45,7 +46,7 @@ function NoticeScreen({ query, kind }: NoticeScreenProps): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t(`moderation.notice.${kind}.title`)} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonIntro />}>
         {(notice) => (
           <ScrollContent onRefresh={query.refetch}>
             <ActionHeadline

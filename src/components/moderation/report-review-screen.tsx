@@ -14,6 +14,7 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { Section } from "@/components/ui/section";
+import { SkeletonDetail } from "@/components/ui/skeleton-detail";
 import { UserAvatar } from "@/components/users/user-avatar";
 import { createReportQueryOptions } from "@/hooks/moderation/moderation-cache";
 import { formatCalendarDate, formatRelativeTime } from "@/utils/format-date";
@@ -32,7 +33,7 @@ export function ReportReviewScreen({ reportId }: { reportId: string }): ReactEle
   return (
     <Screen>
       <ScreenHeader title={t("moderation.review.title")} subtitle={query.data?.reference} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonDetail aspectRatio={1} />}>
         {(report) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

@@ -10,6 +10,7 @@ import { PagedList } from "@/components/ui/paged-list";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { SkeletonDetail } from "@/components/ui/skeleton-detail";
 import { useListingActions } from "@/hooks/my-listings/use-listing-actions";
 import { useMyListings } from "@/hooks/my-listings/use-my-listings";
 
@@ -34,7 +35,7 @@ export function MyListingsScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t("myListings.title")} />
-      <QueryView query={summaryQuery}>
+      <QueryView query={summaryQuery} skeleton={<SkeletonDetail aspectRatio={2} />}>
         {(summary) => (
           <PagedList
             query={listingsQuery}

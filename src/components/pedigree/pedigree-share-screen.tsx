@@ -38,7 +38,11 @@ export function PedigreeShareScreen({ animalId }: { animalId: string }): ReactEl
   } = usePedigreeShare(animalId);
 
   if (!animal || !share) {
-    const skeleton = <Skeleton height={380} radius={radii.panel} />;
+    const skeleton = (
+      <View accessible role="progressbar" aria-label={t("ui.loading")}>
+        <Skeleton height={380} radius={radii.panel} />
+      </View>
+    );
     return (
       <Screen>
         <ScreenHeader title={t("pedigree.share.title")} />

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Skeleton } from "@/components/ui/skeleton";
@@ -11,8 +12,10 @@ const GENERATIONS = [
 ] as const;
 
 export function PedigreeSkeleton(): ReactElement {
+  const { t } = useTranslation();
+
   return (
-    <View style={styles.tree}>
+    <View accessible role="progressbar" aria-label={t("ui.loading")} style={styles.tree}>
       {GENERATIONS.map(({ cardCount, width, height }) => (
         <View key={cardCount} style={styles.generation}>
           {Array.from({ length: cardCount }, (_, index) => (

@@ -17,6 +17,8 @@ import { Section } from "@/components/ui/section";
 import { useWithdrawAction } from "@/hooks/photo-events/use-entry-actions";
 import { useEventEntries, usePhotoEvent } from "@/hooks/photo-events/use-photo-event";
 
+import { EventSkeleton } from "./event-skeleton";
+
 export function PhotoEventScreen({ eventId }: { eventId: string }): ReactElement {
   const { t } = useTranslation();
   const eventQuery = usePhotoEvent(eventId);
@@ -25,7 +27,7 @@ export function PhotoEventScreen({ eventId }: { eventId: string }): ReactElement
   return (
     <Screen>
       <ScreenHeader title={t("photoEvents.title")} />
-      <QueryView query={eventQuery}>
+      <QueryView query={eventQuery} skeleton={<EventSkeleton />}>
         {(event) => (
           <>
             <PagedList

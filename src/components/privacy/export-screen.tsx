@@ -10,6 +10,7 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenIntro } from "@/components/ui/screen-intro";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { Section } from "@/components/ui/section";
+import { SkeletonIntro } from "@/components/ui/skeleton-intro";
 import { useAccountExport } from "@/hooks/privacy/use-account-export";
 
 import { ArchiveDownloadBar } from "./archive-download-bar";
@@ -37,7 +38,7 @@ export function ExportScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t("privacy.export.title")} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonIntro />}>
         {({ latestExport }) => {
           const status = latestExport?.status ?? "none";
           const archive = status === "ready" ? latestExport : null;

@@ -9,7 +9,7 @@ import { RatingOutcome } from "@/components/ratings/rating-outcome";
 import { ListGroup } from "@/components/ui/list-group";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { Sheet } from "@/components/ui/sheet";
-import { SkeletonList } from "@/components/ui/skeleton-list";
+import { SkeletonForm } from "@/components/ui/skeleton-form";
 
 export function RatePurchaseSheet({ listingId }: { listingId: string }): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function RatePurchaseSheet({ listingId }: { listingId: string }): ReactEl
           <RatingOutcome rating={purchase.rating} />
         </ListGroup>
       ) : (
-        <QueryFallback query={purchaseQuery} skeleton={<SkeletonList />} />
+        <QueryFallback query={purchaseQuery} skeleton={<SkeletonForm />} />
       )}
     </Sheet>
   );

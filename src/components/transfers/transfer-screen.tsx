@@ -12,6 +12,7 @@ import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
+import { SkeletonIntro } from "@/components/ui/skeleton-intro";
 import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
 import { useTransfer } from "@/hooks/transfers/use-transfer";
 import { useGoBack } from "@/hooks/use-go-back";
@@ -26,7 +27,7 @@ export function TransferScreen({ transferId }: { transferId: string }): ReactEle
   return (
     <Screen>
       <ScreenHeader title={t("transfers.offer.title")} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonIntro />}>
         {(transfer) =>
           transfer.content ? (
             <>

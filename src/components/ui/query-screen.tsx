@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 
-import type { QueryStatus } from "@/components/ui/query-fallback";
-import { QueryView } from "@/components/ui/query-view";
+import { QueryFallback, type QueryStatus } from "@/components/ui/query-fallback";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { SkeletonForm } from "@/components/ui/skeleton-form";
 
 type QueryScreenProps<Data> = {
   query: QueryStatus & { data: Data | undefined };
@@ -20,7 +21,9 @@ export function QueryScreen<Data>({ query, title, children }: QueryScreenProps<D
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <QueryView query={query}>{children}</QueryView>
+      <ScrollContent>
+        <QueryFallback query={query} skeleton={<SkeletonForm />} />
+      </ScrollContent>
     </Screen>
   );
 }

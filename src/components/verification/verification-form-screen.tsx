@@ -8,7 +8,7 @@ import { QueryFallback } from "@/components/ui/query-fallback";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { SkeletonList } from "@/components/ui/skeleton-list";
+import { SkeletonForm } from "@/components/ui/skeleton-form";
 import { useOwnVerification } from "@/hooks/verification/use-own-verification";
 import { useVerificationForm } from "@/hooks/verification/use-verification-form";
 
@@ -24,7 +24,7 @@ export function VerificationFormScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t("verification.apply")} />
       <ScrollContent>
-        <QueryFallback query={query} skeleton={<SkeletonList />} />
+        <QueryFallback query={query} skeleton={<SkeletonForm />} />
       </ScrollContent>
     </Screen>
   );

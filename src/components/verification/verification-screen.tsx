@@ -14,6 +14,7 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenIntro } from "@/components/ui/screen-intro";
 import { ScrollContent } from "@/components/ui/scroll-content";
+import { SkeletonIntro } from "@/components/ui/skeleton-intro";
 import { useOwnVerification } from "@/hooks/verification/use-own-verification";
 
 import { VerificationFacts } from "./verification-facts";
@@ -40,7 +41,7 @@ export function VerificationScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t("verification.title")} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonIntro />}>
         {({ latestRequest }) => <VerificationContent request={latestRequest} />}
       </QueryView>
     </Screen>
