@@ -10,6 +10,7 @@ const BALL_PYTHON = createListingDetail().species;
 async function renderPicker({ isTypedNameAllowed = false } = {}) {
   apiMock.onGet(/^\/species/).reply(200, { items: [BALL_PYTHON], nextCursor: null });
   await renderApp("/account");
+  await screen.findByRole("heading", { name: "Konto" });
   const onResult = jest.fn();
   act(() => void openSpeciesPicker({ isTypedNameAllowed }).then(onResult));
   await screen.findByText("Königspython");
