@@ -1,12 +1,12 @@
 import {
   convertToContent,
   convertToFormValues,
-  EMPTY_SPECIES_VALUES,
+  createNewSpeciesValues,
 } from "../species-form-values";
 
 test("reopening and saving a species changes nothing", () => {
   const species = {
-    ...EMPTY_SPECIES_VALUES,
+    ...createNewSpeciesValues(),
     group: "snake",
     synonyms: [],
     tradeNames: ["KP", "Royal python"],
@@ -19,13 +19,17 @@ test("reopening and saving a species changes nothing", () => {
 });
 
 test("names may be separated by lines, commas or semicolons", () => {
-  const values = { ...EMPTY_SPECIES_VALUES, tradeNames: " KP, Köpy;\n\nBallpython\nKP" };
+  const values = { ...createNewSpeciesValues(), tradeNames: " KP, Köpy;\n\nBallpython\nKP" };
 
   expect(convertToContent(values, "snake").tradeNames).toEqual(["KP", "Köpy", "Ballpython"]);
 });
 
 test("a live-bearer is saved without its hidden incubation range", () => {
-  const values = { ...EMPTY_SPECIES_VALUES, reproductionMode: "live_bearing", incubMinDays: "55" };
+  const values = {
+    ...createNewSpeciesValues(),
+    reproductionMode: "live_bearing",
+    incubMinDays: "55",
+  };
 
   expect(convertToContent(values, "snake").incubMinDays).toBeNull();
 });
