@@ -1,3 +1,5 @@
+from sqlalchemy import delete
+
 from dev.seed.accounts import seed_accounts
 from dev.seed.animals import seed_animals
 from dev.seed.billing import seed_billing
@@ -17,6 +19,7 @@ from dev.seed.ratings import seed_ratings
 from dev.seed.records import seed_records
 from dev.seed.saved_searches import seed_saved_searches
 from dev.seed.verification import seed_verification
+from sonnenplatz.mail.models import OutgoingMail
 
 # Each function may use the rows of those before it.
 SEED_FUNCTIONS = [
@@ -44,3 +47,5 @@ SEED_FUNCTIONS = [
 async def seed_demo_data(context: SeedContext) -> None:
     for seed_domain in SEED_FUNCTIONS:
         await seed_domain(context)
+    # The seeded events lie in the past, so their mails are not sent.
+    await context.session.execute(delete(OutgoingMail))

@@ -7,6 +7,7 @@ from dev.databases import drop_test_database, replace_database_name
 from dev.prepare import ServiceUnreachableError, prepare_database
 from dev.seed.accounts import read_logins
 from sonnenplatz.accounts.models import User
+from sonnenplatz.mail.models import OutgoingMail
 
 
 @pytest.mark.real_commits
@@ -25,6 +26,13 @@ async def test_every_dev_login_works_after_preparation(client, settings):
         "pro": ("pro", "user"),
         "moderator": ("free", "moderator"),
     }
+
+
+@pytest.mark.real_commits
+async def test_seeding_queues_no_mail(session, settings):
+    await prepare_database(settings)
+
+    assert list(await session.scalars(select(OutgoingMail.id))) == []
 
 
 @pytest.mark.real_commits
