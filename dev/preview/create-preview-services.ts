@@ -11,10 +11,15 @@ import { createPreviewPushService } from "./preview-push-service";
 import { previewQrScanner } from "./preview-qr-scanner";
 import { previewSharing } from "./preview-sharing";
 import { PreviewTabNavigator } from "./preview-tab-navigator";
+import { startTextScaling } from "./preview-text-scaling";
 
 const CREDENTIALS_KEY = "credentials";
 
 export function createPreviewServices(): Services {
+  // The screenshots store the system font scale to simulate under `fontScale`.
+  const fontScale = localStorage.getItem("fontScale");
+  if (fontScale) startTextScaling(Number(fontScale));
+
   return {
     // The end-to-end tests store the URL of their own server under `apiUrl`.
     apiUrl: localStorage.getItem("apiUrl") ?? getDevApiUrl(window.location.host),

@@ -27,7 +27,13 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
         <Icon name={isSelected ? tab.selectedIcon : tab.icon} color={color} />
         <CountBadge count={tab.badgeCount ?? 0} style={styles.badge} />
       </View>
-      <AppText variant="small" color={color} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="small"
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.label}
+      >
         {tab.label}
       </AppText>
     </Pressable>

@@ -17,6 +17,8 @@ const NARROW_DEVICE: BrowserContextOptions = {
   locale: "en-GB",
 };
 
+const LARGE_FONT_SCALE = 1.6;
+
 export interface LoadedApp {
   login: Login;
   state: ScreenState;
@@ -40,6 +42,10 @@ export async function loadApp(
   const user = await signIn(login);
   const page = await openDevice(browser, user, state === "narrow" ? NARROW_DEVICE : {});
   await batchMediaQueryListeners(page);
+  await page.addInitScript(
+    (fontScale) => localStorage.setItem("fontScale", String(fontScale)),
+    state === "large" ? LARGE_FONT_SCALE : 1,
+  );
   if (state === "narrow") await lengthenResponseTexts(page);
   if (state === "loading") await stallRequests(page);
   if (state === "error") await failRequests(page);

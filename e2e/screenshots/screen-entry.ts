@@ -8,8 +8,8 @@ import type { TestUser } from "../support/users";
 /** `newUser` registers an account, and `signedOut` uses none. */
 export type Login = keyof typeof demoAccounts | "newUser" | "signedOut";
 
-/** `narrow` is 320 points wide and English, with the longest names and titles. */
-export type ScreenState = "loaded" | "narrow" | "loading" | "empty" | "error" | "offline";
+/** docs/screenshots.md describes the states. */
+export type ScreenState = "loaded" | "narrow" | "large" | "loading" | "empty" | "error" | "offline";
 
 export interface ScreenEntry {
   /** The start of the file names, unique within the area. */

@@ -9,7 +9,7 @@ import { saveScreenshots, waitUntilStable } from "./save-screenshots";
 import type { Login, ScreenEntry, ScreenState } from "./screen-entry";
 
 function listStates({ interact, isStatic, emptyState }: ScreenEntry): ScreenState[] {
-  const states: ScreenState[] = ["loaded", "narrow"];
+  const states: ScreenState[] = ["loaded", "narrow", "large"];
   if (emptyState) states.push("empty");
   if (!interact && !isStatic) states.push("loading", "error", "offline");
   return states;
@@ -64,7 +64,7 @@ for (const { name, screen, state, login } of CAPTURES) {
     await saveScreenshots(
       page,
       `${name}-${state}`,
-      state === "narrow" ? ["light"] : ["light", "dark"],
+      state === "narrow" || state === "large" ? ["light"] : ["light", "dark"],
     );
   });
 }
