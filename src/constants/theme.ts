@@ -129,7 +129,12 @@ export const spacing = {
 
 export const radii = { thumbnail: 12, control: 14, panel: 18, tile: 24, pill: 999 } as const;
 
-export const sizes = { hairline: 1, touchTarget: 44, button: 52 } as const;
+export const sizes = {
+  hairline: 1,
+  touchTarget: 44,
+  button: 52,
+  minRegularScreenWidth: 360,
+} as const;
 
 /** The `boxShadow` of elements that float above the content. Panels have none. */
 export const floatingShadow = "0 6px 16px rgba(20, 16, 11, 0.22)";

@@ -1,8 +1,8 @@
 import { useWindowDimensions } from "react-native";
 
-const MIN_REGULAR_WIDTH = 360;
+import { sizes } from "@/constants/theme";
 
 /** Whether the window is narrow enough that crowded rows must shrink or drop an element. */
 export function useIsNarrowScreen(): boolean {
-  return useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  return useWindowDimensions().width < sizes.minRegularScreenWidth;
 }

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, Text, type TextProps } from "react-native";
+import { Children, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, Text, useWindowDimensions, type TextProps } from "react-native";
 
-import { typography, type ColorName, type TextVariant } from "@/constants/theme";
+import { sizes, typography, type ColorName, type TextVariant } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
+import { insertSoftHyphens } from "@/utils/hyphenation";
 
 export type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -13,6 +14,9 @@ export type AppTextProps = TextProps & {
 };
 
 const MUTED_VARIANTS: readonly TextVariant[] = ["secondary", "small", "caption"];
+
+/** Shorter words fit half of the screen, and read better when they move to the next line whole. */
+const MIN_HYPHENATED_LENGTHS = { regularLines: 20, shortLines: 12 };
 
 /** Halves the spaces of monospaced text, so that "240 €" reads as one figure. */
 function narrowSpaces(text: string, fontSize: number): ReactNode {
@@ -37,13 +41,26 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   const { fontSize } = typography[variant];
   const colorName = color ?? (MUTED_VARIANTS.includes(variant) ? "textSecondary" : "text");
-  const isFigure = variant.startsWith("figure") && typeof children === "string";
+  const hasShortLines = width / fontScale < sizes.minRegularScreenWidth;
+
+  const formatText = (text: string): ReactNode => {
+    if (variant.startsWith("figure")) return narrowSpaces(text, fontSize);
+    // A single line is truncated instead, and a copy of selected text would contain the hyphens.
+    if (textProps.numberOfLines === 1 || textProps.selectable) return text;
+    return insertSoftHyphens(
+      text,
+      MIN_HYPHENATED_LENGTHS[hasShortLines ? "shortLines" : "regularLines"],
+    );
+  };
 
   return (
     <Text
       maxFontSizeMultiplier={fontSize >= typography.title.fontSize ? 1.5 : 2}
+      // Android ignores soft hyphens at the default frequency. iOS has only the soft hyphens.
+      android_hyphenationFrequency="normal"
       style={[
         typography[variant],
         { color: colors[colorName], textAlign: align },
@@ -52,7 +69,7 @@ export function AppText({
       ]}
       {...textProps}
     >
-      {isFigure ? narrowSpaces(children, fontSize) : children}
+      {Children.map(children, (child) => (typeof child === "string" ? formatText(child) : child))}
     </Text>
   );
 }
