@@ -12,6 +12,7 @@ from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.schemas import UserSummary
 from sonnenplatz.blocks.models import Block
 from sonnenplatz.blocks.schemas import BlockChangedEvent, BlockedUser
+from sonnenplatz.blocks.visibility import build_visible_account_condition
 from sonnenplatz.errors import InvalidValueError, NotFoundError
 from sonnenplatz.pagination import Page, PageRequest, fetch_page
 from sonnenplatz.realtime.server import emit_to_user
@@ -85,3 +86,8 @@ async def fetch_blocked_users_page(
         for block in blocks
     ]
     return Page[BlockedUser](items=items, next_cursor=next_cursor)
+
+
+async def is_user_visible(session: AsyncSession, *, user_id: UUID | None, viewer_id: UUID) -> bool:
+    is_visible = build_visible_account_condition(User, viewer_id=viewer_id)
+    return bool(await session.scalar(select(is_visible).where(User.id == user_id)))

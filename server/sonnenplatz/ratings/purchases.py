@@ -103,7 +103,11 @@ def _build_purchase(
         sold_at=sold_at,
         rating=OwnRating.model_validate(rating) if rating else None,
         rating_deadline=rating_deadline,
-        transfer=build_transfer_summary(transfer) if transfer else None,
+        transfer=(
+            build_transfer_summary(transfer, is_seller_visible=is_seller_visible)
+            if transfer
+            else None
+        ),
         can_rate=(
             rating is None
             and get_current_time() <= rating_deadline

@@ -12,6 +12,7 @@ from sonnenplatz.accounts.service import lock_user
 from sonnenplatz.animals.editing import archive_animal
 from sonnenplatz.animals.models import Animal
 from sonnenplatz.animals.service import check_animal_limit
+from sonnenplatz.blocks.service import is_user_visible
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.notifications.payloads import TransferAnswerPayload, TransferOfferPayload
 from sonnenplatz.notifications.service import mark_payload_read, notify_user
@@ -35,6 +36,13 @@ async def get_received_transfer(
     if transfer is None:
         raise NotFoundError(f"Transfer {transfer_id} does not exist")
     return transfer
+
+
+async def fetch_buyer_status(session: AsyncSession, *, transfer: Transfer) -> TransferStatus:
+    is_seller_visible = await is_user_visible(
+        session, user_id=transfer.seller_id, viewer_id=transfer.buyer_id
+    )
+    return transfer.get_buyer_status(is_seller_visible=is_seller_visible)
 
 
 async def accept_transfer(
@@ -77,8 +85,9 @@ async def _lock_transfer(session: AsyncSession, buyer: User, transfer_id: UUID) 
 
 
 async def _get_offered_animal(session: AsyncSession, transfer: Transfer) -> Animal:
-    if transfer.effective_status != TransferStatus.OFFERED:
-        raise TransferClosedError(f"Transfer {transfer.id} is {transfer.effective_status}")
+    status = await fetch_buyer_status(session, transfer=transfer)
+    if status != TransferStatus.OFFERED:
+        raise TransferClosedError(f"Transfer {transfer.id} is {status}")
     return await session.get_one(Animal, transfer.animal_id)
 
 

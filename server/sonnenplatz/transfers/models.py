@@ -50,3 +50,9 @@ class Transfer(Entity):
         if self.status == TransferStatus.OFFERED and self.animal_id is None:
             return TransferStatus.WITHDRAWN
         return self.status
+
+    def get_buyer_status(self, *, is_seller_visible: bool) -> TransferStatus:
+        """An open offer reads as withdrawn during a block or its seller's suspension."""
+        if self.status == TransferStatus.OFFERED and not is_seller_visible:
+            return TransferStatus.WITHDRAWN
+        return self.effective_status

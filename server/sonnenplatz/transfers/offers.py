@@ -8,9 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.service import lock_user
 from sonnenplatz.animals.models import Animal
-from sonnenplatz.blocks.visibility import (
-    build_visible_account_condition,
-)
+from sonnenplatz.blocks.service import is_user_visible
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.listings.models import Listing, ListingStatus
 from sonnenplatz.notifications.payloads import TransferOfferPayload
@@ -64,19 +62,15 @@ async def can_offer_transfer(
         return False
     if transfer and transfer.status == TransferStatus.ACCEPTED:
         return False
-    is_buyer_reachable = exists().where(
-        User.id == listing.buyer_id,
-        build_visible_account_condition(User, viewer_id=listing.seller_id),
-    )
+    if not await is_user_visible(session, user_id=listing.buyer_id, viewer_id=listing.seller_id):
+        return False
     is_animal_transferable = exists().where(
         Animal.id == listing.animal_id, Animal.successor_id.is_(None)
     )
     has_open_offer = exists().where(
         Transfer.animal_id == listing.animal_id, Transfer.status == TransferStatus.OFFERED
     )
-    return bool(
-        await session.scalar(select(is_buyer_reachable & is_animal_transferable & ~has_open_offer))
-    )
+    return bool(await session.scalar(select(is_animal_transferable & ~has_open_offer)))
 
 
 async def offer_transfer(session: AsyncSession, *, listing: Listing) -> None:

@@ -9,6 +9,7 @@ from sonnenplatz.listings.models import Listing
 from sonnenplatz.pedigrees.tree import build_pedigree
 from sonnenplatz.proofs.service import build_own_proof
 from sonnenplatz.records.models import Record, RecordKind
+from sonnenplatz.transfers.answers import fetch_buyer_status
 from sonnenplatz.transfers.models import Transfer, TransferStatus
 from sonnenplatz.transfers.offers import can_offer_transfer, find_sale_proof, find_transfer
 from sonnenplatz.transfers.schemas import Handover, TransferContent, TransferOffer, TransferSummary
@@ -29,24 +30,28 @@ async def build_handover(
     )
 
 
-def build_transfer_summary(transfer: Transfer) -> TransferSummary:
+def build_transfer_summary(transfer: Transfer, *, is_seller_visible: bool) -> TransferSummary:
     return TransferSummary(
         id=transfer.id,
-        status=transfer.effective_status,
+        status=transfer.get_buyer_status(is_seller_visible=is_seller_visible),
         received_animal_id=transfer.received_animal_id,
     )
 
 
 async def build_transfer_offer(session: AsyncSession, *, transfer: Transfer) -> TransferOffer:
+    status = await fetch_buyer_status(session, transfer=transfer)
+    is_open = status == TransferStatus.OFFERED
     return TransferOffer(
-        **dict(build_transfer_summary(transfer)),
+        id=transfer.id,
+        status=status,
+        received_animal_id=transfer.received_animal_id,
         seller=UserSummary.model_validate(transfer.seller),
-        content=await _build_content(session, transfer),
+        content=await _build_content(session, transfer) if is_open else None,
     )
 
 
 async def _build_content(session: AsyncSession, transfer: Transfer) -> TransferContent | None:
-    if transfer.status != TransferStatus.OFFERED or transfer.animal_id is None:
+    if transfer.animal_id is None:
         return None
     animal = await session.get(Animal, transfer.animal_id)
     pedigree = await build_pedigree(session, animal_id=transfer.animal_id)
