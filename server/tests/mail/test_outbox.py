@@ -1,9 +1,12 @@
 import asyncio
+from contextlib import suppress
 from datetime import timedelta
-from unittest.mock import AsyncMock
+from email import message_from_bytes
+from unittest.mock import AsyncMock, patch
 
 import pytest
 from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.languages import Language
@@ -132,3 +135,21 @@ async def test_credentials_are_not_sent_without_tls(session, resources, mail_sin
         await send_due_mails(override_settings(resources, smtp_url=f"smtp://me:pw@{host}:{port}"))
 
     assert "STARTTLS extension not supported" in caplog.text
+
+
+async def test_repeat_after_a_failed_commit_has_the_same_message_id(
+    session, mail_sink, deliver_mails
+):
+    mail_sink.handle_DATA = AsyncMock(return_value="250 OK")
+    await create_mail(session)
+    with patch.object(AsyncSession, "delete", side_effect=OSError), suppress(OSError):
+        await deliver_mails()
+
+    await deliver_mails()
+
+    first_id, second_id = (
+        message_from_bytes(call.args[-1].content)["Message-ID"]
+        for call in mail_sink.handle_DATA.await_args_list
+    )
+    assert first_id.endswith("@sonnenplatz.example>")
+    assert second_id == first_id
