@@ -26,6 +26,7 @@ from tests.support.responses import fetch_json
 
 LISTING_COUNT = 5
 LIMITS_BY_TIER = {Tier.FREE: 1, Tier.PLUS: 3, Tier.PRO: None}
+BOOSTS_BY_TIER = {Tier.FREE: 0, Tier.PLUS: 1, Tier.PRO: 2}
 PAUSED_STATES = ("manual", "vacation", "quota")
 
 indexes = st.integers(0, LISTING_COUNT - 1)
@@ -41,6 +42,7 @@ class ListingStateMachine(RuleBasedStateMachine):
         self.event_loop = event_loop
         self.is_on_vacation = False
         self.ids_newest_first = []
+        self.boosted_ids = set()
         self.run_coroutine(self.create_seller_with_drafts())
         self.states = dict.fromkeys(self.listing_ids, "draft")
 
@@ -69,6 +71,9 @@ class ListingStateMachine(RuleBasedStateMachine):
     def has_free_slot(self, *counted_states):
         counts = Counter(self.states.values())
         return self.limit is None or sum(counts[state] for state in counted_states) < self.limit
+
+    def count_boosts_left(self):
+        return max(0, self.boost_allowance - len(self.boosted_ids))
 
     def apply_action(self, index, action, *, is_allowed, new_state):
         listing_id = self.listing_ids[index]
@@ -126,10 +131,26 @@ class ListingStateMachine(RuleBasedStateMachine):
         is_allowed = self.get_state(index) in ("active", *PAUSED_STATES)
         self.apply_action(index, "sell", is_allowed=is_allowed, new_state="sold")
 
+    @rule(index=indexes)
+    def boost_listing(self, index):
+        listing_id = self.listing_ids[index]
+        is_allowed = (
+            self.get_state(index) == "active"
+            and listing_id not in self.boosted_ids
+            and self.count_boosts_left() > 0
+        )
+
+        response = self.run_coroutine(self.client.post(f"/listings/{listing_id}/boost"))
+
+        assert response.status_code == (200 if is_allowed else 409)
+        if is_allowed:
+            self.boosted_ids.add(listing_id)
+
     @rule(tier=st.sampled_from(Tier))
     def change_tier(self, tier):
         self.run_coroutine(self.subscribe_seller(tier))
         self.limit = LIMITS_BY_TIER[tier]
+        self.boost_allowance = BOOSTS_BY_TIER[tier]
         self.apply_limit()
 
     @rule(enabled=st.booleans())
@@ -150,16 +171,29 @@ class ListingStateMachine(RuleBasedStateMachine):
             listing["id"]: listing["ownerDetails"]["pauseReason"] or listing["status"]
             for listing in listings
         }
+        assert {listing["id"] for listing in listings if listing["isFeatured"]} == {
+            listing_id for listing_id in self.boosted_ids if self.states[listing_id] == "active"
+        }
+
+    @invariant()
+    def check_boosts_left(self):
+        summary = self.run_coroutine(fetch_json(self.client, "/account/listings/summary"))
+        assert summary["boostsLeft"] == self.count_boosts_left()
 
 
 @pytest.fixture
 def small_limits(monkeypatch):
     for tier, limit in LIMITS_BY_TIER.items():
         monkeypatch.setattr(TIER_LIMITS[tier], "listings", limit)
+        monkeypatch.setattr(TIER_LIMITS[tier], "boosts_per_month", BOOSTS_BY_TIER[tier])
 
 
 @pytest.mark.usefixtures("small_limits")
-async def test_every_sequence_of_actions_follows_the_quota_and_vacation_rules(resources, client):
+async def test_every_sequence_of_actions_follows_the_quota_vacation_and_boost_rules(
+    resources, client, time_machine
+):
+    # The model has no change of month, which would reset the boosts.
+    time_machine.move_to("2027-01-15T12:00Z")
     event_loop = asyncio.get_running_loop()
 
     # Hypothesis runs rules synchronously, so it needs a thread beside the event loop.
