@@ -83,7 +83,8 @@ async def set_channel_archived(
 
 async def reorder_channels(
     session: AsyncSession, *, group: ChannelGroup, channel_ids: list[UUID]
-) -> None:
+) -> list[UUID]:
+    """Return `channel_ids` in their previous order."""
     channels_by_id = {
         channel.id: channel
         for channel in await lock_all_channels(session)
@@ -95,6 +96,7 @@ async def reorder_channels(
         )
     for index, channel_id in enumerate(channel_ids):
         channels_by_id[channel_id].sort = index
+    return list(channels_by_id)
 
 
 def get_next_sort(channels: Iterable[Channel], *, group: ChannelGroup) -> int:

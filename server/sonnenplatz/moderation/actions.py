@@ -21,5 +21,5 @@ MEASURE_ACTIONS = {
     ModerationAction.WITHDRAW_BADGE,
 }
 
-# A revocation is final by rule. A rejection erases the documents, which no undo can restore.
-FINAL_ACTIONS = {ModerationAction.REVOKE_PROOF, ModerationAction.REJECT_VERIFICATION}
+# These have no undo.
+FINAL_ACTIONS = {ModerationAction.REVOKE_PROOF}

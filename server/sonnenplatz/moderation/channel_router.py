@@ -11,8 +11,7 @@ from sonnenplatz.channels.schemas import (
     CreateChannelRequest,
 )
 from sonnenplatz.database import SessionDependency
-from sonnenplatz.moderation.log import record_action
-from sonnenplatz.moderation.models import ModerationAction
+from sonnenplatz.moderation import channel_editing
 
 router = APIRouter(prefix="/moderation", tags=["moderation"])
 
@@ -29,15 +28,7 @@ async def list_moderated_channels(
 async def create_channel(
     body: CreateChannelRequest, session: SessionDependency, moderator: CurrentModerator
 ) -> ChannelSummary:
-    channel = await service.create_channel(session, request=body)
-    await record_action(
-        session,
-        ModerationAction.CREATE_CHANNEL,
-        moderator=moderator,
-        target_id=channel.id,
-        target_label=channel.german_name,
-        client_id=body.client_id,
-    )
+    channel = await channel_editing.create_channel(session, moderator=moderator, request=body)
     return ChannelSummary.model_validate(channel)
 
 
@@ -48,18 +39,9 @@ async def update_channel(
     session: SessionDependency,
     moderator: CurrentModerator,
 ) -> ChannelSummary:
-    channel = await service.get_channel(session, channel_id=channel_id)
-    previous_state = ChannelAttributes.model_validate(channel)
-    await service.update_channel(session, channel_id=channel_id, attributes=body)
-    if body != previous_state:
-        await record_action(
-            session,
-            ModerationAction.UPDATE_CHANNEL,
-            moderator=moderator,
-            target_id=channel.id,
-            target_label=channel.german_name,
-            previous_state=previous_state,
-        )
+    channel = await channel_editing.update_channel(
+        session, moderator=moderator, channel_id=channel_id, attributes=body
+    )
     return ChannelSummary.model_validate(channel)
 
 
@@ -67,16 +49,8 @@ async def update_channel(
 async def archive_channel(
     channel_id: UUID, session: SessionDependency, moderator: CurrentModerator
 ) -> None:
-    channel = await service.get_channel(session, channel_id=channel_id)
-    if channel.is_archived:
-        return
-    await service.set_channel_archived(session, channel_id=channel_id, is_archived=True)
-    await record_action(
-        session,
-        ModerationAction.ARCHIVE_CHANNEL,
-        moderator=moderator,
-        target_id=channel.id,
-        target_label=channel.german_name,
+    await channel_editing.set_channel_archived(
+        session, moderator=moderator, channel_id=channel_id, is_archived=True
     )
 
 
@@ -84,16 +58,8 @@ async def archive_channel(
 async def unarchive_channel(
     channel_id: UUID, session: SessionDependency, moderator: CurrentModerator
 ) -> None:
-    channel = await service.get_channel(session, channel_id=channel_id)
-    if not channel.is_archived:
-        return
-    await service.set_channel_archived(session, channel_id=channel_id, is_archived=False)
-    await record_action(
-        session,
-        ModerationAction.UNARCHIVE_CHANNEL,
-        moderator=moderator,
-        target_id=channel.id,
-        target_label=channel.german_name,
+    await channel_editing.set_channel_archived(
+        session, moderator=moderator, channel_id=channel_id, is_archived=False
     )
 
 
@@ -101,18 +67,4 @@ async def unarchive_channel(
 async def reorder_channels(
     body: ChannelOrderRequest, session: SessionDependency, moderator: CurrentModerator
 ) -> None:
-    previous_ids = [
-        channel.id
-        for channel in await service.lock_all_channels(session)
-        if channel.group == body.group and not channel.is_archived
-    ]
-    await service.reorder_channels(session, group=body.group, channel_ids=body.channel_ids)
-    if body.channel_ids != previous_ids:
-        await record_action(
-            session,
-            ModerationAction.REORDER_CHANNELS,
-            moderator=moderator,
-            target_id=None,
-            target_label=body.group,
-            previous_state=ChannelOrderRequest(group=body.group, channel_ids=previous_ids),
-        )
+    await channel_editing.reorder_channels(session, moderator=moderator, order=body)

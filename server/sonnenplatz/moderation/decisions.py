@@ -13,6 +13,7 @@ from sonnenplatz.config import Settings
 from sonnenplatz.listings.models import Listing, ListingStatus
 from sonnenplatz.moderation import log, notices
 from sonnenplatz.moderation.actions import MEASURE_ACTIONS, REMOVAL_ACTIONS
+from sonnenplatz.moderation.badges import find_approved_request_id
 from sonnenplatz.moderation.errors import DecisionUnavailableError, SelfSuspensionError
 from sonnenplatz.moderation.models import LogEntry, ModerationAction, ReportDecision
 from sonnenplatz.moderation.removals import remove_content
@@ -22,7 +23,7 @@ from sonnenplatz.moderation.report_queries import (
     select_other_open_reports,
 )
 from sonnenplatz.moderation.schemas import DecisionRequest
-from sonnenplatz.moderation.user_measures import find_approved_request_id, suspend_user
+from sonnenplatz.moderation.suspensions import suspend_user
 from sonnenplatz.photo_events.models import EventEntry
 from sonnenplatz.proofs.lifecycle import revoke_proof
 from sonnenplatz.proofs.models import Proof

@@ -7,8 +7,7 @@ from sonnenplatz.accounts.dependencies import CurrentModerator
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.expos import service
 from sonnenplatz.expos.schemas import CreateExpoRequest, ExpoContent, ExpoDetail
-from sonnenplatz.moderation.log import record_action
-from sonnenplatz.moderation.models import ModerationAction
+from sonnenplatz.moderation import expo_editing
 from sonnenplatz.pagination import Page, PageDependency
 
 router = APIRouter(prefix="/moderation/expos", tags=["moderation"])
@@ -32,15 +31,7 @@ async def list_managed_expos(
 async def create_expo(
     session: SessionDependency, moderator: CurrentModerator, body: CreateExpoRequest
 ) -> ExpoDetail:
-    expo = await service.create_expo(session, request=body)
-    await record_action(
-        session,
-        ModerationAction.CREATE_EXPO,
-        moderator=moderator,
-        target_id=expo.id,
-        target_label=expo.name,
-        client_id=body.client_id,
-    )
+    expo = await expo_editing.create_expo(session, moderator=moderator, request=body)
     return service.build_expo_detail(expo, viewer=moderator)
 
 
@@ -56,18 +47,9 @@ async def get_managed_expo(
 async def update_expo(
     session: SessionDependency, moderator: CurrentModerator, expo_id: UUID, body: ExpoContent
 ) -> ExpoDetail:
-    expo = await service.get_any_expo(session, expo_id=expo_id)
-    previous_state = ExpoContent.model_validate(expo)
-    await service.update_expo(session, expo=expo, content=body)
-    if body != previous_state:
-        await record_action(
-            session,
-            ModerationAction.UPDATE_EXPO,
-            moderator=moderator,
-            target_id=expo.id,
-            target_label=expo.name,
-            previous_state=previous_state,
-        )
+    expo = await expo_editing.update_expo(
+        session, moderator=moderator, expo_id=expo_id, content=body
+    )
     return service.build_expo_detail(expo, viewer=moderator)
 
 
@@ -75,13 +57,4 @@ async def update_expo(
 async def delete_expo(
     session: SessionDependency, moderator: CurrentModerator, expo_id: UUID
 ) -> None:
-    expo = await service.get_any_expo(session, expo_id=expo_id)
-    await record_action(
-        session,
-        ModerationAction.DELETE_EXPO,
-        moderator=moderator,
-        target_id=expo.id,
-        target_label=expo.name,
-        previous_state=ExpoContent.model_validate(expo),
-    )
-    await session.delete(expo)
+    await expo_editing.delete_expo(session, moderator=moderator, expo_id=expo_id)

@@ -54,7 +54,7 @@ async def find_replayed_entry(
 
 
 async def lock_log(session: AsyncSession) -> None:
-    """Serialise decisions, undos and species changes until the transaction ends."""
+    """Serialise decisions, edits and undos until the transaction ends."""
     await acquire_advisory_lock(session, key="moderation_log")
 
 

@@ -4,11 +4,9 @@ from fastapi import APIRouter
 
 from sonnenplatz.accounts.dependencies import CurrentModerator
 from sonnenplatz.database import SessionDependency
-from sonnenplatz.moderation.catalog_undo import read_event_state
-from sonnenplatz.moderation.log import record_action
-from sonnenplatz.moderation.models import ModerationAction
+from sonnenplatz.moderation import photo_event_editing
 from sonnenplatz.pagination import Page, PageDependency, fetch_page
-from sonnenplatz.photo_events import moderation, responses, service
+from sonnenplatz.photo_events import responses, service
 from sonnenplatz.photo_events.models import PhotoEvent
 from sonnenplatz.photo_events.schemas import (
     CreatePhotoEventRequest,
@@ -40,15 +38,7 @@ async def list_moderated_photo_events(
 async def create_photo_event(
     body: CreatePhotoEventRequest, session: SessionDependency, moderator: CurrentModerator
 ) -> PhotoEventSummary:
-    event = await moderation.create_event(session, request=body)
-    await record_action(
-        session,
-        ModerationAction.CREATE_PHOTO_EVENT,
-        moderator=moderator,
-        target_id=event.id,
-        target_label=event.theme,
-        client_id=body.client_id,
-    )
+    event = await photo_event_editing.create_event(session, moderator=moderator, request=body)
     [summary] = await responses.build_event_summaries(session, events=[event], viewer_id=None)
     return summary
 
@@ -60,33 +50,16 @@ async def update_photo_event(
     session: SessionDependency,
     moderator: CurrentModerator,
 ) -> None:
-    event = await service.lock_event(session, event_id=event_id)
-    previous_state = await read_event_state(session, event)
-    await moderation.update_event(session, event_id=event_id, attributes=body)
-    if await read_event_state(session, event) != previous_state:
-        await record_action(
-            session,
-            ModerationAction.UPDATE_PHOTO_EVENT,
-            moderator=moderator,
-            target_id=event.id,
-            target_label=event.theme,
-            previous_state=previous_state,
-        )
+    await photo_event_editing.update_event(
+        session, moderator=moderator, event_id=event_id, attributes=body
+    )
 
 
 @router.delete("/{event_id}", status_code=204)
 async def delete_photo_event(
     event_id: UUID, session: SessionDependency, moderator: CurrentModerator
 ) -> None:
-    event = await service.lock_event(session, event_id=event_id)
-    await moderation.delete_event(session, event_id=event_id)
-    await record_action(
-        session,
-        ModerationAction.DELETE_PHOTO_EVENT,
-        moderator=moderator,
-        target_id=event.id,
-        target_label=event.theme,
-    )
+    await photo_event_editing.delete_event(session, moderator=moderator, event_id=event_id)
 
 
 @router.get("/{event_id}/entries")
@@ -104,15 +77,6 @@ async def pick_photo_event_winner(
     session: SessionDependency,
     moderator: CurrentModerator,
 ) -> None:
-    event = await service.lock_event(session, event_id=event_id)
-    previous_state = await read_event_state(session, event)
-    await moderation.pick_winner(session, event_id=event_id, entry_id=body.entry_id)
-    if await read_event_state(session, event) != previous_state:
-        await record_action(
-            session,
-            ModerationAction.PICK_WINNER,
-            moderator=moderator,
-            target_id=event.id,
-            target_label=event.theme,
-            previous_state=previous_state,
-        )
+    await photo_event_editing.pick_winner(
+        session, moderator=moderator, event_id=event_id, entry_id=body.entry_id
+    )

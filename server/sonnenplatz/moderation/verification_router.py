@@ -1,17 +1,14 @@
 from uuid import UUID
 
 from fastapi import APIRouter
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.dependencies import CurrentModerator
-from sonnenplatz.accounts.models import User
 from sonnenplatz.database import SessionDependency
-from sonnenplatz.moderation.errors import OwnCaseError
-from sonnenplatz.moderation.log import record_action
+from sonnenplatz.moderation import badges
 from sonnenplatz.moderation.models import ModerationAction
 from sonnenplatz.pagination import Page, PageDependency
 from sonnenplatz.verification import review
-from sonnenplatz.verification.models import VerificationRequest, VerificationStatus
+from sonnenplatz.verification.models import VerificationStatus
 from sonnenplatz.verification.schemas import (
     VerificationApproval,
     VerificationRefusal,
@@ -50,12 +47,12 @@ async def approve_verification(
     moderator: CurrentModerator,
     session: SessionDependency,
 ) -> VerificationReview:
-    request = await review.get_request(session, request_id=request_id)
-    if request.user_id == moderator.id:
-        raise OwnCaseError(f"Verification request {request_id} is the moderator's own")
-    await review.approve_request(session, request_id=request_id, note=body.note)
-    await log_decision(
-        session, ModerationAction.APPROVE_VERIFICATION, moderator=moderator, request=request
+    request = await badges.decide_request(
+        session,
+        ModerationAction.APPROVE_VERIFICATION,
+        moderator=moderator,
+        request_id=request_id,
+        note=body.note,
     )
     return VerificationReview.model_validate(request)
 
@@ -67,9 +64,12 @@ async def reject_verification(
     moderator: CurrentModerator,
     session: SessionDependency,
 ) -> VerificationReview:
-    request = await review.reject_request(session, request_id=request_id, note=body.note)
-    await log_decision(
-        session, ModerationAction.REJECT_VERIFICATION, moderator=moderator, request=request
+    request = await badges.decide_request(
+        session,
+        ModerationAction.REJECT_VERIFICATION,
+        moderator=moderator,
+        request_id=request_id,
+        note=body.note,
     )
     return VerificationReview.model_validate(request)
 
@@ -81,25 +81,11 @@ async def withdraw_verification(
     moderator: CurrentModerator,
     session: SessionDependency,
 ) -> VerificationReview:
-    request = await review.withdraw_badge(session, request_id=request_id, note=body.note)
-    await log_decision(
-        session, ModerationAction.WITHDRAW_BADGE, moderator=moderator, request=request
+    request = await badges.decide_request(
+        session,
+        ModerationAction.WITHDRAW_BADGE,
+        moderator=moderator,
+        request_id=request_id,
+        note=body.note,
     )
     return VerificationReview.model_validate(request)
-
-
-async def log_decision(
-    session: AsyncSession,
-    action: ModerationAction,
-    *,
-    moderator: User,
-    request: VerificationRequest,
-) -> None:
-    await record_action(
-        session,
-        action,
-        moderator=moderator,
-        target_id=request.id,
-        affected_user_id=request.user_id,
-        reason=request.note,
-    )

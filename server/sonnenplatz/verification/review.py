@@ -37,31 +37,22 @@ async def get_request(session: AsyncSession, *, request_id: UUID) -> Verificatio
     return request
 
 
-async def approve_request(
-    session: AsyncSession, *, request_id: UUID, note: str
-) -> VerificationRequest:
+async def approve_request(session: AsyncSession, *, request_id: UUID, note: str) -> None:
     request = await lock_request(session, request_id, expected_status=VerificationStatus.PENDING)
     request.user.verified = True
     await record_decision(session, request, status=VerificationStatus.APPROVED, note=note)
-    return request
 
 
-async def reject_request(
-    session: AsyncSession, *, request_id: UUID, note: str
-) -> VerificationRequest:
+async def reject_request(session: AsyncSession, *, request_id: UUID, note: str) -> None:
     request = await lock_request(session, request_id, expected_status=VerificationStatus.PENDING)
     await record_decision(session, request, status=VerificationStatus.REJECTED, note=note)
-    return request
 
 
-async def withdraw_badge(
-    session: AsyncSession, *, request_id: UUID, note: str
-) -> VerificationRequest:
+async def withdraw_badge(session: AsyncSession, *, request_id: UUID, note: str) -> None:
     request = await lock_request(session, request_id, expected_status=VerificationStatus.APPROVED)
     request.user.verified = False
     request.user.is_shown_on_map = False
     await record_decision(session, request, status=VerificationStatus.WITHDRAWN, note=note)
-    return request
 
 
 def select_requests() -> Select[VerificationRequest]:

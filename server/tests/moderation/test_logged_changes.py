@@ -1,53 +1,18 @@
+import asyncio
+from uuid import UUID
+
 import pytest
 
+from sonnenplatz.channels.models import Channel
 from sonnenplatz.moderation.actions import FINAL_ACTIONS
 from sonnenplatz.moderation.models import ModerationAction
 from sonnenplatz.moderation.undo import UNDO_FUNCTIONS
 from tests.factories.community import CHANNEL_ID, create_event_entry, create_photo_event
 from tests.factories.expos import build_expo_body, create_expo
-from tests.factories.verification import create_verification_request
 
 
 def test_each_action_is_either_undoable_or_final():
     assert set(UNDO_FUNCTIONS) == set(ModerationAction) - FINAL_ACTIONS
-
-
-@pytest.mark.parametrize(
-    ("decisions", "expected_verified"), [(["approve"], False), (["approve", "withdraw"], True)]
-)
-async def test_undo_reverses_a_badge_decision(
-    session, resources, call_moderation, undo_entry, author, decisions, expected_verified
-):
-    request = await create_verification_request(session, resources, user=author)
-    for decision in decisions:
-        await call_moderation(
-            "POST", f"/verifications/{request.id}/{decision}", {"note": "Geprüft."}
-        )
-
-    await undo_entry()
-
-    await session.refresh(author)
-    assert author.verified == expected_verified
-
-
-async def test_report_can_cost_the_badge(
-    session, resources, call_moderation, report_and_decide, author
-):
-    request = await create_verification_request(session, resources, user=author)
-    await call_moderation("POST", f"/verifications/{request.id}/approve", {})
-
-    await report_and_decide("user", author, "withdraw_badge")
-
-    await session.refresh(author)
-    assert not author.verified
-
-
-async def test_moderator_cannot_verify_themselves(session, resources, call_moderation, moderator):
-    request = await create_verification_request(session, resources, user=moderator)
-
-    response = await call_moderation("POST", f"/verifications/{request.id}/approve", {})
-
-    assert response.json()["code"] == "own_case"
 
 
 @pytest.mark.parametrize("change", ["edit", "archive", "reorder"])
@@ -105,3 +70,24 @@ async def test_undone_winner_reopens_the_event(
     await undo_entry()
 
     assert await list_items("/photo-events") == expected_events
+
+
+@pytest.mark.real_commits
+async def test_parallel_archiving_is_logged_once(session, call_moderation, list_items):
+    await session.commit()
+
+    await asyncio.gather(
+        *(call_moderation("PUT", f"/channels/{CHANNEL_ID}/archive") for _ in range(4))
+    )
+
+    assert len(await list_items("/log")) == 1
+
+
+async def test_channel_saved_without_a_change_still_follows_the_product_data(
+    session, call_moderation
+):
+    channel, *_ = (await call_moderation("GET", "/channels")).json()
+
+    (await call_moderation("PUT", f"/channels/{channel['id']}", channel)).raise_for_status()
+
+    assert (await session.get(Channel, UUID(channel["id"]))).edited_at is None

@@ -1,23 +1,23 @@
-"""Undoes changes to channels, photo events and expos."""
+"""Moderators' logged changes to photo events, and their undos."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import BaseModel
 from sqlalchemy import exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sonnenplatz.channels import service as channel_service
-from sonnenplatz.channels.schemas import ChannelAttributes, ChannelOrderRequest
-from sonnenplatz.expos import service as expo_service
-from sonnenplatz.expos.models import Expo
-from sonnenplatz.expos.schemas import ExpoContent
+from sonnenplatz.accounts.models import User
+from sonnenplatz.moderation import log
 from sonnenplatz.moderation.errors import UndoTargetInUseError
-from sonnenplatz.moderation.models import LogEntry
+from sonnenplatz.moderation.models import LogEntry, ModerationAction
 from sonnenplatz.notifications.payloads import PhotoEventWinPayload
 from sonnenplatz.notifications.service import withdraw_notifications
 from sonnenplatz.photo_events import moderation as event_moderation
 from sonnenplatz.photo_events.models import EventEntry, PhotoEvent
+from sonnenplatz.photo_events.schemas import CreatePhotoEventRequest, PhotoEventAttributes
 from sonnenplatz.photo_events.service import lock_event
 
 
@@ -28,6 +28,66 @@ class PhotoEventState(BaseModel):
     winning_entry_id: UUID | None
 
 
+async def create_event(
+    session: AsyncSession, *, moderator: User, request: CreatePhotoEventRequest
+) -> PhotoEvent:
+    event = await event_moderation.create_event(session, request=request)
+    await log.record_action(
+        session,
+        ModerationAction.CREATE_PHOTO_EVENT,
+        moderator=moderator,
+        target_id=event.id,
+        target_label=event.theme,
+        client_id=request.client_id,
+    )
+    return event
+
+
+async def update_event(
+    session: AsyncSession, *, moderator: User, event_id: UUID, attributes: PhotoEventAttributes
+) -> None:
+    async with log_change(session, ModerationAction.UPDATE_PHOTO_EVENT, moderator, event_id):
+        await event_moderation.update_event(session, event_id=event_id, attributes=attributes)
+
+
+async def pick_winner(
+    session: AsyncSession, *, moderator: User, event_id: UUID, entry_id: UUID
+) -> None:
+    async with log_change(session, ModerationAction.PICK_WINNER, moderator, event_id):
+        await event_moderation.pick_winner(session, event_id=event_id, entry_id=entry_id)
+
+
+async def delete_event(session: AsyncSession, *, moderator: User, event_id: UUID) -> None:
+    event = await lock_event(session, event_id=event_id)
+    await event_moderation.delete_event(session, event_id=event_id)
+    await log.record_action(
+        session,
+        ModerationAction.DELETE_PHOTO_EVENT,
+        moderator=moderator,
+        target_id=event.id,
+        target_label=event.theme,
+    )
+
+
+@asynccontextmanager
+async def log_change(
+    session: AsyncSession, action: ModerationAction, moderator: User, event_id: UUID
+) -> AsyncIterator[None]:
+    """Lock the event, and record `action` if the block changes its state."""
+    event = await lock_event(session, event_id=event_id)
+    previous_state = await read_event_state(session, event)
+    yield
+    if await read_event_state(session, event) != previous_state:
+        await log.record_action(
+            session,
+            action,
+            moderator=moderator,
+            target_id=event.id,
+            target_label=event.theme,
+            previous_state=previous_state,
+        )
+
+
 async def read_event_state(session: AsyncSession, event: PhotoEvent) -> PhotoEventState:
     winning_entry_ids = select(EventEntry.id).filter_by(event_id=event.id, winner=True)
     return PhotoEventState(
@@ -35,32 +95,6 @@ async def read_event_state(session: AsyncSession, event: PhotoEvent) -> PhotoEve
         description=event.description,
         ends_at=event.ends_at,
         winning_entry_id=await session.scalar(winning_entry_ids),
-    )
-
-
-async def archive_channel(session: AsyncSession, entry: LogEntry) -> None:
-    await channel_service.set_channel_archived(
-        session, channel_id=entry.get_target_id(), is_archived=True
-    )
-
-
-async def unarchive_channel(session: AsyncSession, entry: LogEntry) -> None:
-    await channel_service.set_channel_archived(
-        session, channel_id=entry.get_target_id(), is_archived=False
-    )
-
-
-async def restore_channel(session: AsyncSession, entry: LogEntry) -> None:
-    attributes = ChannelAttributes.model_validate(entry.previous_state)
-    await channel_service.update_channel(
-        session, channel_id=entry.get_target_id(), attributes=attributes
-    )
-
-
-async def restore_channel_order(session: AsyncSession, entry: LogEntry) -> None:
-    order = ChannelOrderRequest.model_validate(entry.previous_state)
-    await channel_service.reorder_channels(
-        session, group=order.group, channel_ids=order.channel_ids
     )
 
 
@@ -95,15 +129,3 @@ async def restore_winner(session: AsyncSession, entry: LogEntry) -> None:
     event.decided_at, event.ends_at = None, state.ends_at
     payload = PhotoEventWinPayload(channel_id=event.channel_id, event_id=event.id)
     await withdraw_notifications(session, payload=payload)
-
-
-async def delete_expo(session: AsyncSession, entry: LogEntry) -> None:
-    await session.delete(await expo_service.get_any_expo(session, expo_id=entry.get_target_id()))
-
-
-async def restore_expo(session: AsyncSession, entry: LogEntry) -> None:
-    """Restore the content of an edited expo, or a deleted expo under its former id."""
-    expo = await session.get(Expo, entry.target_id) or Expo(id=entry.target_id, client_id=uuid4())
-    content = ExpoContent.model_validate(entry.previous_state)
-    await expo_service.update_expo(session, expo=expo, content=content)
-    session.add(expo)
