@@ -1,7 +1,7 @@
 import type { AnimalProfile, AnimalSnapshot } from "@/api/generated";
 import type { IllustrationName } from "@/components/illustrations/illustration";
 
-import { getGroupIllustration, getSpeciesName } from "./species";
+import { getSpeciesIllustration, getSpeciesName } from "./species";
 import { matchesQuery, sortByText } from "./text-search";
 
 export type OwnAnimal = AnimalSnapshot & { isReadOnly: boolean };
@@ -15,7 +15,7 @@ export function getAnimalSpeciesName({ species, customSpeciesName }: AnimalSpeci
 export function getAnimalIllustration({
   species,
 }: Pick<AnimalProfile, "species">): IllustrationName {
-  return species ? getGroupIllustration(species.group) : "terrarium";
+  return species ? getSpeciesIllustration(species) : "terrarium";
 }
 
 export function searchAnimals<Animal extends AnimalProfile>(

@@ -2,7 +2,7 @@ import type { AccessoryCategory, ListingCard, ListingDetail, OwnListing } from "
 import type { IllustrationName } from "@/components/illustrations/illustration";
 import { i18n } from "@/i18n";
 import { formatDistance, formatPrice } from "@/utils/format-number";
-import { getGroupIllustration, getSpeciesName } from "@/utils/species";
+import { getSpeciesIllustration, getSpeciesName } from "@/utils/species";
 
 /** The fields that every listing response has. */
 export type ListingSummary = Pick<OwnListing, keyof OwnListing & keyof ListingCard>;
@@ -20,7 +20,7 @@ export function getListingIllustration({
   accessoryCategory,
 }: ListingSummary): IllustrationName {
   return species
-    ? getGroupIllustration(species.group)
+    ? getSpeciesIllustration(species)
     : ACCESSORY_ILLUSTRATIONS[accessoryCategory ?? "other"];
 }
 

@@ -8,15 +8,30 @@ const ILLUSTRATIONS_BY_GROUP: Record<SpeciesGroup, IllustrationName> = {
   agama: "agama",
   chameleon: "chameleon",
   monitor: "monitor",
-  iguana: "agama",
-  skink: "monitor",
+  iguana: "iguana",
+  skink: "skink",
   other_lizard: "monitor",
   tortoise: "tortoise",
-  turtle: "tortoise",
+  turtle: "turtle",
   frog: "frog",
-  salamander: "frog",
+  salamander: "salamander",
   spider: "spider",
-  other_invertebrate: "feeder-insect",
+  other_invertebrate: "terrarium",
+};
+
+/** The genera that look unlike the drawing of their group. */
+const ILLUSTRATIONS_BY_GENUS: Record<string, IllustrationName> = {
+  Ambystoma: "axolotl",
+  Androctonus: "scorpion",
+  Hadrurus: "scorpion",
+  Heterometrus: "scorpion",
+  Pandinus: "scorpion",
+  Hierodula: "mantis",
+  Hymenopus: "mantis",
+  Phyllocrania: "mantis",
+  Acheta: "feeder-insect",
+  Gryllus: "feeder-insect",
+  Locusta: "feeder-insect",
 };
 
 /** Returns the common name in the app's language. */
@@ -26,6 +41,10 @@ export function getSpeciesName(
   return i18n.language === "en" ? species.englishName : species.germanName;
 }
 
-export function getGroupIllustration(group: SpeciesGroup): IllustrationName {
-  return ILLUSTRATIONS_BY_GROUP[group];
+export function getSpeciesIllustration({
+  scientificName,
+  group,
+}: Pick<SpeciesSummary, "scientificName" | "group">): IllustrationName {
+  const [genus = ""] = scientificName.split(" ");
+  return ILLUSTRATIONS_BY_GENUS[genus] ?? ILLUSTRATIONS_BY_GROUP[group];
 }

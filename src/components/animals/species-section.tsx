@@ -28,7 +28,7 @@ export function SpeciesSection({ species, subspecies }: SpeciesSectionProps): Re
     <Section caption={t("species.label")}>
       <ListGroup>
         <ListRow
-          leading={<SpeciesThumbnail group={species.group} />}
+          leading={<SpeciesThumbnail species={species} />}
           title={getSpeciesName(species)}
           subtitle={<ScientificName name={species.scientificName} />}
         />

@@ -6,13 +6,10 @@ import { downloadMedia, type MediaSize } from "@/api/generated";
 import { buildMediaUrl } from "@/api/media";
 import { Illustration, type IllustrationName } from "@/components/illustrations/illustration";
 import { Icon } from "@/components/ui/icon";
-import { useLayoutSize } from "@/hooks/media/use-layout-size";
 import { usePhotoSource } from "@/hooks/media/use-photo-source";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useTheme } from "@/hooks/use-theme";
-import { getContainedSize, PHOTO_ASPECT_RATIO } from "@/utils/crop-geometry";
 
-const ILLUSTRATION_SCALE = 0.8;
 const FADE_DURATION_MS = 150;
 
 type RemotePhotoProps = Pick<
@@ -55,22 +52,7 @@ export function Photo({
       {mediaId ? (
         <RemotePhoto mediaId={mediaId} {...remoteProps} />
       ) : (
-        <FittedIllustration name={illustration} />
-      )}
-    </View>
-  );
-}
-
-function FittedIllustration({ name }: { name: IllustrationName }): ReactElement {
-  const { size, onLayout } = useLayoutSize();
-
-  return (
-    <View onLayout={onLayout} style={[StyleSheet.absoluteFill, styles.frame]}>
-      {size && (
-        <Illustration
-          name={name}
-          size={getContainedSize(PHOTO_ASPECT_RATIO, size).width * ILLUSTRATION_SCALE}
-        />
+        <Illustration name={illustration} />
       )}
     </View>
   );

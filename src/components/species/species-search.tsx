@@ -69,7 +69,7 @@ export function SpeciesSearch({
         renderItem={(species) => (
           <ListRow
             aria-label={`${getSpeciesName(species)}, ${species.scientificName}`}
-            leading={<SpeciesThumbnail group={species.group} />}
+            leading={<SpeciesThumbnail species={species} />}
             title={getSpeciesName(species)}
             subtitle={<ScientificName name={species.scientificName} />}
             hasChevron={hasChevrons}

@@ -47,7 +47,7 @@ export function SpeciesSelectBox({
       placeholder={placeholder ?? t("species.select")}
       value={species ? getSpeciesName(species) : typedName}
       subtitle={species && <ScientificName name={species.scientificName} />}
-      leading={species && <SpeciesThumbnail group={species.group} />}
+      leading={species && <SpeciesThumbnail species={species} />}
       onPress={selectSpecies}
     />
   );

@@ -1,18 +1,18 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { SpeciesGroup } from "@/api/generated";
+import type { SpeciesSummary } from "@/api/generated";
 import { Illustration } from "@/components/illustrations/illustration";
 import { radii, spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
-import { getGroupIllustration } from "@/utils/species";
+import { getSpeciesIllustration } from "@/utils/species";
 
-export function SpeciesThumbnail({ group }: { group: SpeciesGroup }): ReactElement {
+export function SpeciesThumbnail({ species }: { species: SpeciesSummary }): ReactElement {
   const { colors } = useTheme();
 
   return (
     <View style={[styles.thumbnail, { backgroundColor: colors.surfaceMuted }]}>
-      <Illustration name={getGroupIllustration(group)} size={48} />
+      <Illustration name={getSpeciesIllustration(species)} size={48} />
     </View>
   );
 }
