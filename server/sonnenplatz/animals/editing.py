@@ -7,15 +7,23 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.service import lock_user
 from sonnenplatz.animals.ancestry import detach_snapshot_photos, drop_replaced_snapshots
+from sonnenplatz.animals.errors import AnimalReadOnlyError
 from sonnenplatz.animals.models import Animal
 from sonnenplatz.animals.parentage import check_parentage
-from sonnenplatz.animals.schemas import AnimalContent, CreateAnimalRequest, UpdateAnimalRequest
+from sonnenplatz.animals.schemas import (
+    AnimalContent,
+    CreateAnimalRequest,
+    UpdateAnimalRequest,
+    UpdateHusbandryRequest,
+)
 from sonnenplatz.animals.service import (
     NAME_FIELDS_BY_ID_FIELD,
     apply_content,
     check_animal_is_writable,
     check_animal_limit,
     check_stored_animal_limit,
+    find_writable_ids,
+    get_own_animals,
     select_own_animals,
 )
 from sonnenplatz.clock import get_current_berlin_date
@@ -49,10 +57,26 @@ async def update_animal(
         if changes.get(name_field):
             changes.setdefault(id_field, None)
     content = AnimalContent.model_validate(animal).model_copy(update=changes)
-    if animal.is_brumating and not content.is_brumating:
-        animal.brumation_ended_on = get_current_berlin_date()
+    _set_brumation(animal, is_brumating=content.is_brumating)
     await _save_content(session, animal, content)
     await drop_replaced_snapshots(session, animal=animal)
+
+
+async def update_husbandry(
+    session: AsyncSession, *, owner_id: UUID, request: UpdateHusbandryRequest
+) -> None:
+    owner = await lock_user(session, user_id=owner_id)
+    animals = await get_own_animals(session, owner_id=owner_id, animal_ids=request.animal_ids)
+    writable_ids = await find_writable_ids(session, owner=owner)
+    if writable_ids is not None and not set(request.animal_ids).issubset(writable_ids):
+        raise AnimalReadOnlyError(f"animalIds has an animal above the limit of tier {owner.tier}")
+    for animal in animals:
+        if "enclosure" in request.model_fields_set:
+            animal.enclosure = request.enclosure
+        if "feeding_interval_days" in request.model_fields_set:
+            animal.feeding_interval_days = request.feeding_interval_days
+        if "is_brumating" in request.model_fields_set:
+            _set_brumation(animal, is_brumating=request.is_brumating)
 
 
 def archive_animal(animal: Animal) -> None:
@@ -81,6 +105,12 @@ async def delete_animal(session: AsyncSession, *, animal: Animal) -> None:
     await detach_media(session, media_ids=animal.photo_ids)
     await detach_snapshot_photos(session, animal.father_snapshot, animal.mother_snapshot)
     await session.delete(animal)
+
+
+def _set_brumation(animal: Animal, *, is_brumating: bool) -> None:
+    if animal.is_brumating and not is_brumating:
+        animal.brumation_ended_on = get_current_berlin_date()
+    animal.is_brumating = is_brumating
 
 
 async def _save_content(session: AsyncSession, animal: Animal, content: AnimalContent) -> None:

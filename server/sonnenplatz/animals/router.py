@@ -3,7 +3,12 @@ from fastapi import APIRouter
 from sonnenplatz.accounts.dependencies import CurrentUser
 from sonnenplatz.animals import editing
 from sonnenplatz.animals.dependencies import LockedOwnAnimal, OwnAnimal
-from sonnenplatz.animals.schemas import AnimalProfile, CreateAnimalRequest, UpdateAnimalRequest
+from sonnenplatz.animals.schemas import (
+    AnimalProfile,
+    CreateAnimalRequest,
+    UpdateAnimalRequest,
+    UpdateHusbandryRequest,
+)
 from sonnenplatz.database import SessionDependency
 
 router = APIRouter(tags=["animals"])
@@ -15,6 +20,14 @@ async def create_animal(
 ) -> AnimalProfile:
     animal = await editing.create_animal(session, owner_id=user.id, request=body)
     return AnimalProfile.model_validate(animal)
+
+
+@router.patch("/animals", status_code=204)
+async def update_husbandry(
+    body: UpdateHusbandryRequest, session: SessionDependency, user: CurrentUser
+) -> None:
+    """Change several animals, all or none."""
+    await editing.update_husbandry(session, owner_id=user.id, request=body)
 
 
 @router.get("/animals/{animal_id}")

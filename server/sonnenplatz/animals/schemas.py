@@ -12,6 +12,7 @@ from sonnenplatz.sex import Sex
 from sonnenplatz.species.schemas import SpeciesSummary
 
 MAX_ANIMAL_PHOTOS = 10
+MAX_SELECTED_ANIMAL_COUNT = 2000
 
 
 def check_date_is_not_future(value: date) -> date:
@@ -58,6 +59,18 @@ class UpdateAnimalRequest(AnimalContent):
     """Omitted fields keep their value, except that a typed name replaces the stored id."""
 
     name: RequiredShortText = ""
+
+
+class AnimalSelection(ApiModel):
+    animal_ids: list[UUID] = Field(min_length=1, max_length=MAX_SELECTED_ANIMAL_COUNT)
+
+
+class UpdateHusbandryRequest(AnimalSelection):
+    """Omitted fields keep the value of each animal."""
+
+    enclosure: OptionalShortText = None
+    feeding_interval_days: FeedingIntervalDays | None = None
+    is_brumating: bool = False
 
 
 class PedigreeAnimal(ApiModel):

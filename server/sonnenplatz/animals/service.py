@@ -34,23 +34,38 @@ def select_own_animals(*, owner_id: UUID) -> Select[Animal]:
     return select(Animal).where(Animal.owner_id == owner_id).options(joinedload(Animal.species))
 
 
-async def get_own_animal(session: AsyncSession, *, owner_id: UUID, animal_id: UUID) -> Animal:
-    """Return the animal with its `owner` and `species` loaded."""
-    animal = await session.scalar(
+async def get_own_animals(
+    session: AsyncSession, *, owner_id: UUID, animal_ids: list[UUID]
+) -> list[Animal]:
+    """Return the animals in the order of `animal_ids`, with their `owner` and `species` loaded."""
+    animals = await session.scalars(
         select_own_animals(owner_id=owner_id)
-        .where(Animal.id == animal_id)
+        .where(Animal.id.in_(animal_ids))
         .options(joinedload(Animal.owner))
         .execution_options(populate_existing=True)
     )
-    if animal is None:
-        raise NotFoundError(f"Animal {animal_id} does not exist")
+    animals_by_id = {animal.id: animal for animal in animals}
+    if missing_ids := set(animal_ids) - animals_by_id.keys():
+        raise NotFoundError(f"Animal {min(missing_ids)} does not exist")
+    return [animals_by_id[animal_id] for animal_id in animal_ids]
+
+
+async def get_own_animal(session: AsyncSession, *, owner_id: UUID, animal_id: UUID) -> Animal:
+    [animal] = await get_own_animals(session, owner_id=owner_id, animal_ids=[animal_id])
     return animal
 
 
-async def lock_own_animal(session: AsyncSession, *, owner_id: UUID, animal_id: UUID) -> Animal:
-    """Lock the owner, which serialises all changes to their animals, and return the animal."""
+async def lock_own_animals(
+    session: AsyncSession, *, owner_id: UUID, animal_ids: list[UUID]
+) -> list[Animal]:
+    """Lock the owner, which serialises all changes to their animals, and return the animals."""
     await lock_user(session, user_id=owner_id)
-    return await get_own_animal(session, owner_id=owner_id, animal_id=animal_id)
+    return await get_own_animals(session, owner_id=owner_id, animal_ids=animal_ids)
+
+
+async def lock_own_animal(session: AsyncSession, *, owner_id: UUID, animal_id: UUID) -> Animal:
+    [animal] = await lock_own_animals(session, owner_id=owner_id, animal_ids=[animal_id])
+    return animal
 
 
 async def find_writable_ids(session: AsyncSession, *, owner: User) -> list[UUID] | None:

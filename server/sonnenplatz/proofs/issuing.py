@@ -20,12 +20,12 @@ from sonnenplatz.media.service import (
 )
 from sonnenplatz.notifications.payloads import ProofUpdatePayload
 from sonnenplatz.notifications.service import notify_user
+from sonnenplatz.pdf.text import find_unprintable_characters
 from sonnenplatz.proofs.drafts import build_draft, find_successor
 from sonnenplatz.proofs.errors import HandoverBeforeBirthError, UnprintableCharacterError
 from sonnenplatz.proofs.lifecycle import revoke_proof
 from sonnenplatz.proofs.models import Proof
 from sonnenplatz.proofs.pdf import ProofDocument, render_pdf
-from sonnenplatz.proofs.pdf_text import find_unprintable_characters
 from sonnenplatz.proofs.schemas import IssueProofRequest, ProofDetails, ProofDraft, ProofParent
 from sonnenplatz.proofs.service import build_proof_url, get_issued_proof, select_proofs
 from sonnenplatz.resources import Resources

@@ -1,8 +1,6 @@
 """Draws a proof on one A4 page."""
 
-import asyncio
 import gc
-from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from datetime import date
 from io import BytesIO
@@ -16,6 +14,8 @@ from reportlab.lib.units import mm
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import Flowable, Paragraph
 
+from sonnenplatz.pdf.rendering import render_in_thread
+from sonnenplatz.pdf.text import BODY_FONT, TITLE_FONT, convert_to_markup, load_fonts
 from sonnenplatz.proofs.pdf_body import (
     BODY_STYLE,
     LABEL_STYLE,
@@ -26,7 +26,6 @@ from sonnenplatz.proofs.pdf_body import (
     convert_photo,
     format_bilingual,
 )
-from sonnenplatz.proofs.pdf_text import BODY_FONT, TITLE_FONT, convert_to_markup, load_fonts
 from sonnenplatz.proofs.schemas import ProofDetails, ProofFacts
 from sonnenplatz.proofs.wording import DECLARATION, BilingualText, format_date
 
@@ -53,9 +52,6 @@ FOOTER_STYLE = ParagraphStyle(
     "footer", SMALL_STYLE, fontSize=7, textColor=SECONDARY_COLOR, alignment=TA_CENTER
 )
 
-# All documents share ReportLab's font objects, which are not thread-safe.
-render_executor = ThreadPoolExecutor(max_workers=1)
-
 
 @dataclass(frozen=True)
 class ProofDocument:
@@ -68,7 +64,7 @@ class ProofDocument:
 
 
 async def render_pdf(document: ProofDocument) -> bytes:
-    return await asyncio.wrap_future(render_executor.submit(_render_document, document))
+    return await render_in_thread(lambda: _render_document(document))
 
 
 def _render_document(document: ProofDocument) -> bytes:

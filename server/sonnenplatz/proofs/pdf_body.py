@@ -9,8 +9,8 @@ from reportlab.lib.styles import ParagraphStyle
 from reportlab.lib.units import mm
 from reportlab.platypus import Flowable, Image, Paragraph, Spacer, Table
 
+from sonnenplatz.pdf.text import BODY_FONT, convert_to_markup
 from sonnenplatz.proofs import wording
-from sonnenplatz.proofs.pdf_text import BODY_FONT, convert_to_markup
 from sonnenplatz.proofs.schemas import ProofDetails, ProofFacts, ProofParent, ProofParty
 from sonnenplatz.proofs.wording import BilingualText
 

@@ -1,4 +1,4 @@
-"""The fonts of the PDF, and the conversion of users' text into ReportLab's markup."""
+"""The fonts of the PDFs, and the conversion of users' text into ReportLab's markup."""
 
 import unicodedata
 from functools import cache
@@ -22,7 +22,7 @@ RIGHT_TO_LEFT_CLASSES = {"R", "AL"}
 @cache
 def load_fonts() -> dict[str, TTFont]:
     paths = [
-        *(PACKAGE_DIRECTORY / "proofs/fonts").glob("*.ttf"),
+        *(PACKAGE_DIRECTORY / "pdf/fonts").glob("*.ttf"),
         PACKAGE_DIRECTORY / f"web/static/fonts/{TITLE_FONT}.ttf",
     ]
     fonts = {path.stem: TTFont(path.stem, str(path)) for path in paths}
