@@ -1,6 +1,7 @@
 """A local SMTP server that prints and stores each mail instead of delivering it."""
 
 import asyncio
+import base64
 import re
 from datetime import datetime
 from email import message_from_bytes, policy
@@ -66,7 +67,7 @@ def parse_mail(content: bytes) -> ReceivedMail:
         to=str(message["To"]),
         subject=str(message["Subject"]),
         text=text,
-        html=read_body(message, "html"),
+        html=inline_images(read_body(message, "html"), message),
         links=re.findall(r"https?://\S+", text),
     )
 
@@ -74,6 +75,16 @@ def parse_mail(content: bytes) -> ReceivedMail:
 def read_body(message: EmailMessage, subtype: str) -> str:
     body = message.get_body([subtype])
     return str(body.get_content()).replace("\r\n", "\n") if body else ""
+
+
+def inline_images(html: str, message: EmailMessage) -> str:
+    """Replace each `cid:` URL with a data URL, which a browser can show."""
+    for part in message.walk():
+        if content_id := part["Content-ID"]:
+            data = base64.b64encode(part.get_content()).decode()
+            data_url = f"data:{part.get_content_type()};base64,{data}"
+            html = html.replace(f"cid:{content_id.strip('<>')}", data_url)
+    return html
 
 
 async def serve_mail_sink(directory: Path, port: int) -> None:

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.languages import Language
 from sonnenplatz.mail.models import OutgoingMail
+from sonnenplatz.mail.smtp import MARK_CONTENT_ID
 from sonnenplatz.mail.tasks import send_due_mails
 from sonnenplatz.resources import PUBLIC_URL_KEY
 from sonnenplatz.worker import enqueue_task
@@ -22,6 +23,14 @@ templates = Environment(
 )
 
 
+@dataclass(frozen=True)
+class MailQuote:
+    """A person's words, set apart from the text of the mail."""
+
+    label: str
+    text: str
+
+
 @dataclass(frozen=True, kw_only=True)
 class MailContent:
     """The plain texts of a mail in one language. The HTML layout escapes them."""
@@ -29,6 +38,7 @@ class MailContent:
     subject: str
     heading: str
     paragraphs: Sequence[str]
+    quote: MailQuote | None = None
     button_label: str = ""
     footnote: str = ""
 
@@ -46,6 +56,7 @@ def queue_mail(
         "language": language,
         "content": content,
         "button_url": button_url,
+        "mark_content_id": MARK_CONTENT_ID,
         "imprint_label": IMPRINT_LABELS[language],
         "imprint_url": f"{session.info[PUBLIC_URL_KEY]}/legal/imprint",
     }

@@ -1,4 +1,5 @@
 from email.message import EmailMessage
+from pathlib import Path
 from urllib.parse import unquote, urlsplit
 
 import aiosmtplib
@@ -7,6 +8,9 @@ from sonnenplatz.config import Settings
 from sonnenplatz.mail.models import OutgoingMail
 
 SMTP_TIMEOUT_SECONDS = 15
+# The mark is part of each mail, because mail clients block remote images and SVG.
+MARK_FILE = Path(__file__).parents[1] / "web/static/mark.png"
+MARK_CONTENT_ID = "mark@sonnenplatz"
 
 
 async def send_mail(settings: Settings, mail: OutgoingMail) -> None:
@@ -36,4 +40,8 @@ def build_message(settings: Settings, mail: OutgoingMail) -> EmailMessage:
     message["Auto-Submitted"] = "auto-generated"
     message.set_content(mail.text_body)
     message.add_alternative(mail.html_body, subtype="html")
+    _, html_part = message.iter_parts()
+    html_part.add_related(
+        MARK_FILE.read_bytes(), "image", "png", cid=f"<{MARK_CONTENT_ID}>", disposition="inline"
+    )
     return message

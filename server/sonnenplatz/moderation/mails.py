@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from sonnenplatz.languages import Language
-from sonnenplatz.mail.service import MailContent
+from sonnenplatz.mail.service import MailContent, MailQuote
 from sonnenplatz.moderation.models import ModerationAction
 from sonnenplatz.moderation.schemas import DecisionNotice
 
@@ -17,7 +17,7 @@ class MailTexts:
     undo_heading: str
     undone_measure: str
     target: str
-    reason: str
+    reason_label: str
     basis: str
     objection: str
     button_label: str
@@ -46,7 +46,7 @@ GERMAN_TEXTS = MailTexts(
     undone_measure="Unsere Mitteilung „{heading}“ gilt nicht mehr.",
     button_label="Entscheidung ansehen",
     target="Es geht um: „{label}“",
-    reason="Begründung: {reason}",
+    reason_label="Begründung",
     basis="Das hat ein Mensch nach einer Meldung entschieden. Grundlage sind unsere"
     " Nutzungsbedingungen. Die Maßnahme gilt unbefristet.",
     objection="Du kannst sechs Monate lang kostenlos widersprechen: Schreib an {email} und nenn"
@@ -77,7 +77,7 @@ ENGLISH_TEXTS = MailTexts(
     undone_measure="Our notice “{heading}” no longer applies.",
     button_label="View decision",
     target="This is about: “{label}”",
-    reason="Reason: {reason}",
+    reason_label="Reason",
     basis="A person decided this after a report, under our terms of use."
     " The measure has no end date.",
     objection="You can object free of charge for six months: write to {email} and quote the number"
@@ -98,17 +98,15 @@ def build_measure_mail(notice: DecisionNotice, language: Language) -> MailConten
             subject=texts.undo_heading,
             heading=texts.undo_heading,
             button_label=texts.button_label,
-            paragraphs=[
-                texts.undone_measure.format(heading=heading),
-                *target,
-                texts.reason.format(reason=notice.undo_reason),
-            ],
+            paragraphs=[texts.undone_measure.format(heading=heading), *target],
+            quote=MailQuote(texts.reason_label, notice.undo_reason),
         )
     return MailContent(
         subject=heading,
         heading=heading,
         button_label=texts.button_label,
-        paragraphs=[*target, texts.reason.format(reason=notice.reason), texts.basis],
+        paragraphs=[*target, texts.basis],
+        quote=MailQuote(texts.reason_label, notice.reason),
         footnote=texts.objection.format(email=notice.objection_email, reference=notice.reference),
     )
 
@@ -116,11 +114,11 @@ def build_measure_mail(notice: DecisionNotice, language: Language) -> MailConten
 def build_outcome_mail(notice: DecisionNotice, language: Language) -> MailContent:
     texts = TEXTS_BY_LANGUAGE[language]
     heading = texts.outcome_heading.format(reference=notice.reference)
-    reason = [texts.reason.format(reason=notice.reason)] if notice.reason else []
     return MailContent(
         subject=heading,
         heading=heading,
         button_label=texts.button_label,
-        paragraphs=[texts.outcomes.get(notice.action, texts.removal_outcome), *reason],
+        paragraphs=[texts.outcomes.get(notice.action, texts.removal_outcome)],
+        quote=MailQuote(texts.reason_label, notice.reason) if notice.reason else None,
         footnote=texts.objection.format(email=notice.objection_email, reference=notice.reference),
     )

@@ -3,7 +3,7 @@ from dataclasses import replace
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.languages import Language
-from sonnenplatz.mail.service import MailContent
+from sonnenplatz.mail.service import MailContent, MailQuote
 from sonnenplatz.notifications.payloads import VerificationDecisionPayload
 from sonnenplatz.notifications.service import notify_user, send_notification_mail
 from sonnenplatz.verification.models import VerificationRequest, VerificationStatus
@@ -58,10 +58,9 @@ async def notify_applicant(session: AsyncSession, *, request: VerificationReques
     user = request.user
     payload = VerificationDecisionPayload.model_validate(request)
     content = replace(
-        DECISION_MAILS[request.status, user.language], button_label=BUTTON_LABELS[user.language]
+        DECISION_MAILS[request.status, user.language],
+        quote=MailQuote(NOTE_LABELS[user.language], request.note) if request.note else None,
+        button_label=BUTTON_LABELS[user.language],
     )
-    if request.note:
-        note_paragraph = f"{NOTE_LABELS[user.language]}: {request.note}"
-        content = replace(content, paragraphs=[*content.paragraphs, note_paragraph])
     await notify_user(session, user_id=user.id, payload=payload, excerpt=request.note)
     await send_notification_mail(session, user=user, payload=payload, content=content)

@@ -153,3 +153,11 @@ async def test_repeat_after_a_failed_commit_has_the_same_message_id(
     )
     assert first_id.endswith("@sonnenplatz.example>")
     assert second_id == first_id
+
+
+async def test_mail_carries_its_own_picture(session, deliver_mails):
+    await create_mail(session)
+
+    [mail] = await deliver_mails()
+
+    assert '<img src="data:image/png;base64,' in mail.html

@@ -1,8 +1,8 @@
 {% set title_font = "Solway, Rockwell, 'Roboto Slab', Georgia, serif" %}
 {% set body_font = "-apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif" %}
 {% set taglines = {
-  "de": "Markt, Tierakte und Community für Reptilienfans",
-  "en": "Market, records and community for reptile keepers",
+  "de": "Der Treffpunkt für alle, die Reptilien halten, züchten oder suchen",
+  "en": "The meeting place for everyone who keeps, breeds or looks for reptiles",
 } %}
 <!doctype html>
 <html lang="{{ language }}">
@@ -15,8 +15,13 @@
       @media (prefers-color-scheme: dark) {
         .background { background: #14100b !important; }
         .panel { background: #221a12 !important; border-color: #3b2e1f !important; }
+        .quote { background: #30251a !important; }
         .text { color: #f3e7d1 !important; }
         .secondary { color: #c2ad8b !important; border-color: #3b2e1f !important; }
+      }
+      @media (max-width: 389px) {
+        .panel { padding: 24px 16px !important; }
+        h1 { font-size: 22px !important; line-height: 28px !important; }
       }
     </style>
   </head>
@@ -24,9 +29,7 @@
     <table role="presentation" class="background" width="100%" cellpadding="0" cellspacing="0" style="background: #faf5ea; font-family: {{ body_font }}">
       <tr>
         <td align="center" style="padding: 32px 16px">
-          {# Mail clients block images and SVG, so the mark consists of two rounded boxes. #}
-          <div style="width: 32px; height: 18px; border-radius: 16px 16px 0 0; background: #e8a33a"></div>
-          <div style="width: 54px; height: 12px; border-radius: 14px 14px 2px 2px; background: #6a5740"></div>
+          <img src="cid:{{ mark_content_id }}" alt="" width="64" height="64" style="display: block">
           <p class="text" style="margin: 8px 0 24px; color: #33251a; font: 800 20px/26px {{ title_font }}">Sonnenplatz</p>
           <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="max-width: 520px; table-layout: fixed">
             <tr>
@@ -35,6 +38,12 @@
                 {% for paragraph in content.paragraphs %}
                 <p class="text" style="margin: 16px 0 0; color: #33251a; font-size: 16px; line-height: 24px; white-space: pre-line">{{ paragraph }}</p>
                 {% endfor %}
+                {% if content.quote %}
+                <div class="quote" style="margin-top: 16px; padding: 12px 16px; border-radius: 12px; background: #f1e6cf">
+                  <p class="secondary" style="margin: 0; color: #6a5740; font-size: 11px; font-weight: 600; letter-spacing: 1.3px; line-height: 14px; text-transform: uppercase">{{ content.quote.label }}</p>
+                  <p class="text" style="margin: 4px 0 0; color: #33251a; font-size: 16px; line-height: 24px; white-space: pre-line">{{ content.quote.text }}</p>
+                </div>
+                {% endif %}
                 {% if button_url %}
                 <a href="{{ button_url }}" style="display: block; margin-top: 24px; padding: 15px 24px; border-radius: 26px; background: #e8a33a; color: #2a1c0d; font-size: 16px; font-weight: 700; line-height: 22px; text-align: center; text-decoration: none">{{ content.button_label }}</a>
                 {% endif %}
@@ -44,7 +53,7 @@
               </td>
             </tr>
           </table>
-          <p class="secondary" style="margin: 24px 0 0; color: #6a5740; font-size: 13px; line-height: 18px">{{ taglines[language] }}</p>
+          <p class="secondary" style="margin: 24px 0 0; color: #6a5740; font-size: 13px; line-height: 18px; text-wrap: balance">{{ taglines[language] }}</p>
           <p style="margin: 8px 0 0; font-size: 13px; line-height: 18px"><a class="secondary" href="{{ imprint_url }}" style="color: #6a5740">{{ imprint_label }}</a></p>
         </td>
       </tr>
