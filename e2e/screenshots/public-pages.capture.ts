@@ -55,6 +55,8 @@ const URLS_BY_PAGE_NAME: Record<string, string | (() => Promise<string>)> = {
     (await findProof(await signInDemoUser("pro"), { isRevoked: true })).url,
   "proof-unknown": "/share/proof/unknown",
   notification: "/share/notification?type=subscription_ended",
+  home: "/",
+  "not-found": "/unknown",
   report: "/report",
   "measure-mail": () =>
     getMailUrl(/entfernt/, (seller) => createDecidedReport("remove_listing", { seller })),

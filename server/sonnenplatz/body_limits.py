@@ -8,7 +8,10 @@ MAX_UPLOAD_BYTES = 25 * MEGABYTE
 
 
 class BodyLimitMiddleware:
-    """Refuses an oversized body by its Content-Length or, if chunked, as it is received."""
+    """Refuses an oversized body by its Content-Length or, if chunked, as it is received.
+
+    FastAPI's `max_body_size` answers in plain text, without the `code` that the app translates.
+    """
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app

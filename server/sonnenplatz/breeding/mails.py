@@ -2,17 +2,20 @@ from sonnenplatz.breeding.models import Clutch
 from sonnenplatz.breeding.schemas import HatchWindow
 from sonnenplatz.languages import Language
 from sonnenplatz.mail.service import MailContent
+from sonnenplatz.wording import format_date
 
 
 def build_reminder_mail(clutch: Clutch, window: HatchWindow, language: Language) -> MailContent:
     female_name = clutch.mating.female_name
+    start = format_date(window.start, language=language)
+    end = format_date(window.end, language=language)
     if language == Language.ENGLISH:
         return MailContent(
             subject=f"Clutch {clutch.code} hatches soon",
-            heading="Hatching is near",
+            heading="Almost time",
             paragraphs=[
                 f"Clutch {clutch.code} from {female_name} is expected to hatch between "
-                f"{window.start:%d/%m/%Y} and {window.end:%d/%m/%Y}.",
+                f"{start} and {end}.",
                 "Now is a good time to prepare the rearing boxes.",
             ],
             button_label="View the clutch",
@@ -23,7 +26,7 @@ def build_reminder_mail(clutch: Clutch, window: HatchWindow, language: Language)
         heading="Bald ist es so weit",
         paragraphs=[
             f"Das Gelege {clutch.code} von {female_name} schlüpft voraussichtlich zwischen dem "
-            f"{window.start:%d.%m.%Y} und dem {window.end:%d.%m.%Y}.",
+            f"{start} und dem {end}.",
             "Jetzt ist ein guter Zeitpunkt, die Aufzuchtboxen vorzubereiten.",
         ],
         button_label="Gelege ansehen",

@@ -14,6 +14,7 @@ BODY_FONT = "DejaVuSansCondensed"
 BOLD_FONT = "DejaVuSansCondensed-Bold"
 ITALIC_FONT = "DejaVuSansCondensed-Oblique"
 TITLE_FONT = "solway-800"
+FIGURE_FONT = "space-mono-700"
 
 # ReportLab would print these bidirectional classes in reverse order.
 RIGHT_TO_LEFT_CLASSES = {"R", "AL"}
@@ -24,6 +25,7 @@ def load_fonts() -> dict[str, TTFont]:
     paths = [
         *(PACKAGE_DIRECTORY / "pdf/fonts").glob("*.ttf"),
         PACKAGE_DIRECTORY / f"web/static/fonts/{TITLE_FONT}.ttf",
+        PACKAGE_DIRECTORY / f"web/static/fonts/{FIGURE_FONT}.ttf",
     ]
     fonts = {path.stem: TTFont(path.stem, str(path)) for path in paths}
     for font in fonts.values():

@@ -7,7 +7,6 @@ from sonnenplatz.database import SessionDependency
 from sonnenplatz.proofs.router import PUBLIC_RATE_LIMIT
 from sonnenplatz.proofs.schemas import PublicProof
 from sonnenplatz.proofs.service import build_proof_url, find_proof_by_token
-from sonnenplatz.proofs.wording import SEX_TEXTS, format_date
 from sonnenplatz.resources import ResourcesDependency
 from sonnenplatz.web.rendering import render_page
 
@@ -26,6 +25,4 @@ async def show_proof_page(
         proof=PublicProof.model_validate(proof),
         token=token,
         page_url=build_proof_url(resources.settings, proof=proof),
-        sex_texts=SEX_TEXTS,
-        format_date=format_date,
     )

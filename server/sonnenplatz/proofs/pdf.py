@@ -7,7 +7,7 @@ from io import BytesIO
 
 from reportlab.graphics.barcode.qr import QrCodeWidget
 from reportlab.graphics.shapes import Drawing
-from reportlab.lib.enums import TA_CENTER
+from reportlab.lib.enums import TA_CENTER, TA_RIGHT
 from reportlab.lib.pagesizes import A4
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.lib.units import mm
@@ -15,7 +15,14 @@ from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import Flowable, Paragraph
 
 from sonnenplatz.pdf.rendering import render_in_thread
-from sonnenplatz.pdf.text import BODY_FONT, TITLE_FONT, convert_to_markup, load_fonts
+from sonnenplatz.pdf.text import (
+    BODY_FONT,
+    FIGURE_FONT,
+    PACKAGE_DIRECTORY,
+    TITLE_FONT,
+    convert_to_markup,
+    load_fonts,
+)
 from sonnenplatz.proofs.pdf_body import (
     BODY_STYLE,
     LABEL_STYLE,
@@ -27,30 +34,38 @@ from sonnenplatz.proofs.pdf_body import (
     format_bilingual,
 )
 from sonnenplatz.proofs.schemas import ProofDetails, ProofFacts
-from sonnenplatz.proofs.wording import DECLARATION, BilingualText, format_date
+from sonnenplatz.proofs.wording import DECLARATION
+from sonnenplatz.wording import BilingualText, format_date
 
 # Positions count from the bottom left corner. The wider left margin leaves room for punch holes.
 LEFT = 22 * mm
 RIGHT = 194 * mm
 WIDTH = RIGHT - LEFT
-COLUMN_WIDTH = 81 * mm
-RIGHT_COLUMN = RIGHT - COLUMN_WIDTH
+# The columns of the declaration continue those of the tables, whose cells have this padding.
+CELL_PADDING = 6
+COLUMN_WIDTH = WIDTH / 2 - 2 * CELL_PADDING
+LEFT_COLUMN = LEFT + CELL_PADDING
+RIGHT_COLUMN = LEFT_COLUMN + WIDTH / 2
 HEADER_TOP = 282 * mm
 BODY_TOP = 243 * mm
-BODY_HEIGHT = 168 * mm
-DECLARATION_TOP = 71 * mm
-SIGNATURE_LINE = 30 * mm
-FOOTER_TOP = 17 * mm
+BODY_HEIGHT = 163 * mm
+DECLARATION_TOP = 77 * mm
+SIGNATURE_LINE = 36 * mm
+FOOTER_BOTTOM = 12 * mm
 QR_CODE_SIZE = round(30 * mm)
 SHRINK_FACTOR = 0.95
+MARK_FILE = PACKAGE_DIRECTORY / "web/static/mark.png"
+MARK_SIZE = 9 * mm
 
 TITLE_STYLE = ParagraphStyle("title", BODY_STYLE, fontName=TITLE_FONT, fontSize=27, leading=32)
 SUBTITLE_STYLE = ParagraphStyle("subtitle", BODY_STYLE, fontSize=14, textColor=SECONDARY_COLOR)
-NUMBER_STYLE = ParagraphStyle("number", BODY_STYLE, fontSize=12, leading=15)
+NUMBER_STYLE = ParagraphStyle("number", BODY_STYLE, fontName=FIGURE_FONT, fontSize=12, leading=15)
+BRAND_STYLE = ParagraphStyle("brand", TITLE_STYLE, fontSize=12, leading=15)
 SMALL_STYLE = ParagraphStyle("small", BODY_STYLE, fontSize=8, leading=10.5)
-FOOTER_STYLE = ParagraphStyle(
-    "footer", SMALL_STYLE, fontSize=7, textColor=SECONDARY_COLOR, alignment=TA_CENTER
+CAPTION_STYLE = ParagraphStyle(
+    "caption", SMALL_STYLE, fontSize=7, textColor=SECONDARY_COLOR, alignment=TA_CENTER
 )
+LINK_STYLE = ParagraphStyle("link", CAPTION_STYLE, alignment=TA_RIGHT)
 
 
 @dataclass(frozen=True)
@@ -86,11 +101,7 @@ def _draw_document(document: ProofDocument) -> bytes:
     _draw_header(canvas, document)
     _draw_body(canvas, document)
     _draw_declaration(canvas)
-    footer_label = format_bilingual(BilingualText("Status prüfen", "Check the status"))
-    footer = Paragraph(
-        f"Sonnenplatz · {footer_label}: {convert_to_markup(document.url)}", FOOTER_STYLE
-    )
-    _draw_flowable(canvas, footer, LEFT, FOOTER_TOP, WIDTH)
+    _draw_footer(canvas, document)
     canvas.save()
     return output.getvalue()
 
@@ -106,14 +117,14 @@ def _draw_header(canvas: Canvas, document: ProofDocument) -> None:
     ):
         label_top = HEADER_TOP - 24 * mm
         _draw_flowable(canvas, Paragraph(format_bilingual(label), LABEL_STYLE), left, label_top)
-        _draw_flowable(canvas, Paragraph(f"<b>{value}</b>", NUMBER_STYLE), left, label_top - 4 * mm)
+        _draw_flowable(canvas, Paragraph(value, NUMBER_STYLE), left, label_top - 4 * mm)
 
     widget = QrCodeWidget(
         document.url, barWidth=QR_CODE_SIZE, barHeight=QR_CODE_SIZE, barLevel="M", barBorder=0
     )
     qr_code = Drawing(QR_CODE_SIZE, QR_CODE_SIZE, widget)
     qr_code_left = RIGHT - QR_CODE_SIZE
-    caption = Paragraph(format_bilingual(BilingualText("Prüfen", "Verify")), FOOTER_STYLE)
+    caption = Paragraph(format_bilingual(BilingualText("Prüfen", "Verify")), CAPTION_STYLE)
     _draw_flowable(canvas, qr_code, qr_code_left, HEADER_TOP)
     _draw_flowable(canvas, caption, qr_code_left, HEADER_TOP - QR_CODE_SIZE - 3 * mm, QR_CODE_SIZE)
 
@@ -143,13 +154,24 @@ def _draw_declaration(canvas: Canvas) -> None:
     buyer_label = BilingualText("Unterschrift übernehmende Person", "Buyer's signature")
     date_label = format_bilingual(BilingualText("Ort, Datum", "Place, date"))
     for left, declaration, label in (
-        (LEFT, DECLARATION.german, seller_label),
+        (LEFT_COLUMN, DECLARATION.german, seller_label),
         (RIGHT_COLUMN, f"<i>{DECLARATION.english}</i>", buyer_label),
     ):
         _draw_flowable(canvas, Paragraph(declaration, SMALL_STYLE), left, DECLARATION_TOP - 9 * mm)
         canvas.line(left, SIGNATURE_LINE, left + COLUMN_WIDTH, SIGNATURE_LINE)
         caption = Paragraph(f"{date_label}<br/>{format_bilingual(label)}", SMALL_STYLE)
         _draw_flowable(canvas, caption, left, SIGNATURE_LINE - 1 * mm)
+
+
+def _draw_footer(canvas: Canvas, document: ProofDocument) -> None:
+    canvas.drawImage(str(MARK_FILE), LEFT, FOOTER_BOTTOM, MARK_SIZE, MARK_SIZE, mask="auto")
+    brand = Paragraph("Sonnenplatz", BRAND_STYLE)
+    _draw_flowable(canvas, brand, LEFT + MARK_SIZE + 2 * mm, FOOTER_BOTTOM + 6.5 * mm)
+
+    label = format_bilingual(BilingualText("Status prüfen", "Check the status"))
+    url = convert_to_markup(document.url)
+    link = Paragraph(f'{label}<br/><a href="{url}">{url}</a>', LINK_STYLE)
+    _draw_flowable(canvas, link, LEFT, FOOTER_BOTTOM + 7 * mm, WIDTH)
 
 
 def _draw_flowable(

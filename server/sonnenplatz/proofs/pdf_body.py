@@ -12,17 +12,17 @@ from reportlab.platypus import Flowable, Image, Paragraph, Spacer, Table
 from sonnenplatz.pdf.text import BODY_FONT, convert_to_markup
 from sonnenplatz.proofs import wording
 from sonnenplatz.proofs.schemas import ProofDetails, ProofFacts, ProofParent, ProofParty
-from sonnenplatz.proofs.wording import BilingualText
+from sonnenplatz.wording import SEX_TEXTS, BilingualText, format_date
 
 TEXT_COLOR = HexColor("#1F1710")
 SECONDARY_COLOR = HexColor("#5E5040")
 RULE_COLOR = HexColor("#CFC3AC")
-BAND_COLOR = HexColor("#F3ECDC")
+BAND_COLOR = HexColor("#FBE9C6")
 
 BODY_STYLE = ParagraphStyle(
     "body", fontName=BODY_FONT, fontSize=9.5, leading=12, textColor=TEXT_COLOR
 )
-LABEL_STYLE = ParagraphStyle("label", BODY_STYLE, fontSize=8.5)
+LABEL_STYLE = ParagraphStyle("label", BODY_STYLE, fontSize=8.5, textColor=SECONDARY_COLOR)
 
 SECTION_GAP = 6 * mm
 LABEL_WIDTH = 56 * mm
@@ -40,7 +40,7 @@ def format_bilingual(text: BilingualText) -> str:
 def build_body(facts: ProofFacts, details: ProofDetails, photo: bytes | None) -> Table:
     """`photo` comes from `convert_photo`."""
     animal_table = _build_table(_list_animal_rows(facts, details))
-    handover_date = wording.format_date(details.handover_date)
+    handover_date = format_date(details.handover_date)
     sections = [
         build_heading(BilingualText("1. Tier", "Animal")),
         _add_photo(animal_table, photo) if photo else animal_table,
@@ -82,9 +82,7 @@ def _list_animal_rows(facts: ProofFacts, details: ProofDetails) -> list[Row]:
     common_name = species.german_name if species else facts.custom_species_name
     scientific_name = _format_value(species.scientific_name if species else None)
     birth_date = (
-        wording.format_date(facts.birth_date, facts.birth_date_precision)
-        if facts.birth_date
-        else None
+        format_date(facts.birth_date, facts.birth_date_precision) if facts.birth_date else None
     )
     subspecies_row = (BilingualText("Unterart", "Subspecies"), _format_value(details.subspecies))
     return [
@@ -93,7 +91,7 @@ def _list_animal_rows(facts: ProofFacts, details: ProofDetails) -> list[Row]:
         *([subspecies_row] if details.subspecies else []),
         (BilingualText("Name oder Nr.", "Name or no."), _format_value(details.animal_name)),
         (BilingualText("Farbform", "Morph"), _format_value(facts.morph)),
-        (BilingualText("Geschlecht", "Sex"), format_bilingual(wording.SEX_TEXTS[facts.sex])),
+        (BilingualText("Geschlecht", "Sex"), format_bilingual(SEX_TEXTS[facts.sex])),
         (BilingualText("Geburtsdatum", "Date of birth"), _format_value(birth_date)),
     ]
 
@@ -137,6 +135,7 @@ def build_heading(text: BilingualText) -> Table:
         [[Paragraph(markup, BODY_STYLE)]],
         colWidths=["100%"],
         style=[("BACKGROUND", (0, 0), (-1, -1), BAND_COLOR)],
+        cornerRadii=(4, 4, 4, 4),
     )
 
 

@@ -1,33 +1,12 @@
 """The German and English texts of a proof."""
 
-from datetime import date
-from typing import NamedTuple
-
 from sonnenplatz.animals.models import AnimalOrigin
-from sonnenplatz.birth_dates import DatePrecision
 from sonnenplatz.proofs.schemas import ProtectionStatus
-from sonnenplatz.sex import Sex
-
-
-class BilingualText(NamedTuple):
-    german: str
-    english: str
-
-
-DATE_FORMATS = {
-    DatePrecision.DAY: "%d.%m.%Y",
-    DatePrecision.MONTH: "%m/%Y",
-    DatePrecision.YEAR: "%Y",
-}
+from sonnenplatz.wording import BilingualText
 
 NOT_STATED = BilingualText("keine Angabe", "not stated")
 TRADE_PROHIBITED = BilingualText("Vermarktungsverbot", "trade prohibited")
 
-SEX_TEXTS = {
-    Sex.MALE: BilingualText("1.0 Männlich", "male"),
-    Sex.FEMALE: BilingualText("0.1 Weiblich", "female"),
-    Sex.UNKNOWN: BilingualText("0.0.1 Unbestimmt", "undetermined"),
-}
 
 ORIGIN_TEXTS = {
     AnimalOrigin.OWN_BREEDING: BilingualText("Eigene Nachzucht", "own breeding"),
@@ -53,7 +32,3 @@ DECLARATION = BilingualText(
     " acquired or imported. This proof is the seller's declaration, not an official document,"
     " and no substitute for an EU certificate.",
 )
-
-
-def format_date(value: date, precision: DatePrecision | None = None) -> str:
-    return value.strftime(DATE_FORMATS[precision or DatePrecision.DAY])

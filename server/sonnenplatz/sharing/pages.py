@@ -1,15 +1,14 @@
-"""The page that a shared listing link opens without the app."""
+"""The pages that the bare domain and a shared listing link open without the app."""
 
 import textwrap
 
-from babel.dates import format_date
 from babel.numbers import format_decimal
 from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
-from sonnenplatz.birth_dates import DatePrecision
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.listings.access import find_public_listing
+from sonnenplatz.listings.animal_links import find_linked_pedigree
 from sonnenplatz.listings.checks import find_protection
 from sonnenplatz.listings.models import Listing
 from sonnenplatz.media.models import MediaSize
@@ -18,13 +17,13 @@ from sonnenplatz.resources import ResourcesDependency
 from sonnenplatz.web.rendering import render_page
 
 PREVIEW_DESCRIPTION_LENGTH = 160
-DATE_PATTERNS = {
-    DatePrecision.DAY: "d. MMMM y",
-    DatePrecision.MONTH: "MMMM y",
-    DatePrecision.YEAR: "y",
-}
 
 router = APIRouter(include_in_schema=False)
+
+
+@router.get("/")
+async def show_home_page() -> HTMLResponse:
+    return render_page("home.html")
 
 
 @router.get("/share/listing/{listing_id}")
@@ -39,7 +38,7 @@ async def show_listing_page(
         "listings/listing.html",
         listing=listing,
         price=format_price(listing),
-        birth_date=format_birth_date(listing),
+        pedigree=await find_linked_pedigree(session, listing=listing),
         protection=await find_protection(session, listing=listing),
         page_url=f"{settings.public_url}/share/listing/{listing.id}",
         preview_description=textwrap.shorten(
@@ -56,9 +55,3 @@ def format_price(listing: Listing) -> str:
     pattern = "#,##0.00" if listing.price_cents % 100 else "#,##0"
     amount = format_decimal(listing.price_cents / 100, pattern, locale="de")
     return f"{amount} € VB" if listing.is_negotiable else f"{amount} €"
-
-
-def format_birth_date(listing: Listing) -> str | None:
-    if not listing.birth_date or not listing.birth_date_precision:
-        return None
-    return format_date(listing.birth_date, DATE_PATTERNS[listing.birth_date_precision], locale="de")

@@ -1,6 +1,11 @@
+from functools import partial
+
+from babel.numbers import format_decimal
 from fastapi.responses import HTMLResponse
 from fastapi.staticfiles import StaticFiles
 from jinja2 import Environment, PackageLoader, StrictUndefined, Template
+
+from sonnenplatz.wording import SEX_TEXTS, format_date
 
 PAGE_HEADERS = {
     "Content-Security-Policy": (
@@ -23,6 +28,9 @@ templates = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
+templates.globals["SEX_TEXTS"] = SEX_TEXTS
+templates.filters["format_date"] = format_date
+templates.filters["format_decimal"] = partial(format_decimal, locale="de")
 
 
 def render_page(

@@ -69,7 +69,7 @@ async def test_reminder_mail_names_the_window(run_scan, deliver_mails):
 
     [mail] = await deliver_mails()
 
-    assert "zwischen dem 26.07.2026 und dem 05.08.2026" in mail.text
+    assert "zwischen dem 26. Juli 2026 und dem 5. August 2026" in mail.text
 
 
 @pytest.mark.real_commits

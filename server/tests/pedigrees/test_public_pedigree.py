@@ -121,4 +121,4 @@ async def test_page_escapes_typed_text(client, create_shared_animal):
 async def test_page_invents_no_day_of_birth(client, create_shared_animal):
     await create_shared_animal(birth_date=date(2021, 7, 1), birth_date_precision="month")
 
-    assert "<dd>07/2021</dd>" in await fetch_page(client)
+    assert ">Juli 2021<" in await fetch_page(client)

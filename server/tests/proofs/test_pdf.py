@@ -19,7 +19,7 @@ async def test_pdf_holds_what_authorities_ask_for(client, proof):
 
     expected_texts = [
         proof["number"],
-        "Übergabedatum / Date of handover 09.01.2027",
+        "Übergabedatum / Date of handover 9. Januar 2027",
         "Abgebende Person / Seller Katrin Vogt Am Hang 12 53111 Bonn",
         "Übernehmende Person / Buyer Mara Lindner Domstraße 8 50667 Köln",
         "Unterschrift abgebende Person / Seller's signature",
@@ -28,7 +28,7 @@ async def test_pdf_holds_what_authorities_ask_for(client, proof):
         "Scientific name Python regius",
         "Morph Pastel",
         "Sex 0.1 Weiblich / female",
-        "Date of birth 28.07.2026",
+        "Date of birth 28. Juli 2026",
         "Marking Chip 999",
         "Protection status Anhang B",
         "Kind of origin Eigene Nachzucht / own breeding",
@@ -74,7 +74,7 @@ async def test_birth_month_is_printed_without_a_day(client, session, user):
     )
     response = await post_proof(client, animal.id)
 
-    assert "Date of birth 07/2026" in await read_pdf_text(client, response.json())
+    assert "Date of birth Juli 2026" in await read_pdf_text(client, response.json())
 
 
 async def test_longest_values_fit_above_the_declaration_on_one_page(client, animal):

@@ -48,7 +48,7 @@ async def test_page_shows_the_public_facts(client, proof):
     page = (await open_public_path(client, proof, "/share")).text
 
     expected_texts = [proof["number"], proof["photoId"], "Lena Hoffmann", "Königspython"]
-    expected_texts += ["Pastel", "Weiblich", "28.07.2026"]
+    expected_texts += ["Pastel", "Weiblich", "28. Juli 2026"]
     assert [text for text in expected_texts if text not in page] == []
 
 

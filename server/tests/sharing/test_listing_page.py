@@ -4,6 +4,9 @@ from uuid import uuid4
 import pytest
 
 from sonnenplatz.clock import get_current_time
+from sonnenplatz.listings.models import AccessoryCategory
+from tests.factories.accounts import create_user
+from tests.factories.animals import create_animal
 from tests.factories.listings import create_accessory_listing, create_listing
 
 
@@ -49,7 +52,7 @@ async def test_birth_month_shows_no_day(client, session, user):
         session, seller=user, birth_date=date(2026, 7, 1), birth_date_precision="month"
     )
 
-    assert "<dd>Juli 2026</dd>" in (await fetch_listing_page(client, listing)).text
+    assert ">Juli 2026<" in (await fetch_listing_page(client, listing)).text
 
 
 async def test_users_text_is_escaped(client, session, user):
@@ -93,3 +96,43 @@ async def test_truncated_link_shows_the_not_found_page(client):
 
     assert response.status_code == 404
     assert "nicht mehr verfügbar" in response.text
+
+
+@pytest.mark.parametrize(
+    ("scientific_name", "expected_notice"),
+    [
+        ("Testudo hermanni", "EU-Bescheinigung nötig, Haltung meldepflichtig"),
+        ("Chamaeleo calyptratus", "Herkunftsnachweis nötig, Haltung meldepflichtig"),
+        ("Python regius", "Herkunftsnachweis nötig, keine Meldepflicht"),
+        ("Timon lepidus", "In Deutschland besonders geschützt"),
+        ("Timon tangitanus", "Schutzstatus nicht geprüft"),
+        ("Naja kaouthia", "Gilt als gefährliches Tier"),
+    ],
+)
+async def test_page_states_the_legal_duties(
+    client, session, user, scientific_name, expected_notice
+):
+    listing = await create_listing(session, seller=user, scientific_name=scientific_name)
+
+    assert expected_notice in (await fetch_listing_page(client, listing)).text
+
+
+@pytest.mark.parametrize("category", AccessoryCategory)
+async def test_every_accessory_category_has_a_label(client, session, user, category):
+    listing = await create_accessory_listing(session, seller=user, accessory_category=category)
+
+    assert "Zubehör · " in (await fetch_listing_page(client, listing)).text
+
+
+async def test_page_shows_the_sellers_rating(client, session):
+    seller = await create_user(session, rating_sum=14, rating_count=3)
+    listing = await create_listing(session, seller=seller)
+
+    assert "4,7 (3)" in (await fetch_listing_page(client, listing)).text
+
+
+async def test_page_shows_the_linked_pedigree(client, session, user):
+    animal = await create_animal(session, owner=user, external_father="Zeus")
+    listing = await create_listing(session, seller=user, animal_id=animal.id)
+
+    assert "Zeus" in (await fetch_listing_page(client, listing)).text

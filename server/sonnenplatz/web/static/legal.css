@@ -1,5 +1,5 @@
-body {
-  max-width: 42rem;
+:root {
+  --content-width: 44rem;
 }
 
 article {
@@ -58,6 +58,8 @@ details:first-of-type {
 }
 
 summary {
+  margin-left: 16px;
+  list-style-position: outside;
   padding-block: 12px;
   cursor: pointer;
 }
@@ -66,4 +68,14 @@ pre {
   margin-block: 8px 16px;
   font-size: 0.75rem;
   white-space: pre-wrap;
+}
+
+@media (min-width: 56rem) {
+  article.panel {
+    padding: 40px 48px;
+  }
+
+  h1 {
+    font-size: 2rem;
+  }
 }

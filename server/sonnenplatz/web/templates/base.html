@@ -10,7 +10,7 @@
   </head>
   <body>
     <header class="brand">
-      <img src="/static/mark.svg" alt="" width="88" height="88">
+      <img src="/static/mark.svg" alt="" width="40" height="40">
       Sonnenplatz
     </header>
     <main>
@@ -19,10 +19,10 @@
     <footer class="site-footer">
       <a href="/legal/imprint">Impressum</a>
       <a href="/legal/privacy">Datenschutz</a>
-      <a href="/legal/terms">Nutzungsbedingungen</a>
-      <a href="/legal/ranking">Ranking und Bewertungen</a>
       <a href="/report{% if page_url is defined %}?location={{ page_url | urlencode }}{% endif %}">Inhalt melden</a>
+      <a href="/legal/terms">Nutzungsbedingungen</a>
       <a href="/delete-account">Konto löschen</a>
+      <a href="/legal/ranking">Ranking und Bewertungen</a>
     </footer>
   </body>
 </html>

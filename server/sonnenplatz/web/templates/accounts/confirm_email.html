@@ -1,4 +1,5 @@
 {% extends "dialog.html" %}
+{% set icon = "email-outline" %}
 
 {% block title %}Fast geschafft{% endblock %}
 {% block message %}Bestätige, dass <strong>{{ email }}</strong> deine Adresse ist.{% endblock %}

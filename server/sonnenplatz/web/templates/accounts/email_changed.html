@@ -1,4 +1,6 @@
 {% extends "dialog.html" %}
+{% set icon = "email-check-outline" %}
+{% set tone = "success" %}
 
 {% block title %}Adresse geändert{% endblock %}
 {% block message %}Ab jetzt meldest du dich mit deiner neuen E-Mail-Adresse an.{% endblock %}

@@ -1,4 +1,6 @@
 {% extends "dialog.html" %}
+{% set icon = "email-check-outline" %}
+{% set tone = "success" %}
 
 {% block title %}Adresse bestätigt{% endblock %}
 {% block message %}Schön, dass du dabei bist. In der App geht es weiter.{% endblock %}

@@ -1,4 +1,6 @@
 {% extends "dialog.html" %}
+{% set icon = "email-alert-outline" %}
+{% set tone = "danger" %}
 
 {% block title %}Diese Adresse ist vergeben{% endblock %}
 {% block message %}Inzwischen nutzt sie ein anderes Konto. Deine bisherige Adresse gilt weiter.{% endblock %}

@@ -1,4 +1,5 @@
 {% extends "dialog.html" %}
+{% set icon = "link-variant-off" %}
 
 {% block title %}Dieser Link gilt nicht mehr{% endblock %}
 {% block message %}Er ist abgelaufen oder wurde schon benutzt. In der App kannst du einen neuen anfordern.{% endblock %}

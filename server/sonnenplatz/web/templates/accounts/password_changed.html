@@ -1,4 +1,6 @@
 {% extends "dialog.html" %}
+{% set icon = "lock-check-outline" %}
+{% set tone = "success" %}
 
 {% block title %}Passwort geändert{% endblock %}
 {% block message %}Wir haben dich auf allen Geräten abgemeldet. Melde dich mit deinem neuen Passwort an.{% endblock %}

@@ -1,4 +1,5 @@
 {% extends "dialog.html" %}
+{% set icon = "lock-outline" %}
 
 {% block title %}Neues Passwort{% endblock %}
 {% block message %}Wähl ein neues Passwort für <strong>{{ email }}</strong>.{% endblock %}

@@ -1,21 +1,19 @@
-{% extends "base.html" %}
-{% set seller = listing.seller %}
+{% extends "share.html" %}
+{% from "icons.html" import render_icon %}
+{% from "macros.html" import render_fact, render_notice, render_photos, render_sex_fact %}
+{% from "pedigrees/tree.html" import render_tree %}
 {% set species = listing.species %}
-{% set sex_labels = {"male": "1.0 Männlich", "female": "0.1 Weiblich", "unknown": "0.0.1 Unbestimmt"} %}
-
-{% macro render_fact(label, english_label, value) %}
-{% if value %}
-<div class="panel">
-  <dt>{{ label }} · <span lang="en">{{ english_label }}</span></dt>
-  <dd>{{ value }}</dd>
-</div>
-{% endif %}
-{% endmacro %}
-
+{% set category_labels = {
+  "terrarium": "Terrarien",
+  "lighting_heating": "Licht & Wärme",
+  "food": "Futter",
+  "decoration": "Einrichtung",
+  "other": "Sonstiges",
+} %}
 {% block title %}{{ listing.title }}{% endblock %}
-
+{% block app_path %}listing/{{ listing.id }}{% endblock %}
 {% block head %}
-<link rel="stylesheet" href="/static/listing.css">
+{{ super() }}
 <meta property="og:type" content="website">
 <meta property="og:site_name" content="Sonnenplatz">
 <meta property="og:locale" content="de_DE">
@@ -27,66 +25,50 @@
 <meta name="twitter:card" content="summary_large_image">
 {% endif %}
 {% endblock %}
-
-{% block content %}
+{% block columns %}
 {% if listing.photo_ids %}
-<div class="photos" role="group" aria-label="Fotos" tabindex="0">
-  {% for photo_id in listing.photo_ids %}
-  <img src="/media/{{ photo_id }}/medium" alt="Foto {{ loop.index }} von {{ loop.length }}" loading="{{ 'eager' if loop.first else 'lazy' }}">
-  {% endfor %}
-</div>
+<div class="visual">{{ render_photos(listing.photo_ids) }}</div>
 {% endif %}
-
-<div class="listing-headline">
+<div class="headline">
   <h1>{{ listing.title }}</h1>
   {% if species %}
   <p>{{ species.german_name }} · <i>{{ species.scientific_name }}</i></p>
-  {% endif %}
-  <p class="price-row"><strong>{{ price }}</strong> {{ listing.postcode }} {{ listing.city }}</p>
-</div>
-
-{% if listing.is_reserved %}
-<p class="notice"><b>Reserviert</b> · <span lang="en">Reserved</span></p>
-{% endif %}
-
-{% if species %}
-<dl class="facts">
-  {{ render_fact("Geschlecht", "Sex", sex_labels[listing.sex]) }}
-  {% if species.reproduction_mode == "egg_laying" %}
-  {{ render_fact("Geschlüpft", "Hatched", birth_date) }}
   {% else %}
-  {{ render_fact("Geboren", "Born", birth_date) }}
+  <p>Zubehör · {{ category_labels[listing.accessory_category] }}</p>
   {% endif %}
-  {{ render_fact("Farbform", "Morph", listing.morph) }}
-  {{ render_fact("Unterart", "Subspecies", listing.subspecies) }}
-</dl>
-{% endif %}
-
-{% if protection and protection.is_certificate_required %}
-<p class="notice"><b>Geschützte Art: EU-Bescheinigung nötig</b><br><span lang="en">Protected species: EU certificate required</span></p>
-{% elif protection and protection.is_proof_required %}
-<p class="notice"><b>Geschützte Art: Herkunftsnachweis nötig</b><br><span lang="en">Protected species: proof of origin required</span></p>
-{% endif %}
-{% if protection and protection.is_dangerous %}
-<p class="notice"><b>Gefährliches Tier: Haltung je nach Bundesland eingeschränkt</b><br><span lang="en">Dangerous animal: state law may restrict keeping it</span></p>
-{% endif %}
-
-{% if listing.description %}
-<section>
-  <h2>Beschreibung</h2>
-  <p class="user-text">{{ listing.description }}</p>
-</section>
-{% endif %}
-
-<section class="panel">
-  <h2>{{ seller.display_name }}</h2>
-  <p class="secondary">{{ "Gewerblich" if seller.seller_type == "commercial" else "Privat" }}{{ " · verifiziert" if seller.verified }} · dabei seit {{ seller.created_at.year }}</p>
-  {% if seller.seller_type == "commercial" %}
-  <p class="secondary user-text">{{ seller.imprint }}</p>
+  <p class="price-row">
+    <strong class="figure">{{ price }}</strong>
+    <span>{{ render_icon("map-marker-outline") }} {{ listing.postcode }} {{ listing.city }}</span>
+  </p>
+</div>
+<div class="stack">
+  {% if listing.is_reserved %}
+  {{ render_notice("accent", "bookmark-outline", "Reserviert", "Schon jemandem zugesagt, aber noch nicht verkauft.", "Reserved, but not sold yet.") }}
   {% endif %}
-</section>
-
-<div class="action-bar">
-  <a class="button" href="sonnenplatz://share/listing/{{ listing.id }}">In der App öffnen <span lang="en">Open in the app</span></a>
+  {% if species %}
+  <dl class="panel facts">
+    {{ render_sex_fact(listing.sex) }}
+    {% if listing.birth_date %}
+    {% set label, english_label = ("Geschlüpft", "Hatched") if species.reproduction_mode == "egg_laying" else ("Geboren", "Born") %}
+    {{ render_fact(label, english_label, listing.birth_date | format_date(listing.birth_date_precision), is_figure=true) }}
+    {% endif %}
+    {{ render_fact("Farbform", "Morph", listing.morph) }}
+    {{ render_fact("Unterart", "Subspecies", listing.subspecies) }}
+  </dl>
+  {% include "listings/protection.html" %}
+  {% endif %}
+  {% include "listings/seller.html" %}
+  {% if listing.description %}
+  <section>
+    <h2>Beschreibung</h2>
+    <p class="user-text">{{ listing.description }}</p>
+  </section>
+  {% endif %}
+  {% if pedigree and (pedigree.father or pedigree.mother) %}
+  <section class="stack">
+    <h2>Stammbaum</h2>
+    {{ render_tree(pedigree) }}
+  </section>
+  {% endif %}
 </div>
 {% endblock %}

@@ -1,4 +1,5 @@
 {% extends "dialog.html" %}
+{% set icon = "cellphone" %}
 
 {% block title %}Weiter geht’s in der App{% endblock %}
 {% block message %}Öffne diesen Link auf dem Handy, auf dem du Sonnenplatz nutzt. Alle Mitteilungen findest du dort auch hinter der Glocke im Markt.{% endblock %}

@@ -1,4 +1,5 @@
 {% extends "dialog.html" %}
+{% set icon = "link-variant-off" %}
 
 {% block title %}Dieser Link ist nicht gültig{% endblock %}
 {% block message %}Der Stammbaum wird nicht mehr geteilt, oder der Link ist unvollständig. Frag nach einem neuen QR-Code.{% endblock %}

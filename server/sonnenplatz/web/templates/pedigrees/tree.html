@@ -1,24 +1,26 @@
-{# Draws a `PedigreeAnimal`. The page includes /static/pedigree.css. #}
+{# Draws a `PedigreeAnimal`. #}
+{% from "icons.html" import render_icon %}
+{% from "macros.html" import render_portrait %}
+
+{% macro render_name(animal) %}
+<strong>{{ animal.name }} {{ render_icon("gender-" ~ animal.sex) if animal.sex != "unknown" }}</strong>
+{% endmacro %}
 
 {% macro render_card(animal, role) %}
-<div class="card{{ ' dashed' if not animal or animal.is_external }}">
-  <span class="role">{{ role }}</span>
-  {% if animal and animal.photo_id %}
-  <img class="portrait" src="/media/{{ animal.photo_id }}/small" alt="">
-  {% else %}
-  <span class="portrait" aria-hidden="true">{{ animal.name[0] | upper if animal else "?" }}</span>
-  {% endif %}
+<div class="card{{ ' dashed' if not animal or animal.is_external }}" role="group" aria-label="{{ role }}">
   {% if not animal %}
-  <span>unbekannt<br><span lang="en">unknown</span></span>
+  <span class="portrait">{{ render_icon("help") }}</span>
+  <span class="secondary">unbekannt<br><span lang="en">unknown</span></span>
+  {% elif animal.is_external %}
+  <span class="portrait">{{ render_icon("link-variant-off") }}</span>
+  {{ render_name(animal) }}
+  <span class="secondary">extern<br><span lang="en">external</span></span>
   {% else %}
-  <strong>{{ animal.name }} <span class="sex">{{ {"male": "♂︎", "female": "♀︎"}.get(animal.sex, "") }}</span></strong>
-  {% if animal.is_external %}
-  <span>extern<br><span lang="en">external</span></span>
-  {% else %}
-  <span>{{ animal.morph or animal.custom_species_name or animal.species.german_name }}</span>
-  {% endif %}
+  {{ render_portrait(animal.photo_id, animal.name) }}
+  {{ render_name(animal) }}
+  <span class="secondary">{{ animal.morph or animal.custom_species_name or animal.species.german_name }}</span>
   {% if animal.birth_date %}
-  <span>{{ animal.birth_date.year }}</span>
+  <span class="secondary">{{ animal.birth_date.year }}</span>
   {% endif %}
   {% endif %}
 </div>

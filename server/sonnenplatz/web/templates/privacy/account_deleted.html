@@ -1,4 +1,6 @@
 {% extends "dialog.html" %}
+{% set icon = "check" %}
+{% set tone = "success" %}
 
 {% block title %}Konto gelöscht{% endblock %}
 {% block message %}Danke für deine Zeit bei uns. Mit deiner Adresse kannst du dich jederzeit neu registrieren.{% endblock %}

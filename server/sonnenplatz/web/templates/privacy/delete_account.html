@@ -1,10 +1,8 @@
 {% extends "dialog.html" %}
+{% set icon = "account-remove-outline" %}
+{% set tone = "danger" %}
 
 {% block title %}Konto löschen{% endblock %}
-{% block head %}
-<link rel="stylesheet" href="/static/report.css">
-<link rel="stylesheet" href="/static/deletion.css">
-{% endblock %}
 {% block message %}Wir löschen dein Konto sofort und endgültig. Deine Daten kannst du vorher in der App exportieren.{% endblock %}
 {% block english_message %}We delete your account at once and for good. You can export your data in the app first.{% endblock %}
 

@@ -1,4 +1,5 @@
 {% extends "dialog.html" %}
+{% set icon = "email-outline" %}
 
 {% block title %}Schau in dein Postfach{% endblock %}
 {% block message %}Wenn es zu <strong>{{ email }}</strong> ein Konto gibt, ist ein Link für ein neues Passwort unterwegs. Damit kannst du dein Konto dann löschen.{% endblock %}

@@ -1,4 +1,7 @@
 {% extends "dialog.html" %}
+{% from "icons.html" import render_icon %}
+{% from "macros.html" import render_notice %}
+{% set icon = "flag-outline" %}
 
 {% set reason_labels = {
   "animal_welfare": "Tierschutz · Animal welfare",
@@ -21,7 +24,6 @@ id="{{ name }}" name="{{ name }}" aria-describedby="{{ name }}-hint" aria-invali
 </p>
 {% endmacro %}
 
-{% block head %}<link rel="stylesheet" href="/static/report.css">{% endblock %}
 {% block title %}Inhalt melden{% endblock %}
 {% block message %}Du hältst etwas auf Sonnenplatz für rechtswidrig? Sag es uns, auch ohne Konto. Jede Meldung prüft ein Mensch.{% endblock %}
 {% block english_message %}Report illegal content without an account. A person reviews every report.{% endblock %}
@@ -29,9 +31,9 @@ id="{{ name }}" name="{{ name }}" aria-describedby="{{ name }}-hint" aria-invali
 {% block action %}
 <form method="post" action="/report">
   {% if is_rate_limited %}
-  <p class="hint" role="alert">Das waren zu viele Meldungen. Versuch es in einer Stunde noch einmal <span lang="en">Too many reports. Try again in an hour</span></p>
+  {{ render_notice("danger", "timer-sand", "Zu viele Meldungen", "Versuch es in einer Stunde noch einmal.", "Too many reports. Try again in an hour.") }}
   {% elif invalid_fields %}
-  <p class="hint" role="alert">Bitte prüf die markierten Angaben <span lang="en">Please check the marked fields</span></p>
+  {{ render_notice("danger", "alert-outline", "Noch nicht gesendet", "Bitte prüf die markierten Angaben.", "Please check the marked fields.") }}
   {% endif %}
   <input type="hidden" name="client_id" value="{{ client_id }}">
 
@@ -40,12 +42,15 @@ id="{{ name }}" name="{{ name }}" aria-describedby="{{ name }}-hint" aria-invali
   {{ render_hint("location", "Link oder genaue Beschreibung, bis 1.000 Zeichen", "Link or exact description") }}
 
   <label for="reason">Grund <span lang="en">Reason</span></label>
-  <select {{ render_attributes("reason") }} required>
-    <option value=""></option>
-    {% for reason in reasons %}
-    <option value="{{ reason }}"{% if values.get("reason") == reason %} selected{% endif %}>{{ reason_labels[reason] }}</option>
-    {% endfor %}
-  </select>
+  <div class="select">
+    <select {{ render_attributes("reason") }} required>
+      <option value="">Bitte wählen</option>
+      {% for reason in reasons %}
+      <option value="{{ reason }}"{% if values.get("reason") == reason %} selected{% endif %}>{{ reason_labels[reason] }}</option>
+      {% endfor %}
+    </select>
+    {{ render_icon("chevron-down") }}
+  </div>
   {{ render_hint("reason", "Wähl, was am besten passt", "Choose the closest match") }}
 
   <label for="details">Begründung <span lang="en">Explanation</span></label>

@@ -1,4 +1,6 @@
 {% extends "dialog.html" %}
+{% set icon = "check" %}
+{% set tone = "success" %}
 
 {% block title %}Danke für deine Meldung{% endblock %}
 

@@ -1,0 +1,23 @@
+{% from "icons.html" import render_icon %}
+{% from "macros.html" import render_portrait %}
+{% set seller = listing.seller %}
+<section class="panel seller" aria-label="Anbieter">
+  {{ render_portrait(seller.avatar_id, seller.display_name) }}
+  <div>
+    <strong>
+      {{ seller.display_name }}
+      {% if seller.verified %}
+      <span role="img" title="Verifiziert">{{ render_icon("check-decagram") }}</span>
+      {% endif %}
+    </strong>
+    <p class="secondary">
+      {% if seller.rating_count %}
+      {{ render_icon("star") }} {{ seller.rating_avg | format_decimal("0.0") }} ({{ seller.rating_count }}) ·
+      {% endif %}
+      {{ "Gewerblich" if seller.seller_type == "commercial" else "Privat" }} · dabei&nbsp;seit&nbsp;{{ seller.created_at.year }}
+    </p>
+  </div>
+  {% if seller.seller_type == "commercial" %}
+  <p class="secondary user-text imprint">{{ seller.imprint }}</p>
+  {% endif %}
+</section>
