@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { ChannelDetail } from "@/api/generated";
+import { ChannelDrawing } from "@/components/community/channel-drawing";
 import { Photo } from "@/components/media/photo";
 import { PhotoEventBanner } from "@/components/photo-events/photo-event-banner";
 import { AppPressable } from "@/components/ui/app-pressable";
@@ -15,26 +16,23 @@ import { sizes, spacing } from "@/constants/theme";
 import { openPhotoEvent } from "@/hooks/community/community-routes";
 import { useFollowToggle } from "@/hooks/community/use-channel";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { getChannelDescription } from "@/utils/community";
 
 /** The cover, description and photo event above a channel's posts. */
 export function ChannelIntro({ channel }: { channel: ChannelDetail }): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const isRow = !useIsNarrowScreen() && !isLargeText;
   const followToggle = useFollowToggle(channel);
   const { cover, photoEvent, isFollowed, isArchived } = channel;
 
   return (
     <>
       <Panel isPadded={false}>
-        <View>
-          <Photo
-            mediaId={cover?.photoId}
-            size="medium"
-            illustration={channel.illustration}
-            style={cover ? styles.cover : styles.illustration}
-          />
-          {cover && (
+        {cover ? (
+          <View>
+            <Photo mediaId={cover.photoId} size="medium" style={styles.cover} />
             <AppPressable onPress={() => openPhotoEvent(cover.eventId)} style={styles.credit}>
               <Pill
                 tone="onPhoto"
@@ -42,10 +40,12 @@ export function ChannelIntro({ channel }: { channel: ChannelDetail }): ReactElem
                 label={t("community.channel.credit", { name: cover.user.displayName })}
               />
             </AppPressable>
-          )}
-        </View>
-        <View style={[styles.details, !isLargeText && styles.row]}>
-          <AppText variant="secondary" style={!isLargeText && styles.description}>
+          </View>
+        ) : (
+          <ChannelDrawing channel={channel} size={168} style={styles.drawing} />
+        )}
+        <View style={[styles.details, isRow && styles.row]}>
+          <AppText variant="secondary" style={isRow && styles.description}>
             {getChannelDescription(channel)}
           </AppText>
           {!isArchived && (
@@ -70,7 +70,7 @@ export function ChannelIntro({ channel }: { channel: ChannelDetail }): ReactElem
 
 const styles = StyleSheet.create({
   cover: { aspectRatio: 2 },
-  illustration: { aspectRatio: 3 },
+  drawing: { paddingVertical: spacing.sm },
   credit: {
     position: "absolute",
     right: spacing.md,

@@ -12,6 +12,7 @@ import { radii, spacing } from "@/constants/theme";
 import { openPhotoEvent } from "@/hooks/community/community-routes";
 import { useNow } from "@/hooks/use-now";
 import { useTheme } from "@/hooks/use-theme";
+import { getChannelIllustration } from "@/utils/channel-illustrations";
 import { getChannelName } from "@/utils/community";
 import { formatEventStatus } from "@/utils/photo-events";
 
@@ -25,7 +26,7 @@ export function PhotoEventBanner({ event }: { event: PhotoEventSummary }): React
       <Photo
         mediaId={event.photoId}
         size="medium"
-        illustration={event.channel.illustration}
+        illustration={getChannelIllustration(event.channel)}
         style={StyleSheet.absoluteFill}
       />
       <Pill
