@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -14,6 +13,7 @@ import {
   MAX_CHANNEL_DESCRIPTION_LENGTH,
   useChannelForm,
 } from "@/hooks/channel-moderation/use-channel-form";
+import { useEditorQuery } from "@/hooks/use-editor-query";
 
 const LANGUAGES = ["german", "english"] as const;
 
@@ -23,7 +23,7 @@ export function NewChannelScreen(): ReactElement {
 
 export function EditChannelScreen({ channelId }: { channelId: string }): ReactElement {
   const { t } = useTranslation();
-  const query = useQuery(getChannelOptions({ path: { channel_id: channelId } }));
+  const query = useEditorQuery(getChannelOptions({ path: { channel_id: channelId } }));
 
   return (
     <QueryScreen query={query} title={t("communityModeration.channels.edit")}>

@@ -16,6 +16,7 @@ import {
   useEditPostForm,
   useNewPostForm,
 } from "@/hooks/community/use-post-form";
+import { useEditorQuery } from "@/hooks/use-editor-query";
 import { getChannelName } from "@/utils/community";
 
 export function NewPostScreen({ channelId }: { channelId: string }): ReactElement {
@@ -39,7 +40,7 @@ export function NewPostScreen({ channelId }: { channelId: string }): ReactElemen
 
 export function EditPostScreen({ postId }: { postId: string }): ReactElement {
   const { t } = useTranslation();
-  const query = useQuery(getPostOptions({ path: { post_id: postId } }));
+  const query = useEditorQuery(getPostOptions({ path: { post_id: postId } }));
 
   return (
     <QueryScreen query={query} title={t("community.editor.editTitle")}>

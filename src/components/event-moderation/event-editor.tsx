@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
 import type { ChannelSummary, PhotoEventSummary } from "@/api/generated";
+import { getPhotoEventOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { DateField } from "@/components/form/date-field";
 import { FieldFrame, type FieldProps } from "@/components/form/field-frame";
 import { FormScreen } from "@/components/form/form-screen";
@@ -15,7 +16,7 @@ import {
   MAX_EVENT_DESCRIPTION_LENGTH,
   useEventForm,
 } from "@/hooks/event-moderation/use-event-form";
-import { usePhotoEvent } from "@/hooks/photo-events/use-photo-event";
+import { useEditorQuery } from "@/hooks/use-editor-query";
 import { useFormField } from "@/hooks/use-form-field";
 import { getToday } from "@/utils/calendar-date";
 import { getChannelName } from "@/utils/community";
@@ -26,7 +27,7 @@ export function NewEventScreen(): ReactElement {
 
 export function EditEventScreen({ eventId }: { eventId: string }): ReactElement {
   const { t } = useTranslation();
-  const query = usePhotoEvent(eventId);
+  const query = useEditorQuery(getPhotoEventOptions({ path: { event_id: eventId } }));
 
   return (
     <QueryScreen query={query} title={t("communityModeration.events.edit")}>

@@ -1,10 +1,8 @@
-import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EuAnnex, ReproductionMode, SpeciesGroup, TradeProhibitionBasis } from "@/api/generated";
 import { getManagedSpeciesOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { NEVER_PERSISTED } from "@/api/query-persistence";
 import { ChipsField } from "@/components/form/chips-field";
 import { DateField } from "@/components/form/date-field";
 import { FormScreen } from "@/components/form/form-screen";
@@ -19,18 +17,14 @@ import {
   useSpeciesForm,
   type SpeciesFormOptions,
 } from "@/hooks/species-moderation/use-species-form";
+import { useEditorQuery } from "@/hooks/use-editor-query";
 import { getToday } from "@/utils/calendar-date";
 
 const keyPrefix = "speciesModeration.form";
 
 export function EditSpeciesScreen({ speciesId }: { speciesId: string }): ReactElement {
   const { t } = useTranslation();
-  // Saving writes every field, so a cached row could overwrite another moderator's edit.
-  const query = useQuery({
-    ...getManagedSpeciesOptions({ path: { species_id: speciesId } }),
-    meta: NEVER_PERSISTED,
-    gcTime: 0,
-  });
+  const query = useEditorQuery(getManagedSpeciesOptions({ path: { species_id: speciesId } }));
 
   return (
     <QueryScreen query={query} title={t("speciesModeration.edit")}>
