@@ -1,5 +1,7 @@
-import type { ChannelGroup, ChannelSummary, PostCount } from "@/api/generated";
+import type { ChannelGroup, ChannelSummary, PostCount, PostSummary } from "@/api/generated";
 import { i18n } from "@/i18n";
+import { formatRelativeTime } from "@/utils/format-date";
+import { joinDetails } from "@/utils/join-text";
 
 export type ChannelSection<Channel> = { id: ChannelGroup; channels: Channel[] };
 
@@ -22,4 +24,20 @@ export function groupChannels<Channel extends ChannelSummary>(
 /** "12" or "99+" */
 export function formatPostCount({ value, isCapped }: PostCount): string {
   return isCapped ? `${value}+` : String(value);
+}
+
+/** "3 Antworten" or "99+ Antworten" */
+export function formatReplyCount(replyCount: PostCount): string {
+  return i18n.t("community.thread.replyCount", {
+    count: replyCount.value,
+    amount: formatPostCount(replyCount),
+  });
+}
+
+/** "vor 3 Std." or "gestern · bearbeitet" */
+export function formatPostTime({ createdAt, isEdited }: PostSummary, now: Date): string {
+  return joinDetails(
+    formatRelativeTime(createdAt, now),
+    isEdited && i18n.t("community.post.edited"),
+  );
 }

@@ -2,8 +2,8 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { PostSummary } from "@/api/generated";
 import { ChannelIntro } from "@/components/community/channel-intro";
+import { ChannelSkeleton, PostSkeleton } from "@/components/community/community-skeletons";
 import { PostCard } from "@/components/community/post-card";
 import type { ButtonAction } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -12,10 +12,9 @@ import { PagedList } from "@/components/ui/paged-list";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { SkeletonDetail } from "@/components/ui/skeleton-detail";
 import { openThread } from "@/hooks/community/community-routes";
 import { useChannel } from "@/hooks/community/use-channel";
-import { formatPostCount, getChannelName } from "@/utils/community";
+import { getChannelName } from "@/utils/community";
 
 export function ChannelScreen({ channelId }: { channelId: string }): ReactElement {
   const { t } = useTranslation();
@@ -37,13 +36,14 @@ export function ChannelScreen({ channelId }: { channelId: string }): ReactElemen
             : t("community.channel.fallbackTitle")
         }
       />
-      <QueryView query={channelQuery} skeleton={<SkeletonDetail aspectRatio={2} />}>
+      <QueryView query={channelQuery} skeleton={<ChannelSkeleton />}>
         {(channel) => (
           <>
             <PagedList
               query={postsQuery}
               header={<ChannelIntro channel={channel} />}
-              renderItem={(post) => <ThreadPreview post={post} />}
+              renderItem={(post) => <PostCard post={post} onOpen={() => openThread(post.id)} />}
+              skeleton={<PostSkeleton />}
               emptyState={
                 <EmptyState
                   isCompact
@@ -61,26 +61,5 @@ export function ChannelScreen({ channelId }: { channelId: string }): ReactElemen
         )}
       </QueryView>
     </Screen>
-  );
-}
-
-function ThreadPreview({ post }: { post: PostSummary }): ReactElement {
-  const { t } = useTranslation();
-  const { replyCount } = post;
-  const onPress = () => openThread(post.id);
-  const label =
-    replyCount.value === 0
-      ? t("community.thread.reply")
-      : t("community.thread.replyCount", {
-          count: replyCount.value,
-          amount: formatPostCount(replyCount),
-        });
-
-  return (
-    <PostCard
-      post={post}
-      onTextPress={onPress}
-      action={{ label, icon: "comment-outline", onPress }}
-    />
   );
 }

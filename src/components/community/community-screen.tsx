@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { AccountButton } from "@/components/account/account-button";
 import { ChannelGroupSection } from "@/components/community/channel-group-section";
 import { ChannelRow } from "@/components/community/channel-row";
+import { DirectorySkeleton } from "@/components/community/community-skeletons";
 import { PhotoEventCarousel } from "@/components/photo-events/photo-event-carousel";
 import { Chip } from "@/components/ui/chip";
 import { ChipRow } from "@/components/ui/chip-row";
@@ -22,14 +23,8 @@ import { useChannelDirectory } from "@/hooks/community/use-channel-directory";
 export function CommunityScreen(): ReactElement {
   const { t } = useTranslation();
   const directory = useChannelDirectory();
-  const { searchText, setSearchText, channelsQuery } = directory;
+  const { searchText, setSearchText, channelsQuery, emptyReason } = directory;
   const isSearching = searchText !== null;
-  const emptyKind = isSearching ? "search" : "followed";
-
-  const showAllChannels = () => {
-    setSearchText(null);
-    directory.setFilter("all");
-  };
 
   const header = (
     <>
@@ -74,7 +69,7 @@ export function CommunityScreen(): ReactElement {
       )}
       <ItemList
         // A new list starts at the top.
-        key={emptyKind}
+        key={isSearching ? "search" : "directory"}
         items={directory.sections}
         header={!isSearching && channelsQuery.data && header}
         renderItem={({ id, channels }) => (
@@ -85,14 +80,21 @@ export function CommunityScreen(): ReactElement {
           </ChannelGroupSection>
         )}
         emptyState={
-          <QueryView query={channelsQuery} skeleton={<SkeletonList />}>
+          <QueryView
+            query={channelsQuery}
+            skeleton={isSearching ? <SkeletonList /> : <DirectorySkeleton />}
+          >
             {() => (
               <EmptyState
                 isCompact
                 illustration="chameleon"
-                title={t(`community.empty.${emptyKind}.title`)}
-                message={t(`community.empty.${emptyKind}.message`)}
-                action={{ label: t("community.showAllChannels"), onPress: showAllChannels }}
+                title={t(`community.empty.${emptyReason}.title`)}
+                message={t(`community.empty.${emptyReason}.message`)}
+                action={
+                  emptyReason === "all"
+                    ? undefined
+                    : { label: t("community.showAllChannels"), onPress: directory.showAllChannels }
+                }
               />
             )}
           </QueryView>

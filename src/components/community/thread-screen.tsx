@@ -5,8 +5,10 @@ import { useTranslation } from "react-i18next";
 
 import type { PostDetail, PostSummary } from "@/api/generated";
 import { getPostOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { ThreadSkeleton } from "@/components/community/community-skeletons";
 import { PostCard } from "@/components/community/post-card";
 import { ReplyComposer } from "@/components/community/reply-composer";
+import { ReplyRow } from "@/components/community/reply-row";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -18,12 +20,11 @@ import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Section } from "@/components/ui/section";
-import { SkeletonDetail } from "@/components/ui/skeleton-detail";
 import { SkeletonList } from "@/components/ui/skeleton-list";
 import { openChannel } from "@/hooks/community/community-routes";
 import { useReplies } from "@/hooks/community/use-replies";
 import { useGoBack } from "@/hooks/use-go-back";
-import { formatPostCount, getChannelName } from "@/utils/community";
+import { formatReplyCount, getChannelName } from "@/utils/community";
 
 type ThreadScreenProps = { postId: string; replyId?: string };
 
@@ -52,7 +53,7 @@ export function ThreadScreen({ postId, replyId }: ThreadScreenProps): ReactEleme
             )
           }
         />
-        <QueryView query={query} skeleton={<SkeletonDetail aspectRatio={4 / 3} />}>
+        <QueryView query={query} skeleton={<ThreadSkeleton />}>
           {(post) => <Thread post={post} replyId={replyId} onRefresh={query.refetch} />}
         </QueryView>
       </KeyboardAvoidingContent>
@@ -73,15 +74,8 @@ function Thread({ post, replyId, onRefresh }: ThreadProps): ReactElement {
   const header = (
     <>
       {isReplyMissing && <Notice tone="neutral" message={t("community.thread.replyMissing")} />}
-      <PostCard post={post} onDeleted={goBack} />
-      {replyCount.value > 0 && (
-        <Section
-          caption={t("community.thread.replyCount", {
-            count: replyCount.value,
-            amount: formatPostCount(replyCount),
-          })}
-        />
-      )}
+      <PostCard post={post} onHidden={goBack} />
+      {replyCount.value > 0 && <Section caption={formatReplyCount(replyCount)} />}
       {hasSkippedReplies && (
         <Button
           isCompact
@@ -95,19 +89,14 @@ function Thread({ post, replyId, onRefresh }: ThreadProps): ReactElement {
   );
 
   const renderReply = (reply: PostSummary) => (
-    <PostCard
-      post={reply}
+    <ReplyRow
+      reply={reply}
       isHighlighted={reply.id === replyId}
-      action={
-        post.canReply
-          ? {
-              label: t("community.thread.reply"),
-              icon: "reply-outline",
-              onPress: () => setQuotedReply(reply),
-            }
-          : undefined
-      }
-      onDeleted={reply.id === replyId ? clearHighlight : undefined}
+      onQuote={post.canReply ? () => setQuotedReply(reply) : undefined}
+      onHidden={() => {
+        if (reply.id === replyId) clearHighlight();
+        if (reply.id === quotedReply?.id) setQuotedReply(null);
+      }}
     />
   );
 
@@ -116,6 +105,7 @@ function Thread({ post, replyId, onRefresh }: ThreadProps): ReactElement {
       <PagedList
         ref={listRef}
         query={repliesQuery}
+        isGrouped
         header={header}
         renderItem={renderReply}
         skeleton={<SkeletonList rowCount={2} />}

@@ -8,7 +8,7 @@ import { invalidateOperations } from "@/api/query-client";
 import { useChannelSearch } from "@/hooks/community/use-channel-search";
 import { groupChannels } from "@/utils/community";
 
-export type ChannelFilter = "all" | "followed" | ChannelGroup;
+type ChannelFilter = "all" | "followed" | ChannelGroup;
 
 type DirectorySection = { id: ChannelGroup | "followed"; channels: ChannelListItem[] };
 
@@ -35,7 +35,10 @@ type ChannelDirectoryResult = {
   setFilter: (value: ChannelFilter) => void;
   channelsQuery: UseQueryResult<ChannelListItem[]>;
   sections: DirectorySection[];
+  /** Selects the text for empty `sections`. */
+  emptyReason: "search" | "followed" | "all";
   events: PhotoEventSummary[];
+  showAllChannels: () => void;
   refetchAll: () => Promise<unknown>;
 };
 
@@ -54,7 +57,8 @@ export function useChannelDirectory(): ChannelDirectoryResult {
     "followed",
     ...groupChannels(channels).map((section) => section.id),
   ];
-  const appliedFilter = searchText === null ? filter : "all";
+  const isSearching = searchText !== null;
+  const filterReason = filter === "followed" ? "followed" : "all";
 
   return {
     searchText,
@@ -63,8 +67,13 @@ export function useChannelDirectory(): ChannelDirectoryResult {
     filter,
     setFilter,
     channelsQuery,
-    sections: buildSections(channels, appliedFilter),
+    sections: buildSections(channels, isSearching ? "all" : filter),
+    emptyReason: isSearching ? "search" : filterReason,
     events: eventsQuery.data ?? [],
+    showAllChannels: () => {
+      setSearchText(null);
+      setFilter("all");
+    },
     refetchAll: () => Promise.all([channelsQuery.refetch(), eventsQuery.refetch()]),
   };
 }

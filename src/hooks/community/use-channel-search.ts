@@ -6,7 +6,9 @@ import { useDebouncedValue } from "@/hooks/use-debounced-value";
 
 /** Lists the channels that match `searchText`, or all channels while it is blank. */
 export function useChannelSearch(searchText: string): UseQueryResult<ChannelListItem[]> {
-  const query = useDebouncedValue(searchText.trim()) || undefined;
+  const debouncedText = useDebouncedValue(searchText.trim());
+  // A cleared search needs no request, so it is not debounced.
+  const query = (searchText && debouncedText) || undefined;
 
   return useQuery({
     ...listChannelsOptions({ query: { query } }),

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { deletePost, type PostAction, type PostSummary } from "@/api/generated";
+import { useBlockUser } from "@/hooks/blocks/use-block-user";
 import { refreshPostQueries } from "@/hooks/community/community-cache";
 import type { MenuAction } from "@/services/dialogs";
 import { useServices } from "@/services/services-context";
@@ -11,9 +12,11 @@ import { showToast } from "@/state/toast";
 import { createDeleteAction, createEditAction } from "@/utils/menu-actions";
 
 /** Returns the function that opens the menu of `post`. */
-export function usePostMenu(post: PostSummary, onDeleted?: () => void): () => void {
+export function usePostMenu(post: PostSummary, onHidden?: () => void): () => void {
   const { t } = useTranslation();
   const { dialogs } = useServices();
+  const { blockUser } = useBlockUser({ onBlocked: onHidden });
+  const { author } = post;
   const kind = post.parentId ? "reply" : "post";
 
   const deleteMutation = useMutation({
@@ -28,7 +31,7 @@ export function usePostMenu(post: PostSummary, onDeleted?: () => void): () => vo
       if (!isConfirmed) return;
       await deletePost({ path: { post_id: postId } });
       showToast(t(`community.delete.${kind}.result`));
-      onDeleted?.();
+      onHidden?.();
       await refreshPostQueries();
     },
   });
@@ -45,5 +48,15 @@ export function usePostMenu(post: PostSummary, onDeleted?: () => void): () => vo
     },
   };
 
-  return () => dialogs.showMenu({ actions: post.actions.map((action) => menuActions[action]) });
+  const actions = post.actions.map((action) => menuActions[action]);
+  if (author && post.actions.includes("report")) {
+    actions.push({
+      label: t("community.blockAuthor"),
+      icon: "account-cancel-outline",
+      isDestructive: true,
+      onSelect: () => blockUser(author),
+    });
+  }
+
+  return () => dialogs.showMenu({ actions });
 }

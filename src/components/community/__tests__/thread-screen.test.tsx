@@ -1,19 +1,26 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { apiMock } from "@/testing/api-mock";
+import { createUserSummary } from "@/testing/factories/account";
 import { createPost } from "@/testing/factories/community";
-import { renderApp } from "@/testing/render-app";
+import { renderApp, runAndSettle } from "@/testing/render-app";
 
 const REPLIES_PATH = "/posts/post-1/replies";
-const REPLY = createPost({ id: "reply-1", parentId: "post-1", text: "Ganz normal." });
+const REPLY = createPost({
+  id: "reply-1",
+  parentId: "post-1",
+  text: "Ganz normal.",
+  author: createUserSummary({ id: "jonas", displayName: "Jonas" }),
+});
 
 async function renderThread({ post = createPost(), search = "" } = {}) {
   apiMock.onGet("/posts/post-1").reply(200, post);
   apiMock
     .onGet(new RegExp(REPLIES_PATH))
     .reply(200, { items: [REPLY], nextCursor: null, hasSkippedReplies: false });
-  await renderApp(`/community/posts/post-1${search}`);
+  const { services } = await renderApp(`/community/posts/post-1${search}`);
   await screen.findByText(REPLY.text);
+  return services;
 }
 
 async function sendReply(text: string) {
@@ -81,4 +88,23 @@ test("a deleted post shows a placeholder above its replies", async () => {
   await renderThread({ post: createPost({ status: "deleted", author: null, text: "" }) });
 
   expect(screen.getByText("Dieser Beitrag wurde gelöscht.")).toBeOnTheScreen();
+});
+
+describe("blocking the author of a reply", () => {
+  beforeEach(async () => {
+    apiMock.onPut().reply(204);
+    const { dialogs } = await renderThread();
+    fireEvent.press(screen.getByRole("button", { name: "Antworten" }));
+    fireEvent.press(screen.getByRole("button", { name: "Aktionen zum Beitrag von Jonas" }));
+    const [{ actions }] = jest.mocked(dialogs.showMenu).mock.calls[0];
+    await runAndSettle(actions.find(({ label }) => label === "Mitglied blockieren").onSelect);
+  });
+
+  test("names that author in the request", () => {
+    expect(apiMock.history.put).toMatchObject([{ url: "/blocks/jonas" }]);
+  });
+
+  test("removes their quote from the composer", () => {
+    expect(screen.queryByText("Antwort an Jonas")).not.toBeOnTheScreen();
+  });
 });
