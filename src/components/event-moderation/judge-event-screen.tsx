@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { flattenPages } from "@/api/pagination";
 import { EntryCard } from "@/components/photo-events/entry-card";
 import { EventHeadline } from "@/components/photo-events/event-headline";
 import { EventSkeleton } from "@/components/photo-events/event-skeleton";
@@ -18,6 +19,7 @@ import { useEventJudging } from "@/hooks/event-moderation/use-event-judging";
 export function JudgeEventScreen({ eventId }: { eventId: string }): ReactElement {
   const { t } = useTranslation();
   const { eventQuery, entriesQuery, winnerMutation } = useEventJudging(eventId);
+  const entries = flattenPages(entriesQuery.data);
   const isEditable = !!eventQuery.data && eventQuery.data.status !== "decided";
   const openEditor = () =>
     router.navigate({ pathname: "/moderation/photo-events/[id]/edit", params: { id: eventId } });
@@ -39,7 +41,7 @@ export function JudgeEventScreen({ eventId }: { eventId: string }): ReactElement
             columnCount={2}
             header={<EventHeadline event={event} />}
             renderItem={(entry) => (
-              <EntryCard entry={entry}>
+              <EntryCard entry={entry} gallery={entries}>
                 <Divider />
                 <TextButton
                   icon="trophy-outline"

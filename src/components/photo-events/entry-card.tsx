@@ -15,34 +15,52 @@ import { useEntryMenu } from "@/hooks/photo-events/use-entry-actions";
 import { useAccount } from "@/hooks/use-account";
 import { PHOTO_ASPECT_RATIO } from "@/utils/crop-geometry";
 
-type EntryCardProps = { entry: EventEntryDetail; isLarge?: boolean; children?: ReactNode };
+type EntryCardProps = {
+  entry: EventEntryDetail;
+  /** The entries that the photo viewer pages through, including `entry`. */
+  gallery?: EventEntryDetail[];
+  isLarge?: boolean;
+  children?: ReactNode;
+};
 
-export function EntryCard({ entry, isLarge = false, children }: EntryCardProps): ReactElement {
+export function EntryCard({
+  entry,
+  gallery = [entry],
+  isLarge = false,
+  children,
+}: EntryCardProps): ReactElement {
   const { t } = useTranslation();
   const showMenu = useEntryMenu(entry);
   const isOwnEntry = useAccount().id === entry.user.id;
   const name = entry.user.displayName;
 
+  const openGallery = () =>
+    openPhotoViewer({
+      mediaIds: gallery.map(({ photoId }) => photoId),
+      initialIndex: gallery.findIndex(({ id }) => id === entry.id),
+    });
+
   return (
     <Panel isPadded={false} style={styles.card}>
-      <AppPressable
-        aria-label={t("photoEvents.photoBy", { name })}
-        onPress={() => openPhotoViewer({ mediaIds: [entry.photoId] })}
-      >
+      <AppPressable aria-label={t("photoEvents.photoBy", { name })} onPress={openGallery}>
         <Photo mediaId={entry.photoId} size={isLarge ? "medium" : "small"} style={styles.photo} />
       </AppPressable>
-      <View style={styles.badges}>
-        {entry.winner && <Pill tone="accentSolid" icon="trophy" label={t("photoEvents.winner")} />}
-        {isOwnEntry && <Pill tone="onPhoto" label={t("photoEvents.ownEntry")} />}
-      </View>
+      {entry.winner && (
+        <Pill
+          tone="accentSolid"
+          icon="trophy"
+          label={t("photoEvents.winner")}
+          style={styles.badge}
+        />
+      )}
       <View style={styles.footer}>
         <AppText
           variant={isLarge ? "bodyStrong" : "secondaryStrong"}
-          color="text"
+          color={isOwnEntry ? "accentText" : "text"}
           numberOfLines={1}
           style={styles.name}
         >
-          {name}
+          {isOwnEntry ? t("photoEvents.ownEntry") : name}
         </AppText>
         <IconButton
           icon="dots-horizontal"
@@ -59,13 +77,7 @@ export function EntryCard({ entry, isLarge = false, children }: EntryCardProps):
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   photo: { aspectRatio: PHOTO_ASPECT_RATIO },
-  badges: {
-    position: "absolute",
-    top: spacing.sm,
-    left: spacing.sm,
-    gap: spacing.xs,
-    pointerEvents: "none",
-  },
+  badge: { position: "absolute", top: spacing.sm, left: spacing.sm, pointerEvents: "none" },
   footer: { flexDirection: "row", alignItems: "center", paddingLeft: spacing.md },
   name: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { PhotoEventSummary } from "@/api/generated";
+import type { PhotoEventDetail, PhotoEventSummary } from "@/api/generated";
 import { ChannelThumbnail } from "@/components/community/channel-thumbnail";
 import { AppText } from "@/components/ui/app-text";
 import { Columns } from "@/components/ui/columns";
@@ -25,8 +25,9 @@ export function EventStatusPill({ event }: { event: PhotoEventSummary }): ReactE
   return <Pill tone={tonesByStatus[event.status]} label={formatEventStatus(event, now)} />;
 }
 
-export function EventHeadline({ event }: { event: PhotoEventSummary }): ReactElement {
+export function EventHeadline({ event }: { event: PhotoEventDetail }): ReactElement {
   const { t } = useTranslation();
+  const winningPhotoId = event.winningEntry?.photoId;
 
   return (
     <>
@@ -43,9 +44,9 @@ export function EventHeadline({ event }: { event: PhotoEventSummary }): ReactEle
       </Columns>
       <ListGroup>
         <ListRow
-          leading={<ChannelThumbnail channel={event.channel} />}
+          leading={<ChannelThumbnail channel={event.channel} photoId={winningPhotoId} />}
           title={getChannelName(event.channel)}
-          subtitle={t("photoEvents.prize")}
+          subtitle={winningPhotoId ? t("photoEvents.awardedPrize") : t("photoEvents.prize")}
           onPress={() => openChannel(event.channel.id)}
         />
       </ListGroup>

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { OwnEventEntry, PhotoEventDetail } from "@/api/generated";
+import { flattenPages } from "@/api/pagination";
 import { EntryCard } from "@/components/photo-events/entry-card";
 import { EventHeadline } from "@/components/photo-events/event-headline";
 import { BottomBar } from "@/components/ui/bottom-bar";
@@ -23,6 +24,7 @@ export function PhotoEventScreen({ eventId }: { eventId: string }): ReactElement
   const { t } = useTranslation();
   const eventQuery = usePhotoEvent(eventId);
   const entriesQuery = useEventEntries(eventId);
+  const entries = flattenPages(entriesQuery.data);
 
   return (
     <Screen>
@@ -34,7 +36,7 @@ export function PhotoEventScreen({ eventId }: { eventId: string }): ReactElement
               query={entriesQuery}
               columnCount={2}
               header={<EventIntro event={event} />}
-              renderItem={(entry) => <EntryCard entry={entry} />}
+              renderItem={(entry) => <EntryCard entry={entry} gallery={entries} />}
               emptyState={
                 <EmptyState
                   isCompact
