@@ -22,7 +22,7 @@ export function formatTimeOfDay(time: string): string {
 }
 
 /** "10:00–16:00 Uhr" */
-export function formatExpoHours({ opensAt, closesAt }: ExpoHours): string {
+function formatExpoHours({ opensAt, closesAt }: ExpoHours): string {
   return i18n.t("expos.hours", { start: formatTimeOfDay(opensAt), end: formatTimeOfDay(closesAt) });
 }
 
@@ -33,10 +33,15 @@ export function formatExpoDates({ date, endDate }: ExpoDays): string {
 }
 
 /** "Samstag" or "Samstag–Sonntag" */
-export function formatExpoWeekdays({ date, endDate }: ExpoDays): string {
+function formatExpoWeekdays({ date, endDate }: ExpoDays): string {
   return date === endDate
     ? formatWeekday(date)
     : `${formatWeekday(date)}–${formatWeekday(endDate)}`;
+}
+
+/** "Samstag, 10:00–16:00 Uhr" */
+export function formatExpoOpeningTimes(expo: ExpoDays & ExpoHours): string {
+  return `${formatExpoWeekdays(expo)}, ${formatExpoHours(expo)}`;
 }
 
 /** "Heute" on each day of the expo, else "Morgen" or "In 12 Tagen". */

@@ -15,6 +15,10 @@ const ZOOM_STEP = 0.5;
 // A native map reports a slightly different zoom than the one that it was moved to.
 const ZOOM_TOLERANCE = 0.05;
 
+const GERMANY_CENTER = { lat: 51.3, lng: 10.45 };
+/** The projected size of Germany with a margin, in degrees of longitude. */
+const GERMANY_SPAN = { width: 10.6, height: 13.2 };
+
 function getWorldRadius(zoom: number): number {
   return (WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom) / (2 * Math.PI);
 }
@@ -42,6 +46,12 @@ export function convertZoomToLngSpan(zoom: number, width: number): number {
 
 export function convertLngSpanToZoom(lngSpan: number, width: number): number {
   return Math.log2((360 * width) / (WORLD_SIZE_AT_ZOOM_0 * lngSpan));
+}
+
+/** Returns the camera that fits all of Germany into `size`. */
+export function createCountryCamera({ width, height }: Size): MapCamera {
+  const lngSpan = Math.max(GERMANY_SPAN.width, (GERMANY_SPAN.height * width) / height);
+  return { ...GERMANY_CENTER, zoom: convertLngSpanToZoom(lngSpan, width) };
 }
 
 export function getBoundsCenter({ minLat, maxLat, minLng, maxLng }: MapBounds): Coordinates {

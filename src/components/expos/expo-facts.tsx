@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { ExpoDetail } from "@/api/generated";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
-import { formatExpoDates, formatExpoHours, formatExpoWeekdays } from "@/utils/expo-schedule";
+import { formatExpoDates, formatExpoOpeningTimes } from "@/utils/expo-schedule";
 import { formatPinLocation } from "@/utils/map-pins";
 
 export function ExpoFacts({ expo }: { expo: ExpoDetail }): ReactElement {
@@ -12,9 +12,8 @@ export function ExpoFacts({ expo }: { expo: ExpoDetail }): ReactElement {
       <ListRow
         icon="calendar-blank-outline"
         title={formatExpoDates(expo)}
-        subtitle={formatExpoWeekdays(expo)}
+        subtitle={formatExpoOpeningTimes(expo)}
       />
-      <ListRow icon="clock-outline" title={formatExpoHours(expo)} />
       <ListRow
         icon="map-marker-outline"
         title={expo.venue}

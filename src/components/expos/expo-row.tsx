@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 
 import type { ExpoDetail } from "@/api/generated";
 import { ListRow } from "@/components/ui/list-row";
-import { formatExpoDates, formatExpoHours, formatExpoWeekdays } from "@/utils/expo-schedule";
+import { formatExpoDates, formatExpoOpeningTimes } from "@/utils/expo-schedule";
+import { joinLabels } from "@/utils/join-text";
 import { formatPinLocation } from "@/utils/map-pins";
 
 import { ExpoDateTile } from "./expo-date-tile";
@@ -14,16 +15,16 @@ export function ExpoRow({
   expo: ExpoDetail;
   onPress: () => void;
 }): ReactElement {
-  const hours = formatExpoHours(expo);
+  const openingTimes = formatExpoOpeningTimes(expo);
   const location = formatPinLocation(expo);
 
   return (
     <ListRow
-      aria-label={[expo.name, formatExpoDates(expo), hours, location].join(", ")}
+      aria-label={joinLabels(expo.name, formatExpoDates(expo), openingTimes, location)}
       leading={<ExpoDateTile date={expo.date} />}
       title={expo.name}
       titleLineCount={2}
-      subtitle={`${formatExpoWeekdays(expo)}, ${hours}\n${location}`}
+      subtitle={`${openingTimes}\n${location}`}
       onPress={onPress}
     />
   );

@@ -1,14 +1,17 @@
-import type { ReactElement, ComponentType } from "react";
+import { router } from "expo-router";
+import type { ComponentType, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { floatingShadow, radii, sizes, spacing } from "@/constants/theme";
 import { useMapCamera } from "@/hooks/map/use-map-camera";
 import { useMapClusters } from "@/hooks/map/use-map-clusters";
 import { useMapOrigin } from "@/hooks/map/use-map-origin";
+import { useNextExpo } from "@/hooks/map/use-next-expo";
 import { useLayoutSize } from "@/hooks/media/use-layout-size";
 import type { MapMarker, MapViewProps } from "@/services/map-view";
 import type { Size } from "@/utils/crop-geometry";
@@ -24,13 +27,17 @@ type ClusterMapProps = { MapView: ComponentType<MapViewProps>; size: Size };
 export function ClusterMap({ MapView, size }: ClusterMapProps): ReactElement {
   const { t } = useTranslation();
   const safeArea = useSafeAreaInsets();
-  const { size: cardSize, onLayout: onCardLayout } = useLayoutSize();
-  const { origin, locateDevice, isLocating, fallbackNote, dismissFallbackNote } = useMapOrigin();
-  const { camera, targetCamera, onCameraChange, moveCamera, showOrigin, showCountry } =
-    useMapCamera(origin, size.width);
-  const { query, hasLayers, clusters, openCluster } = useMapClusters(camera, size, moveCamera);
+  const { size: footerSize, onLayout: onFooterLayout } = useLayoutSize();
   const top = safeArea.top + spacing.sm;
   const bottom = safeArea.bottom + spacing.md;
+  const insets = { top: top + sizes.touchTarget, bottom: bottom + (footerSize?.height ?? 0) };
+  const visibleSize = { width: size.width, height: size.height - insets.top - insets.bottom };
+
+  const { origin, locateDevice, isLocating, fallbackNote, dismissFallbackNote } = useMapOrigin();
+  const { camera, targetCamera, onCameraChange, moveCamera, showOrigin, showCountry } =
+    useMapCamera(origin, visibleSize);
+  const { query, hasLayers, clusters, openCluster } = useMapClusters(camera, size, moveCamera);
+  const nextExpo = useNextExpo();
 
   const markers = clusters.map((cluster): MapMarker => {
     const { lat, lng, firstExpoDate } = cluster;
@@ -50,7 +57,7 @@ export function ClusterMap({ MapView, size }: ClusterMapProps): ReactElement {
       <MapView
         size={size}
         targetCamera={targetCamera}
-        insets={{ top: top + sizes.touchTarget, bottom: bottom + (cardSize?.height ?? 0) }}
+        insets={insets}
         markers={markers}
         onCameraChange={onCameraChange}
       />
@@ -65,8 +72,16 @@ export function ClusterMap({ MapView, size }: ClusterMapProps): ReactElement {
           />
         )}
       </View>
-      <View style={[styles.overlay, { bottom }]}>
+      <View onLayout={onFooterLayout} style={[styles.overlay, { bottom }]}>
         <View style={styles.buttons}>
+          <Button
+            isCompact
+            variant="secondary"
+            icon="calendar-star"
+            label={t("expos.title")}
+            onPress={() => router.navigate("/expos")}
+            style={[styles.button, styles.calendarButton]}
+          />
           <IconButton
             icon="arrow-expand-all"
             label={t("map.showCountry")}
@@ -84,9 +99,7 @@ export function ClusterMap({ MapView, size }: ClusterMapProps): ReactElement {
             style={styles.button}
           />
         </View>
-        <View onLayout={onCardLayout}>
-          <NextExpoCard style={styles.card} />
-        </View>
+        {nextExpo && <NextExpoCard expo={nextExpo} style={styles.card} />}
       </View>
     </>
   );
@@ -101,7 +114,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     pointerEvents: "box-none",
   },
-  buttons: { alignSelf: "flex-end", gap: spacing.sm },
+  buttons: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: spacing.sm,
+    pointerEvents: "box-none",
+  },
+  calendarButton: { flexShrink: 1, marginRight: "auto" },
   button: { borderRadius: radii.pill, boxShadow: floatingShadow },
   card: { boxShadow: floatingShadow },
 });

@@ -15,6 +15,7 @@ import { Screen } from "@/components/ui/screen";
 import { spacing } from "@/constants/theme";
 import { useMapOrigin } from "@/hooks/map/use-map-origin";
 import { useMapPins } from "@/hooks/map/use-map-pins";
+import { useNextExpo } from "@/hooks/map/use-next-expo";
 import { useVisibleLayers } from "@/hooks/map/use-visible-layers";
 import { getPinHref, getPinSubject } from "@/utils/map-pins";
 
@@ -28,6 +29,7 @@ const LNG_RADIUS = 0.7;
 
 function NearbyList({ origin }: { origin: PostcodeLocation }): ReactElement {
   const { t } = useTranslation();
+  const nextExpo = useNextExpo();
   const query = useMapPins({
     minLat: origin.lat - LAT_RADIUS,
     maxLat: origin.lat + LAT_RADIUS,
@@ -41,7 +43,7 @@ function NearbyList({ origin }: { origin: PostcodeLocation }): ReactElement {
       isGrouped
       header={
         <>
-          <NextExpoCard />
+          {nextExpo && <NextExpoCard expo={nextExpo} />}
           <AppText role="heading" variant="title">
             {t("map.nearby.heading", { city: origin.city })}
           </AppText>
@@ -74,12 +76,19 @@ export function NearbyScreen(): ReactElement {
       <PageHeader
         title={t("map.nearby.title")}
         actions={
-          <IconButton
-            icon="crosshairs-gps"
-            label={t("map.locate")}
-            isLoading={isLocating}
-            onPress={locateDevice}
-          />
+          <>
+            <IconButton
+              icon="calendar-star"
+              label={t("expos.title")}
+              onPress={() => router.navigate("/expos")}
+            />
+            <IconButton
+              icon="crosshairs-gps"
+              label={t("map.locate")}
+              isLoading={isLocating}
+              onPress={locateDevice}
+            />
+          </>
         }
       />
       <View style={styles.controls}>

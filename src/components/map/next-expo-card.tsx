@@ -3,45 +3,48 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { ExpoRow } from "@/components/expos/expo-row";
+import type { ExpoDetail } from "@/api/generated";
+import { ExpoDateTile } from "@/components/expos/expo-date-tile";
 import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
 import { Panel } from "@/components/ui/panel";
-import { TextButton } from "@/components/ui/text-button";
 import { spacing } from "@/constants/theme";
-import { useUpcomingExpos } from "@/hooks/expos/use-upcoming-expos";
-import { useVisibleLayers } from "@/hooks/map/use-visible-layers";
+import { formatExpoDates } from "@/utils/expo-schedule";
+import { joinLabels } from "@/utils/join-text";
+import { formatPinLocation } from "@/utils/map-pins";
 
-/** Renders nothing without an upcoming expo, or while the map's expo layer is off. */
-export function NextExpoCard({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+type NextExpoCardProps = { expo: ExpoDetail; style?: StyleProp<ViewStyle> };
+
+/** Unlike `ExpoRow`, it never exceeds three lines, because it covers the map. */
+export function NextExpoCard({ expo, style }: NextExpoCardProps): ReactElement {
   const { t } = useTranslation();
-  const expo = useUpcomingExpos().data?.pages[0]?.items[0];
-  const isLayerVisible = useVisibleLayers().includes("expos");
-  if (!expo || !isLayerVisible) return null;
+  const location = formatPinLocation(expo);
 
   return (
-    <Panel isPadded={false} style={style}>
-      <View style={styles.header}>
-        <AppText variant="caption" style={styles.caption}>
+    <Panel
+      aria-label={joinLabels(t("expos.next"), expo.name, formatExpoDates(expo), location)}
+      isPadded={false}
+      onPress={() => router.navigate(`/expos/${expo.id}`)}
+      style={[styles.card, style]}
+    >
+      <ExpoDateTile date={expo.date} />
+      <View style={styles.text}>
+        <AppText variant="caption" color="info" numberOfLines={1}>
           {t("expos.next")}
         </AppText>
-        <TextButton label={t("expos.showAll")} onPress={() => router.navigate("/expos")} />
+        <AppText variant="bodyStrong" numberOfLines={1}>
+          {expo.name}
+        </AppText>
+        <AppText variant="secondary" numberOfLines={1}>
+          {location}
+        </AppText>
       </View>
-      <ExpoRow
-        expo={expo}
-        onPress={() => router.navigate({ pathname: "/expos/[id]", params: { id: expo.id } })}
-      />
+      <Icon name="chevron-right" size={20} color="textSecondary" />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  // The button's touch target overlaps the row's top padding.
-  header: {
-    zIndex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    marginBottom: -spacing.md,
-    paddingHorizontal: spacing.rowInset,
-  },
-  caption: { flex: 1 },
+  card: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
+  text: { flex: 1, gap: 1 },
 });

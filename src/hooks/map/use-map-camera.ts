@@ -1,11 +1,10 @@
 import { useState } from "react";
 
-import { convertLngSpanToZoom, type Coordinates, type MapCamera } from "@/utils/map-geometry";
+import type { Size } from "@/utils/crop-geometry";
+import { createCountryCamera, type Coordinates, type MapCamera } from "@/utils/map-geometry";
 
 /** Shows about 200 km from west to east on a phone. */
 const ORIGIN_ZOOM = 7.5;
-const GERMANY_CENTER = { lat: 51.3, lng: 10.45 };
-const GERMANY_LNG_SPAN = 10.6;
 
 type MapCameraResult = {
   camera: MapCamera;
@@ -17,13 +16,11 @@ type MapCameraResult = {
 };
 
 /** Follows `origin`, and shows all of Germany while it is unknown. */
-export function useMapCamera(origin: Coordinates | undefined, width: number): MapCameraResult {
-  const createCountryCamera = (): MapCamera => ({
-    ...GERMANY_CENTER,
-    zoom: convertLngSpanToZoom(GERMANY_LNG_SPAN, width),
-  });
+export function useMapCamera(origin: Coordinates | undefined, visibleSize: Size): MapCameraResult {
   const createOriginCamera = (): MapCamera =>
-    origin ? { lat: origin.lat, lng: origin.lng, zoom: ORIGIN_ZOOM } : createCountryCamera();
+    origin
+      ? { lat: origin.lat, lng: origin.lng, zoom: ORIGIN_ZOOM }
+      : createCountryCamera(visibleSize);
 
   const [targetCamera, setTargetCamera] = useState(createOriginCamera);
   const [camera, setCamera] = useState(targetCamera);
@@ -46,6 +43,6 @@ export function useMapCamera(origin: Coordinates | undefined, width: number): Ma
     onCameraChange: setCamera,
     moveCamera,
     showOrigin: () => moveCamera(createOriginCamera()),
-    showCountry: () => moveCamera(createCountryCamera()),
+    showCountry: () => moveCamera(createCountryCamera(visibleSize)),
   };
 }

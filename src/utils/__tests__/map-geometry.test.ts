@@ -1,4 +1,9 @@
-import { getViewport, projectCoordinates, unprojectPoint } from "../map-geometry";
+import {
+  createCountryCamera,
+  getViewport,
+  projectCoordinates,
+  unprojectPoint,
+} from "../map-geometry";
 
 const COLOGNE = { lat: 50.94, lng: 6.96 };
 const SIZE = { width: 390, height: 760 };
@@ -28,3 +33,15 @@ test("a slightly different camera has the same viewport", () => {
 test("the viewport of the whole world has valid longitudes", () => {
   expect(getViewport({ ...COLOGNE, zoom: 0.6 }, SIZE)).toMatchObject({ minLng: -180, maxLng: 180 });
 });
+
+test.each([SIZE, { width: 320, height: 300 }])(
+  "Germany fits into $width × $height points",
+  (size) => {
+    const { zoom } = createCountryCamera(size);
+
+    const northWest = projectCoordinates({ lat: 55.06, lng: 5.87 }, zoom);
+    const southEast = projectCoordinates({ lat: 47.27, lng: 15.04 }, zoom);
+    expect(southEast.x - northWest.x).toBeLessThan(size.width);
+    expect(southEast.y - northWest.y).toBeLessThan(size.height);
+  },
+);

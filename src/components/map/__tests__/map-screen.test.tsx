@@ -150,3 +150,12 @@ test("lists the nearby pins in a build without a map", async () => {
   expect(await screen.findByText("Pastel")).toBeOnTheScreen();
   expect(screen.getByText("Rund um Köln")).toBeOnTheScreen();
 });
+
+test("opens the expo dates while their layer is switched off", async () => {
+  mapLayers$.expos.set(false);
+  await renderMap([]);
+
+  fireEvent.press(screen.getByRole("button", { name: "Börsentermine" }));
+
+  expect(await screen.findByRole("heading", { name: "Börsentermine" })).toBeOnTheScreen();
+});
