@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PasswordResetButton } from "@/components/account/password-reset-button";
 import { EmailField } from "@/components/form/email-field";
 import { FormScreen } from "@/components/form/form-screen";
 import { TextField } from "@/components/form/text-field";
@@ -54,6 +55,7 @@ function EmailForm(): ReactElement {
         returnKeyType="send"
         onSubmitEditing={form.submitForm}
       />
+      <PasswordResetButton />
     </FormScreen>
   );
 }

@@ -10,9 +10,9 @@ import { ScreenIntro } from "@/components/ui/screen-intro";
 import { TextButton } from "@/components/ui/text-button";
 import { useSignInForm } from "@/hooks/auth/use-sign-in-form";
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ initialEmail }: { initialEmail: string }): ReactElement {
   const { t } = useTranslation();
-  const form = useSignInForm();
+  const form = useSignInForm(initialEmail);
   const passwordRef = useRef<TextInput>(null);
 
   return (
@@ -23,6 +23,7 @@ export function SignInScreen(): ReactElement {
         message={t("auth.signIn.message")}
       />
       <EmailField
+        textContentType="username"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => passwordRef.current?.focus()}

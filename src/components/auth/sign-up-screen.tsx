@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,6 +9,7 @@ import { PostcodeField } from "@/components/form/postcode-field";
 import { TextField } from "@/components/form/text-field";
 import { LegalLinks } from "@/components/legal/legal-links";
 import { ScreenIntro } from "@/components/ui/screen-intro";
+import { TextButton } from "@/components/ui/text-button";
 import { useSignUpForm } from "@/hooks/auth/use-sign-up-form";
 import { MIN_PASSWORD_LENGTH } from "@/utils/validation";
 
@@ -31,7 +33,7 @@ export function SignUpScreen(): ReactElement {
       />
       {isFirstStep ? (
         <>
-          <EmailField />
+          <EmailField textContentType="username" />
           <TextField
             name="password"
             label={t("common.password")}
@@ -40,6 +42,12 @@ export function SignUpScreen(): ReactElement {
             autoComplete="new-password"
             returnKeyType="next"
             onSubmitEditing={form.submitForm}
+          />
+          <TextButton
+            label={t("auth.welcome.signIn")}
+            onPress={() =>
+              router.replace({ pathname: "/sign-in", params: { email: form.values.email } })
+            }
           />
         </>
       ) : (

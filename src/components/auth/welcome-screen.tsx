@@ -2,52 +2,59 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Illustration } from "@/components/illustrations/illustration";
+import { WelcomeScene } from "@/components/auth/welcome-scene";
 import { LegalLinks } from "@/components/legal/legal-links";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { ListGroup } from "@/components/ui/list-group";
-import { ListRow } from "@/components/ui/list-row";
+import { IconDisc } from "@/components/ui/icon-disc";
 import { Screen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { spacing } from "@/constants/theme";
 
 const FEATURES = [
-  { key: "market", illustration: "gecko" },
-  { key: "records", illustration: "snake" },
-  { key: "breeding", illustration: "egg" },
+  { key: "market", icon: "storefront-outline", tone: "accent" },
+  { key: "records", icon: "turtle", tone: "success" },
+  { key: "breeding", icon: "egg-outline", tone: "info" },
 ] as const;
 
-/** Below this height, the buttons stay on the first screen only with a smaller introduction. */
-const MIN_FULL_LAYOUT_HEIGHT = 780;
+/** Below this height, the buttons stay on the first screen only without the features' messages. */
+const MIN_FULL_LAYOUT_HEIGHT = 760;
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
 
   return (
-    <Screen>
-      <ScrollContent gap={isCompact ? spacing.md : spacing.xl}>
+    <Screen edges={[]}>
+      <ScrollContent
+        bounces={false}
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xs }}
+      >
+        <WelcomeScene />
         <View style={styles.brand}>
-          <Illustration name="mark" size={isCompact ? 104 : 190} />
           <AppText role="heading" variant="pageTitle">
             {t("common.appName")}
           </AppText>
-          <AppText color="textSecondary" align="center">
+          <AppText color="textSecondary" align="center" style={styles.tagline}>
             {t("auth.welcome.tagline")}
           </AppText>
         </View>
-        <ListGroup>
-          {FEATURES.map(({ key, illustration }) => (
-            <ListRow
-              key={key}
-              leading={<Illustration name={illustration} size={isCompact ? 36 : 64} />}
-              title={t(`auth.welcome.${key}.title`)}
-              subtitle={isCompact ? undefined : t(`auth.welcome.${key}.message`)}
-            />
+        <View style={[styles.features, isCompact && styles.compactFeatures]}>
+          {FEATURES.map(({ key, icon, tone }) => (
+            <View key={key} accessible style={styles.feature}>
+              <IconDisc icon={icon} tone={tone} size={isCompact ? 28 : 40} />
+              <View style={styles.featureText}>
+                <AppText variant="bodyStrong">{t(`auth.welcome.${key}.title`)}</AppText>
+                {!isCompact && (
+                  <AppText variant="secondary">{t(`auth.welcome.${key}.message`)}</AppText>
+                )}
+              </View>
+            </View>
           ))}
-        </ListGroup>
+        </View>
         <View style={styles.actions}>
           <Button label={t("auth.signUp.title")} onPress={() => router.navigate("/sign-up")} />
           <Button
@@ -63,13 +70,11 @@ export function WelcomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  brand: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: spacing.sm,
-    paddingTop: spacing.lg,
-    paddingHorizontal: spacing.sm,
-  },
+  brand: { alignItems: "center", gap: spacing.xs },
+  tagline: { maxWidth: 288 },
+  features: { alignSelf: "center", maxWidth: "100%", gap: spacing.md, marginVertical: spacing.sm },
+  compactFeatures: { gap: spacing.sm, marginVertical: 0 },
+  feature: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  featureText: { flexShrink: 1 },
   actions: { gap: spacing.sm },
 });

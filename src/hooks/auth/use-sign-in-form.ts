@@ -7,9 +7,9 @@ import { emailSchema } from "@/utils/validation";
 
 const schema = Joi.object({ email: emailSchema, password: Joi.string().required() });
 
-export function useSignInForm(): Form<LoginRequest> {
+export function useSignInForm(initialEmail: string): Form<LoginRequest> {
   return useForm({
-    initialValues: { email: "", password: "" },
+    initialValues: { email: initialEmail, password: "" },
     schema,
     onSubmit: async (body) => {
       const { data } = await login({ body });

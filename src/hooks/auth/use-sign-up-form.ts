@@ -1,12 +1,14 @@
 import { usePreventRemove } from "expo-router/react-navigation";
 import Joi from "joi";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { completeSignIn } from "@/api/authentication";
 import { getFieldErrors } from "@/api/errors";
 import { register } from "@/api/generated";
 import { useForm, type Form } from "@/hooks/use-form";
 import { getLanguage } from "@/i18n";
+import { showToast } from "@/state/toast";
 import { displayNameSchema } from "@/utils/account-validation";
 import { emailSchema, passwordSchema, postcodeSchema } from "@/utils/validation";
 
@@ -30,20 +32,15 @@ const INITIAL_VALUES = {
   consentAccepted: false,
 };
 
-type SignUpFormValues = {
-  email: string;
-  password: string;
-  displayName: string;
-  postcode: string;
-  consentAccepted: boolean;
-};
+type SignUpFormValues = typeof INITIAL_VALUES;
 
 type SignUpFormResult = { form: Form<SignUpFormValues>; step: SignUpStep };
 
 export function useSignUpForm(): SignUpFormResult {
+  const { t } = useTranslation();
   const [step, setStep] = useState<SignUpStep>("credentials");
 
-  async function registerAccount(values: typeof INITIAL_VALUES): Promise<void> {
+  async function registerAccount(values: SignUpFormValues): Promise<void> {
     const { data } = await register({
       body: { ...values, consentAccepted: true, language: getLanguage() },
     }).catch((error: unknown) => {
@@ -52,6 +49,7 @@ export function useSignUpForm(): SignUpFormResult {
       throw error;
     });
     completeSignIn(data);
+    showToast(t("auth.signUp.result", { email: data.user.email }));
   }
 
   const form = useForm({

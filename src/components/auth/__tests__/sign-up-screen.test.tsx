@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { apiMock } from "@/testing/api-mock";
+import { createAccount } from "@/testing/factories/account";
 import { renderApp, runAndSettle } from "@/testing/render-app";
 
 async function submitCredentials(password = "terrarium-2027") {
@@ -41,4 +42,25 @@ test("a taken address leads back to the first step", async () => {
 
   expect(await screen.findByText(/gibt es schon ein Konto/)).toBeOnTheScreen();
   expect(screen.getByText("Schritt 1 von 2")).toBeOnTheScreen();
+});
+
+test("switching to sign-in keeps the typed address", async () => {
+  await renderApp("/sign-up", { account: null });
+  const emailInput = await screen.findByLabelText("E-Mail-Adresse");
+  await runAndSettle(() => fireEvent.changeText(emailInput, "lena+zucht@example.com"));
+
+  fireEvent.press(screen.getByRole("button", { name: "Ich habe schon ein Konto" }));
+
+  await screen.findByText("Willkommen zurück");
+  expect(screen.getByLabelText("E-Mail-Adresse")).toHaveDisplayValue("lena+zucht@example.com");
+});
+
+test("a new account is told where its confirmation link went", async () => {
+  await submitCredentials();
+  const user = createAccount();
+  apiMock.onPost("/auth/register").reply(201, { user, accessToken: "a", refreshToken: "r" });
+
+  await submitProfile({ hasConsent: true });
+
+  expect(await screen.findByText(/Bestätigungslink an lena@example.com/)).toBeOnTheScreen();
 });
