@@ -13,13 +13,16 @@ import { ListRow } from "@/components/ui/list-row";
 import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { MODERATION_QUERY_OPTIONS } from "@/hooks/moderation/moderation-cache";
 import { getChannelName } from "@/utils/community";
+import { joinDetails } from "@/utils/join-text";
 
 export function ManageEventsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useInfiniteQuery({
     ...listModeratedPhotoEventsInfiniteOptions(),
     ...cursorPagination,
+    ...MODERATION_QUERY_OPTIONS,
   });
 
   return (
@@ -33,7 +36,10 @@ export function ManageEventsScreen(): ReactElement {
           <ListRow
             leading={<ChannelThumbnail channel={event.channel} photoId={event.photoId} />}
             title={event.theme}
-            subtitle={`${t("photoEvents.entryCount", { count: event.entryCount })} · ${getChannelName(event.channel)}`}
+            subtitle={joinDetails(
+              t("photoEvents.entryCount", { count: event.entryCount }),
+              getChannelName(event.channel),
+            )}
             subtitleLineCount={1}
             trailing={<EventStatusPill event={event} />}
             onPress={() =>

@@ -6,16 +6,17 @@ import type { LogEntryDetail } from "@/api/generated";
 import { IconDisc } from "@/components/ui/icon-disc";
 import { ListRow } from "@/components/ui/list-row";
 import { formatRelativeTime } from "@/utils/format-date";
+import { joinDetails } from "@/utils/join-text";
 import { ACTION_STYLES, getTargetLabel } from "@/utils/moderation";
 import { getUserName } from "@/utils/user-name";
 
 export function LogEntryRow({ entry }: { entry: LogEntryDetail }): ReactElement {
   const { t } = useTranslation();
-  const facts = [
+  const details = joinDetails(
     entry.undoneAt && t("moderation.log.undone"),
     formatRelativeTime(entry.createdAt),
     entry.affectedUser && getUserName(entry.affectedUser),
-  ].filter(Boolean);
+  );
 
   return (
     <ListRow
@@ -28,7 +29,7 @@ export function LogEntryRow({ entry }: { entry: LogEntryDetail }): ReactElement 
       }
       title={t(`moderation.actions.${entry.action}`)}
       titleColor={entry.undoneAt ? "textSecondary" : "text"}
-      subtitle={`${facts.join(" · ")}\n${getTargetLabel(entry)}`.trim()}
+      subtitle={`${details}\n${getTargetLabel(entry)}`.trim()}
       subtitleLineCount={3}
       onPress={() => router.navigate(`/moderation/log/${entry.id}`)}
     />

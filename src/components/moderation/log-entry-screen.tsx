@@ -15,6 +15,7 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { SkeletonIntro } from "@/components/ui/skeleton-intro";
+import { MODERATION_QUERY_OPTIONS } from "@/hooks/moderation/moderation-cache";
 import { formatDateAndTime, getTargetLabel } from "@/utils/moderation";
 import { getUserName } from "@/utils/user-name";
 
@@ -23,7 +24,10 @@ import { TextRow } from "./text-row";
 
 export function LogEntryScreen({ entryId }: { entryId: string }): ReactElement {
   const { t } = useTranslation();
-  const query = useQuery(getLogEntryOptions({ path: { entry_id: entryId } }));
+  const query = useQuery({
+    ...getLogEntryOptions({ path: { entry_id: entryId } }),
+    ...MODERATION_QUERY_OPTIONS,
+  });
 
   return (
     <Screen>

@@ -22,7 +22,7 @@ export function ModerationHubScreen(): ReactElement {
       <QueryView query={query}>
         {(counts) => (
           <ScrollContent onRefresh={query.refetch}>
-            <Section title={t("moderation.hub.queues")}>
+            <Section caption={t("moderation.hub.queues")}>
               <ListGroup>
                 <ModerationRow
                   leading={<IconDisc icon="flag-outline" tone="danger" />}
@@ -54,7 +54,7 @@ export function ModerationHubScreen(): ReactElement {
                 />
               </ListGroup>
             </Section>
-            <Section title={t("moderation.hub.content")}>
+            <Section caption={t("moderation.hub.content")}>
               <ListGroup>
                 <ModerationRow
                   icon="book-open-variant-outline"

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { ReportSummary } from "@/api/generated";
 import { Photo } from "@/components/media/photo";
+import { EVIDENCE_PHOTO_OPTIONS } from "@/components/moderation/evidence-grid";
 import { AppText } from "@/components/ui/app-text";
 import { IconDisc } from "@/components/ui/icon-disc";
 import { Panel } from "@/components/ui/panel";
@@ -14,8 +15,6 @@ import { formatRelativeTime } from "@/utils/format-date";
 import { joinDetails, joinLabels } from "@/utils/join-text";
 import { getReportTone, TARGET_ICONS } from "@/utils/moderation";
 import { getUserName } from "@/utils/user-name";
-
-import { SNAPSHOT_PHOTO_OPTIONS } from "./snapshot-item";
 
 const THUMBNAIL_SIZE = 56;
 
@@ -45,7 +44,7 @@ export function ReportCard({ report }: { report: ReportSummary }): ReactElement 
       <View style={styles.content}>
         {photoId ? (
           <Photo
-            {...SNAPSHOT_PHOTO_OPTIONS}
+            {...EVIDENCE_PHOTO_OPTIONS}
             mediaId={photoId}
             size="small"
             style={styles.thumbnail}

@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import { useFormikContext } from "formik";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,8 +9,9 @@ import { TextField } from "@/components/form/text-field";
 import { ListGroup } from "@/components/ui/list-group";
 import { QueryView } from "@/components/ui/query-view";
 import { RadioRow } from "@/components/ui/radio-row";
-import { createReportQueryOptions } from "@/hooks/moderation/moderation-cache";
+import { SkeletonList } from "@/components/ui/skeleton-list";
 import { MAX_REASON_LENGTH } from "@/hooks/moderation/reason-schema";
+import { useReport } from "@/hooks/moderation/use-report";
 import {
   useReportDecisionForm,
   type DecisionValues,
@@ -21,7 +21,7 @@ import { ACTION_STYLES, getReasonTemplate, isDecision, isDismissal } from "@/uti
 
 export function ReportDecisionSheet({ reportId }: { reportId: string }): ReactElement {
   const { t } = useTranslation();
-  const query = useQuery(createReportQueryOptions(reportId));
+  const query = useReport(reportId);
   const form = useReportDecisionForm(reportId);
   const { action } = form.values;
   const isMeasure = action !== null && !isDismissal(action);
@@ -40,7 +40,9 @@ export function ReportDecisionSheet({ reportId }: { reportId: string }): ReactEl
       }
       submitVariant={isMeasure ? "danger" : "accent"}
     >
-      <QueryView query={query}>{(report) => <ActionField report={report} />}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonList rowCount={4} hasThumbnail={false} />}>
+        {(report) => <ActionField report={report} />}
+      </QueryView>
       <TextField
         name="reason"
         label={t("moderation.reason")}

@@ -1,10 +1,11 @@
-import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { LogEntryDetail, ReportReview, UserSummary } from "@/api/generated";
-import { IconDisc } from "@/components/ui/icon-disc";
+import { ReporterSections } from "@/components/moderation/reporter-sections";
+import { ReviewSkeleton } from "@/components/moderation/review-skeleton";
+import { SnapshotSections } from "@/components/moderation/snapshot-sections";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
@@ -14,26 +15,23 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { Section } from "@/components/ui/section";
-import { SkeletonDetail } from "@/components/ui/skeleton-detail";
 import { UserAvatar } from "@/components/users/user-avatar";
-import { createReportQueryOptions } from "@/hooks/moderation/moderation-cache";
-import { formatCalendarDate, formatRelativeTime } from "@/utils/format-date";
-import { formatDateAndTime, getReportTone } from "@/utils/moderation";
+import { useReport } from "@/hooks/moderation/use-report";
+import { formatCalendarDate } from "@/utils/format-date";
+import { getReportTone } from "@/utils/moderation";
 import { getUserName } from "@/utils/user-name";
 
 import { LogEntryRow } from "./log-entry-row";
 import { ReportActionBar } from "./report-action-bar";
-import { SnapshotItem } from "./snapshot-item";
-import { TextRow } from "./text-row";
 
 export function ReportReviewScreen({ reportId }: { reportId: string }): ReactElement {
   const { t } = useTranslation();
-  const query = useQuery(createReportQueryOptions(reportId));
+  const query = useReport(reportId);
 
   return (
     <Screen>
       <ScreenHeader title={t("moderation.review.title")} subtitle={query.data?.reference} />
-      <QueryView query={query} skeleton={<SkeletonDetail aspectRatio={1} />}>
+      <QueryView query={query} skeleton={<ReviewSkeleton />}>
         {(report) => (
           <>
             <ScrollContent onRefresh={query.refetch}>
@@ -59,52 +57,6 @@ export function ReportReviewScreen({ reportId }: { reportId: string }): ReactEle
         )}
       </QueryView>
     </Screen>
-  );
-}
-
-function SnapshotSections({ report }: { report: ReportReview }): ReactElement {
-  const { t } = useTranslation();
-
-  if (!report.target || !report.targetType) {
-    return (
-      <Section caption={t("moderation.targets.web")} footnote={t("moderation.review.noTarget")}>
-        <ListGroup>
-          <TextRow label={t("moderation.review.location")} text={report.location} />
-        </ListGroup>
-      </Section>
-    );
-  }
-
-  return (
-    <>
-      <Section
-        caption={t(`moderation.targets.${report.targetType}`)}
-        footnote={t("moderation.review.snapshotHint")}
-      >
-        <ListGroup>
-          <SnapshotItem
-            item={report.target}
-            hasTitleLine={report.targetType === "listing" || report.targetType === "proof"}
-          />
-          {report.availableActions.includes("remove_listing") && !report.isAuthorSuspended && (
-            <ListRow
-              icon="tag-outline"
-              title={t("moderation.review.openListing")}
-              onPress={() => router.navigate(`/listings/${report.targetId}`)}
-            />
-          )}
-        </ListGroup>
-      </Section>
-      {report.context.length > 0 && (
-        <Section caption={t("moderation.review.context")}>
-          <ListGroup>
-            {report.context.map((item) => (
-              <SnapshotItem key={item.id} item={item} />
-            ))}
-          </ListGroup>
-        </Section>
-      )}
-    </>
   );
 }
 
@@ -160,49 +112,5 @@ function EntrySection({
         ))}
       </ListGroup>
     </Section>
-  );
-}
-
-function ReporterSections({ report }: { report: ReportReview }): ReactElement {
-  const { t } = useTranslation();
-  const { reporter, reporterName, reporterEmail } = report;
-
-  return (
-    <>
-      <Section caption={t("moderation.review.reporter")}>
-        <ListGroup>
-          <ListRow
-            leading={
-              reporter ? <UserAvatar user={reporter} /> : <IconDisc icon="web" tone="neutral" />
-            }
-            title={
-              reporter ? getUserName(reporter) : reporterName || t("moderation.review.anonymous")
-            }
-            titleLineCount={1}
-            subtitle={[reporterEmail, formatDateAndTime(report.createdAt)]
-              .filter(Boolean)
-              .join("\n")}
-          />
-        </ListGroup>
-      </Section>
-      {report.otherOpenReports.length > 0 && (
-        <Section
-          caption={t("moderation.review.otherReports")}
-          footnote={t("moderation.review.otherReportsHint")}
-        >
-          <ListGroup>
-            {report.otherOpenReports.map(({ id, reason, details, createdAt }) => (
-              <ListRow
-                key={id}
-                title={t(`reports.reasons.${reason}`)}
-                subtitle={details || formatRelativeTime(createdAt)}
-                subtitleLineCount={2}
-                onPress={() => router.replace(`/moderation/reports/${id}`)}
-              />
-            ))}
-          </ListGroup>
-        </Section>
-      )}
-    </>
   );
 }

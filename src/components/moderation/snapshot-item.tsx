@@ -3,16 +3,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { SnapshotItemDetail } from "@/api/generated";
-import { Photo } from "@/components/media/photo";
-import { AppPressable } from "@/components/ui/app-pressable";
+import { EvidenceGrid } from "@/components/moderation/evidence-grid";
 import { AppText } from "@/components/ui/app-text";
-import { radii, spacing } from "@/constants/theme";
-import { openPhotoViewer } from "@/hooks/media/photo-requests";
+import { spacing } from "@/constants/theme";
 import { formatDateAndTime } from "@/utils/moderation";
 import { getUserName } from "@/utils/user-name";
-
-/** A disk cache would keep reported photos on the moderator's phone. */
-export const SNAPSHOT_PHOTO_OPTIONS = { isPrivate: true, cachePolicy: "memory" } as const;
 
 type SnapshotItemProps = { item: SnapshotItemDetail; hasTitleLine?: boolean };
 
@@ -31,41 +26,11 @@ export function SnapshotItem({ item, hasTitleLine = false }: SnapshotItemProps):
           {text.slice(title.length)}
         </AppText>
       )}
-      {photoIds.length > 0 && (
-        <View style={styles.grid}>
-          {photoIds.map((photoId, index) => (
-            <AppPressable
-              key={photoId}
-              aria-label={t("moderation.review.photo", {
-                position: index + 1,
-                total: photoIds.length,
-              })}
-              onPress={() =>
-                openPhotoViewer({
-                  mediaIds: photoIds,
-                  initialIndex: index,
-                  ...SNAPSHOT_PHOTO_OPTIONS,
-                })
-              }
-              style={styles.cell}
-            >
-              <Photo
-                {...SNAPSHOT_PHOTO_OPTIONS}
-                mediaId={photoId}
-                size="small"
-                style={styles.photo}
-              />
-            </AppPressable>
-          ))}
-        </View>
-      )}
+      {photoIds.length > 0 && <EvidenceGrid mediaIds={photoIds} kind="photo" />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   item: { gap: spacing.xs, padding: spacing.rowInset },
-  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -spacing.xs },
-  cell: { width: "50%", padding: spacing.xs },
-  photo: { aspectRatio: 4 / 3, borderRadius: radii.thumbnail },
 });

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { TopicRow } from "@/components/account/topic-row";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
 import { ListGroup } from "@/components/ui/list-group";
@@ -12,8 +13,6 @@ import { ScreenIntro } from "@/components/ui/screen-intro";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { Section } from "@/components/ui/section";
 import { useAccount } from "@/hooks/use-account";
-
-import { TopicRow } from "./topic-row";
 
 const LOST_TOPICS = [
   { key: "profile", icon: "account-outline" },

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { TopicRow } from "@/components/account/topic-row";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
 import { ListGroup } from "@/components/ui/list-group";
@@ -15,7 +16,6 @@ import { useAccountExport } from "@/hooks/privacy/use-account-export";
 
 import { ArchiveDownloadBar } from "./archive-download-bar";
 import { ArchiveFacts } from "./archive-facts";
-import { TopicRow } from "./topic-row";
 
 const CONTENTS = [
   { key: "animals", icon: "turtle", tone: "success" },

@@ -4,11 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { VerificationOverview } from "@/api/generated";
 import { FormScreen } from "@/components/form/form-screen";
 import { Notice } from "@/components/ui/notice";
-import { QueryFallback } from "@/components/ui/query-fallback";
-import { Screen } from "@/components/ui/screen";
-import { ScreenHeader } from "@/components/ui/screen-header";
-import { ScrollContent } from "@/components/ui/scroll-content";
-import { SkeletonForm } from "@/components/ui/skeleton-form";
+import { QueryScreen } from "@/components/ui/query-screen";
 import { useOwnVerification } from "@/hooks/verification/use-own-verification";
 import { useVerificationForm } from "@/hooks/verification/use-verification-form";
 
@@ -18,15 +14,11 @@ import { EvidenceField } from "./evidence-field";
 export function VerificationFormScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useOwnVerification();
-  if (query.data) return <VerificationForm overview={query.data} />;
 
   return (
-    <Screen>
-      <ScreenHeader title={t("verification.apply")} />
-      <ScrollContent>
-        <QueryFallback query={query} skeleton={<SkeletonForm />} />
-      </ScrollContent>
-    </Screen>
+    <QueryScreen query={query} title={t("verification.apply")}>
+      {(overview) => <VerificationForm overview={overview} />}
+    </QueryScreen>
   );
 }
 

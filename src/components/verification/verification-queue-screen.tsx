@@ -1,10 +1,7 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { listVerificationsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
-import { cursorPagination } from "@/api/pagination";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { PagedList } from "@/components/ui/paged-list";
@@ -12,18 +9,19 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { UserAvatar } from "@/components/users/user-avatar";
+import {
+  QUEUE_STATUSES,
+  useVerificationQueue,
+  type QueueStatus,
+} from "@/hooks/verification/use-verification-queue";
 import { formatRelativeTime } from "@/utils/format-date";
+import { joinDetails } from "@/utils/join-text";
 import { formatEvidenceKinds } from "@/utils/verification";
-
-const QUEUE_STATUSES = ["pending", "approved"] as const;
 
 export function VerificationQueueScreen(): ReactElement {
   const { t } = useTranslation();
-  const [status, setStatus] = useState<(typeof QUEUE_STATUSES)[number]>("pending");
-  const query = useInfiniteQuery({
-    ...listVerificationsInfiniteOptions({ query: { status } }),
-    ...cursorPagination,
-  });
+  const [status, setStatus] = useState<QueueStatus>("pending");
+  const query = useVerificationQueue(status);
 
   return (
     <Screen>
@@ -47,7 +45,10 @@ export function VerificationQueueScreen(): ReactElement {
             leading={<UserAvatar user={user} />}
             title={user.displayName}
             titleLineCount={1}
-            subtitle={`${formatRelativeTime(createdAt)} · ${formatEvidenceKinds(evidenceKinds)}`}
+            subtitle={joinDetails(
+              formatRelativeTime(createdAt),
+              formatEvidenceKinds(evidenceKinds),
+            )}
             subtitleLineCount={2}
             onPress={() => router.navigate(`/moderation/verifications/${id}`)}
           />

@@ -4,11 +4,10 @@ import { useTranslation } from "react-i18next";
 
 import type { Verification } from "@/api/generated";
 import { invalidateOperations } from "@/api/query-client";
+import { TopicRow } from "@/components/account/topic-row";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
-import { IconDisc } from "@/components/ui/icon-disc";
 import { ListGroup } from "@/components/ui/list-group";
-import { ListRow } from "@/components/ui/list-row";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -67,11 +66,12 @@ function VerificationContent({ request }: { request: Verification | null }): Rea
         ) : (
           <ListGroup>
             {BENEFITS.map(({ key, icon, tone }) => (
-              <ListRow
+              <TopicRow
                 key={key}
-                leading={<IconDisc icon={icon} tone={tone} size={40} />}
+                icon={icon}
+                tone={tone}
                 title={t(`verification.benefits.${key}.title`)}
-                subtitle={t(`verification.benefits.${key}.message`)}
+                message={t(`verification.benefits.${key}.message`)}
               />
             ))}
           </ListGroup>

@@ -6,6 +6,7 @@ import {
   reorderChannelsMutation,
 } from "@/api/generated/@tanstack/react-query.gen";
 import { refreshChannelQueries } from "@/hooks/community/community-cache";
+import { MODERATION_QUERY_OPTIONS } from "@/hooks/moderation/moderation-cache";
 import { groupChannels, type ChannelSection } from "@/utils/community";
 
 type ManagedChannelsResult = {
@@ -21,7 +22,7 @@ type ManagedChannelsResult = {
 };
 
 export function useManagedChannels(): ManagedChannelsResult {
-  const query = useQuery(listModeratedChannelsOptions());
+  const query = useQuery({ ...listModeratedChannelsOptions(), ...MODERATION_QUERY_OPTIONS });
   const reorderMutation = useMutation({
     ...reorderChannelsMutation(),
     onSettled: refreshChannelQueries,

@@ -1,4 +1,3 @@
-import { addDays } from "date-fns/addDays";
 import { router } from "expo-router";
 import Joi from "joi";
 import { useTranslation } from "react-i18next";
@@ -16,7 +15,8 @@ import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
-import { serializeCalendarDate } from "@/utils/calendar-date";
+import { getToday } from "@/utils/calendar-date";
+import { addCalendarDays } from "@/utils/epoch-day";
 import { createOptionalTextSchema, createRequiredTextSchema } from "@/utils/validation";
 
 const DEFAULT_DURATION_DAYS = 14;
@@ -54,7 +54,7 @@ export function useEventForm(event: PhotoEventSummary | undefined): EventFormRes
       channel: null,
       theme: "",
       description: "",
-      lastDay: serializeCalendarDate(addDays(new Date(), DEFAULT_DURATION_DAYS)),
+      lastDay: addCalendarDays(getToday(), DEFAULT_DURATION_DAYS),
     },
     schema,
     fieldAliases: { channelId: "channel" },

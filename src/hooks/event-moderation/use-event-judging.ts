@@ -16,18 +16,17 @@ import {
 import { listModeratedEventEntriesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination, type PagedQuery } from "@/api/pagination";
 import { refreshEventQueries } from "@/hooks/community/community-cache";
+import { MODERATION_QUERY_OPTIONS } from "@/hooks/moderation/moderation-cache";
 import { usePhotoEvent } from "@/hooks/photo-events/use-photo-event";
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
 
+type WinnerPick = { entry: EventEntryDetail; status: PhotoEventStatus };
+
 type EventJudgingResult = {
   eventQuery: UseQueryResult<PhotoEventDetail>;
   entriesQuery: PagedQuery<PageEventEntryDetail>;
-  winnerMutation: UseMutationResult<
-    void,
-    Error,
-    { entry: EventEntryDetail; status: PhotoEventStatus }
-  >;
+  winnerMutation: UseMutationResult<void, Error, WinnerPick>;
 };
 
 export function useEventJudging(eventId: string): EventJudgingResult {
@@ -38,17 +37,11 @@ export function useEventJudging(eventId: string): EventJudgingResult {
   const entriesQuery = useInfiniteQuery({
     ...listModeratedEventEntriesInfiniteOptions({ path }),
     ...cursorPagination,
-    staleTime: 0,
+    ...MODERATION_QUERY_OPTIONS,
   });
 
   const winnerMutation = useMutation({
-    mutationFn: async ({
-      entry,
-      status,
-    }: {
-      entry: EventEntryDetail;
-      status: PhotoEventStatus;
-    }) => {
+    mutationFn: async ({ entry, status }: WinnerPick) => {
       const isConfirmed = await dialogs.confirm({
         title: t("communityModeration.events.pick.title", { name: entry.user.displayName }),
         message: t(`communityModeration.events.pick.messages.${status}`),

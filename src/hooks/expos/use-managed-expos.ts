@@ -4,20 +4,24 @@ import { useState } from "react";
 import type { PageExpoDetail } from "@/api/generated";
 import { listManagedExposInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination, type PagedQuery } from "@/api/pagination";
+import { MODERATION_QUERY_OPTIONS } from "@/hooks/moderation/moderation-cache";
 
 export const EXPO_PERIODS = ["upcoming", "past"] as const;
 
+type ExpoPeriod = (typeof EXPO_PERIODS)[number];
+
 type ManagedExposResult = {
   query: PagedQuery<PageExpoDetail>;
-  period: (typeof EXPO_PERIODS)[number];
-  setPeriod: (value: (typeof EXPO_PERIODS)[number]) => void;
+  period: ExpoPeriod;
+  setPeriod: (value: ExpoPeriod) => void;
 };
 
 export function useManagedExpos(): ManagedExposResult {
-  const [period, setPeriod] = useState<(typeof EXPO_PERIODS)[number]>("upcoming");
+  const [period, setPeriod] = useState<ExpoPeriod>("upcoming");
   const query = useInfiniteQuery({
     ...listManagedExposInfiniteOptions({ query: { isPast: period === "past" } }),
     ...cursorPagination,
+    ...MODERATION_QUERY_OPTIONS,
   });
 
   return { query, period, setPeriod };

@@ -1,10 +1,8 @@
-import { getReportOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { queryClient } from "@/api/query-client";
 import { NEVER_PERSISTED } from "@/api/query-persistence";
 
-export function createReportQueryOptions(reportId: string) {
-  return { ...getReportOptions({ path: { report_id: reportId } }), meta: NEVER_PERSISTED };
-}
+/** Moderators share their queues, and other members' cases must not stay on their phones. */
+export const MODERATION_QUERY_OPTIONS = { staleTime: 0, meta: NEVER_PERSISTED };
 
 /** A decision, an undo or a species edit can change what any screen shows. */
 export function refreshAfterModeration(): void {

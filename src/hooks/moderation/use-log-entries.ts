@@ -4,6 +4,7 @@ import { useState } from "react";
 import type { PageLogEntryDetail } from "@/api/generated";
 import { listLogEntriesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination, type PagedQuery } from "@/api/pagination";
+import { MODERATION_QUERY_OPTIONS } from "@/hooks/moderation/moderation-cache";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 
 type LogEntriesResult = {
@@ -19,9 +20,8 @@ export function useLogEntries(): LogEntriesResult {
   const query = useInfiniteQuery({
     ...listLogEntriesInfiniteOptions({ query: { reference } }),
     ...cursorPagination,
+    ...MODERATION_QUERY_OPTIONS,
     placeholderData: keepPreviousData,
-    // Every moderator screen adds entries.
-    staleTime: 0,
   });
 
   return { query, searchText, setSearchText, isSearching: reference !== "" };

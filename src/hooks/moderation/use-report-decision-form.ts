@@ -40,7 +40,7 @@ export function useReportDecisionForm(reportId: string): Form<DecisionValues> {
         content: { action, reason },
         create: (body) => decideReport({ path: { report_id: reportId }, body }),
       }).finally(refreshAfterModeration);
-      showToast(t("moderation.actionToast", { action: t(`moderation.actions.${entry.action}`) }));
+      showToast(t(`moderation.actions.${entry.action}`));
       goBack();
       return true;
     },

@@ -3,13 +3,12 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 import type { PageReportSummary, ReportStatus } from "@/api/generated";
 import { listReportsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination, type PagedQuery } from "@/api/pagination";
-import { NEVER_PERSISTED } from "@/api/query-persistence";
+import { MODERATION_QUERY_OPTIONS } from "@/hooks/moderation/moderation-cache";
 
 export function useReportQueue(status: ReportStatus): PagedQuery<PageReportSummary> {
   return useInfiniteQuery({
     ...listReportsInfiniteOptions({ query: { status } }),
     ...cursorPagination,
-    meta: NEVER_PERSISTED,
-    staleTime: 0,
+    ...MODERATION_QUERY_OPTIONS,
   });
 }

@@ -8,7 +8,10 @@ import {
   listSpeciesRequestsInfiniteOptions,
 } from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination, type PagedQuery } from "@/api/pagination";
-import { refreshAfterModeration } from "@/hooks/moderation/moderation-cache";
+import {
+  MODERATION_QUERY_OPTIONS,
+  refreshAfterModeration,
+} from "@/hooks/moderation/moderation-cache";
 import { useServices } from "@/services/services-context";
 import { openSpeciesPicker } from "@/state/species-picker";
 import { showToast } from "@/state/toast";
@@ -24,14 +27,14 @@ export function useSpeciesRequests(): SpeciesRequestsResult {
   const query = useInfiniteQuery({
     ...listSpeciesRequestsInfiniteOptions(),
     ...cursorPagination,
-    staleTime: 0,
+    ...MODERATION_QUERY_OPTIONS,
   });
   const { mutate: decideRequest } = useMutation({
     ...decideSpeciesRequestMutation(),
     onSuccess: (_data, { body }) => {
       const action = body.speciesId ? "resolve_species_request" : "dismiss_species_request";
       refreshAfterModeration();
-      showToast(t("moderation.actionToast", { action: t(`moderation.actions.${action}`) }));
+      showToast(t(`moderation.actions.${action}`));
     },
   });
 

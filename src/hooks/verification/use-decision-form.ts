@@ -2,7 +2,7 @@ import Joi from "joi";
 import { useTranslation } from "react-i18next";
 
 import { approveVerification, rejectVerification, withdrawVerification } from "@/api/generated";
-import { invalidateOperations } from "@/api/query-client";
+import { refreshAfterModeration } from "@/hooks/moderation/moderation-cache";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
@@ -33,11 +33,9 @@ export function useDecisionForm({ requestId, decision }: DecisionTarget): Form<D
     onSubmit: async (body) => {
       // A refusal also needs the refetch, because another moderator may have decided first.
       await OPERATIONS_BY_DECISION[decision]({ path: { request_id: requestId }, body }).finally(
-        () => void invalidateOperations("getVerification", "listVerifications"),
+        refreshAfterModeration,
       );
       showToast(t(`verification.decisions.${decision}.done`));
-      // Closes the sheet, then the review. They are in different stacks, so dismissTo would push.
-      goBack();
       goBack();
     },
   });

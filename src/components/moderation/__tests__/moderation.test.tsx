@@ -1,5 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { dehydrate } from "@tanstack/react-query";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { queryClient } from "@/api/query-client";
+import { persistOptions } from "@/api/query-persistence";
 import { apiMock } from "@/testing/api-mock";
 import { createAccount } from "@/testing/factories/account";
 import { renderApp, runAndSettle } from "@/testing/render-app";
@@ -74,14 +77,24 @@ test("a resolved report leads to the next open one", async () => {
   expect(await screen.findByText("8E71D700")).toBeOnTheScreen();
 });
 
-test.each([
-  ["Goniurosaurus sinensis", "Wissenschaftlicher Name"],
-  ["Chinesischer Höhlengecko", "Deutscher Name"],
-])("the requested species %s fills the field %s", async (name, label) => {
-  await renderApp(
-    `/moderation/species/new?requestedName=${encodeURIComponent(name)}`,
-    MODERATOR_OPTIONS,
-  );
+test.each(["/moderation", "/moderation/channels", "/sheets/report-decision?reportId=report-1"])(
+  "%s is locked without the moderator role",
+  async (url) => {
+    await renderApp(url);
 
-  expect(await screen.findByLabelText(label)).toHaveDisplayValue(name);
-});
+    expect(await screen.findByText("Nur für die Moderation")).toBeOnTheScreen();
+  },
+);
+
+test.each(["reports", "log", "verifications"])(
+  "/moderation/%s is not stored offline",
+  async (name) => {
+    apiMock.onGet(/^\/moderation\//).reply(200, { items: [], nextCursor: null });
+    await renderApp(`/moderation/${name}`, MODERATOR_OPTIONS);
+    await waitFor(() => expect(screen.queryByLabelText("Wird geladen")).not.toBeOnTheScreen());
+
+    const { queries } = dehydrate(queryClient, persistOptions.dehydrateOptions);
+
+    expect(queries.filter(({ state }) => state.data.pages)).toEqual([]);
+  },
+);

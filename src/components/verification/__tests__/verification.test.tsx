@@ -2,7 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 
 import { apiMock } from "@/testing/api-mock";
-import { renderApp } from "@/testing/render-app";
+import { createAccount, createUserSummary } from "@/testing/factories/account";
+import { renderApp, runAndSettle } from "@/testing/render-app";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("@/hooks/media/crop-photo", () => ({
@@ -71,8 +72,26 @@ describe("a rejection", () => {
   });
 });
 
-test("the queue is locked without the moderator role", async () => {
-  await renderApp("/moderation/verifications");
+test("a decision leads to the next application", async () => {
+  const [first, second] = ["Sabine", "Tobias"].map((displayName) => ({
+    id: displayName,
+    status: "pending",
+    user: { ...createUserSummary({ displayName }), sellerType: "private" },
+    evidenceKinds: ["permit"],
+    pageIds: [],
+    createdAt: "2027-01-04T10:00:00Z",
+  }));
+  const path = "/moderation/verifications";
+  apiMock.onGet(`${path}?status=pending`).reply(200, { items: [first, second], nextCursor: null });
+  apiMock.onGet(`${path}/Sabine`).replyOnce(200, first);
+  apiMock.onAny(/Sabine/).reply(200, { ...first, status: "approved" });
+  apiMock.onGet(`${path}/Tobias`).reply(200, second);
+  await renderApp(`${path}/Sabine`, { account: createAccount({ role: "moderator" }) });
 
-  expect(await screen.findByText("Nur für die Moderation")).toBeOnTheScreen();
+  for (const name of ["Annehmen", "Siegel vergeben", "Nächster Antrag"]) {
+    const button = await screen.findByRole("button", { name });
+    await runAndSettle(() => fireEvent.press(button));
+  }
+
+  expect(await screen.findByText("Tobias")).toBeOnTheScreen();
 });
