@@ -14,8 +14,8 @@ export type UndoTarget = { entryId: string; action: ModerationAction };
 export function UndoSheet({ entryId, action }: UndoTarget): ReactElement {
   const { t } = useTranslation();
   const form = useUndoForm(entryId);
-  const isUserNotified =
-    action === "approve_verification" || (isDecision(action) && !isDismissal(action));
+  const isVerification = action === "approve_verification" || action === "reject_verification";
+  const isUserNotified = isVerification || (isDecision(action) && !isDismissal(action));
 
   return (
     <FormSheet

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { flattenPages } from "@/api/pagination";
 import { AppText } from "@/components/ui/app-text";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
@@ -14,6 +15,7 @@ import { useSpeciesRequests } from "@/hooks/species-moderation/use-species-reque
 export function SpeciesRequestsScreen(): ReactElement {
   const { t } = useTranslation();
   const { query, showRequestMenu } = useSpeciesRequests();
+  const hasRequests = flattenPages(query.data).length > 0;
 
   return (
     <Screen>
@@ -21,7 +23,12 @@ export function SpeciesRequestsScreen(): ReactElement {
       <PagedList
         query={query}
         isGrouped
-        header={<AppText color="textSecondary">{t("speciesModeration.requests.intro")}</AppText>}
+        getItemKey={({ name }) => name}
+        header={
+          hasRequests && (
+            <AppText color="textSecondary">{t("speciesModeration.requests.intro")}</AppText>
+          )
+        }
         renderItem={({ name, animalCount }) => (
           <ListRow
             leading={<IconDisc icon="book-search-outline" tone="info" />}
