@@ -1,4 +1,4 @@
-"""Substring search that ignores case, accents and the spelling of umlauts.
+"""Substring search that ignores case, accents, plural endings and the spelling of umlauts.
 
 PostgreSQL's German full-text search finds "Königspython" with neither "python" nor
 "Koenigspython". A searchable row stores `build_search_text` in a column with a trigram index,
@@ -15,6 +15,10 @@ DIGRAPH_PATTERN = re.compile(r"([aou])e+")
 LIKE_METACHARACTER_PATTERN = re.compile(r"[%_\\]")
 # NUL is a separator because PostgreSQL rejects it in text values.
 TOKEN_PATTERN = re.compile(r"[^\s\x00,;:!?/()\"'\-\u2010-\u201f]+")
+DIMENSION_SEPARATOR_PATTERN = re.compile(r"(?<=\d)\s*[xX*\u00d7]\s*(?=\d)")
+# Without its last letter, a plural with one of these endings is part of its singular.
+PLURAL_ENDINGS = ("en", "eln", "ern", "os", "oas", "ons", "ane", "che", "ere", "nke", "one")
+MIN_PLURAL_LENGTH = 4
 
 # For `column.like(…)` in a cached statement, which is executed with `build_search_patterns`.
 ALL_QUERY_PATTERNS = all_(bindparam("query_patterns", type_=ARRAY(Text)))
@@ -41,7 +45,8 @@ def build_search_patterns(query: str) -> list[str]:
 
 def list_search_terms(query: str) -> list[str]:
     """Return the distinct substrings that a search text must all contain."""
-    return list(dict.fromkeys(_build_search_term(token) for token in split_search_tokens(query)))
+    tokens = split_search_tokens(DIMENSION_SEPARATOR_PATTERN.sub(" ", query))
+    return list(dict.fromkeys(_strip_plural(_build_search_term(token)) for token in tokens))
 
 
 def build_like_pattern(term: str) -> str:
@@ -66,6 +71,12 @@ def _build_search_term(token: str) -> str:
     spellings = _list_spellings(token)
     # In a compound such as "Geckoeierlöffel", that spelling also loses the "e" after the "o".
     return spellings[1].lstrip("e") if len(spellings) > 1 else spellings[0]
+
+
+def _strip_plural(term: str) -> str:
+    """Return "gecko" for "geckos". Terms are substrings, so a shortened one loses no match."""
+    is_plural = len(term) >= MIN_PLURAL_LENGTH and term.endswith(PLURAL_ENDINGS)
+    return term[:-1] if is_plural else term
 
 
 def _list_spellings(token: str) -> list[str]:

@@ -12,6 +12,7 @@ SPELLINGS = [
     "KÖNIGSPYTHON",
     unicodedata.normalize("NFD", "Königspython"),
 ]
+DIMENSIONS = ["100x50x60", "100 x 50 x 60", "100 \u00d7 50 \u00d7 60"]
 
 
 async def is_match(session, *, text, query):
@@ -44,6 +45,33 @@ async def test_letters_that_only_resemble_an_umlaut_stay_searchable(session):
 
 async def test_query_with_an_umlaut_matches_after_a_vowel_in_a_compound(session):
     assert await is_match(session, text="Geckoeierlöffel", query="Eierlöffel")
+
+
+@pytest.mark.parametrize(
+    ("text", "query"),
+    [
+        ("Kornnatter", "Kornnattern"),
+        ("Vogelspinne", "Vogelspinnen"),
+        ("Leopardgecko", "Geckos"),
+        ("Kaiserboa", "Boas"),
+        ("Königspython", "Pythons"),
+        ("Steppenwaran", "Warane"),
+        ("Laubfrosch", "Frösche"),
+        ("Jungtier", "Jungtiere"),
+    ],
+)
+async def test_plural_matches_its_singular(session, text, query):
+    assert await is_match(session, text=text, query=query)
+
+
+async def test_singular_is_not_shortened_to_another_word(session):
+    assert not await is_match(session, text="Lampropeltis", query="Lampe")
+
+
+@pytest.mark.parametrize("text", DIMENSIONS)
+@pytest.mark.parametrize("query", DIMENSIONS)
+async def test_dimension_spellings_match_each_other(session, text, query):
+    assert await is_match(session, text=text, query=query)
 
 
 async def test_tokens_match_in_any_order(session):
