@@ -11,10 +11,12 @@ from sonnenplatz.notifications.models import NotificationChannel, NotificationOp
 from sonnenplatz.notifications.payloads import NotificationCategory
 from sonnenplatz.notifications.schemas import NotificationSetting, NotificationSettings
 
-# Moderation notices are a legal duty (DSA Articles 16 and 17), so they have no setting.
+# Moderation notices are a legal duty (DSA Articles 16 and 17) and account notices answer the
+# user's own request, so neither has a setting.
 CONFIGURABLE_CHANNELS = {
     NotificationCategory.CHAT: [NotificationChannel.PUSH, NotificationChannel.MAIL],
     NotificationCategory.RATINGS: [NotificationChannel.PUSH, NotificationChannel.MAIL],
+    NotificationCategory.TRANSFERS: [NotificationChannel.PUSH, NotificationChannel.MAIL],
     NotificationCategory.SAVED_SEARCHES: [NotificationChannel.PUSH],
     NotificationCategory.COMMUNITY: [NotificationChannel.PUSH],
     NotificationCategory.BREEDING: [NotificationChannel.PUSH, NotificationChannel.MAIL],

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from sonnenplatz.mail.service import MailContent
-from sonnenplatz.notifications.payloads import ChatPayload
+from sonnenplatz.notifications.payloads import ChatPayload, NotificationCategory
 from sonnenplatz.notifications.service import send_notification_mail
 
 SETTINGS_PATH = "/account/notification-settings"
@@ -36,6 +36,13 @@ async def test_setting_is_switched_off_alone(save_setting, list_disabled_setting
     await save_setting("chat", "mail", is_enabled=False)
 
     assert await list_disabled_settings() == [("chat", "mail")]
+
+
+@pytest.mark.parametrize("category", sorted(set(NotificationCategory) - {"moderation", "account"}))
+async def test_optional_category_can_be_switched_off(save_setting, category):
+    response = await save_setting(category, "push", is_enabled=False)
+
+    assert response.status_code == 204
 
 
 async def test_switching_off_twice_succeeds(save_setting):
