@@ -30,15 +30,21 @@ function createBirthDate(date: Date, birthDatePrecision: DatePrecision): BirthDa
   return { birthDate: serializeCalendarDate(date), birthDatePrecision };
 }
 
+/** Reads two digits, as in "NZ 07/25", as the latest such year that is not in the future. */
+function parseYear(text: string): number {
+  const year = Number(text);
+  const currentYear = new Date().getFullYear();
+  return year < 100 ? currentYear - ((currentYear - year) % 100) : year;
+}
+
 function refuseFuturePeriod(year: string, helpers: Joi.CustomHelpers): string | Joi.ErrorReport {
   const { mode, month } = helpers.state.ancestors[0] as BirthDateInput;
-  const period = mode === "month" ? `${year}-${month.padStart(2, "0")}` : year;
+  const period = `${parseYear(year)}-${mode === "month" ? month.padStart(2, "0") : ""}`;
   return period > getToday() ? helpers.message({ custom: "species.birthDate.inFuture" }) : year;
 }
 
-const blankSchema = Joi.string().trim().valid("");
 const monthSchema = createDigitsSchema(/^(0?[1-9]|1[0-2])$/, "species.birthDate.invalidMonth");
-const yearSchema = createDigitsSchema(/^(19|2\d)\d\d$/, "species.birthDate.invalidYear").custom(
+const yearSchema = createDigitsSchema(/^(19|2\d)?\d\d$/, "species.birthDate.invalidYear").custom(
   refuseFuturePeriod,
 );
 const ageSchema = createDigitsSchema(/^\d{1,2}$/, "species.birthDate.invalidAge").allow("");
@@ -48,9 +54,9 @@ export const birthDateSchema = Joi.alternatives().conditional(".mode", {
   switch: [
     {
       is: "month",
-      then: Joi.alternatives().conditional(Joi.object({ month: blankSchema, year: blankSchema }), {
-        then: Joi.object(),
-        otherwise: Joi.object({ month: monthSchema, year: yearSchema }),
+      then: Joi.object({
+        month: monthSchema.allow(""),
+        year: yearSchema.when("month", { is: "", then: Joi.allow("") }),
       }),
     },
     { is: "year", then: Joi.object({ year: yearSchema.allow("") }) },
@@ -88,6 +94,7 @@ export function convertToBirthDate(input: BirthDateInput): BirthDate {
   if (mode === "day")
     return date ? { birthDate: date, birthDatePrecision: mode } : UNKNOWN_BIRTH_DATE;
   if (!year.trim()) return UNKNOWN_BIRTH_DATE;
-  const monthIndex = mode === "month" ? Number(month) - 1 : 0;
-  return createBirthDate(new Date(Number(year), monthIndex), mode);
+  if (mode === "year" || !month.trim())
+    return createBirthDate(new Date(parseYear(year), 0), "year");
+  return createBirthDate(new Date(parseYear(year), Number(month) - 1), "month");
 }
