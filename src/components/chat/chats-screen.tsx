@@ -48,10 +48,10 @@ export function ChatsScreen(): ReactElement {
         emptyState={
           !hasUnsentInquiries && (
             <EmptyState
-              illustration="gecko"
+              illustration="frog"
               title={t("chat.empty.title")}
               message={t("chat.empty.message")}
-              action={{ label: t("chat.empty.action"), onPress: () => router.navigate("/") }}
+              action={{ label: t("market.browse"), onPress: () => router.navigate("/") }}
             />
           )
         }

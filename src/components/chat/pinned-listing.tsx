@@ -4,13 +4,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { ConversationListing } from "@/api/generated";
-import { getListingStatusBadge } from "@/components/chat/listing-status";
 import { ListingThumbnail } from "@/components/chat/listing-thumbnail";
+import { getAvailabilityBadge } from "@/components/listings/listing-badge";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { Panel } from "@/components/ui/panel";
 import { Pill } from "@/components/ui/pill";
 import { spacing } from "@/constants/theme";
+import { getListingAvailability } from "@/hooks/chat/thread";
 import { joinLabels } from "@/utils/join-text";
 import { formatListingPrice } from "@/utils/listing";
 
@@ -19,10 +20,10 @@ export function PinnedListing({ listing }: { listing: ConversationListing }): Re
   // The listing of a deleted account has neither a title nor a price.
   const title = listing.title || t("listings.removedTitle");
   const price = listing.priceCents === null ? null : formatListingPrice(listing);
-  const badge = getListingStatusBadge(listing);
+  const availability = getListingAvailability(listing);
+  const badge = getAvailabilityBadge(availability, listing.isReserved);
   // The listing screen explains a pause or a sale, and suggests similar listings.
-  const isPausedOrSold = listing.status === "paused" || listing.status === "sold";
-  const canOpen = listing.isViewable || (isPausedOrSold && !listing.isDeleted);
+  const canOpen = listing.isViewable || availability === "paused" || availability === "sold";
   const openListing = () =>
     router.navigate({ pathname: "/listings/[id]", params: { id: listing.id } });
 

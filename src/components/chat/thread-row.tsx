@@ -6,9 +6,9 @@ import { StyleSheet, View } from "react-native";
 
 import type { ChatConversation } from "@/api/generated";
 import { DeliveryIcon } from "@/components/chat/delivery-icon";
-import { getListingStatusBadge } from "@/components/chat/listing-status";
 import { ListingThumbnail } from "@/components/chat/listing-thumbnail";
 import { getMessagePreview } from "@/components/chat/message-preview";
+import { getAvailabilityBadge } from "@/components/listings/listing-badge";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { CountBadge } from "@/components/ui/count-badge";
@@ -16,7 +16,7 @@ import { UserName } from "@/components/users/user-name";
 import { spacing } from "@/constants/theme";
 import { getLatestRow } from "@/hooks/chat/message-rows";
 import { messageWrite } from "@/hooks/chat/message-write";
-import { getThreadKey } from "@/hooks/chat/thread";
+import { getListingAvailability, getThreadKey } from "@/hooks/chat/thread";
 import { useAccount } from "@/hooks/use-account";
 import { useNow } from "@/hooks/use-now";
 import { usePendingWrites } from "@/state/outbox";
@@ -35,7 +35,8 @@ export function ThreadRow({ conversation }: { conversation: ChatConversation }):
   const { status, sentAt } = latestRow;
   const isUnread = unreadCount > 0;
   const time = isSameDay(sentAt, now) ? formatTime(sentAt) : formatDayLabel(sentAt, now);
-  const subject = joinDetails(getListingStatusBadge(listing)?.label, listing.title);
+  const badge = getAvailabilityBadge(getListingAvailability(listing), listing.isReserved);
+  const subject = joinDetails(badge?.label, listing.title);
   const preview = getMessagePreview(latestRow);
   const labelParts = [
     getUserName(partner),

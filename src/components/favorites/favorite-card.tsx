@@ -1,20 +1,19 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { ListingPreview } from "@/api/generated";
 import { FavoriteButton } from "@/components/favorites/favorite-button";
+import { getAvailabilityBadge } from "@/components/listings/listing-badge";
 import { ListingRow } from "@/components/listings/listing-row";
 import { Panel } from "@/components/ui/panel";
-import { Pill } from "@/components/ui/pill";
 import { spacing } from "@/constants/theme";
+import { joinDetails } from "@/utils/join-text";
 import { getListingSubtitle } from "@/utils/listing";
 
 export function FavoriteCard({ listing }: { listing: ListingPreview }): ReactElement {
-  const { t } = useTranslation();
   const { id, availability } = listing;
-  const isAvailable = availability === "available";
+  const badge = getAvailabilityBadge(availability, listing.isReserved);
   const openListing = () => router.navigate({ pathname: "/listings/[id]", params: { id } });
 
   return (
@@ -23,16 +22,10 @@ export function FavoriteCard({ listing }: { listing: ListingPreview }): ReactEle
         <ListingRow
           listing={listing}
           photoId={listing.coverPhotoId}
-          subtitle={`${getListingSubtitle(listing)} · ${listing.city}`}
-          isUnavailable={!isAvailable}
+          subtitle={joinDetails(getListingSubtitle(listing), listing.city)}
+          isUnavailable={availability !== "available"}
           onPress={availability === "deleted" ? undefined : openListing}
-          badge={
-            isAvailable ? (
-              listing.isReserved && <Pill tone="info" label={t("listings.reserved")} />
-            ) : (
-              <Pill tone="neutral" label={t(`favorites.availability.${availability}`)} />
-            )
-          }
+          badges={badge ? [badge] : []}
         />
       </View>
       <FavoriteButton listingId={id} variant="ghost" />

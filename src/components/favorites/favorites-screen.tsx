@@ -1,5 +1,4 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,6 +10,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { createBrowseAction } from "@/hooks/market/browse-action";
 
 export function FavoritesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function FavoritesScreen(): ReactElement {
             illustration="gecko"
             title={t("favorites.empty.title")}
             message={t("favorites.empty.message")}
-            action={{ label: t("market.browse"), onPress: () => router.dismissTo("/") }}
+            action={createBrowseAction(t)}
           />
         }
       />

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ShareListingButton } from "@/components/listings/share-listing-button";
-import { OwnListingOverview } from "@/components/my-listings/own-listing-overview";
+import { OwnListingRow } from "@/components/my-listings/own-listing-row";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -35,7 +35,7 @@ export function PublishedListingScreen({ listingId }: { listingId: string }): Re
                 message={t("listingEditor.published.message")}
               />
               <Panel isPadded={false}>
-                <OwnListingOverview listing={listing} onPress={openListing} />
+                <OwnListingRow listing={listing} onPress={openListing} />
               </Panel>
               <Notice
                 tone="accent"

@@ -1,12 +1,15 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Photo } from "@/components/media/photo";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
+import { Pill } from "@/components/ui/pill";
 import { radii, spacing } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { PHOTO_ASPECT_RATIO } from "@/utils/crop-geometry";
+import { joinLabels } from "@/utils/join-text";
 import {
   formatListingPrice,
   getListingIllustration,
@@ -14,13 +17,15 @@ import {
   type ListingSummary,
 } from "@/utils/listing";
 
+import type { ListingBadge } from "./listing-badge";
+
 type ListingRowProps = {
   listing: ListingSummary;
   photoId: string | null | undefined;
   /** Defaults to the species or the accessory category. */
-  subtitle?: string;
+  subtitle?: string | null;
   /** Shown beside the price. */
-  badge?: ReactNode;
+  badges?: ListingBadge[];
   /** Fades the photo. */
   isUnavailable?: boolean;
   onPress?: () => void;
@@ -30,12 +35,19 @@ type ListingRowProps = {
 export function ListingRow({
   listing,
   photoId,
-  subtitle,
-  badge,
+  subtitle = getListingSubtitle(listing),
+  badges = [],
   isUnavailable = false,
   onPress,
 }: ListingRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const title = listing.title || t("listings.removedTitle");
+  const price = listing.priceCents !== null && formatListingPrice(listing);
+  const rowProps = {
+    "aria-label": joinLabels(title, subtitle, price, ...badges.map((badge) => badge.label)),
+    style: [styles.content, !isLargeText && styles.row],
+  };
   const content = (
     <>
       <Photo
@@ -45,36 +57,45 @@ export function ListingRow({
       />
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={2}>
-          {listing.title || t("listings.removedTitle")}
+          {title}
         </AppText>
-        <AppText variant="secondary" numberOfLines={2}>
-          {subtitle ?? getListingSubtitle(listing)}
-        </AppText>
+        {!!subtitle && (
+          <AppText variant="secondary" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
         <View style={styles.priceRow}>
-          {listing.priceCents !== null && (
-            <AppText variant="figure">{formatListingPrice(listing)}</AppText>
-          )}
-          {badge}
+          {!!price && <AppText variant="figure">{price}</AppText>}
+          {badges.map((badge) => (
+            <Pill key={badge.label} {...badge} />
+          ))}
         </View>
       </View>
     </>
   );
 
   return onPress ? (
-    <AppPressable onPress={onPress} style={styles.row}>
+    <AppPressable onPress={onPress} {...rowProps}>
       {content}
     </AppPressable>
   ) : (
-    <View accessible style={styles.row}>
+    <View accessible {...rowProps}>
       {content}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
-  photo: { width: 88, aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: radii.thumbnail },
+  content: { gap: spacing.md, padding: spacing.md },
+  row: { flexDirection: "row", alignItems: "center" },
+  photo: { width: 96, aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: radii.thumbnail },
   faded: { opacity: 0.4 },
-  priceRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
-  text: { flex: 1, gap: 2 },
+  priceRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  text: { flexShrink: 1, gap: 2 },
 });

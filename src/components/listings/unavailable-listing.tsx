@@ -11,12 +11,13 @@ import { ListRow } from "@/components/ui/list-row";
 import { NotFoundState } from "@/components/ui/not-found-state";
 import { ScreenIntro } from "@/components/ui/screen-intro";
 import { useUnavailableListing } from "@/hooks/listings/use-unavailable-listing";
+import { createBrowseAction } from "@/hooks/market/browse-action";
 
 /** Says why a listing left the market, if the user wrote about it or keeps it as a favourite. */
 export function UnavailableListing({ listingId }: { listingId: string }): ReactElement {
   const { t } = useTranslation();
   const { isPending, preview, conversationId } = useUnavailableListing(listingId);
-  const browseAction = { label: t("market.browse"), onPress: () => router.dismissTo("/") };
+  const browseAction = createBrowseAction(t);
 
   if (isPending) return <ListingDetailSkeleton hasHeadline />;
   if (preview?.availability !== "paused" && preview?.availability !== "sold") {

@@ -18,7 +18,7 @@ import type { ListingActions } from "@/hooks/my-listings/use-listing-actions";
 import { formatDayAndMonth } from "@/utils/format-date";
 import { getListingTitle } from "@/utils/listing";
 
-import { OwnListingOverview } from "./own-listing-overview";
+import { OwnListingRow } from "./own-listing-row";
 
 /** These actions get a button if the server permits them. The others go into the menu. */
 const PRIMARY_ACTIONS: Record<ListingStatus, SupportedAction[]> = {
@@ -48,7 +48,7 @@ export function OwnListingCard({ listing, summary, actions }: OwnListingCardProp
 
   return (
     <Panel isPadded={false}>
-      <OwnListingOverview
+      <OwnListingRow
         listing={listing}
         onPress={() => router.navigate({ pathname, params: { id: listing.id } })}
       />

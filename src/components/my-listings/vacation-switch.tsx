@@ -13,7 +13,7 @@ export function VacationSwitch({ isEnabled }: { isEnabled: boolean }): ReactElem
   return (
     <ListGroup>
       <SwitchRow
-        icon="beach"
+        icon="palm-tree"
         title={t("myListings.vacation.title")}
         subtitle={t(isEnabled ? "myListings.vacation.enabled" : "myListings.vacation.disabled")}
         value={isPending ? variables : isEnabled}

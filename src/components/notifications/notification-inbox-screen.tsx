@@ -8,6 +8,7 @@ import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Section } from "@/components/ui/section";
+import { createBrowseAction } from "@/hooks/market/browse-action";
 import { useNotificationInbox } from "@/hooks/notifications/use-notification-inbox";
 
 import { NotificationRow } from "./notification-row";
@@ -52,10 +53,7 @@ export function NotificationInboxScreen(): ReactElement {
             illustration="tortoise"
             title={t("notifications.empty.title")}
             message={t("notifications.empty.message")}
-            action={{
-              label: t("notifications.empty.action"),
-              onPress: () => router.dismissTo("/"),
-            }}
+            action={createBrowseAction(t)}
           />
         }
       />

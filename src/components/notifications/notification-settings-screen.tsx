@@ -24,7 +24,7 @@ const CATEGORY_ICONS: Record<NotificationCategory, IconName> = {
   saved_searches: "magnify",
   community: "account-group-outline",
   breeding: "egg-outline",
-  subscription: "crown-outline",
+  subscription: "white-balance-sunny",
   moderation: "shield-check-outline",
   account: "account-outline",
 };

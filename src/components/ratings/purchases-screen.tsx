@@ -1,5 +1,4 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,6 +9,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { createBrowseAction } from "@/hooks/market/browse-action";
 
 export function PurchasesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function PurchasesScreen(): ReactElement {
             illustration="terrarium"
             title={t("ratings.purchases.empty.title")}
             message={t("ratings.purchases.empty.message")}
-            action={{ label: t("market.browse"), onPress: () => router.dismissTo("/") }}
+            action={createBrowseAction(t)}
           />
         }
       />

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -14,6 +13,7 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { Section } from "@/components/ui/section";
 import { spacing } from "@/constants/theme";
+import { createBrowseAction } from "@/hooks/market/browse-action";
 import { useSavedSearches } from "@/hooks/saved-searches/use-saved-searches";
 import { formatSearchArea, formatSearchCriteria } from "@/utils/saved-search";
 
@@ -32,7 +32,7 @@ export function SavedSearchesScreen(): ReactElement {
                 illustration="chameleon"
                 title={t("savedSearches.empty.title")}
                 message={t("savedSearches.empty.message")}
-                action={{ label: t("market.browse"), onPress: () => router.dismissTo("/") }}
+                action={createBrowseAction(t)}
               />
             ) : (
               <Section

@@ -1,6 +1,12 @@
 import { router } from "expo-router";
 
-import type { ChatConversation, ChatMessage, ListingDetail } from "@/api/generated";
+import type {
+  ChatConversation,
+  ChatMessage,
+  ConversationListing,
+  ListingAvailability,
+  ListingDetail,
+} from "@/api/generated";
 
 /** The route's `id` for a listing's conversation whose id is unknown or does not exist yet. */
 export const NEW_CONVERSATION_ID = "new";
@@ -37,4 +43,13 @@ export function createNewThread(listing: ListingDetail, buyerId: string): Thread
 
 export function openListingThread(listingId: string): void {
   router.navigate({ pathname: "/chats/[id]", params: { id: NEW_CONVERSATION_ID, listingId } });
+}
+
+export function getListingAvailability({
+  status,
+  isDeleted,
+}: ConversationListing): ListingAvailability {
+  if (status === "sold") return "sold";
+  if (isDeleted || status === "removed") return "deleted";
+  return status === "paused" ? "paused" : "available";
 }

@@ -28,8 +28,8 @@ function useSellerActions({ listing, buyerId }: Thread): MenuAction[] {
     }));
   if (listing.actions.includes("sell")) {
     actions.push({
-      label: t("chat.menu.sell"),
-      icon: "handshake-outline",
+      label: t("myListings.actions.sell"),
+      icon: ICONS_BY_ACTION.sell,
       onSelect: () =>
         router.navigate({
           pathname: "/sheets/sell-listing",
@@ -54,13 +54,13 @@ export function useConversationMenu(thread: Thread): () => void {
     onSelect: () => openPartnerProfile(thread),
   };
   const reportAction: MenuAction = {
-    label: t("chat.menu.report"),
+    label: t("sellers.report"),
     icon: "flag-outline",
     onSelect: () => openReportSheet({ targetType: "user", targetId: partner.id }),
   };
   const blockAction: MenuAction = {
     label: t("blocks.block.action"),
-    icon: "cancel",
+    icon: "account-cancel-outline",
     isDestructive: true,
     onSelect: () => blockUser(partner),
   };

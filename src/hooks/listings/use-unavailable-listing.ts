@@ -1,24 +1,19 @@
 import { useQuery, type InfiniteData } from "@tanstack/react-query";
 
-import type { ConversationListing, ListingPreview, PageListingPreview } from "@/api/generated";
+import type { ListingPreview, PageListingPreview } from "@/api/generated";
 import {
   getListingConversationOptions,
   listFavoritesInfiniteQueryKey,
 } from "@/api/generated/@tanstack/react-query.gen";
 import { flattenPages } from "@/api/pagination";
 import { queryClient } from "@/api/query-client";
+import { getListingAvailability } from "@/hooks/chat/thread";
 
 function findCachedFavorite(listingId: string): ListingPreview | undefined {
   const favorites = queryClient.getQueryData<InfiniteData<PageListingPreview>>(
     listFavoritesInfiniteQueryKey(),
   );
   return flattenPages(favorites).find((favorite) => favorite.id === listingId);
-}
-
-function convertToPreview(listing: ConversationListing): ListingPreview | undefined {
-  const { status, isDeleted } = listing;
-  const hasReason = status === "sold" || (status === "paused" && !isDeleted);
-  return hasReason ? { ...listing, availability: status } : undefined;
 }
 
 type UnavailableListingResult = {
@@ -39,6 +34,8 @@ export function useUnavailableListing(listingId: string): UnavailableListingResu
   return {
     isPending,
     conversationId: conversation?.id,
-    preview: conversation ? convertToPreview(conversation.listing) : findCachedFavorite(listingId),
+    preview: conversation
+      ? { ...conversation.listing, availability: getListingAvailability(conversation.listing) }
+      : findCachedFavorite(listingId),
   };
 }

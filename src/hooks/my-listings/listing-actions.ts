@@ -9,7 +9,7 @@ export const ICONS_BY_ACTION = {
   reserve: "bookmark-outline",
   unreserve: "bookmark-off-outline",
   boost: "rocket-launch-outline",
-  sell: "check-circle-outline",
+  sell: "handshake-outline",
   copy: "content-copy",
   delete: "trash-can-outline",
 } as const satisfies Partial<Record<ListingAction, IconName>>;
