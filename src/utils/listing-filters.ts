@@ -123,3 +123,9 @@ export function buildFilterParameters(
     radiusKm: filters.radiusKm ?? undefined,
   };
 }
+
+/** Whether `filters` exclude any listing. A postcode without a radius does not. */
+export function hasSearchCriteria(filters: ListingFilters): boolean {
+  const parameters = buildFilterParameters({ ...filters, postcode: null });
+  return Object.values(parameters).some((value) => value !== undefined);
+}

@@ -1,8 +1,10 @@
 import { router } from "expo-router";
+import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
+import type { ListingCount } from "@/api/generated";
 import { AccountButton } from "@/components/account/account-button";
 import { ListingGrid } from "@/components/listings/listing-grid";
 import { MarketChips } from "@/components/market/market-chips";
@@ -18,15 +20,25 @@ import { spacing } from "@/constants/theme";
 import { useMarketFeed } from "@/hooks/market/use-market-feed";
 import { useSaveSearchAction } from "@/hooks/saved-searches/use-save-search-action";
 import { updateMarketFilters } from "@/state/market-filters";
+import { formatDecimal } from "@/utils/format-number";
 
 function openFilterSheet(): void {
   Keyboard.dismiss();
   router.navigate("/sheets/market-filter");
 }
 
+function getResultsCaption(resultCount: ListingCount | undefined, t: TFunction): string {
+  if (!resultCount?.count) return t("market.results.unknown");
+  const { count, isCapped } = resultCount;
+  const value = formatDecimal(count);
+  return isCapped
+    ? t("market.results.capped", { value })
+    : t("market.results.count", { count, value });
+}
+
 export function MarketScreen(): ReactElement {
   const { t } = useTranslation();
-  const { filters, feedQuery, listRef, hasActiveFilters, isEmpty } = useMarketFeed();
+  const { filters, feedQuery, resultCount, listRef, hasActiveFilters, isEmpty } = useMarketFeed();
   const saveSearchAction = useSaveSearchAction(filters);
   const createAction = {
     label: t("market.createListing"),
@@ -76,7 +88,9 @@ export function MarketScreen(): ReactElement {
           hasFloatingButton
           header={
             saveSearchAction &&
-            !isEmpty && <Section caption={t("market.results")} action={saveSearchAction} />
+            !isEmpty && (
+              <Section caption={getResultsCaption(resultCount, t)} action={saveSearchAction} />
+            )
           }
           emptyState={
             <MarketEmptyState

@@ -3,13 +3,18 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { hashKey, useInfiniteQuery, type InfiniteData } from "@tanstack/react-query";
 import { useEffect, useRef, type RefObject } from "react";
 
-import type { ListingCard, PageListingCard } from "@/api/generated";
+import type { ListingCard, ListingCount, PageListingCard } from "@/api/generated";
 import { listListingsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination, type PagedQuery } from "@/api/pagination";
+import { useListingCount } from "@/hooks/market/use-listing-count";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { marketFilters$ } from "@/state/market-filters";
 import { getActiveFilterChips } from "@/utils/listing-filter-chips";
-import { buildFilterParameters, type ListingFilters } from "@/utils/listing-filters";
+import {
+  buildFilterParameters,
+  hasSearchCriteria,
+  type ListingFilters,
+} from "@/utils/listing-filters";
 
 function isFeedEmpty(feed: InfiniteData<PageListingCard> | undefined): boolean {
   return feed?.pages[0]?.items.length === 0;
@@ -18,6 +23,7 @@ function isFeedEmpty(feed: InfiniteData<PageListingCard> | undefined): boolean {
 type MarketFeedResult = {
   filters: ListingFilters;
   feedQuery: PagedQuery<PageListingCard>;
+  resultCount: ListingCount | undefined;
   listRef: RefObject<FlashListRef<ListingCard> | null>;
   hasActiveFilters: boolean;
   isEmpty: boolean;
@@ -27,10 +33,11 @@ export function useMarketFeed(): MarketFeedResult {
   const filters = useValue(marketFilters$);
   const debouncedQuery = useDebouncedValue(filters.query);
   // Only typing is debounced: clearing the search applies at once.
-  const query = filters.query === "" ? "" : debouncedQuery;
+  const appliedFilters = { ...filters, query: filters.query === "" ? "" : debouncedQuery };
+  const resultCount = useListingCount(appliedFilters, hasSearchCriteria(appliedFilters));
 
   const feedOptions = listListingsInfiniteOptions({
-    query: { ...buildFilterParameters({ ...filters, query }), sort: filters.sort },
+    query: { ...buildFilterParameters(appliedFilters), sort: filters.sort },
   });
   const feedQuery = useInfiniteQuery({
     ...feedOptions,
@@ -48,6 +55,7 @@ export function useMarketFeed(): MarketFeedResult {
   return {
     filters,
     feedQuery,
+    resultCount,
     listRef,
     hasActiveFilters: filters.radiusKm !== null || getActiveFilterChips(filters).length > 0,
     isEmpty: isFeedEmpty(feedQuery.data),

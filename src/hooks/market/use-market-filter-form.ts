@@ -1,12 +1,9 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
 import type { ListingCount } from "@/api/generated";
-import {
-  countListingsOptions,
-  getPostcodeOptions,
-} from "@/api/generated/@tanstack/react-query.gen";
+import { getPostcodeOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { queryClient } from "@/api/query-client";
+import { useListingCount } from "@/hooks/market/use-listing-count";
 import { useAccount } from "@/hooks/use-account";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useForm, type Form } from "@/hooks/use-form";
@@ -18,28 +15,8 @@ import {
   parseFilterFormValues,
   type FilterFormValues,
 } from "@/utils/listing-filter-form";
-import { buildFilterParameters, DEFAULT_FILTERS } from "@/utils/listing-filters";
+import { DEFAULT_FILTERS } from "@/utils/listing-filters";
 import { validateValues } from "@/utils/validation";
-
-/** Counts the listings that match `values`. Undefined while they are invalid or it is unknown. */
-function useResultCount(
-  values: FilterFormValues,
-  profilePostcode: string,
-): ListingCount | undefined {
-  const debouncedValues = useDebouncedValue(values);
-  const { errors } = validateValues(filterFormSchema, debouncedValues);
-  const isValid = Object.keys(errors).length === 0;
-  const filters = parseFilterFormValues(debouncedValues, profilePostcode);
-  const countQuery = useQuery({
-    ...countListingsOptions({ query: buildFilterParameters(filters) }),
-    enabled: isValid,
-    placeholderData: keepPreviousData,
-    // Keeps counts from displacing listings in the offline cache.
-    gcTime: 0,
-  });
-
-  return isValid ? countQuery.data : undefined;
-}
 
 type MarketFilterFormResult = {
   form: Form<FilterFormValues>;
@@ -67,7 +44,12 @@ export function useMarketFilterForm(): MarketFilterFormResult {
       goBack();
     },
   });
-  const resultCount = useResultCount(form.values, profilePostcode);
+  const debouncedValues = useDebouncedValue(form.values);
+  const { errors } = validateValues(filterFormSchema, debouncedValues);
+  const resultCount = useListingCount(
+    parseFilterFormValues(debouncedValues, profilePostcode),
+    Object.keys(errors).length === 0,
+  );
 
   const resetValues = () => {
     const filters = { ...DEFAULT_FILTERS, query: appliedFilters.query };

@@ -11,7 +11,11 @@ import type { ButtonAction } from "@/components/ui/button";
 import { usePushPermissionPrompt } from "@/hooks/notifications/use-push-permission-prompt";
 import { useAccount } from "@/hooks/use-account";
 import { showToast } from "@/state/toast";
-import { buildFilterParameters, type ListingFilters } from "@/utils/listing-filters";
+import {
+  buildFilterParameters,
+  hasSearchCriteria,
+  type ListingFilters,
+} from "@/utils/listing-filters";
 import { isSameSearch } from "@/utils/saved-search";
 
 /** Returns the button that saves `filters`, or undefined if they match every listing. */
@@ -19,9 +23,7 @@ export function useSaveSearchAction(filters: ListingFilters): ButtonAction | und
   const { t } = useTranslation();
   const account = useAccount();
   const promptForPush = usePushPermissionPrompt();
-  // A postcode without a radius excludes nothing.
-  const criteria = Object.values(buildFilterParameters({ ...filters, postcode: null }));
-  const hasCriteria = criteria.some((value) => value !== undefined);
+  const hasCriteria = hasSearchCriteria(filters);
   const { data: searches } = useQuery({ ...listSavedSearchesOptions(), enabled: hasCriteria });
   const { mutate, isPending } = useMutation({
     ...saveSearchMutation(),

@@ -48,8 +48,18 @@ test("typing sends only the finished search text", async () => {
 
   const searchUrls = apiMock.history.get
     .map(({ url }) => url)
-    .filter((url) => url?.includes("query="));
+    .filter((url) => url?.startsWith("/listings?query="));
   expect(searchUrls).toEqual(["/listings?query=Banana&sort=newest"]);
+});
+
+test("a search shows its result count", async () => {
+  updateMarketFilters({ query: "Banana" });
+  mockFeed("/listings?query=Banana&sort=newest", ["Banana Pied"]);
+  apiMock.onGet("/listings/count?query=Banana").reply(200, { count: 37, isCapped: false });
+
+  renderWithProviders(<MarketScreen />);
+
+  expect(await screen.findByText("37 Treffer")).toBeOnTheScreen();
 });
 
 test("a category chip requests all of its groups", async () => {
