@@ -9,20 +9,24 @@ import { Button } from "@/components/ui/button";
 import { spacing } from "@/constants/theme";
 import { useListingContact } from "@/hooks/chat/use-listing-contact";
 
-/** The buyer's bottom bar on a listing. Renders nothing for the seller. */
-export function ListingContactBar({ listing }: { listing: ListingDetail }): ReactElement | null {
+/** The buyer's bottom bar on a listing. */
+export function ListingContactBar({ listing }: { listing: ListingDetail }): ReactElement {
   const { t } = useTranslation();
-  const { thread, openThread } = useListingContact(listing);
-  if (listing.isOwn) return null;
+  const { thread, hasInquired, openThread } = useListingContact(listing);
+  const hasChips = listing.status === "active" && !hasInquired;
 
   return (
-    <BottomBar style={styles.bar}>
-      {listing.status === "active" && <QuickInquiryChips thread={thread} onSent={openThread} />}
-      <Button icon="chat-outline" label={t("chat.writeMessage")} onPress={openThread} />
+    <BottomBar style={hasChips && styles.barWithChips}>
+      {hasChips && <QuickInquiryChips thread={thread} onSent={openThread} />}
+      <Button
+        icon="chat-outline"
+        label={t(hasInquired ? "chat.open" : "chat.writeMessage")}
+        onPress={openThread}
+      />
     </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingTop: spacing.sm },
+  barWithChips: { paddingTop: spacing.sm },
 });

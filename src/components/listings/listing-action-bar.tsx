@@ -11,12 +11,15 @@ import { getSupportedActions, ICONS_BY_ACTION } from "@/hooks/my-listings/listin
 import { useListingActions } from "@/hooks/my-listings/use-listing-actions";
 import { useGoBack } from "@/hooks/use-go-back";
 
-/** The seller's first permitted action on `listing`, and a menu of the others. */
+/** The seller's next step for `listing`, and a menu of the other actions. */
 export function ListingActionBar({ listing }: { listing: ListingDetail }): ReactElement | null {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { runAction, showActionMenu, getPendingAction } = useListingActions({ onDeleted: goBack });
-  const [mainAction, ...menuActions] = getSupportedActions(listing);
+  const actions = getSupportedActions(listing);
+  const mainAction =
+    actions.find((action) => action === "publish" || action === "resume") ?? actions[0];
+  const menuActions = actions.filter((action) => action !== mainAction);
   const pendingAction = getPendingAction(listing);
   if (!mainAction) return null;
 

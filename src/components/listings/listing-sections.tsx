@@ -8,6 +8,7 @@ import { ListingStatusNotice } from "@/components/listings/listing-status-notice
 import { ProtectionNotice } from "@/components/listings/protection-notice";
 import { SellerCard } from "@/components/listings/seller-card";
 import { ListingPedigreeSection } from "@/components/pedigree/listing-pedigree-section";
+import { RatingPrompt } from "@/components/ratings/rating-prompt";
 import { AppText } from "@/components/ui/app-text";
 import { Columns } from "@/components/ui/columns";
 import { FactTile } from "@/components/ui/fact-tile";
@@ -24,6 +25,7 @@ export function ListingSections({ listing }: { listing: ListingDetail }): ReactE
   return (
     <>
       <ListingStatusNotice listing={listing} />
+      {!listing.isOwn && listing.status === "sold" && <RatingPrompt listingId={listing.id} />}
       {listing.isOwn && <ListingStatistics listingId={listing.id} />}
       {!!(sex || birthDate) && (
         <Columns>
@@ -43,8 +45,8 @@ export function ListingSections({ listing }: { listing: ListingDetail }): ReactE
           <AppText selectable>{description}</AppText>
         </Section>
       )}
-      <ListingPedigreeSection pedigree={listing.pedigree} />
       <ListingAttributes listing={listing} />
+      <ListingPedigreeSection pedigree={listing.pedigree} />
     </>
   );
 }

@@ -42,7 +42,7 @@ export function UnavailableListing({ listingId }: { listingId: string }): ReactE
         {!!conversationId && (
           <ListRow
             icon="chat-outline"
-            title={t("listings.unavailable.openChat")}
+            title={t("chat.open")}
             onPress={() =>
               router.dismissTo({ pathname: "/chats/[id]", params: { id: conversationId } })
             }

@@ -19,7 +19,7 @@ function useFirstPage(filters: ListListingsData["query"] | null): ListingCard[] 
   return data?.pages[0]?.items;
 }
 
-/** Other listings of the same species or category, filled up with those of the species' group. */
+/** Other listings of the same species or category, filled up with its group or other accessories. */
 export function useSimilarListings({
   id,
   kind,
@@ -30,10 +30,10 @@ export function useSimilarListings({
     species ? { speciesId: species.id } : { kind, accessoryCategory },
   );
   const isPageIncomplete = closestCards !== undefined && closestCards.length < PAGE_SIZE;
-  const groupCards = useFirstPage(species && isPageIncomplete ? { group: [species.group] } : null);
+  const broaderFilters = species ? { group: [species.group] } : { kind };
+  const broaderCards = useFirstPage(isPageIncomplete ? broaderFilters : null);
+  const cards = [...(closestCards ?? []), ...(broaderCards ?? [])];
+  const cardsById = new Map(cards.map((card) => [card.id, card]));
 
-  return [
-    ...(closestCards ?? []).filter((card) => card.id !== id),
-    ...(groupCards ?? []).filter((card) => card.species?.id !== species?.id),
-  ].slice(0, PAGE_SIZE);
+  return [...cardsById.values()].filter((card) => card.id !== id).slice(0, PAGE_SIZE);
 }

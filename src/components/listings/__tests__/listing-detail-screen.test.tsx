@@ -2,11 +2,13 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { ListingDetail } from "@/api/generated";
 import { apiMock } from "@/testing/api-mock";
+import { createConversation } from "@/testing/factories/chat";
 import {
   createListingCard,
   createListingDetail,
   createOwnerDetails,
 } from "@/testing/factories/listings";
+import { createPurchase } from "@/testing/factories/ratings";
 import { renderApp } from "@/testing/render-app";
 
 const LISTING_URL = "/listings/listing-1";
@@ -75,6 +77,34 @@ test("a paused listing cannot be shared", async () => {
   await renderListing({ status: "paused" });
 
   expect(screen.queryByRole("button", { name: "Teilen" })).toBeNull();
+});
+
+test("an existing conversation replaces the quick inquiries", async () => {
+  apiMock.onGet(`${LISTING_URL}/conversation`).reply(200, { conversation: createConversation() });
+
+  await renderListing();
+
+  expect(await screen.findByRole("button", { name: "Zum Chat" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Noch verfügbar?" })).toBeNull();
+});
+
+test("the buyer of a sold listing can rate it", async () => {
+  apiMock.onGet("/account/purchases/listing-1").reply(200, createPurchase());
+
+  await renderListing({ status: "sold" });
+
+  expect(await screen.findByRole("button", { name: "Kauf bewerten" })).toBeOnTheScreen();
+});
+
+test.each([
+  ["paused", "resume", "Aktivieren"],
+  ["draft", "publish", "Veröffentlichen"],
+] as const)("the main action of a %s listing is %s", async (status, action, name) => {
+  const ownerDetails = createOwnerDetails({ actions: ["edit", action] });
+
+  await renderListing({ status, isOwn: true, ownerDetails });
+
+  expect(screen.getByRole("button", { name })).toBeOnTheScreen();
 });
 
 test("the owner can edit", async () => {
