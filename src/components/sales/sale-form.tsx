@@ -13,6 +13,7 @@ import { Panel } from "@/components/ui/panel";
 import { RadioRow } from "@/components/ui/radio-row";
 import { Section } from "@/components/ui/section";
 import { Sheet } from "@/components/ui/sheet";
+import { SkeletonList } from "@/components/ui/skeleton-list";
 import { UserAvatar } from "@/components/users/user-avatar";
 import { useSaleForm } from "@/hooks/sales/use-sale-form";
 import { formatRelativeTime } from "@/utils/format-date";
@@ -24,6 +25,19 @@ type SaleFormProps = { listing: ListingDetail; initialBuyerId?: string };
 export function SaleForm({ listing, initialBuyerId }: SaleFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useSaleForm(listing.id, initialBuyerId);
+  const elsewhereOption = (
+    <Section footnote={t("sales.footnote")}>
+      <ListGroup>
+        <RadioRow
+          leading={<IconDisc icon="storefront-outline" tone="neutral" size={AVATAR_SIZE} />}
+          title={t("sales.elsewhere.title")}
+          subtitle={t("sales.elsewhere.subtitle")}
+          isSelected={form.buyerId === null}
+          onPress={() => form.setBuyerId(null)}
+        />
+      </ListGroup>
+    </Section>
+  );
 
   return (
     <Sheet
@@ -63,20 +77,14 @@ export function SaleForm({ listing, initialBuyerId }: SaleFormProps): ReactEleme
             onPress={() => form.setBuyerId(buyer.id)}
           />
         )}
-        emptyState={<Notice tone="neutral" icon="chat-outline" message={t("sales.noChats")} />}
-        footer={
-          <Section footnote={t("sales.footnote")}>
-            <ListGroup>
-              <RadioRow
-                leading={<IconDisc icon="storefront-outline" tone="neutral" size={AVATAR_SIZE} />}
-                title={t("sales.elsewhere.title")}
-                subtitle={t("sales.elsewhere.subtitle")}
-                isSelected={form.buyerId === null}
-                onPress={() => form.setBuyerId(null)}
-              />
-            </ListGroup>
+        emptyState={
+          <Section>
+            <Notice tone="neutral" icon="chat-outline" message={t("sales.noChats")} />
+            {elsewhereOption}
           </Section>
         }
+        skeleton={<SkeletonList rowCount={2} />}
+        footer={!form.hasNoCandidates && elsewhereOption}
       />
     </Sheet>
   );

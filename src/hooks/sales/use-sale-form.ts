@@ -11,8 +11,9 @@ import { refreshListingQueries } from "@/hooks/my-listings/listing-cache";
 
 type SaleFormResult = {
   candidatesQuery: PagedQuery<PageBuyerCandidate>;
+  hasNoCandidates: boolean;
   buyerId: string | null | undefined;
-  setBuyerId: (value: string | null | undefined) => void;
+  setBuyerId: (buyerId: string | null) => void;
   submitSale: () => void;
   isSubmitting: boolean;
   error: Error | null;
@@ -21,12 +22,15 @@ type SaleFormResult = {
 export function useSaleForm(listingId: string, initialBuyerId: string | undefined): SaleFormResult {
   const path = { listing_id: listingId };
   // Null is a sale outside the app, and undefined is no choice yet.
-  const [buyerId, setBuyerId] = useState<string | null | undefined>(initialBuyerId);
+  const [selectedBuyerId, setBuyerId] = useState<string | null | undefined>(initialBuyerId);
   const candidatesQuery = useInfiniteQuery({
     ...listBuyerCandidatesInfiniteOptions({ path }),
     ...cursorPagination,
     staleTime: 0,
   });
+  const hasNoCandidates = candidatesQuery.data?.pages[0]?.items.length === 0;
+  const buyerId =
+    hasNoCandidates && !candidatesQuery.isFetching ? (selectedBuyerId ?? null) : selectedBuyerId;
   const { mutate, isPending, error } = useMutation({
     ...sellListingMutation(),
     onSuccess: (listing) => refreshListingQueries(listing),
@@ -38,5 +42,13 @@ export function useSaleForm(listingId: string, initialBuyerId: string | undefine
     if (buyerId !== undefined) mutate({ path, body: { buyerId } });
   }
 
-  return { candidatesQuery, buyerId, setBuyerId, submitSale, isSubmitting: isPending, error };
+  return {
+    candidatesQuery,
+    hasNoCandidates,
+    buyerId,
+    setBuyerId,
+    submitSale,
+    isSubmitting: isPending,
+    error,
+  };
 }

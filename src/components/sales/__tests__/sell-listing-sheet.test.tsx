@@ -31,6 +31,16 @@ test("the buyerId parameter preselects that chat partner", async () => {
   expect(await screen.findByRole("radio", { name: /Mara/ })).toBeChecked();
 });
 
+test("a listing without chats preselects the sale elsewhere", async () => {
+  apiMock.onGet("/listings/listing-1/buyer-candidates").reply(200, { items: [], nextCursor: null });
+
+  await renderApp(SHEET_URL);
+
+  expect(
+    await screen.findByRole("radio", { name: /Anderweitig/, checked: true }),
+  ).toBeOnTheScreen();
+});
+
 test("a sale elsewhere sends no buyer", async () => {
   const soldListing = { ...listing, status: "sold" };
   await renderApp(SHEET_URL);
