@@ -18,6 +18,7 @@ export function AnimalSection({ protection }: { protection: Protection | null })
   return (
     <FormSection title={t("listingEditor.animal.section")}>
       <SpeciesField name="species" label={t("species.label")} />
+      {protection && <ProtectionNotice protection={protection} />}
       <Columns>
         <TextField
           name="subspecies"
@@ -34,7 +35,6 @@ export function AnimalSection({ protection }: { protection: Protection | null })
           autoCorrect={false}
         />
       </Columns>
-      {protection && <ProtectionNotice protection={protection} />}
       <CertificateField isRequired={protection?.isCertificateRequired ?? false} />
       <SegmentedField
         name="sex"

@@ -7,15 +7,18 @@ import { AnimalSelectBox } from "@/components/pedigree/animal-select-box";
 import { useLinkedAnimal } from "@/hooks/listing-editor/use-linked-animal";
 import { useFormField } from "@/hooks/use-form-field";
 
+/** Renders nothing for a seller without animal profiles. */
 export function LinkedAnimalField({
   savedListing,
 }: {
   savedListing?: ListingDetail;
-}): ReactElement {
+}): ReactElement | null {
   const { t } = useTranslation();
   const { error, setValue } = useFormField<string | null>("animalId");
-  const { linkedAnimal, selectAnimal } = useLinkedAnimal(savedListing);
+  const { hasAnimals, linkedAnimal, selectAnimal } = useLinkedAnimal(savedListing);
   const label = t("listingEditor.profile.label");
+
+  if (!hasAnimals && !error) return null;
 
   return (
     <FieldFrame

@@ -86,6 +86,7 @@ export function ListingForm({ listing, animal }: ListingFormSource): ReactElemen
         <TextField
           name="price"
           label={t("listingEditor.price")}
+          hint={t("listingEditor.priceHint")}
           inputMode="decimal"
           suffix="€"
           isFigure

@@ -14,6 +14,7 @@ import type { ListingFormValues } from "./listing-form-values";
 import { useListedAnimals } from "./use-listed-animals";
 
 type LinkedAnimalResult = {
+  hasAnimals: boolean;
   linkedAnimal: OwnAnimal | undefined;
   selectAnimal: () => Promise<void>;
 };
@@ -58,5 +59,5 @@ export function useLinkedAnimal(savedListing: ListingDetail | undefined): Linked
     if (shouldOpenPicker) openPickerOnce();
   }, [shouldOpenPicker]);
 
-  return { linkedAnimal, selectAnimal };
+  return { hasAnimals: animals.length > 0, linkedAnimal, selectAnimal };
 }

@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 
 import type { Protection } from "@/api/generated";
 import { getSpeciesProtectionOptions } from "@/api/generated/@tanstack/react-query.gen";
@@ -18,8 +18,9 @@ export function useListingProtection({
       query: { subspecies: debouncedSubspecies },
     }),
     enabled: species !== null,
-    // Without it, the notice would disappear and shift the form on each keystroke.
-    placeholderData: keepPreviousData,
+    // The notice stays while a subspecies is typed, but never stands for another species.
+    placeholderData: (previousProtection, previousQuery) =>
+      previousQuery?.queryKey[0].path.species_id === species?.id ? previousProtection : undefined,
   });
 
   return species && protection ? protection : null;

@@ -57,6 +57,12 @@ test("a new listing starts with the profile's postcode", async () => {
   expect(await screen.findByLabelText("Postleitzahl")).toHaveDisplayValue("01067");
 });
 
+test("a seller without animals is offered no profile", async () => {
+  await renderEditor();
+
+  expect(screen.queryByText("Profil verknüpfen")).toBeNull();
+});
+
 test("a double tap creates one listing", async () => {
   await renderFilledAccessoryForm();
 
@@ -152,6 +158,21 @@ test("a typed Annex A subspecies shows the certificate field before saving", asy
   fireEvent.changeText(screen.getByLabelText("Unterart"), "occidentalis ");
 
   expect(await screen.findByLabelText("Nummer der EU-Bescheinigung")).toBeOnTheScreen();
+});
+
+test("another species does not inherit the protection notice", async () => {
+  const species = { ...DRAFT.species, id: "boa", germanName: "Kaiserboa" };
+  apiMock.onGet(/python-regius\/protection/).reply(200, createProtection());
+  apiMock.onGet(/boa\/protection/).reply(() => new Promise(() => {}));
+  apiMock.onGet(/^\/species\?/).reply(200, { items: [species], nextCursor: null });
+  await renderEditor();
+  await screen.findByText("Keine Nachweispflicht bekannt");
+
+  pressButton("Art, Königspython");
+  fireEvent.press(await screen.findByText("Kaiserboa"));
+  await screen.findByRole("button", { name: "Art, Kaiserboa" });
+
+  expect(screen.queryByText("Keine Nachweispflicht bekannt")).toBeNull();
 });
 
 test("a trade prohibition shows under the species", async () => {
