@@ -5,7 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { isNotFoundError } from "@/api/errors";
 import { Composer } from "@/components/chat/composer";
 import { ConversationHeader } from "@/components/chat/conversation-header";
-import { MessageList, MessageSkeleton } from "@/components/chat/message-list";
+import { MessageList } from "@/components/chat/message-list";
+import { MessageSkeleton } from "@/components/chat/message-skeleton";
 import { PinnedListing } from "@/components/chat/pinned-listing";
 import { RatingPrompt } from "@/components/ratings/rating-prompt";
 import { KeyboardAvoidingContent } from "@/components/ui/keyboard-avoiding-content";
@@ -15,7 +16,8 @@ import { QueryFallback } from "@/components/ui/query-fallback";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { spacing } from "@/constants/theme";
+import { Skeleton } from "@/components/ui/skeleton";
+import { radii, spacing } from "@/constants/theme";
 import { getThreadKey, type Thread } from "@/hooks/chat/thread";
 import { useActiveConversation } from "@/hooks/chat/use-active-conversation";
 import { useThread, type ThreadParams } from "@/hooks/chat/use-thread";
@@ -34,7 +36,12 @@ export function ConversationScreen(params: ThreadParams): ReactElement {
       <ScrollContent>
         <QueryFallback
           query={query}
-          skeleton={<MessageSkeleton />}
+          skeleton={
+            <>
+              <Skeleton height={66} radius={radii.panel} />
+              <MessageSkeleton />
+            </>
+          }
           notFound={
             <NotFoundState title={t("chat.notFound.title")} message={t("chat.notFound.message")} />
           }

@@ -1,15 +1,15 @@
 import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
+import { ActivityIndicator, FlatList, StyleSheet } from "react-native";
 
 import { fetchNextPage } from "@/api/pagination";
 import { MessageItem } from "@/components/chat/message-item";
+import { MessageSkeleton } from "@/components/chat/message-skeleton";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { Skeleton } from "@/components/ui/skeleton";
-import { radii, spacing } from "@/constants/theme";
+import { spacing } from "@/constants/theme";
 import type { MessageRow } from "@/hooks/chat/message-rows";
 import type { Thread } from "@/hooks/chat/thread";
 import { useMessages } from "@/hooks/chat/use-messages";
@@ -91,18 +91,6 @@ export function MessageList({ thread }: { thread: Thread }): ReactElement {
   );
 }
 
-export function MessageSkeleton(): ReactElement {
-  const { t } = useTranslation();
-
-  return (
-    <View accessible role="progressbar" aria-label={t("ui.loading")} style={styles.skeleton}>
-      <Skeleton style={[styles.skeletonBubble, styles.ownSkeletonBubble]} />
-      <Skeleton style={styles.skeletonBubble} />
-      <Skeleton style={[styles.skeletonBubble, styles.ownSkeletonBubble]} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
@@ -111,7 +99,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
   },
   spinner: { padding: spacing.lg },
-  skeleton: { flexGrow: 1, justifyContent: "flex-end", gap: spacing.sm },
-  skeletonBubble: { width: "70%", height: 56, borderRadius: radii.panel },
-  ownSkeletonBubble: { width: "50%", alignSelf: "flex-end" },
 });

@@ -6,6 +6,7 @@ import { listFavoritesInfiniteOptions } from "@/api/generated/@tanstack/react-qu
 import { cursorPagination } from "@/api/pagination";
 import { invalidateOperations } from "@/api/query-client";
 import { FavoriteCard } from "@/components/favorites/favorite-card";
+import { ListingRowSkeleton } from "@/components/listings/listing-row-skeleton";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
@@ -23,6 +24,7 @@ export function FavoritesScreen(): ReactElement {
         query={query}
         onRefresh={() => invalidateOperations("listFavoriteListingIds")}
         renderItem={(listing) => <FavoriteCard listing={listing} />}
+        skeleton={<ListingRowSkeleton cardCount={5} />}
         emptyState={
           <EmptyState
             illustration="gecko"

@@ -22,6 +22,7 @@ export function PublishedListingScreen({ listingId }: { listingId: string }): Re
   return (
     <Screen>
       <ScreenHeader
+        title={query.data ? undefined : t("listings.detail.title")}
         backIcon="close"
         actions={query.data && <ShareListingButton listing={query.data} />}
       />

@@ -1,9 +1,13 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
 import { ListingContactBar } from "@/components/chat/listing-contact-bar";
 import { FavoriteButton } from "@/components/favorites/favorite-button";
 import { ListingActionBar } from "@/components/listings/listing-action-bar";
-import { ListingDetailSkeleton } from "@/components/listings/listing-detail-skeleton";
+import {
+  ListingDetailSkeleton,
+  ListingSectionsSkeleton,
+} from "@/components/listings/listing-detail-skeleton";
 import { ListingHeadline } from "@/components/listings/listing-headline";
 import { ListingSafetyActions } from "@/components/listings/listing-safety-actions";
 import { ListingSections } from "@/components/listings/listing-sections";
@@ -19,16 +23,19 @@ import { useListingDetail } from "@/hooks/listings/use-listing-detail";
 import { getListingIllustration, getListingTitle } from "@/utils/listing";
 
 export function ListingDetailScreen({ listingId }: { listingId: string }): ReactElement {
+  const { t } = useTranslation();
   const { listingQuery, listing, summary, photoIds } = useListingDetail(listingId);
+
+  if (!summary && listingQuery.isLoading) return <ListingDetailSkeleton />;
 
   if (!summary) {
     return (
       <Screen>
-        <ScreenHeader />
+        <ScreenHeader title={t("listings.detail.title")} />
         <ScrollContent>
           <QueryFallback
             query={listingQuery}
-            skeleton={<ListingDetailSkeleton hasHeadline />}
+            skeleton={null}
             notFound={<UnavailableListing listingId={listingId} />}
           />
         </ScrollContent>
@@ -59,7 +66,7 @@ export function ListingDetailScreen({ listingId }: { listingId: string }): React
         {listing ? (
           <ListingSections listing={listing} />
         ) : (
-          <QueryFallback query={listingQuery} skeleton={<ListingDetailSkeleton />} />
+          <QueryFallback query={listingQuery} skeleton={<ListingSectionsSkeleton />} />
         )}
         {listing && !listing.isOwn && (
           <>

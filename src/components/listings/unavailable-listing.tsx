@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListingDetailSkeleton } from "@/components/listings/listing-detail-skeleton";
 import { ListingRow } from "@/components/listings/listing-row";
 import { SimilarListings } from "@/components/listings/similar-listings";
 import { Button } from "@/components/ui/button";
@@ -12,6 +11,9 @@ import { NotFoundState } from "@/components/ui/not-found-state";
 import { ScreenIntro } from "@/components/ui/screen-intro";
 import { useUnavailableListing } from "@/hooks/listings/use-unavailable-listing";
 import { createBrowseAction } from "@/hooks/market/browse-action";
+import { getListingIllustration } from "@/utils/listing";
+
+import { ListingRowSkeleton } from "./listing-row-skeleton";
 
 /** Says why a listing left the market, if the user wrote about it or keeps it as a favourite. */
 export function UnavailableListing({ listingId }: { listingId: string }): ReactElement {
@@ -19,7 +21,7 @@ export function UnavailableListing({ listingId }: { listingId: string }): ReactE
   const { isPending, preview, conversationId } = useUnavailableListing(listingId);
   const browseAction = createBrowseAction(t);
 
-  if (isPending) return <ListingDetailSkeleton hasHeadline />;
+  if (isPending) return <ListingRowSkeleton />;
   if (preview?.availability !== "paused" && preview?.availability !== "sold") {
     return (
       <NotFoundState
@@ -33,7 +35,7 @@ export function UnavailableListing({ listingId }: { listingId: string }): ReactE
   return (
     <>
       <ScreenIntro
-        illustration="sun"
+        illustration={getListingIllustration(preview)}
         title={t(`listings.unavailable.${preview.availability}.title`)}
         message={t(`listings.unavailable.${preview.availability}.message`)}
       />

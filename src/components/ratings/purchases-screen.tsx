@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { listPurchasesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination } from "@/api/pagination";
+import { ListingRowSkeleton } from "@/components/listings/listing-row-skeleton";
 import { PurchaseCard } from "@/components/ratings/purchase-card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { PagedList } from "@/components/ui/paged-list";
@@ -27,6 +28,7 @@ export function PurchasesScreen(): ReactElement {
         query={query}
         getItemKey={(purchase) => purchase.listing.id}
         renderItem={(purchase) => <PurchaseCard purchase={purchase} />}
+        skeleton={<ListingRowSkeleton cardCount={2} footerRowCount={2} />}
         emptyState={
           <EmptyState
             illustration="terrarium"

@@ -4,12 +4,22 @@ import { useTranslation } from "react-i18next";
 
 import { getPurchaseOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { ListingRow } from "@/components/listings/listing-row";
+import { ListingRowSkeleton } from "@/components/listings/listing-row-skeleton";
 import { RatingForm } from "@/components/ratings/rating-form";
 import { RatingOutcome } from "@/components/ratings/rating-outcome";
 import { ListGroup } from "@/components/ui/list-group";
 import { QueryFallback } from "@/components/ui/query-fallback";
 import { Sheet } from "@/components/ui/sheet";
-import { SkeletonForm } from "@/components/ui/skeleton-form";
+import { Skeleton } from "@/components/ui/skeleton";
+import { radii } from "@/constants/theme";
+
+const SKELETON = (
+  <>
+    <ListingRowSkeleton />
+    <Skeleton height={196} radius={radii.panel} />
+    <Skeleton height={124} radius={radii.panel} />
+  </>
+);
 
 export function RatePurchaseSheet({ listingId }: { listingId: string }): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +36,7 @@ export function RatePurchaseSheet({ listingId }: { listingId: string }): ReactEl
           <RatingOutcome rating={purchase.rating} />
         </ListGroup>
       ) : (
-        <QueryFallback query={purchaseQuery} skeleton={<SkeletonForm />} />
+        <QueryFallback query={purchaseQuery} skeleton={SKELETON} />
       )}
     </Sheet>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { isNotFoundError } from "@/api/errors";
 import { getListingOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { ListingRowSkeleton } from "@/components/listings/listing-row-skeleton";
 import { SaleConfirmation } from "@/components/sales/sale-confirmation";
 import { SaleForm } from "@/components/sales/sale-form";
 import { NotFoundState } from "@/components/ui/not-found-state";
@@ -36,7 +37,12 @@ export function SellListingSheet({
       ) : (
         <QueryFallback
           query={listingQuery}
-          skeleton={<SkeletonList />}
+          skeleton={
+            <>
+              <ListingRowSkeleton />
+              <SkeletonList rowCount={3} />
+            </>
+          }
           notFound={unavailableState}
         />
       )}
