@@ -25,7 +25,7 @@ export function Composer({ thread }: { thread: Thread }): ReactElement {
       {isEmptyThread && !text && <QuickInquiryChips thread={thread} />}
       {excessLength > 0 && (
         <AppText role="alert" variant="secondary" color="danger">
-          {t("chat.composer.tooLong", { excessLength })}
+          {t("chat.composer.tooLong", { count: excessLength })}
         </AppText>
       )}
       <ComposerRow

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { OwnListingsSummary } from "@/api/generated";
 import { Columns } from "@/components/ui/columns";
-import { formatDayAndMonth } from "@/utils/format-date";
+import { formatShortDayAndMonth } from "@/utils/format-date";
 
 import { AllowanceTile } from "./allowance-tile";
 import { VacationSwitch } from "./vacation-switch";
@@ -29,7 +29,9 @@ export function SellerSummary({ summary }: { summary: OwnListingsSummary }): Rea
           limit={hasBoosts ? summary.boostsPerMonth : null}
           hint={
             hasBoosts
-              ? t("myListings.boosts.reset", { date: formatDayAndMonth(summary.boostsResetAt) })
+              ? t("myListings.boosts.reset", {
+                  date: formatShortDayAndMonth(summary.boostsResetAt),
+                })
               : t("myListings.boosts.paidOnly")
           }
         />

@@ -32,7 +32,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
         <View>
           <UserAvatar user={notification.actor} size={PICTURE_SIZE} />
           <View style={[styles.typeBadge, { backgroundColor: colors.surface }]}>
-            <IconDisc icon={icon} tone={tone} size={22} />
+            <IconDisc icon={icon} tone={tone} size={20} />
           </View>
         </View>
       ) : (
@@ -43,11 +43,13 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
         <AppText variant="secondary" numberOfLines={3}>
           {body}
         </AppText>
-        <AppText variant="small" color={isUnread ? "accentText" : "textSecondary"}>
-          {time}
-        </AppText>
+        <View style={styles.time}>
+          {isUnread && <View style={[styles.unreadDot, { backgroundColor: colors.accent }]} />}
+          <AppText variant="small" color={isUnread ? "accentText" : "textSecondary"}>
+            {time}
+          </AppText>
+        </View>
       </View>
-      <View style={[styles.unreadDot, isUnread && { backgroundColor: colors.accent }]} />
     </AppPressable>
   );
 }
@@ -60,7 +62,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.rowInset,
     paddingVertical: spacing.md,
   },
-  typeBadge: { position: "absolute", right: -6, bottom: -6, padding: 2, borderRadius: radii.pill },
+  typeBadge: { position: "absolute", right: -7, bottom: -7, padding: 2, borderRadius: radii.pill },
   text: { flex: 1, gap: 2, marginLeft: 2 },
-  unreadDot: { width: 10, height: 10, marginTop: 6, borderRadius: radii.pill },
+  time: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  unreadDot: { width: 8, height: 8, borderRadius: radii.pill },
 });
