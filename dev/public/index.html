@@ -24,6 +24,15 @@
       textarea {
         field-sizing: content;
       }
+      /* Smaller nested text does not raise its line, as on a phone. */
+      span:not([style*="line-height"]) {
+        line-height: 0 !important;
+      }
+      /* A covered screen keeps its layout, as on a phone. Its list would otherwise mount every row. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -30,7 +30,8 @@ async function growViewportToContent(page: Page) {
   const hiddenHeight = await page.evaluate(() => {
     const scrollViews = [...document.querySelectorAll("div")].filter(
       (element) =>
-        element.checkVisibility() && /auto|scroll/.test(getComputedStyle(element).overflowY),
+        element.checkVisibility({ visibilityProperty: true }) &&
+        /auto|scroll/.test(getComputedStyle(element).overflowY),
     );
     const sheet = [...document.querySelectorAll("[role=dialog]")].at(-1);
     const elements = [document.documentElement, ...scrollViews].filter(
