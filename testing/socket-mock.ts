@@ -10,6 +10,7 @@ class FakeSocket {
   connected = false;
   active = true;
   readonly emitter = new EventEmitter();
+  readonly io = new EventEmitter();
   readonly emit = socketMock.emit;
   readonly emitWithAck = socketMock.emitWithAck;
 
@@ -86,6 +87,10 @@ export const socketMock = {
   dropConnection(reason: "transport close" | "io server disconnect" = "transport close"): void {
     getLatestSocket().connected = false;
     getLatestSocket().emitter.emit("disconnect", reason);
+  },
+
+  sendHeartbeat(): void {
+    getLatestSocket().io.emit("ping");
   },
 
   emitToApp(eventName: string, payload: unknown): void {

@@ -2,7 +2,7 @@ import { QueryClient } from "@tanstack/react-query";
 
 import { onSessionEnd } from "@/state/session";
 
-import { getErrorStatus, showErrorToast } from "./errors";
+import { getErrorStatus, isNetworkError, showErrorToast } from "./errors";
 import type * as operations from "./generated/sdk.gen";
 
 export type OperationId = keyof typeof operations;
@@ -29,4 +29,13 @@ export async function invalidateOperations(...operationIds: OperationId[]): Prom
   await Promise.all(
     operationIds.map((_id) => queryClient.invalidateQueries({ queryKey: [{ _id }] })),
   );
+}
+
+/** Refetches the queries on screen whose last request got no response. */
+export function refetchUnansweredQueries(): Promise<void> {
+  return queryClient.refetchQueries({
+    type: "active",
+    fetchStatus: "idle",
+    predicate: (query) => isNetworkError(query.state.error),
+  });
 }

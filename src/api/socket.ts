@@ -8,6 +8,7 @@ import { session$ } from "@/state/session";
 import { getApiUrl } from "./api-url";
 import { SocketEventError } from "./errors";
 import type { ClientEvents, ErrorAcknowledgement, ServerEvents } from "./generated";
+import { refetchUnansweredQueries } from "./query-client";
 import { refreshAccessToken } from "./token-refresh";
 
 type Acknowledgement<Result> = { data: Result } | ErrorAcknowledgement;
@@ -27,6 +28,12 @@ function closeSocket(): void {
   currentSocket = null;
 }
 
+/** Poor reception ends without a network event, so the socket is the first to notice. */
+function handleServerContact(): void {
+  connection$.isServerReachable.set(true);
+  void refetchUnansweredQueries();
+}
+
 /** Replaces the current socket. Socket.IO itself reconnects after a network failure. */
 function openSocket({ isTokenRefreshed = false } = {}): void {
   closeSocket();
@@ -42,9 +49,10 @@ function openSocket({ isTokenRefreshed = false } = {}): void {
   });
   socket.on("connect", () => {
     isTokenRefreshed = false;
-    connection$.isServerReachable.set(true);
+    handleServerContact();
     connectListeners.forEach((listener) => listener());
   });
+  socket.io.on("ping", handleServerContact);
   socket.on("connect_error", (error: Error & { data?: ErrorAcknowledgement }) => {
     if (error.data?.status === 401 && !isTokenRefreshed) {
       void reopenWithNewToken(socket);

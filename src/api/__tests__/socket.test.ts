@@ -1,11 +1,15 @@
+import { QueryObserver } from "@tanstack/react-query";
 import { renderHook } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
+import { connection$ } from "@/state/connection";
 import { endSession, session$, startSession } from "@/state/session";
 import { apiMock } from "@/testing/api-mock";
 import { socketMock } from "@/testing/socket-mock";
 
 import { getErrorCode, isNetworkError } from "../errors";
+import { getAccountOptions } from "../generated/@tanstack/react-query.gen";
+import { queryClient } from "../query-client";
 import { sendSocketEvent, useSocketConnect, useSocketEvent } from "../socket";
 
 const NEW_TOKENS = { accessToken: "new-access", refreshToken: "new-refresh" };
@@ -148,5 +152,33 @@ describe("subscriptions", () => {
     socketMock.acceptConnection();
 
     expect(handler).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe("after a request without a response", () => {
+  async function observeUnansweredQuery() {
+    apiMock.onGet("/account").timeoutOnce().onGet("/account").reply(200, { id: "lena" });
+    const observer = new QueryObserver(queryClient, getAccountOptions());
+    observer.subscribe(jest.fn());
+    await jest.advanceTimersByTimeAsync(0);
+    return observer;
+  }
+
+  it("a connection repeats its query", async () => {
+    const observer = await observeUnansweredQuery();
+
+    socketMock.acceptConnection();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(observer.getCurrentResult().data).toEqual({ id: "lena" });
+  });
+
+  it("a heartbeat ends the offline state", async () => {
+    socketMock.acceptConnection();
+    await observeUnansweredQuery();
+
+    socketMock.sendHeartbeat();
+
+    expect(connection$.isServerReachable.peek()).toBe(true);
   });
 });
