@@ -8,9 +8,9 @@ import {
   type FormikValues,
 } from "formik";
 import type Joi from "joi";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
-import { getErrorMessage, getFieldErrors, isRequestError } from "@/api/errors";
+import { getErrorMessage, getFieldErrors, isRequestError, showErrorToast } from "@/api/errors";
 import { useServices } from "@/services/services-context";
 import { validateValues } from "@/utils/validation";
 
@@ -69,6 +69,14 @@ export function useForm<Values extends FormikValues>({
   const [savedValues, setSavedValues] = useState<Values | null>(null);
   // A second tap can arrive before React has rendered `isSubmitting`.
   const isRunningRef = useRef(false);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   const runExclusively = async (task: () => Promise<unknown>): Promise<void> => {
     if (isRunningRef.current) return;
@@ -89,7 +97,8 @@ export function useForm<Values extends FormikValues>({
       if (result !== false) setSavedValues(values);
     } catch (error) {
       if (!isRequestError(error)) crashReporter.reportError(error);
-      helpers.setStatus(createSubmitFailure(error, values, fieldAliases));
+      if (isMountedRef.current) helpers.setStatus(createSubmitFailure(error, values, fieldAliases));
+      else showErrorToast(error);
     }
   };
 

@@ -20,7 +20,7 @@ function measureField(
   field: InvalidField,
   content: View,
 ): Promise<InvalidField & { x: number; y: number }> {
-  return new Promise<InvalidField & { x: number; y: number }>((resolve) =>
+  return new Promise((resolve) =>
     field.view.measureLayout(content, (x, y) => resolve({ ...field, x, y })),
   );
 }
@@ -28,10 +28,7 @@ function measureField(
 type InvalidFieldsResult = {
   scrollViewRef: RefObject<KeyboardAwareScrollViewRef | null>;
   contentRef: RefObject<View | null>;
-  invalidFields: {
-    registerField: (field: InvalidField) => () => void;
-    revealFirstField: () => Promise<void>;
-  };
+  invalidFields: InvalidFields;
 };
 
 /** Attach `contentRef` to the only child of the scroll view. */

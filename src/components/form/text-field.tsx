@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 
 import { FieldFrame, type FieldProps } from "@/components/form/field-frame";
 import { IconButton } from "@/components/ui/icon-button";
@@ -17,6 +18,10 @@ type TextFieldProps = FieldProps &
   };
 
 const PASSWORD_PROPS = { autoCapitalize: "none", autoCorrect: false } as const;
+const NEXT_KEY_PROPS = {
+  submitBehavior: "submit",
+  onSubmitEditing: () => KeyboardController.setFocusTo("next"),
+} as const;
 
 export function TextField({
   ref,
@@ -80,6 +85,7 @@ export function TextField({
           )
         }
         {...(isPassword && PASSWORD_PROPS)}
+        {...(boxProps.returnKeyType === "next" && NEXT_KEY_PROPS)}
         {...boxProps}
       />
     </FieldFrame>

@@ -4,6 +4,7 @@ import { getErrorCode } from "@/api/errors";
 import { createAnimal, updateAnimal, type AnimalProfile } from "@/api/generated";
 import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
 import { useCreateRequest } from "@/hooks/use-create-request";
+import { useFocusGuard } from "@/hooks/use-focus-guard";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 
@@ -26,6 +27,7 @@ export type AnimalFormOptions = {
 
 export function useAnimalForm({ animal, template }: AnimalFormOptions): Form<AnimalFormValues> {
   const goBack = useGoBack();
+  const replaceRoute = useFocusGuard(router.replace);
   const { sendCreate } = useCreateRequest();
 
   async function saveNewAnimal(values: AnimalFormValues): Promise<void> {
@@ -39,7 +41,7 @@ export function useAnimalForm({ animal, template }: AnimalFormOptions): Form<Ani
       throw error;
     });
     await syncAnimals();
-    router.replace(`/animals/${data.id}`);
+    replaceRoute(`/animals/${data.id}`);
   }
 
   async function saveChanges(animalId: string, values: AnimalFormValues): Promise<void> {

@@ -11,6 +11,7 @@ import {
 } from "@/api/generated";
 import { usePushPermissionPrompt } from "@/hooks/notifications/use-push-permission-prompt";
 import { useCreateRequest } from "@/hooks/use-create-request";
+import { useFocusGuard } from "@/hooks/use-focus-guard";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
@@ -63,6 +64,7 @@ type ClutchFormResult = { form: Form<ClutchFormValues>; kind: ClutchKind };
 export function useClutchForm(mating: MatingDetail, clutch?: ClutchDetail): ClutchFormResult {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const replaceRoute = useFocusGuard(router.replace);
   const { sendCreate } = useCreateRequest();
   const promptForPush = usePushPermissionPrompt();
   const kind = clutch ? getClutchKind(clutch) : getOffspringKind(mating);
@@ -85,7 +87,7 @@ export function useClutchForm(mating: MatingDetail, clutch?: ClutchDetail): Clut
       cacheClutch(data);
       showToast(t(`breeding.${kind}.saved`));
       if (clutch) goBack();
-      else router.replace({ pathname: "/clutches/[id]", params: { id: data.id } });
+      else replaceRoute({ pathname: "/clutches/[id]", params: { id: data.id } });
       if (data.reminderDate) void promptForPush("clutch");
     },
   });

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { createMating, updateMating, type MatingDetail } from "@/api/generated";
 import { useCreateRequest } from "@/hooks/use-create-request";
+import { useFocusGuard } from "@/hooks/use-focus-guard";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
@@ -54,6 +55,7 @@ function getInitialValues(mating?: MatingDetail): MatingFormValues {
 export function useMatingForm(mating?: MatingDetail): Form<MatingFormValues> {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const replaceRoute = useFocusGuard(router.replace);
   const { sendCreate } = useCreateRequest();
 
   return useForm<MatingFormValues>({
@@ -74,7 +76,7 @@ export function useMatingForm(mating?: MatingDetail): Form<MatingFormValues> {
       cacheMating(data);
       showToast(t("breeding.mating.saved"));
       if (mating) goBack();
-      else router.replace({ pathname: "/matings/[id]", params: { id: data.id } });
+      else replaceRoute({ pathname: "/matings/[id]", params: { id: data.id } });
     },
   });
 }

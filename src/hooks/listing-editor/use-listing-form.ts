@@ -5,6 +5,7 @@ import { publishListing, type Account, type ListingDetail, type Protection } fro
 import { refreshListingQueries } from "@/hooks/my-listings/listing-cache";
 import { sendWithPrompts } from "@/hooks/my-listings/listing-prompts";
 import { useAccount } from "@/hooks/use-account";
+import { useFocusGuard } from "@/hooks/use-focus-guard";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/services/services-context";
@@ -51,6 +52,7 @@ type ListingFormResult = {
 export function useListingForm({ listing, animal }: ListingFormSource): ListingFormResult {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const replaceRoute = useFocusGuard(router.replace);
   const account = useAccount();
   const { dialogs } = useServices();
   const { savedListing, saveListing } = useSaveListing(listing);
@@ -66,7 +68,7 @@ export function useListingForm({ listing, animal }: ListingFormSource): ListingF
       return;
     }
     void refreshListingQueries(response.data);
-    router.replace({ pathname: "/listings/[id]/published", params: { id } });
+    replaceRoute({ pathname: "/listings/[id]/published", params: { id } });
   }
 
   async function saveAndClose(values: ListingFormValues): Promise<boolean> {

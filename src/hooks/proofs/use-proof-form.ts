@@ -11,6 +11,7 @@ import {
 } from "@/api/generated";
 import { syncAnimals } from "@/hooks/animals/animal-sync";
 import { useCreateRequest } from "@/hooks/use-create-request";
+import { useFocusGuard } from "@/hooks/use-focus-guard";
 import { useForm, type Form } from "@/hooks/use-form";
 import { getToday } from "@/utils/calendar-date";
 import { createOptionalTextSchema, createRequiredTextSchema } from "@/utils/validation";
@@ -86,6 +87,7 @@ function hasContent({ details }: OwnProof, content: ProofContent): boolean {
 }
 
 export function useProofForm(source: ProofFormSource): Form<ProofFormValues> {
+  const replaceRoute = useFocusGuard(router.replace);
   const { sendCreate } = useCreateRequest();
 
   function sendProof(content: ProofContent, replacedProofId?: string): Promise<{ data: OwnProof }> {
@@ -108,7 +110,7 @@ export function useProofForm(source: ProofFormSource): Form<ProofFormValues> {
       const { data: proof } = await sendProof({ ...values, origin }, source.replacedProof?.id);
       refreshProofQueries(proof);
       void syncAnimals();
-      router.replace({ pathname: "/proofs/[id]", params: { id: proof.id } });
+      replaceRoute({ pathname: "/proofs/[id]", params: { id: proof.id } });
       return true;
     },
   });

@@ -2,6 +2,7 @@ import { AxiosError, type AxiosResponse } from "axios";
 import { router, Stack } from "expo-router";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import Joi from "joi";
+import { KeyboardController } from "react-native-keyboard-controller";
 
 import { DateField } from "@/components/form/date-field";
 import { FormScreen } from "@/components/form/form-screen";
@@ -11,6 +12,7 @@ import { useForm } from "@/hooks/use-form";
 import { i18n } from "@/i18n";
 import type { DatePickerProps } from "@/services/date-picker";
 import { ServicesContext } from "@/services/services-context";
+import { toast$ } from "@/state/toast";
 import { createTestServices } from "@/testing/create-test-services";
 import { createRequiredTextSchema, priceSchema } from "@/utils/validation";
 
@@ -30,7 +32,7 @@ function ExampleForm({ onSubmit }: { onSubmit: (values: object) => unknown }) {
       title="Anzeige"
       secondaryAction={{ label: "Löschen", onPress: () => form.runAction(router.back) }}
     >
-      <TextField name="title" label="Titel" />
+      <TextField name="title" label="Titel" returnKeyType="next" />
       <TextField name="price" label="Preis" />
       <DateField name="date" label="Datum" maximumDate="2020-05-01" isClearable />
     </FormScreen>
@@ -153,6 +155,27 @@ describe("submitting", () => {
 
     expect(screen.getByRole("alert")).toHaveTextContent(i18n.t("errors.network"));
   });
+
+  it("shows an error as a toast once the form is closed", async () => {
+    let rejectSubmit;
+    await renderForm({
+      onSubmit: jest.fn(() => new Promise((_, reject) => (rejectSubmit = reject))),
+    });
+    await pressButton("Speichern");
+    await pressButton("Zurück");
+
+    await act(async () => rejectSubmit(new AxiosError("Network Error")));
+
+    expect(toast$.peek()).toMatchObject({ message: i18n.t("errors.network") });
+  });
+});
+
+test("the next key moves the focus to the following input", async () => {
+  await renderForm();
+
+  fireEvent(screen.getByLabelText("Titel"), "submitEditing");
+
+  expect(KeyboardController.setFocusTo).toHaveBeenCalledWith("next");
 });
 
 describe("leaving", () => {
