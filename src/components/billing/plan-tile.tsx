@@ -44,7 +44,7 @@ export function PlanTile({ plan, isSelected, onSelect }: PlanTileProps): ReactEl
       <AppText variant="secondary">{period}</AppText>
       {isSelected && (
         <View style={[styles.checkmark, { backgroundColor: colors.accent }]}>
-          <Icon name="check-bold" size={12} color="onAccent" />
+          <Icon name="check-bold" size={12} color="onAccent" allowFontScaling={false} />
         </View>
       )}
     </AppPressable>

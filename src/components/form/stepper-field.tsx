@@ -21,7 +21,7 @@ export function StepperField({
       <Panel isPadded={false} hasError={!!error}>
         <ListRow
           title={label}
-          trailing={<Stepper label={label} value={value} onChange={setValue} {...stepperProps} />}
+          accessory={<Stepper label={label} value={value} onChange={setValue} {...stepperProps} />}
         />
       </Panel>
     </FieldFrame>

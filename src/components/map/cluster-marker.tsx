@@ -32,7 +32,12 @@ function LayerDisc({ layer, count, size, style }: LayerDiscProps): ReactElement 
   return (
     <View style={[styles.disc, colorStyle, { width: size, height: size }, style]}>
       {count === 1 ? (
-        <Icon name={icon} size={Math.round(size * 0.53)} color={foreground} />
+        <Icon
+          name={icon}
+          size={Math.round(size * 0.53)}
+          color={foreground}
+          allowFontScaling={false}
+        />
       ) : (
         <AppText variant="figureSmall" color={foreground} allowFontScaling={false}>
           {formatMarkerCount(count)}

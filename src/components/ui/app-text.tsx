@@ -36,6 +36,7 @@ export function AppText({
   color,
   align,
   isItalic = false,
+  maxFontSizeMultiplier,
   style,
   children,
   ...textProps
@@ -58,7 +59,9 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={fontSize >= typography.title.fontSize ? 1.5 : 2}
+      maxFontSizeMultiplier={
+        maxFontSizeMultiplier ?? (fontSize >= typography.title.fontSize ? 1.5 : 2)
+      }
       // Android ignores soft hyphens at the default frequency. iOS has only the soft hyphens.
       android_hyphenationFrequency="normal"
       style={[

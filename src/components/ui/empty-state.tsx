@@ -1,14 +1,14 @@
-import type { ComponentProps, ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 
-import { Illustration } from "@/components/illustrations/illustration";
+import { Illustration, type IllustrationName } from "@/components/illustrations/illustration";
 import { AppText } from "@/components/ui/app-text";
 import { Button, type ButtonAction } from "@/components/ui/button";
 import { spacing } from "@/constants/theme";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
 
 export type EmptyStateProps = {
-  illustration?: ComponentProps<typeof Illustration>["name"];
+  illustration?: IllustrationName;
   title: string;
   message?: string;
   action?: ButtonAction;
@@ -17,6 +17,7 @@ export type EmptyStateProps = {
   isCompact?: boolean;
 };
 
+/** Fills its parent, and scrolls only if enlarged text makes it taller than that. */
 export function EmptyState({
   illustration = "sun",
   title,
@@ -28,7 +29,11 @@ export function EmptyState({
   const isLargeText = useIsLargeText();
 
   return (
-    <View style={[styles.container, isCompact && styles.compact]}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.container, isCompact && styles.compact]}
+    >
       <Illustration name={illustration} size={isCompact || isLargeText ? 104 : 168} />
       <AppText role="heading" variant="title" align="center">
         {title}
@@ -50,7 +55,7 @@ export function EmptyState({
           {secondaryAction && <Button {...secondaryAction} variant="ghost" isCompact={isCompact} />}
         </View>
       )}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -61,7 +61,12 @@ export function IconButton({
         {isLoading ? (
           <ActivityIndicator aria-hidden color={colors[color ?? foreground]} />
         ) : (
-          <Icon name={icon} size={isOnPhoto ? 18 : 22} color={color ?? foreground} />
+          <Icon
+            name={icon}
+            size={isOnPhoto ? 18 : 22}
+            color={color ?? foreground}
+            allowFontScaling={false}
+          />
         )}
       </View>
       <CountBadge count={badgeCount} style={styles.badge} />

@@ -33,6 +33,7 @@ export function IconDisc({
         name={icon}
         size={Math.round(size * 0.54)}
         color={backgroundColor ? "onAccent" : foreground}
+        allowFontScaling={false}
       />
     </View>
   );

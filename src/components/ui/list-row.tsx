@@ -23,8 +23,11 @@ export type ListRowProps = Pick<AccessibilityProps, "role" | "aria-label" | "ari
   value?: string | null;
   /** Defaults to muted `body` in a pressable row, else `bodyStrong`. */
   valueVariant?: "body" | "bodyStrong" | "figure" | "secondary";
+  /** An icon or a switch at the end. */
   trailing?: ReactNode;
-  /** Defaults to true for a pressable row without `trailing` that is not destructive. */
+  /** A pill, a button or a stepper at the end. It moves below the text at large font scales. */
+  accessory?: ReactNode;
+  /** Defaults to true for a pressable row that has nothing at its end and is not destructive. */
   hasChevron?: boolean;
   isDestructive?: boolean;
   disabled?: boolean;
@@ -44,6 +47,7 @@ export function ListRow({
   value,
   valueVariant,
   trailing,
+  accessory,
   hasChevron,
   isDestructive = false,
   disabled,
@@ -53,7 +57,8 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   const isValueBelowTitle = isLargeText || (value?.length ?? 0) > MAX_INLINE_VALUE_LENGTH;
-  const isChevronVisible = hasChevron ?? (!!onPress && !trailing && !isDestructive);
+  const hasEndElement = !!trailing || !!accessory;
+  const isChevronVisible = hasChevron ?? (!!onPress && !hasEndElement && !isDestructive);
   const resolvedValueVariant = valueVariant ?? (onPress ? "body" : "bodyStrong");
 
   const valueText = !!value && (
@@ -84,17 +89,19 @@ export function ListRow({
           </AppText>
         )}
         {isValueBelowTitle && valueText}
+        {!!accessory && isLargeText && <View style={styles.stackedAccessory}>{accessory}</View>}
       </View>
       {!isValueBelowTitle && valueText}
+      {!!accessory && !isLargeText && <View>{accessory}</View>}
       {!!trailing && <View>{trailing}</View>}
       {isChevronVisible && <Icon name="chevron-right" size={20} color="textSecondary" />}
     </>
   );
 
   if (!onPress && !onLongPress) {
-    // A `trailing` element may be a control, which must stay focusable on its own.
+    // An element at the end may be a control, which must stay focusable on its own.
     return (
-      <View accessible={!trailing} style={styles.row} {...accessibilityProps}>
+      <View accessible={!hasEndElement} style={styles.row} {...accessibilityProps}>
         {content}
       </View>
     );
@@ -123,5 +130,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
+  stackedAccessory: { flexDirection: "row", marginTop: spacing.sm },
   value: { maxWidth: "55%", textAlign: "right" },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { OfflineBanner } from "@/components/ui/offline-banner";
-import { sizes, spacing } from "@/constants/theme";
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from "@/constants/theme";
 import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 
 type PageHeaderProps = { title: string; actions?: ReactNode };
@@ -20,6 +20,7 @@ export function PageHeader({ title, actions }: PageHeaderProps): ReactElement {
           variant={isNarrowScreen ? "detailTitle" : "pageTitle"}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.title}
         >
           {title}

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { OfflineBanner } from "@/components/ui/offline-banner";
-import { spacing } from "@/constants/theme";
+import { MAX_BAR_FONT_SCALE, spacing } from "@/constants/theme";
 import { useGoBack } from "@/hooks/use-go-back";
 
 export type ScreenHeaderProps = {
@@ -20,7 +20,7 @@ export type ScreenHeaderProps = {
   isFloating?: boolean;
 };
 
-/** The header of a pushed screen. Includes the offline banner. */
+/** The header of a pushed screen. Includes the offline banner, unless it floats. */
 export function ScreenHeader({
   title,
   subtitle,
@@ -43,12 +43,21 @@ export function ScreenHeader({
         />
         <View style={styles.content}>
           {!!title && (
-            <AppText role="heading" variant="title" numberOfLines={subtitle ? 1 : 2}>
+            <AppText
+              role="heading"
+              variant="title"
+              numberOfLines={subtitle ? 1 : 2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {title}
             </AppText>
           )}
           {!!subtitle && (
-            <AppText variant="secondary" numberOfLines={1}>
+            <AppText
+              variant="secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {subtitle}
             </AppText>
           )}
@@ -56,7 +65,7 @@ export function ScreenHeader({
         </View>
         {actions}
       </View>
-      <OfflineBanner />
+      {!isFloating && <OfflineBanner />}
     </View>
   );
 }

@@ -49,8 +49,14 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  header: { flexDirection: "row", alignItems: "center", gap: spacing.md, marginTop: spacing.xs },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+    marginTop: spacing.xs,
+  },
   headerWithAction: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
-  heading: { flex: 1 },
+  heading: { flexGrow: 1, flexShrink: 1 },
   footnote: { paddingHorizontal: spacing.xs },
 });

@@ -33,6 +33,7 @@ export function SegmentedControl<Value extends string | number | boolean | null 
   const isLargeText = useIsLargeText();
   // Four equal segments are too narrow for labels such as "Unbestimmt".
   const hasEqualWidths = options.length <= 3 && !isLargeText;
+  const hasTwoColumns = options.length > 3 && isLargeText;
 
   return (
     <View
@@ -49,7 +50,11 @@ export function SegmentedControl<Value extends string | number | boolean | null 
             aria-checked={isSelected}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.touchTarget, hasEqualWidths && styles.equalWidth]}
+            style={[
+              styles.touchTarget,
+              hasEqualWidths && styles.equalWidth,
+              hasTwoColumns && styles.halfWidth,
+            ]}
           >
             <View
               style={[
@@ -82,6 +87,7 @@ const styles = StyleSheet.create({
   },
   touchTarget: { flexGrow: 1, minHeight: sizes.touchTarget, paddingVertical: TRACK_PADDING },
   equalWidth: { flexBasis: 0 },
+  halfWidth: { minWidth: "49%" },
   segment: {
     flexGrow: 1,
     justifyContent: "center",

@@ -8,7 +8,7 @@ import type { ButtonAction } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { KeyboardScrollContent } from "@/components/ui/keyboard-scroll-content";
 import { TextButton } from "@/components/ui/text-button";
-import { radii, spacing } from "@/constants/theme";
+import { MAX_BAR_FONT_SCALE, radii, spacing } from "@/constants/theme";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useTheme } from "@/hooks/use-theme";
 
@@ -48,16 +48,27 @@ export function Sheet({
         )}
         <View style={styles.titleRow}>
           <View style={styles.titles}>
-            <AppText role="heading" variant="title" numberOfLines={2}>
+            <AppText
+              role="heading"
+              variant="title"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {title}
             </AppText>
             {!!subtitle && (
-              <AppText color="textSecondary" numberOfLines={2}>
+              <AppText
+                color="textSecondary"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {subtitle}
               </AppText>
             )}
           </View>
-          {headerAction && <TextButton {...headerAction} />}
+          {headerAction && (
+            <TextButton {...headerAction} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} />
+          )}
           <IconButton icon="close" label={t("ui.close")} onPress={goBack} />
         </View>
       </View>

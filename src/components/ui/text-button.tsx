@@ -8,7 +8,11 @@ import { Icon } from "@/components/ui/icon";
 import { sizes, spacing, type ColorName } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 
-type TextButtonProps = ButtonAction & { color?: ColorName; style?: StyleProp<ViewStyle> };
+type TextButtonProps = ButtonAction & {
+  color?: ColorName;
+  maxFontSizeMultiplier?: number;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** A text action without horizontal padding, so that it aligns with the content around it. */
 export function TextButton({
@@ -18,6 +22,7 @@ export function TextButton({
   isLoading = false,
   disabled = false,
   color = "accentText",
+  maxFontSizeMultiplier,
   style,
 }: TextButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -32,7 +37,12 @@ export function TextButton({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
-      <AppText variant="bodyStrong" color={color} style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </AppPressable>
@@ -47,6 +57,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   label: { flexShrink: 1 },
 });

@@ -13,6 +13,8 @@ import { dismissToast, toast$, type ToastTone } from "@/state/toast";
 
 const BASE_DURATION_MS = 2500;
 const DURATION_PER_CHARACTER_MS = 40;
+/** The toast appears below a screen's header, so that the back button stays visible. */
+const HEADER_HEIGHT = spacing.sm + sizes.touchTarget + spacing.sm;
 
 const TONE_ICONS: Record<ToastTone, IconName> = {
   success: "check-circle",
@@ -37,7 +39,7 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
 
   const content = (
-    <View style={[styles.container, { top: insets.top + spacing.xs }]}>
+    <View style={[styles.container, { top: insets.top + HEADER_HEIGHT }]}>
       <Animated.View
         key={toast.id}
         entering={FadeInUp.duration(180)}
