@@ -3,6 +3,7 @@ import { readdirSync } from "node:fs";
 import { act } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
 
+import { husbandryRequest } from "@/hooks/animals/husbandry-request";
 import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
 import { channelPickerRequest } from "@/hooks/event-moderation/channel-picker";
 import { cropRequest, openPhotoViewer } from "@/hooks/media/photo-requests";
@@ -50,6 +51,8 @@ const OPENERS_BY_PATHNAME: Record<string, () => unknown> = {
       aspect: "optional",
       onPhotoCropped: jest.fn(),
     }),
+  "/half-sheets/husbandry": () =>
+    husbandryRequest.open({ field: "enclosure", animals: [createAnimal()] }),
   "/half-sheets/upgrade": () => showUpgradePrompt("listings"),
   "/photo-viewer": () => openPhotoViewer({ mediaIds: [EXAMPLE_ID] }),
   "/sheets/animal-picker": () => openAnimalPicker({ title: "Tier" }),

@@ -26,12 +26,19 @@ export function searchAnimals<Animal extends AnimalProfile>(
   return animals.filter((animal) => {
     const { name, species, subspecies, morph, enclosure, marking } = animal;
     const speciesNames = [getAnimalSpeciesName(animal), species?.scientificName, subspecies];
-    return matchesQuery([name, ...speciesNames, morph, enclosure, marking].join(" "), query);
+    // Finds "KP-26-03" by "kp2603".
+    const compactName = name.replace(/[-./ ]/g, "");
+    return matchesQuery(
+      [name, compactName, ...speciesNames, morph, enclosure, marking].join(" "),
+      query,
+    );
   });
 }
 
 export function listEnclosures(animals: AnimalProfile[]): string[] {
-  const enclosures = new Set(animals.flatMap((animal) => animal.enclosure ?? []));
+  const enclosures = new Set(
+    animals.filter((animal) => !animal.archived).flatMap((animal) => animal.enclosure ?? []),
+  );
   return sortByText([...enclosures], (enclosure) => enclosure);
 }
 

@@ -66,6 +66,17 @@ export const animalsArea: ScreenArea = {
       login: "pro",
       url: createAnimalUrl("/half-sheets/feeding-schedule?animalId=[id]"),
     },
+    { name: "selection", route: "/animals/selection", login: "pro", emptyState: "newUser" },
+    {
+      name: "husbandry",
+      route: "/half-sheets/husbandry",
+      login: "pro",
+      url: "/animals/selection",
+      interact: async (page, texts) => {
+        await page.getByRole("button", { name: texts.animals.selection.selectAll }).click();
+        await page.getByRole("button", { name: texts.animals.selection.enclosure }).click();
+      },
+    },
     { name: "archive", route: "/animals/archive", login: "pro", emptyState: "newUser" },
     { name: "new", route: "/animals/new", login: "pro", isStatic: true },
     { name: "detail", route: "/animals/[id]", login: "pro", url: createAnimalUrl("/animals/[id]") },

@@ -15,7 +15,7 @@ import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 
 import { AnimalName } from "./animal-name";
 
-export const CARD_ASPECT_RATIO = 0.8;
+const SCRIM_COLORS = ["#14100B00", "#14100B33", "#14100BA8", "#14100BE6"] as const;
 /** The screen width that each character of a name needs to fit a card in the title face. */
 const SCREEN_WIDTH_PER_CHARACTER = 43;
 
@@ -43,8 +43,8 @@ export function AnimalCard({ animal }: { animal: ScheduledAnimal }): ReactElemen
       <View style={styles.caption}>
         {!!photoId && (
           <LinearGradient
-            colors={[colors.transparent, colors.scrim]}
-            locations={[0, 0.6]}
+            colors={SCRIM_COLORS}
+            locations={[0, 0.25, 0.55, 1]}
             style={StyleSheet.absoluteFill}
           />
         )}
@@ -64,7 +64,7 @@ export function AnimalCard({ animal }: { animal: ScheduledAnimal }): ReactElemen
 
 const styles = StyleSheet.create({
   card: {
-    aspectRatio: CARD_ASPECT_RATIO,
+    aspectRatio: 0.8,
     justifyContent: "space-between",
     borderRadius: radii.panel,
     overflow: "hidden",

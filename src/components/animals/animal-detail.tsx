@@ -115,7 +115,7 @@ export function AnimalDetail({ animal }: { animal: ScheduledAnimal }): ReactElem
           <>
             <IconButton
               icon="qrcode"
-              label={t("animals.actions.share")}
+              label={t("pedigree.shareByQrCode")}
               onPress={() => router.navigate(`/animals/${animal.id}/share`)}
             />
             <IconButton

@@ -6,7 +6,7 @@ import { Illustration } from "@/components/illustrations/illustration";
 import { PhotoCarousel } from "@/components/media/photo-carousel";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { spacing } from "@/constants/theme";
+import { spacing, type TextVariant } from "@/constants/theme";
 import { openAnimalEditor } from "@/hooks/animals/animal-navigation";
 import { usePhotoHeaderHeight } from "@/hooks/media/use-photo-header";
 import { useTheme } from "@/hooks/use-theme";
@@ -17,7 +17,10 @@ import { joinDetails } from "@/utils/join-text";
 
 import { AnimalName } from "./animal-name";
 
-const MAX_LARGE_NAME_LENGTH = 16;
+function getNameVariant({ length }: string): TextVariant {
+  if (length <= 16) return "pageTitle";
+  return length <= 36 ? "detailTitle" : "title";
+}
 
 /** The photos and the headline. It belongs in a parent with the gutter, which the photos cover. */
 export function AnimalHero({ animal }: { animal: ScheduledAnimal }): ReactElement {
@@ -37,11 +40,7 @@ export function AnimalHero({ animal }: { animal: ScheduledAnimal }): ReactElemen
         <PhotoPlaceholder animal={animal} />
       )}
       <View accessible role="heading">
-        <AnimalName
-          animal={animal}
-          variant={animal.name.length > MAX_LARGE_NAME_LENGTH ? "detailTitle" : "pageTitle"}
-          lineCount={3}
-        />
+        <AnimalName animal={animal} variant={getNameVariant(animal.name)} lineCount={6} />
         <AppText color="textSecondary">
           {joinDetails(
             getAnimalSpeciesName(animal),

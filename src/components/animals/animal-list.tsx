@@ -1,12 +1,10 @@
+import { useValue } from "@legendapp/state/react";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { UnsentRecordsNotice } from "@/components/records/unsent-records-notice";
-import { Chip } from "@/components/ui/chip";
-import { ChipRow } from "@/components/ui/chip-row";
-import { EmptyState } from "@/components/ui/empty-state";
 import { FloatingActionButton } from "@/components/ui/floating-action-button";
 import { IconButton } from "@/components/ui/icon-button";
 import { ItemList } from "@/components/ui/item-list";
@@ -15,8 +13,13 @@ import { ListRow } from "@/components/ui/list-row";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { SearchField } from "@/components/ui/search-field";
 import { spacing } from "@/constants/theme";
+import { showListMenu, showSortMenu } from "@/hooks/animals/animal-list-menus";
 import { syncAnimals } from "@/hooks/animals/animal-sync";
-import { useAnimalList } from "@/hooks/animals/use-animal-list";
+import { useAnimalFilter } from "@/hooks/animals/use-animal-filter";
+import { useAnimalQuota } from "@/hooks/animals/use-animal-quota";
+import { useServices } from "@/services/services-context";
+import { animalSettings$ } from "@/state/animal-settings";
+import { sortAnimals } from "@/utils/animal-order";
 import { getAnimalStatus } from "@/utils/animal-status";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 import { formatDecimal } from "@/utils/format-number";
@@ -25,14 +28,20 @@ import { AnimalCard } from "./animal-card";
 import { AnimalLimitNotice } from "./animal-limit-notice";
 import { AnimalQuota } from "./animal-quota";
 import { AnimalRow } from "./animal-row";
+import { EnclosureChips } from "./enclosure-chips";
 import { NoAnimalsState } from "./no-animals-state";
+import { NoMatchState } from "./no-match-state";
 
 type AnimalListProps = { animals: ScheduledAnimal[]; archivedCount: number };
 
 export function AnimalList({ animals, archivedCount }: AnimalListProps): ReactElement {
   const { t } = useTranslation();
-  const list = useAnimalList(animals);
-  const { isGrid, searchText } = list;
+  const { dialogs } = useServices();
+  const { openWithinQuota } = useAnimalQuota();
+  const isGrid = useValue(animalSettings$.layout) === "grid";
+  const sortOrder = useValue(animalSettings$.sortOrder);
+  const filter = useAnimalFilter(animals);
+  const { matches, searchText, setSearchText } = filter;
   const readOnlyCount = animals.filter((animal) => animal.isReadOnly).length;
 
   const links = (
@@ -70,41 +79,33 @@ export function AnimalList({ animals, archivedCount }: AnimalListProps): ReactEl
   const header = (
     <>
       <View style={styles.toolbar}>
-        <AnimalQuota count={animals.length} limit={list.limit} />
+        <AnimalQuota count={animals.length} />
         <IconButton
           icon="magnify"
           label={t("animals.list.search")}
           isActive={searchText !== null}
-          onPress={() => list.setSearchText(searchText === null ? "" : null)}
+          onPress={() => setSearchText(searchText === null ? "" : null)}
         />
-        <IconButton icon="sort" label={t("animals.list.sort")} onPress={list.showSortMenu} />
-        <IconButton icon="dots-horizontal" label={t("common.more")} onPress={list.showMenu} />
+        <IconButton
+          icon="sort"
+          label={t("animals.list.sort")}
+          onPress={() => showSortMenu(dialogs)}
+        />
+        <IconButton
+          icon="dots-horizontal"
+          label={t("common.more")}
+          onPress={() => showListMenu(dialogs)}
+        />
       </View>
       {searchText !== null && (
         <SearchField
           placeholder={t("animals.list.searchPlaceholder")}
           value={searchText}
-          onChangeText={list.setSearchText}
+          onChangeText={setSearchText}
           autoFocus
         />
       )}
-      {list.enclosures.length > 0 && (
-        <ChipRow style={styles.chips}>
-          <Chip
-            label={t("animals.list.allEnclosures")}
-            isSelected={list.enclosure === null}
-            onPress={() => list.setEnclosure(null)}
-          />
-          {list.enclosures.map((name) => (
-            <Chip
-              key={name}
-              label={name}
-              isSelected={name === list.enclosure}
-              onPress={() => list.setEnclosure(name)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <EnclosureChips filter={filter} />
       <UnsentRecordsNotice />
       {readOnlyCount > 0 && (
         <AnimalLimitNotice message={t("animals.list.overLimit", { count: readOnlyCount })} />
@@ -117,7 +118,7 @@ export function AnimalList({ animals, archivedCount }: AnimalListProps): ReactEl
       <ItemList
         // Cards and rows cannot share recycled cells or measurements.
         key={String(isGrid)}
-        items={list.visibleAnimals}
+        items={sortAnimals(matches, sortOrder)}
         renderItem={(animal) =>
           isGrid ? (
             <AnimalCard animal={animal} />
@@ -129,24 +130,18 @@ export function AnimalList({ animals, archivedCount }: AnimalListProps): ReactEl
         isGrouped={!isGrid}
         header={header}
         footer={links}
-        emptyState={
-          <EmptyState
-            isCompact
-            illustration="chameleon"
-            title={t("animals.list.noMatchTitle")}
-            message={t("animals.list.noMatchMessage")}
-            action={{ label: t("animals.list.reset"), onPress: list.resetFilters }}
-          />
-        }
+        emptyState={<NoMatchState onReset={filter.resetFilter} />}
         hasFloatingButton
         onRefresh={syncAnimals}
       />
-      <FloatingActionButton label={t("animals.add")} onPress={list.addAnimal} />
+      <FloatingActionButton
+        label={t("animals.add")}
+        onPress={() => openWithinQuota("/animals/new")}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  chips: { marginVertical: -spacing.xs },
 });

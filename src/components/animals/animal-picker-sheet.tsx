@@ -55,6 +55,7 @@ export function AnimalPickerSheet(): ReactElement {
             subtitle={joinDetails(
               `${SEX_NOTATIONS[animal.sex]} ${getAnimalSpeciesName(animal)}`,
               animal.morph,
+              animal.birthDate?.split("-")[0],
             )}
             subtitleLineCount={2}
             trailing={animal.archived && <Pill label={t("animals.status.archived")} />}

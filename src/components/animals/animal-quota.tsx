@@ -5,12 +5,12 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { spacing } from "@/constants/theme";
+import { useAccount } from "@/hooks/use-account";
 import { formatDecimal } from "@/utils/format-number";
 
-type AnimalQuotaProps = { count: number; limit: number | null };
-
-export function AnimalQuota({ count, limit }: AnimalQuotaProps): ReactElement {
+export function AnimalQuota({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
+  const limit = useAccount().limits.animals;
 
   return (
     <View style={styles.quota}>

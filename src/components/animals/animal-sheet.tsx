@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { Sheet } from "@/components/ui/sheet";
 import { useScheduledAnimal } from "@/hooks/animals/use-scheduled-animals";
@@ -9,17 +9,23 @@ import { AnimalFallback } from "./animal-fallback";
 type AnimalSheetProps = {
   animalId: string;
   title: string;
+  skeleton?: ReactNode;
   children: (animal: ScheduledAnimal) => ReactElement;
 };
 
 /** Loads the animal for `children`, which render their own `Sheet`. */
-export function AnimalSheet({ animalId, title, children }: AnimalSheetProps): ReactElement {
+export function AnimalSheet({
+  animalId,
+  title,
+  skeleton,
+  children,
+}: AnimalSheetProps): ReactElement {
   const { animal } = useScheduledAnimal(animalId);
   if (animal) return children(animal);
 
   return (
     <Sheet title={title}>
-      <AnimalFallback />
+      <AnimalFallback skeleton={skeleton} />
     </Sheet>
   );
 }

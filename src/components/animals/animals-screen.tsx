@@ -11,8 +11,7 @@ import { QueryFallback } from "@/components/ui/query-fallback";
 import { Screen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { SkeletonGrid } from "@/components/ui/skeleton-grid";
-import { SkeletonList } from "@/components/ui/skeleton-list";
+import { CHIP_SKELETONS, SkeletonLayout } from "@/components/ui/skeleton-layout";
 import { spacing } from "@/constants/theme";
 import { useScheduledAnimals } from "@/hooks/animals/use-scheduled-animals";
 import { acceptsRecords } from "@/utils/animal";
@@ -20,9 +19,16 @@ import { isDue } from "@/utils/feeding-schedule";
 import { formatDecimal } from "@/utils/format-number";
 import { joinDetails } from "@/utils/join-text";
 
-import { CARD_ASPECT_RATIO } from "./animal-card";
 import { AnimalList } from "./animal-list";
 import { DueList } from "./due-list";
+
+const CARD_SKELETONS = { height: 216, columnCount: 2 };
+const SKELETONS_BY_SEGMENT = {
+  animals: (
+    <SkeletonLayout rows={[{ height: 44 }, CHIP_SKELETONS, CARD_SKELETONS, CARD_SKELETONS]} />
+  ),
+  due: <SkeletonLayout rows={[{ height: 80 }, { height: 64 }]} listRowCount={5} />,
+};
 
 type AnimalsScreenProps = { segment: "animals" | "due" | "breeding" };
 
@@ -62,16 +68,7 @@ export function AnimalsScreen({ segment }: AnimalsScreenProps): ReactElement {
       />
       {!animals && segment !== "breeding" && (
         <ScrollContent>
-          <QueryFallback
-            query={query}
-            skeleton={
-              segment === "due" ? (
-                <SkeletonList />
-              ) : (
-                <SkeletonGrid tileAspectRatio={CARD_ASPECT_RATIO} />
-              )
-            }
-          />
+          <QueryFallback query={query} skeleton={SKELETONS_BY_SEGMENT[segment]} />
         </ScrollContent>
       )}
       {animals && segment === "animals" && (

@@ -13,6 +13,7 @@ import { useScheduledAnimals } from "@/hooks/animals/use-scheduled-animals";
 import { searchAnimals } from "@/utils/animal";
 
 import { AnimalRow } from "./animal-row";
+import { NoMatchState } from "./no-match-state";
 
 export function ArchiveScreen(): ReactElement {
   const { t } = useTranslation();
@@ -20,6 +21,18 @@ export function ArchiveScreen(): ReactElement {
   const [searchText, setSearchText] = useState("");
   const archivedAnimals = animals?.filter((animal) => animal.archived) ?? [];
   const isEmpty = archivedAnimals.length === 0;
+
+  function renderEmptyState(): ReactElement {
+    if (!animals) return <QueryFallback query={query} skeleton={<SkeletonList />} />;
+    if (!isEmpty) return <NoMatchState onReset={() => setSearchText("")} />;
+    return (
+      <EmptyState
+        illustration="tortoise"
+        title={t("animals.archive.emptyTitle")}
+        message={t("animals.archive.emptyMessage")}
+      />
+    );
+  }
 
   return (
     <Screen>
@@ -40,17 +53,7 @@ export function ArchiveScreen(): ReactElement {
             </>
           )
         }
-        emptyState={
-          animals ? (
-            <EmptyState
-              illustration="tortoise"
-              title={t(isEmpty ? "animals.archive.emptyTitle" : "animals.list.noMatchTitle")}
-              message={t(isEmpty ? "animals.archive.emptyMessage" : "animals.list.noMatchMessage")}
-            />
-          ) : (
-            <QueryFallback query={query} skeleton={<SkeletonList />} />
-          )
-        }
+        emptyState={renderEmptyState()}
       />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { FoodTotals } from "@/components/records/food-totals";
 import { UnsentRecordsNotice } from "@/components/records/unsent-records-notice";
+import { Button, type ButtonAction } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { FloatingActionButton } from "@/components/ui/floating-action-button";
 import { ItemList } from "@/components/ui/item-list";
@@ -37,6 +38,12 @@ export function DueList({ animals }: { animals: ScheduledAnimal[] }): ReactEleme
     return sortByDueDate(members).map((animal) => ({ animal, sectionTitle }));
   });
 
+  const schedulesAction: ButtonAction = {
+    label: t("animals.due.editSchedules"),
+    icon: "calendar-multiple",
+    onPress: () => router.navigate("/animals/selection"),
+  };
+
   const header = (
     <>
       <UnsentRecordsNotice />
@@ -46,6 +53,7 @@ export function DueList({ animals }: { animals: ScheduledAnimal[] }): ReactEleme
           illustration="feeder-insect"
           title={t("animals.due.emptyTitle")}
           message={t("animals.due.noScheduleMessage")}
+          action={animals.length > 1 ? schedulesAction : undefined}
         />
       )}
       {hasSchedule && dueAnimals.length === 0 && (
@@ -70,6 +78,10 @@ export function DueList({ animals }: { animals: ScheduledAnimal[] }): ReactEleme
         renderItem={(row) => <DueRow animal={row.animal} />}
         isGrouped
         header={header}
+        footer={
+          hasSchedule &&
+          animals.length > 1 && <Button {...schedulesAction} variant="secondary" isCompact />
+        }
         emptyState={
           <NoAnimalsState
             illustration="feeder-insect"

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { AnimalProfile } from "@/api/generated";
 import { FormSheet } from "@/components/form/form-sheet";
+import { CHIP_SKELETONS, SkeletonLayout } from "@/components/ui/skeleton-layout";
 import { useFeedingScheduleForm } from "@/hooks/animals/use-feeding-schedule-form";
 
 import { AnimalSheet } from "./animal-sheet";
@@ -12,7 +13,11 @@ export function FeedingScheduleSheet({ animalId }: { animalId: string }): ReactE
   const { t } = useTranslation();
 
   return (
-    <AnimalSheet animalId={animalId} title={t("animals.schedule.title")}>
+    <AnimalSheet
+      animalId={animalId}
+      title={t("animals.schedule.title")}
+      skeleton={<SkeletonLayout rows={[{ height: 52 }, CHIP_SKELETONS, { height: 64 }]} />}
+    >
       {(animal) => <FeedingScheduleForm animal={animal} />}
     </AnimalSheet>
   );

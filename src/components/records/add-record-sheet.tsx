@@ -9,7 +9,9 @@ import { AppText } from "@/components/ui/app-text";
 import { Columns } from "@/components/ui/columns";
 import { Panel } from "@/components/ui/panel";
 import { Sheet } from "@/components/ui/sheet";
+import { SkeletonLayout } from "@/components/ui/skeleton-layout";
 import { radii, spacing } from "@/constants/theme";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 import { formatRelativeDay } from "@/utils/format-date";
 import { formatWeight } from "@/utils/format-number";
@@ -17,10 +19,14 @@ import { selectRecords } from "@/utils/records";
 
 import { RecordDisc } from "./record-disc";
 
+const TILE_HEIGHT = 168;
+const TILE_SKELETONS = { height: TILE_HEIGHT, columnCount: 2 };
+
 type KindTileProps = { animalId: string; kind: RecordKind; hint: string | null | undefined };
 
 function KindTile({ animalId, kind, hint }: KindTileProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsNarrowScreen();
   const title = t(`records.${kind}.title`);
   const subtitle = hint ?? t("records.noEntry");
 
@@ -28,9 +34,9 @@ function KindTile({ animalId, kind, hint }: KindTileProps): ReactElement {
     <Panel
       aria-label={`${title}, ${subtitle}`}
       onPress={() => router.replace({ pathname: "/sheets/new-record", params: { animalId, kind } })}
-      style={styles.tile}
+      style={[styles.tile, isCompact && styles.compactTile]}
     >
-      <RecordDisc kind={kind} size={62} />
+      <RecordDisc kind={kind} size={isCompact ? 40 : 62} />
       <View>
         <AppText variant="headline" align="center">
           {title}
@@ -47,7 +53,11 @@ export function AddRecordSheet({ animalId }: { animalId: string }): ReactElement
   const { t } = useTranslation();
 
   return (
-    <AnimalSheet animalId={animalId} title={t("records.addTitle")}>
+    <AnimalSheet
+      animalId={animalId}
+      title={t("records.addTitle")}
+      skeleton={<SkeletonLayout rows={[TILE_SKELETONS, TILE_SKELETONS]} />}
+    >
       {(animal) => <KindPicker animal={animal} />}
     </AnimalSheet>
   );
@@ -91,10 +101,11 @@ const styles = StyleSheet.create({
   grid: { gap: spacing.md },
   tile: {
     flexGrow: 1,
-    minHeight: 168,
+    minHeight: TILE_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.md,
     borderRadius: radii.tile,
   },
+  compactTile: { minHeight: 0, gap: spacing.xs, padding: spacing.md },
 });

@@ -55,7 +55,7 @@ export function FeedingRoundForm({ animals }: { animals: ScheduledAnimal[] }): R
       {rows.length > 0 && (
         <View style={styles.bulkActions}>
           <TextButton
-            label={t(count > 0 ? "records.round.selectNone" : "records.round.selectAll")}
+            label={t(count > 0 ? "animals.selection.selectNone" : "animals.selection.selectAll")}
             onPress={() => round.updateRows(rows, { isSelected: count === 0 })}
           />
           <TextButton
@@ -63,7 +63,7 @@ export function FeedingRoundForm({ animals }: { animals: ScheduledAnimal[] }): R
             label={t("records.round.changeAll")}
             disabled={count === 0}
             onPress={() =>
-              round.changePortion(selectedRows, t("records.round.selected", { count }))
+              round.changePortion(selectedRows, t("animals.selection.target", { count }))
             }
           />
         </View>

@@ -50,9 +50,9 @@ export function RecordRow({ record, previousRecord, onPress }: RecordRowProps): 
     if (record.kind === "weight" && previousRecord?.kind === "weight") {
       return formatWeightChange(record.grams - previousRecord.grams);
     }
-    if (record.kind === "shedding" && previousRecord) {
+    if (record.kind !== "diary" && previousRecord && !isRefused) {
       const count = countDays(previousRecord.date, record.date);
-      return count > 0 ? t("records.shedding.interval", { count }) : null;
+      return count > 0 ? t("records.interval", { count }) : null;
     }
     return null;
   }

@@ -7,6 +7,7 @@ import {
   photosSchema,
   type FormPhoto,
 } from "@/hooks/media/form-photos";
+import { animalSnapshots$ } from "@/state/animal-snapshots";
 import type { SpeciesSelection } from "@/state/species-picker";
 import {
   birthDateSchema,
@@ -48,18 +49,34 @@ export const feedingIntervalSchema = createDecimalSchema({ min: 1, max: MAX_FEED
   .allow("")
   .messages({ "string.pattern.base": "animals.form.invalidInterval" });
 
-export const animalSchema = Joi.object({
-  photos: photosSchema,
-  name: createRequiredTextSchema(MAX_TEXT_LENGTH),
-  species: Joi.any().invalid(null),
-  subspecies: optionalTextSchema,
-  morph: optionalTextSchema,
-  birthDate: birthDateSchema,
-  enclosure: optionalTextSchema,
-  feedingIntervalDays: feedingIntervalSchema,
-  marking: optionalTextSchema,
-  certificateNumber: optionalTextSchema,
-});
+/** Converts "rack a" to "Rack A" if an animal other than `editedAnimalIds` has that enclosure. */
+export function createEnclosureSchema(editedAnimalIds: string[] = []): Joi.StringSchema {
+  const normalizeName = (name: string | null) => name?.toLowerCase().replace(/\s/g, "");
+  return optionalTextSchema.custom((text: string) => {
+    const match = animalSnapshots$
+      .peek()
+      .find(
+        ({ id, enclosure }) =>
+          normalizeName(enclosure) === normalizeName(text) && !editedAnimalIds.includes(id),
+      );
+    return match?.enclosure ?? text;
+  });
+}
+
+export function createAnimalSchema(editedAnimal?: AnimalProfile): Joi.ObjectSchema {
+  return Joi.object({
+    photos: photosSchema,
+    name: createRequiredTextSchema(MAX_TEXT_LENGTH),
+    species: Joi.any().invalid(null),
+    subspecies: optionalTextSchema,
+    morph: optionalTextSchema,
+    birthDate: birthDateSchema,
+    enclosure: createEnclosureSchema(editedAnimal && [editedAnimal.id]),
+    feedingIntervalDays: feedingIntervalSchema,
+    marking: optionalTextSchema,
+    certificateNumber: optionalTextSchema,
+  });
+}
 
 export function convertToFormValues(animal?: AnimalProfile): AnimalFormValues {
   return {

@@ -22,7 +22,6 @@ import { createDeleteAction, createEditAction } from "@/utils/menu-actions";
 
 import { refreshAnimalQueries } from "./animal-cache";
 import { openAnimalEditor } from "./animal-navigation";
-import { syncAnimals } from "./animal-sync";
 import { useAnimalQuota } from "./use-animal-quota";
 
 async function refreshAndShowToast(message: string): Promise<void> {
@@ -41,7 +40,15 @@ export function useAnimalActions(animal: ScheduledAnimal): {
   const { id, name, isBrumating } = animal;
   const path = { animal_id: id };
 
-  const updateMutation = useMutation({ ...updateAnimalMutation(), onSuccess: syncAnimals });
+  const brumationMutation = useMutation({
+    ...updateAnimalMutation(),
+    onSuccess: (profile) =>
+      refreshAndShowToast(
+        t(`animals.actions.${profile.isBrumating ? "brumationStarted" : "brumationEnded"}`, {
+          name,
+        }),
+      ),
+  });
   const archiveMutation = useMutation({
     ...archiveAnimalMutation(),
     onSuccess: () => refreshAndShowToast(t("animals.actions.archived", { name })),
@@ -97,7 +104,7 @@ export function useAnimalActions(animal: ScheduledAnimal): {
     acceptsRecords(animal) && {
       label: t(isBrumating ? "animals.actions.endBrumation" : "animals.actions.startBrumation"),
       icon: "snowflake",
-      onSelect: () => updateMutation.mutate({ path, body: { isBrumating: !isBrumating } }),
+      onSelect: () => brumationMutation.mutate({ path, body: { isBrumating: !isBrumating } }),
     },
     animal.archived && {
       label: t("animals.actions.restore"),

@@ -10,9 +10,9 @@ import { useGoBack } from "@/hooks/use-go-back";
 
 import { refreshAnimalQueries } from "./animal-cache";
 import {
-  animalSchema,
   convertToFormValues,
   convertToRequest,
+  createAnimalSchema,
   createValuesFromTemplate,
   type AnimalFormValues,
 } from "./animal-form-values";
@@ -52,7 +52,7 @@ export function useAnimalForm({ animal, template }: AnimalFormOptions): Form<Ani
 
   return useForm({
     initialValues: animal ? convertToFormValues(animal) : createValuesFromTemplate(template),
-    schema: animalSchema,
+    schema: createAnimalSchema(animal),
     fieldAliases: { speciesId: "species", customSpeciesName: "species", photoIds: "photos" },
     onSubmit: (values) => (animal ? saveChanges(animal.id, values) : saveNewAnimal(values)),
   });

@@ -1,7 +1,11 @@
 import Joi from "joi";
 
 import { createHatchlings, type ClutchDetail } from "@/api/generated";
-import { feedingIntervalSchema, parseFeedingInterval } from "@/hooks/animals/animal-form-values";
+import {
+  createEnclosureSchema,
+  feedingIntervalSchema,
+  parseFeedingInterval,
+} from "@/hooks/animals/animal-form-values";
 import { syncAnimals } from "@/hooks/animals/animal-sync";
 import { useForm, type Form } from "@/hooks/use-form";
 import { getToday } from "@/utils/calendar-date";
@@ -13,7 +17,7 @@ import { MAX_NAME_PREFIX_LENGTH, MAX_TEXT_LENGTH } from "./input-limits";
 const schema = Joi.object({
   namePrefix: createRequiredTextSchema(MAX_NAME_PREFIX_LENGTH),
   morph: createOptionalTextSchema(MAX_TEXT_LENGTH),
-  enclosure: createOptionalTextSchema(MAX_TEXT_LENGTH),
+  enclosure: createEnclosureSchema(),
   feedingIntervalDays: feedingIntervalSchema,
 });
 

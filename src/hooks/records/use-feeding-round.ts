@@ -19,9 +19,30 @@ import { useEnqueueOnce } from "./use-enqueue-once";
 
 export type RoundChoice = { isSelected: boolean; portion: Portion | null; refused: boolean };
 
-export type RoundRow = RoundChoice & { animal: ScheduledAnimal };
+export type RoundRow = RoundChoice & {
+  animal: ScheduledAnimal;
+  /** Whether the animal's last feeding has the date of the round. */
+  isFed: boolean;
+};
 
 type RoundValues = { date: string; choicesByAnimalId: Record<string, Partial<RoundChoice>> };
+
+function buildRows(
+  animals: ScheduledAnimal[],
+  { date, choicesByAnimalId }: RoundValues,
+): RoundRow[] {
+  return animals.map((animal) => {
+    const isFed = animal.lastFedOn === date;
+    return {
+      animal,
+      isFed,
+      isSelected: !animal.isBrumating && !isFed,
+      portion: getLastPortion(animal),
+      refused: false,
+      ...choicesByAnimalId[animal.id],
+    };
+  });
+}
 
 function buildPayloads(rows: RoundRow[], date: string): RecordPayload[] {
   return rows.flatMap(({ animal, portion, refused }) =>
@@ -63,26 +84,21 @@ export function useFeedingRound(animals: ScheduledAnimal[]): FeedingRoundResult 
   const [isDueOnly, setIsDueOnly] = useState(() => animals.some((animal) => isDue(animal)));
   const [enclosures, setEnclosures] = useState<string[]>([]);
 
-  const defaultRows = sortByText(animals, (animal) => animal.enclosure ?? "")
-    .filter((animal) => !isDueOnly || isDue(animal))
-    .filter((animal) => enclosures.length === 0 || enclosures.includes(animal.enclosure ?? ""))
-    .map((animal) => ({
-      animal,
-      isSelected: !animal.isBrumating,
-      portion: getLastPortion(animal),
-      refused: false,
-    }));
-
-  function applyChoices({ choicesByAnimalId }: RoundValues): RoundRow[] {
-    return defaultRows.map((row) => ({ ...row, ...choicesByAnimalId[row.animal.id] }));
-  }
+  const visibleAnimals = sortByText(
+    animals
+      .filter((animal) => !isDueOnly || isDue(animal))
+      .filter((animal) => enclosures.length === 0 || enclosures.includes(animal.enclosure ?? "")),
+    (animal) => animal.enclosure ?? "",
+  );
 
   /** Asks for missing food first, one species at a time, since species do not share a diet. */
   async function saveRound(
     values: RoundValues,
     helpers: FormikHelpers<RoundValues>,
   ): Promise<boolean> {
-    const incompleteRows = applyChoices(values).filter((row) => row.isSelected && !row.portion);
+    const incompleteRows = buildRows(visibleAnimals, values).filter(
+      (row) => row.isSelected && !row.portion,
+    );
     let completedValues = values;
     for (const speciesName of new Set(
       incompleteRows.map((row) => getAnimalSpeciesName(row.animal)),
@@ -94,7 +110,7 @@ export function useFeedingRound(animals: ScheduledAnimal[]): FeedingRoundResult 
       completedValues = mergeChoices(completedValues, rows, { portion });
       void helpers.setValues(completedValues);
     }
-    const fedRows = applyChoices(completedValues).filter((row) => row.isSelected);
+    const fedRows = buildRows(visibleAnimals, completedValues).filter((row) => row.isSelected);
     if (enqueueOnce(buildPayloads(fedRows, values.date))) {
       showToast(t("records.round.saved", { count: fedRows.length }));
       goBack();
@@ -127,7 +143,7 @@ export function useFeedingRound(animals: ScheduledAnimal[]): FeedingRoundResult 
 
   return {
     form,
-    rows: applyChoices(form.values),
+    rows: buildRows(visibleAnimals, form.values),
     isDueOnly,
     setIsDueOnly,
     enclosures,

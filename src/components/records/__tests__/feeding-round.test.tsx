@@ -1,16 +1,13 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { recordWrite } from "@/hooks/records/record-write";
 import { outboxEntries$ } from "@/state/outbox-store";
 import { apiMock } from "@/testing/api-mock";
 import { createAnimal, mockAnimals } from "@/testing/factories/animals";
 import { startTestOutbox } from "@/testing/outbox";
+import { pressText } from "@/testing/press";
 import { renderApp } from "@/testing/render-app";
-
-async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
-  await act(() => jest.advanceTimersByTimeAsync(0));
-}
+import { getToday } from "@/utils/calendar-date";
 
 test("a round asks for missing food once for each species", async () => {
   const gecko = createAnimal({ name: "Mango", species: null, customSpeciesName: "Gecko" });
@@ -28,4 +25,15 @@ test("a round asks for missing food once for each species", async () => {
   expect(outboxEntries$.peek()).toMatchObject(
     ["Heimchen", "Ratte", "Ratte"].map((food) => ({ payload: { content: { food } } })),
   );
+});
+
+test("an animal that was fed today is not preselected", async () => {
+  mockAnimals([
+    createAnimal({ name: "Nala", lastFedOn: getToday() }),
+    createAnimal({ name: "Odin" }),
+  ]);
+
+  await renderApp("/animals/feeding-round");
+
+  expect(await screen.findByRole("checkbox", { name: "Nala, Schon gefüttert" })).not.toBeChecked();
 });

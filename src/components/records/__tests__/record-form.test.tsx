@@ -6,6 +6,7 @@ import { outboxEntries$ } from "@/state/outbox-store";
 import { apiMock } from "@/testing/api-mock";
 import { createAnimal, createRecord, mockAnimals } from "@/testing/factories/animals";
 import { startTestOutbox } from "@/testing/outbox";
+import { pressText } from "@/testing/press";
 import { renderApp } from "@/testing/render-app";
 import { getToday } from "@/utils/calendar-date";
 import { addCalendarDays } from "@/utils/epoch-day";
@@ -27,12 +28,6 @@ async function renderDetail() {
   const { services } = await renderApp(animalUrl);
   act(() => startTestOutbox([recordWrite]));
   return services;
-}
-
-async function pressText(text: string) {
-  const element = await screen.findByText(text);
-  fireEvent.press(element);
-  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 async function enterWeight(text: string) {

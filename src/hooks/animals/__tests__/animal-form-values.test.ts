@@ -1,10 +1,16 @@
+import { removeSnapshots, saveSnapshots } from "@/state/animal-snapshots";
 import { createAnimal } from "@/testing/factories/animals";
 import { validateValues } from "@/utils/validation";
 
-import { animalSchema, convertToFormValues, convertToRequest } from "../animal-form-values";
+import {
+  convertToFormValues,
+  convertToRequest,
+  createAnimalSchema,
+  createEnclosureSchema,
+} from "../animal-form-values";
 
 test("only name and species are required", () => {
-  const { errors } = validateValues(animalSchema, convertToFormValues());
+  const { errors } = validateValues(createAnimalSchema(), convertToFormValues());
 
   expect(Object.keys(errors)).toEqual(["name", "species"]);
 });
@@ -14,7 +20,7 @@ test.each(["0", "366", "3,5", "oft"])(
   (feedingIntervalDays) => {
     const values = { ...convertToFormValues(createAnimal()), feedingIntervalDays };
 
-    expect(Object.keys(validateValues(animalSchema, values).errors)).toEqual([
+    expect(Object.keys(validateValues(createAnimalSchema(), values).errors)).toEqual([
       "feedingIntervalDays",
     ]);
   },
@@ -36,4 +42,18 @@ test("reopening and saving the form changes nothing", () => {
   });
 
   expect(animal).toMatchObject(convertToRequest(convertToFormValues(animal)));
+});
+
+describe("with an animal in Rack A", () => {
+  const animal = createAnimal({ enclosure: "Rack A" });
+  beforeEach(() => saveSnapshots([animal]));
+  afterEach(() => removeSnapshots(() => true));
+
+  test.each(["rack a", " RackA ", "Rack  A"])("%j is the same enclosure", (text) => {
+    expect(createEnclosureSchema().validate(text).value).toBe("Rack A");
+  });
+
+  test("its own form can change the spelling", () => {
+    expect(createEnclosureSchema([animal.id]).validate("RACK A").value).toBe("RACK A");
+  });
 });

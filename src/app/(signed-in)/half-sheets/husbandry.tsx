@@ -1,0 +1,1 @@
+export { HusbandrySheet as default } from "@/components/animals/husbandry-sheet";
