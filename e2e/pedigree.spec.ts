@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
 
 import { confirmAdult, copyListing, sharePedigree } from "@/api/generated";
 
@@ -55,6 +56,22 @@ test("a shared QR code opens the pedigree until it is withdrawn", async ({ openA
   await visitorPage.getByRole("button", { name: "Zurück" }).click();
   await scanImage(visitorPage, screenshot);
   await expect(visitorPage.getByText("Dieser Link ist nicht gültig")).toBeVisible();
+});
+
+test("scanning an own animal's label opens its profile", async ({ openApp }) => {
+  const { keeper, daughter } = await createFamily();
+  const page = await openApp(keeper, `/animals/${daughter.id}/share`);
+  await page.getByRole("button", { name: "QR-Code erstellen" }).click();
+  const download = page.waitForEvent("download");
+  await page.getByRole("button", { name: "Etikett zum Drucken" }).click();
+  const label = await readFile(await (await download).path());
+
+  await page.getByRole("button", { name: "Zurück", exact: true }).click();
+  await page.getByRole("tab", { name: "Meine Tiere" }).click();
+  await page.getByRole("button", { name: "QR-Code scannen" }).click();
+  await scanImage(page, label);
+
+  await expect(page).toHaveURL(`/animals/${daughter.id}`);
 });
 
 test("a shared pedigree opens while signed out", async ({ openApp }) => {

@@ -25,9 +25,9 @@ async function selectDate(page: Page, label: string, date: string) {
 export async function recordMating(page: Page) {
   await page.getByRole("button", { name: "Verpaarung eintragen" }).click();
   await page.getByRole("button", { name: "Weibchen auswählen" }).click();
-  await page.getByRole("button", { name: /^Nala/ }).click();
+  await page.getByRole("button", { name: /^Nala.*0\.1/ }).click();
   await page.getByRole("button", { name: "Männchen auswählen" }).click();
-  await page.getByRole("button", { name: /^Balu/ }).click();
+  await page.getByRole("button", { name: /^Balu.*1\.0/ }).click();
   await selectDate(page, "Verpaart am", "2026-02-14");
   await page.getByRole("button", { name: "Speichern" }).click();
 }

@@ -1,4 +1,4 @@
-import type { PedigreeAnimal } from "@/api/generated";
+import type { AnimalProfile, PedigreeAnimal } from "@/api/generated";
 import { i18n } from "@/i18n";
 
 import { getAnimalSpeciesName, type OwnAnimal } from "./animal";
@@ -100,6 +100,13 @@ export function listSiblings(animal: OwnAnimal, animals: readonly OwnAnimal[]): 
     (other) =>
       other.id !== animal.id && knownFields.every((field) => other[field] === animal[field]),
   );
+}
+
+/** Whether `animal` has the species of `child` and, if both dates are known, is older. */
+export function isLikelyParent(animal: AnimalProfile, child: AnimalProfile): boolean {
+  const isOlder = !animal.birthDate || !child.birthDate || animal.birthDate < child.birthDate;
+  const isOffspring = animal.fatherId === child.id || animal.motherId === child.id;
+  return animal.speciesId === child.speciesId && isOlder && !isOffspring;
 }
 
 /** "Pastel het. Clown · 2020", with the species in place of a missing morph. */

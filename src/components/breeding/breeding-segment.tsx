@@ -10,14 +10,14 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
 import { QueryView } from "@/components/ui/query-view";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { SkeletonList } from "@/components/ui/skeleton-list";
+import { CHIP_SKELETONS, SkeletonLayout } from "@/components/ui/skeleton-layout";
 import { spacing } from "@/constants/theme";
 import { useAnimals } from "@/hooks/animals/use-animals";
 import { useBreedingAccess } from "@/hooks/breeding/use-breeding-access";
 import { useMatings } from "@/hooks/breeding/use-breeding-queries";
 
 import { BreedingUpgrade } from "./breeding-upgrade";
-import { ClutchList } from "./clutch-list";
+import { CLUTCH_CARD_SKELETONS, ClutchList } from "./clutch-list";
 import { MatingList } from "./mating-list";
 
 const VIEWS = ["incubating", "finished", "matings"] as const;
@@ -34,7 +34,10 @@ export function BreedingSegment(): ReactElement {
 
   return (
     <ScrollContent onRefresh={matingsQuery.refetch}>
-      <QueryView query={matingsQuery} skeleton={<SkeletonList />}>
+      <QueryView
+        query={matingsQuery}
+        skeleton={<SkeletonLayout rows={[CHIP_SKELETONS, ...CLUTCH_CARD_SKELETONS]} />}
+      >
         {() =>
           animals?.length === 0 ? (
             <NoAnimalsState

@@ -46,7 +46,7 @@ export function ClutchCard({ clutch, hasParents = true }: ClutchCardProps): Reac
             {hasParents ? getPairName(mating) : getClutchTitle(clutch)}
           </AppText>
           {hasParents && (
-            <AppText variant="secondary" numberOfLines={2}>
+            <AppText variant="secondary" numberOfLines={1}>
               {joinDetails(getClutchTitle(clutch), getAnimalSpeciesName(mating))}
             </AppText>
           )}

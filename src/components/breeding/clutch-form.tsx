@@ -7,16 +7,14 @@ import { FormScreen } from "@/components/form/form-screen";
 import { StepperField } from "@/components/form/stepper-field";
 import { TextField } from "@/components/form/text-field";
 import { ListGroup } from "@/components/ui/list-group";
-import { ListRow } from "@/components/ui/list-row";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { MAX_CLUTCH_SIZE, MAX_NOTE_LENGTH } from "@/hooks/breeding/input-limits";
 import { useClutch, useMating } from "@/hooks/breeding/use-breeding-queries";
 import { useClutchForm } from "@/hooks/breeding/use-clutch-form";
 import { useToday } from "@/hooks/use-today";
-import { getAnimalSpeciesName } from "@/utils/animal";
-import { getClutchTitle, getPairName } from "@/utils/breeding";
+import { getClutchTitle } from "@/utils/breeding";
 
-import { ParentPhotos } from "./parent-photos";
+import { PairRow } from "./pair-row";
 
 export function NewClutchScreen({ matingId }: { matingId: string }): ReactElement {
   const { t } = useTranslation();
@@ -52,11 +50,7 @@ function ClutchForm({ mating, clutch }: ClutchFormProps): ReactElement {
       backIcon="close"
     >
       <ListGroup>
-        <ListRow
-          leading={<ParentPhotos mating={mating} />}
-          title={getPairName(mating)}
-          subtitle={getAnimalSpeciesName(mating)}
-        />
+        <PairRow mating={mating} />
       </ListGroup>
       <DateField name="laidDate" label={t(`breeding.${kind}.laidDate`)} maximumDate={today} />
       {kind === "litter" ? (

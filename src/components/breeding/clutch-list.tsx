@@ -5,10 +5,13 @@ import type { ClutchStage } from "@/api/generated";
 import { EmptyState } from "@/components/ui/empty-state";
 import { FloatingActionButton } from "@/components/ui/floating-action-button";
 import { PagedList } from "@/components/ui/paged-list";
+import { SkeletonLayout } from "@/components/ui/skeleton-layout";
 import { useBreedingAccess } from "@/hooks/breeding/use-breeding-access";
 import { useClutches } from "@/hooks/breeding/use-breeding-queries";
 
 import { ClutchCard } from "./clutch-card";
+
+export const CLUTCH_CARD_SKELETONS = [{ height: 150 }, { height: 150 }, { height: 150 }];
 
 type ClutchListProps = { stage: ClutchStage; header: ReactNode };
 
@@ -22,6 +25,7 @@ export function ClutchList({ stage, header }: ClutchListProps): ReactElement {
       <PagedList
         query={query}
         header={header}
+        skeleton={<SkeletonLayout rows={CLUTCH_CARD_SKELETONS} />}
         hasFloatingButton
         renderItem={(clutch) => <ClutchCard clutch={clutch} />}
         emptyState={

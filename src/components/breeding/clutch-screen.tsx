@@ -9,27 +9,33 @@ import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button, type ButtonAction } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListGroup } from "@/components/ui/list-group";
-import { ListRow } from "@/components/ui/list-row";
 import { Pill } from "@/components/ui/pill";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { SkeletonDetail } from "@/components/ui/skeleton-detail";
+import { SkeletonLayout } from "@/components/ui/skeleton-layout";
 import { spacing } from "@/constants/theme";
 import { syncAnimals } from "@/hooks/animals/animal-sync";
 import { useAnimalQuota } from "@/hooks/animals/use-animal-quota";
 import { useClutch } from "@/hooks/breeding/use-breeding-queries";
 import { useClutchActions } from "@/hooks/breeding/use-clutch-actions";
 import { useHatchlings } from "@/hooks/breeding/use-hatchlings";
-import { getAnimalSpeciesName } from "@/utils/animal";
-import { getClutchBadge, getClutchKind, getClutchTitle, getPairName } from "@/utils/breeding";
+import { getClutchBadge, getClutchKind, getClutchTitle } from "@/utils/breeding";
 
 import { ClutchFacts } from "./clutch-facts";
 import { ClutchProgressPanel } from "./clutch-progress-panel";
 import { HatchlingsSection } from "./hatchlings-section";
 import { NoteSection } from "./note-section";
-import { ParentPhotos } from "./parent-photos";
+import { PairRow } from "./pair-row";
+
+const SKELETON = (
+  <ScrollContent>
+    <SkeletonLayout
+      rows={[{ height: 74 }, { height: 304 }, { height: 66, columnCount: 3 }, { height: 150 }]}
+    />
+  </ScrollContent>
+);
 
 export function ClutchScreen({ clutchId }: { clutchId: string }): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +46,7 @@ export function ClutchScreen({ clutchId }: { clutchId: string }): ReactElement {
       {(!query.data || isNotFoundError(query.error)) && (
         <ScreenHeader title={t("breeding.clutch.fallbackTitle")} />
       )}
-      <QueryView query={query} skeleton={<SkeletonDetail aspectRatio={1} />}>
+      <QueryView query={query} skeleton={SKELETON}>
         {(clutch) => (
           <ClutchOverview
             clutch={clutch}
@@ -92,10 +98,8 @@ function ClutchOverview({ clutch, onRefresh }: ClutchOverviewProps): ReactElemen
       />
       <ScrollContent gap={spacing.md} onRefresh={onRefresh}>
         <ListGroup>
-          <ListRow
-            leading={<ParentPhotos mating={mating} />}
-            title={getPairName(mating)}
-            subtitle={getAnimalSpeciesName(mating)}
+          <PairRow
+            mating={mating}
             trailing={<Pill {...getClutchBadge(clutch)} />}
             onPress={openMating}
           />

@@ -10,7 +10,6 @@ import { FormSheet } from "@/components/form/form-sheet";
 import { TextField } from "@/components/form/text-field";
 import { Button } from "@/components/ui/button";
 import { ListGroup } from "@/components/ui/list-group";
-import { ListRow } from "@/components/ui/list-row";
 import { Pill } from "@/components/ui/pill";
 import { ScreenIntro } from "@/components/ui/screen-intro";
 import { Sheet } from "@/components/ui/sheet";
@@ -20,10 +19,10 @@ import { useHatchlingsForm } from "@/hooks/breeding/use-hatchlings-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useToday } from "@/hooks/use-today";
 import { getAnimalIllustration } from "@/utils/animal";
-import { getClutchKind, getClutchTitle, getPairName } from "@/utils/breeding";
+import { getClutchKind, getClutchTitle } from "@/utils/breeding";
 
 import { ClutchSheet } from "./clutch-sheet";
-import { ParentPhotos } from "./parent-photos";
+import { PairRow } from "./pair-row";
 
 export function HatchlingsSheet({ clutchId }: { clutchId: string }): ReactElement {
   const { t } = useTranslation();
@@ -57,11 +56,7 @@ function HatchlingsForm({ clutch }: { clutch: ClutchDetail }): ReactElement {
       submitLabel={t("breeding.hatchlings.submit", { count: missingProfileCount })}
     >
       <ListGroup>
-        <ListRow
-          leading={<ParentPhotos mating={mating} />}
-          title={getPairName(mating)}
-          subtitle={t("breeding.hatchlings.inherited")}
-        />
+        <PairRow mating={mating} subtitle={t("breeding.hatchlings.inherited")} />
       </ListGroup>
       <DateField name="hatchDate" label={t(`breeding.${kind}.hatchDate`)} maximumDate={today} />
       <TextField

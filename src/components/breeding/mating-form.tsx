@@ -3,20 +3,17 @@ import { useTranslation } from "react-i18next";
 
 import type { MatingDetail } from "@/api/generated";
 import { DateField } from "@/components/form/date-field";
-import { FieldFrame } from "@/components/form/field-frame";
 import { FormScreen } from "@/components/form/form-screen";
 import { FormSection } from "@/components/form/form-section";
 import { TextField } from "@/components/form/text-field";
-import { AnimalSelectBox } from "@/components/pedigree/animal-select-box";
+import { ParentField, type ParentFieldProps } from "@/components/pedigree/parent-field";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useAnimals } from "@/hooks/animals/use-animals";
 import { MAX_NOTE_LENGTH } from "@/hooks/breeding/input-limits";
 import { useMating } from "@/hooks/breeding/use-breeding-queries";
 import { MALE_SOURCES, useMatingForm } from "@/hooks/breeding/use-mating-form";
-import { useFormField } from "@/hooks/use-form-field";
 import { useToday } from "@/hooks/use-today";
-import { openAnimalPicker } from "@/state/animal-picker";
 
 export function EditMatingScreen({ matingId }: { matingId: string }): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +29,24 @@ export function MatingForm({ mating }: { mating?: MatingDetail }): ReactElement 
   const { t } = useTranslation();
   const form = useMatingForm(mating);
   const today = useToday();
+  const { animals } = useAnimals();
   const { maleSource, maleId, femaleId } = form.values;
+
+  function getParentProps(
+    sex: "male" | "female",
+    partnerId: string | null,
+  ): Omit<ParentFieldProps, "placeholder"> {
+    const partner = animals?.find(({ id }) => id === partnerId);
+    return {
+      name: `${sex}Id`,
+      label: t(`breeding.mating.${sex}`),
+      sex,
+      excludedId: partnerId,
+      isLikely: ({ archived, speciesId }) =>
+        !archived && (!partner || speciesId === partner.speciesId),
+      emptyMessage: t("breeding.mating.noCandidates"),
+    };
+  }
 
   return (
     <FormScreen
@@ -40,12 +54,13 @@ export function MatingForm({ mating }: { mating?: MatingDetail }): ReactElement 
       title={t(mating ? "breeding.mating.edit" : "breeding.mating.add")}
       backIcon="close"
     >
-      <FormSection title={t("breeding.mating.female")}>
+      <FormSection
+        title={t("breeding.mating.female")}
+        description={t("breeding.mating.femaleHint")}
+      >
         <ParentField
-          sex="female"
-          partnerId={maleId}
-          placeholder={mating?.femaleName}
-          hint={t("breeding.mating.femaleHint")}
+          {...getParentProps("female", maleSource === "own" ? maleId : null)}
+          placeholder={mating?.femaleName ?? t("breeding.mating.select.female")}
         />
       </FormSection>
       <FormSection title={t("breeding.mating.male")}>
@@ -58,7 +73,12 @@ export function MatingForm({ mating }: { mating?: MatingDetail }): ReactElement 
           value={maleSource}
           onChange={(source) => void form.setFieldValue("maleSource", source)}
         />
-        {maleSource === "own" && <ParentField sex="male" partnerId={femaleId} />}
+        {maleSource === "own" && (
+          <ParentField
+            {...getParentProps("male", femaleId)}
+            placeholder={t("breeding.mating.select.male")}
+          />
+        )}
         {maleSource === "external" && (
           <TextField
             name="externalMale"
@@ -80,45 +100,5 @@ export function MatingForm({ mating }: { mating?: MatingDetail }): ReactElement 
         />
       </FormSection>
     </FormScreen>
-  );
-}
-
-type ParentFieldProps = {
-  sex: "male" | "female";
-  partnerId: string | null;
-  placeholder?: string;
-  hint?: string;
-};
-
-function ParentField({ sex, partnerId, placeholder, hint }: ParentFieldProps): ReactElement {
-  const { t } = useTranslation();
-  const { animals = [] } = useAnimals();
-  const { value, error, setValue } = useFormField<string | null>(`${sex}Id`);
-  const title = t(`breeding.mating.select.${sex}`);
-
-  async function selectParent(): Promise<void> {
-    const partner = animals.find(({ id }) => id === partnerId);
-    const parent = await openAnimalPicker({
-      title,
-      filter: (animal) => animal.id !== partnerId && [sex, "unknown"].includes(animal.sex),
-      preferredIds: animals
-        .filter((animal) => animal.sex === sex && !animal.archived)
-        .filter(({ speciesId }) => !partner || speciesId === partner.speciesId)
-        .map(({ id }) => id),
-      emptyMessage: t("breeding.mating.noCandidates"),
-    });
-    if (parent) setValue(parent.id);
-  }
-
-  return (
-    <FieldFrame hint={hint} error={error}>
-      <AnimalSelectBox
-        label={t(`breeding.mating.${sex}`)}
-        animal={animals.find(({ id }) => id === value)}
-        placeholder={placeholder ?? title}
-        hasError={!!error}
-        onPress={selectParent}
-      />
-    </FieldFrame>
   );
 }

@@ -4,15 +4,14 @@ import { useTranslation } from "react-i18next";
 import type { MatingItem } from "@/api/generated";
 import { EmptyState } from "@/components/ui/empty-state";
 import { FloatingActionButton } from "@/components/ui/floating-action-button";
-import { ListRow } from "@/components/ui/list-row";
 import { PagedList } from "@/components/ui/paged-list";
 import { useMatings } from "@/hooks/breeding/use-breeding-queries";
 import { getAnimalSpeciesName } from "@/utils/animal";
-import { getOffspringKind, getPairName } from "@/utils/breeding";
+import { getOffspringKind } from "@/utils/breeding";
 import { formatCalendarDate } from "@/utils/format-date";
 import { joinDetails } from "@/utils/join-text";
 
-import { ParentPhotos } from "./parent-photos";
+import { PairRow } from "./pair-row";
 
 type MatingListProps = {
   header?: ReactNode;
@@ -41,10 +40,8 @@ export function MatingList({ header, onSelect, onAdd }: MatingListProps): ReactE
         isGrouped
         hasFloatingButton
         renderItem={(mating) => (
-          <ListRow
-            leading={<ParentPhotos mating={mating} />}
-            title={getPairName(mating)}
-            titleLineCount={2}
+          <PairRow
+            mating={mating}
             subtitle={`${getAnimalSpeciesName(mating)}\n${formatHistory(mating)}`}
             onPress={() => onSelect(mating.id)}
           />

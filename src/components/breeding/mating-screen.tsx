@@ -15,7 +15,10 @@ import { PagedList } from "@/components/ui/paged-list";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScrollContent } from "@/components/ui/scroll-content";
 import { Section } from "@/components/ui/section";
+import { SkeletonLayout } from "@/components/ui/skeleton-layout";
+import { SkeletonList } from "@/components/ui/skeleton-list";
 import { openAnimal } from "@/hooks/animals/animal-navigation";
 import { useAnimal } from "@/hooks/animals/use-animals";
 import { useBreedingAccess } from "@/hooks/breeding/use-breeding-access";
@@ -29,6 +32,14 @@ import { joinDetails } from "@/utils/join-text";
 import { ClutchCard } from "./clutch-card";
 import { NoteSection } from "./note-section";
 
+const CLUTCHES_SKELETON = <SkeletonLayout rows={[{ height: 124 }]} />;
+const SKELETON = (
+  <ScrollContent>
+    <SkeletonList rowCount={3} />
+    {CLUTCHES_SKELETON}
+  </ScrollContent>
+);
+
 export function MatingScreen({ matingId }: { matingId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useMating(matingId);
@@ -38,7 +49,7 @@ export function MatingScreen({ matingId }: { matingId: string }): ReactElement {
       {(!query.data || isNotFoundError(query.error)) && (
         <ScreenHeader title={t("breeding.mating.title")} />
       )}
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={SKELETON}>
         {(mating) => <MatingOverview mating={mating} onRefresh={query.refetch} />}
       </QueryView>
     </Screen>
@@ -64,6 +75,7 @@ function MatingOverview({ mating, onRefresh }: MatingOverviewProps): ReactElemen
       <PagedList
         query={clutchesQuery}
         renderItem={(clutch) => <ClutchCard clutch={clutch} hasParents={false} />}
+        skeleton={CLUTCHES_SKELETON}
         onRefresh={onRefresh}
         header={
           <>
@@ -117,6 +129,7 @@ function ParentRow({ sex, animalId, name }: ParentRowProps): ReactElement {
         )
       }
       title={name ?? t("breeding.mating.maleSources.unknown")}
+      titleLineCount={2}
       subtitle={joinDetails(
         t(`breeding.mating.${sex}`),
         animal?.morph,

@@ -9,8 +9,12 @@ type AnimalSelectBoxProps = Omit<ComponentProps<typeof SelectBox>, "value"> & {
   animal: OwnAnimal | undefined;
 };
 
-export function AnimalSelectBox({ animal, ...boxProps }: AnimalSelectBoxProps): ReactElement {
-  if (!animal) return <SelectBox {...boxProps} icon="turtle" value={null} />;
+export function AnimalSelectBox({
+  animal,
+  icon = "turtle",
+  ...boxProps
+}: AnimalSelectBoxProps): ReactElement {
+  if (!animal) return <SelectBox {...boxProps} icon={icon} value={null} />;
 
   return (
     <SelectBox

@@ -1,47 +1,45 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AnimalFallback } from "@/components/animals/animal-fallback";
-import { FieldFrame } from "@/components/form/field-frame";
+import type { AnimalProfile } from "@/api/generated";
+import { AnimalSheet } from "@/components/animals/animal-sheet";
 import { FormSheet } from "@/components/form/form-sheet";
 import { TextField } from "@/components/form/text-field";
 import { Notice } from "@/components/ui/notice";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { Sheet } from "@/components/ui/sheet";
-import { SkeletonList } from "@/components/ui/skeleton-list";
-import { useAnimal, useAnimals } from "@/hooks/animals/use-animals";
+import { CHIP_SKELETONS, SkeletonLayout } from "@/components/ui/skeleton-layout";
 import { PARENT_SOURCES, useParentForm } from "@/hooks/pedigree/use-parent-form";
-import { useFormField } from "@/hooks/use-form-field";
-import { openAnimalPicker } from "@/state/animal-picker";
-import type { OwnAnimal } from "@/utils/animal";
-import { PARENT_FIELDS, type ParentRole } from "@/utils/pedigree";
+import { isLikelyParent, PARENT_FIELDS, type ParentRole } from "@/utils/pedigree";
 
-import { AnimalSelectBox } from "./animal-select-box";
+import { ParentField } from "./parent-field";
 
 type ParentSheetProps = { animalId: string; parentRole: ParentRole };
-type ParentFormProps = { child: OwnAnimal; parentRole: ParentRole };
+type ParentFormProps = { child: AnimalProfile; parentRole: ParentRole };
 
 /** Sets the father or the mother of an animal, as an own animal or an external name. */
 export function ParentSheet({ animalId, parentRole }: ParentSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { animal } = useAnimal(animalId);
-  if (animal) return <ParentForm child={animal} parentRole={parentRole} />;
 
   return (
-    <Sheet title={t(`pedigree.roles.${parentRole}`)}>
-      <AnimalFallback skeleton={<SkeletonList />} />
-    </Sheet>
+    <AnimalSheet
+      animalId={animalId}
+      title={t(`pedigree.roles.${parentRole}`)}
+      skeleton={<SkeletonLayout rows={[{ height: 44 }, { height: 52 }, CHIP_SKELETONS]} />}
+    >
+      {(child) => <ParentForm child={child} parentRole={parentRole} />}
+    </AnimalSheet>
   );
 }
 
 function ParentForm({ child, parentRole }: ParentFormProps): ReactElement {
   const { t } = useTranslation();
   const { form, hasParent, removeParent } = useParentForm(child, parentRole);
+  const title = t(`pedigree.relations.${parentRole}`, { name: child.name });
 
   return (
     <FormSheet
       form={form}
-      title={t(`pedigree.relations.${parentRole}`, { name: child.name })}
+      title={title}
       headerAction={
         hasParent ? { label: t("pedigree.parent.remove"), onPress: removeParent } : undefined
       }
@@ -56,7 +54,15 @@ function ParentForm({ child, parentRole }: ParentFormProps): ReactElement {
         onChange={(source) => void form.setFieldValue("source", source)}
       />
       {form.values.source === "own" ? (
-        <OwnParentField child={child} parentRole={parentRole} />
+        <ParentField
+          name="parentId"
+          label={title}
+          placeholder={t("pedigree.parent.selectAnimal")}
+          sex={PARENT_FIELDS[parentRole].sex}
+          excludedId={child.id}
+          isLikely={(animal) => isLikelyParent(animal, child)}
+          emptyMessage={t("pedigree.parent.noCandidates")}
+        />
       ) : (
         <TextField
           name="externalName"
@@ -70,37 +76,5 @@ function ParentForm({ child, parentRole }: ParentFormProps): ReactElement {
         />
       )}
     </FormSheet>
-  );
-}
-
-function OwnParentField({ child, parentRole }: ParentFormProps): ReactElement {
-  const { t } = useTranslation();
-  const { animals = [] } = useAnimals();
-  const { value, error, setValue } = useFormField<string | null>("parentId");
-  const label = t("pedigree.parent.animal");
-
-  async function selectParent(): Promise<void> {
-    const parent = await openAnimalPicker({
-      title: t(`pedigree.relations.${parentRole}`, { name: child.name }),
-      filter: ({ id, sex }) =>
-        id !== child.id && (sex === "unknown" || sex === PARENT_FIELDS[parentRole].sex),
-      preferredIds: animals
-        .filter(({ speciesId }) => speciesId === child.speciesId)
-        .map(({ id }) => id),
-      emptyMessage: t("pedigree.parent.noCandidates"),
-    });
-    if (parent) setValue(parent.id);
-  }
-
-  return (
-    <FieldFrame label={label} hint={t("pedigree.parent.animalHint")} error={error}>
-      <AnimalSelectBox
-        label={label}
-        animal={animals.find(({ id }) => id === value)}
-        placeholder={t("pedigree.parent.selectAnimal")}
-        hasError={!!error}
-        onPress={selectParent}
-      />
-    </FieldFrame>
   );
 }

@@ -11,6 +11,8 @@ import { useTheme } from "@/hooks/use-theme";
 import { getAnimalIllustration } from "@/utils/animal";
 import type { PedigreeNode } from "@/utils/pedigree";
 
+import { WholeWords } from "./whole-words";
+
 type PedigreeCardProps = {
   /** `null` draws an empty slot. */
   node: PedigreeNode | null;
@@ -67,21 +69,25 @@ export function PedigreeCard({
           />
         </View>
       )}
-      <View style={styles.titleRow}>
-        <AppText
-          variant={hasSmallText ? "secondaryStrong" : "bodyStrong"}
-          color="text"
-          align="center"
-          numberOfLines={2}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+      <WholeWords
+        text={title}
+        maxWordCount={hasSmallText ? 2 : 5}
+        variant={hasSmallText ? "secondaryStrong" : "bodyStrong"}
+        color="text"
+      >
         <SexIcon sex={node?.sex ?? null} />
-      </View>
-      <AppText variant={hasSmallText ? "small" : "secondary"} align="center" numberOfLines={3}>
-        {detail}
-      </AppText>
+      </WholeWords>
+      {hasSmallText ? (
+        detail
+          .split(" · ")
+          .map((line, index) => (
+            <WholeWords key={index} text={line} maxWordCount={5} variant="small" />
+          ))
+      ) : (
+        <AppText variant="secondary" align="center" numberOfLines={3}>
+          {detail}
+        </AppText>
+      )}
     </Panel>
   );
 }
@@ -95,13 +101,4 @@ const styles = StyleSheet.create({
     marginBottom: 6,
     borderRadius: radii.pill,
   },
-  titleRow: {
-    maxWidth: "100%",
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "center",
-    columnGap: 2,
-  },
-  title: { flexShrink: 1, minWidth: 0 },
 });

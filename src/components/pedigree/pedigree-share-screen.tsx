@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { AnimalFallback } from "@/components/animals/animal-fallback";
 import { AppText } from "@/components/ui/app-text";
@@ -12,58 +12,64 @@ import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Panel } from "@/components/ui/panel";
 import { QrCode } from "@/components/ui/qr-code";
-import { QueryFallback } from "@/components/ui/query-fallback";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { Skeleton } from "@/components/ui/skeleton";
-import { radii, spacing } from "@/constants/theme";
+import { SkeletonLayout } from "@/components/ui/skeleton-layout";
+import { TextButton } from "@/components/ui/text-button";
+import { spacing } from "@/constants/theme";
+import { useAnimal } from "@/hooks/animals/use-animals";
 import { usePedigreeShare } from "@/hooks/pedigree/use-pedigree-share";
 import { getAnimalIllustration, type OwnAnimal } from "@/utils/animal";
 import { formatMorphAndYear } from "@/utils/pedigree";
 
-const QR_CODE_SIZE = 232;
+const QR_CODE_SIZE = 208;
 
 export function PedigreeShareScreen({ animalId }: { animalId: string }): ReactElement {
   const { t } = useTranslation();
-  const {
-    query,
-    animal,
-    share,
-    isCreating,
-    isWithdrawing,
-    createShare,
-    shareLink,
-    confirmWithdrawal,
-  } = usePedigreeShare(animalId);
+  const { animal } = useAnimal(animalId);
 
-  if (!animal || !share) {
-    const skeleton = (
-      <View accessible role="progressbar" aria-label={t("ui.loading")}>
-        <Skeleton height={380} radius={radii.panel} />
-      </View>
-    );
-    return (
-      <Screen>
-        <ScreenHeader title={t("pedigree.share.title")} />
-        <ScrollContent>
-          {animal ? (
-            <QueryFallback query={query} skeleton={skeleton} />
-          ) : (
-            <AnimalFallback skeleton={skeleton} />
-          )}
-        </ScrollContent>
-      </Screen>
-    );
-  }
-
-  const { url, token } = share;
   return (
     <Screen>
-      <ScreenHeader title={t("pedigree.share.title")} subtitle={url ? undefined : animal.name} />
-      <ScrollContent>
-        {url ? (
-          <QrCodePanel animal={animal} url={url} />
+      <ScreenHeader
+        title={t("pedigree.share.title")}
+        subtitle={animal?.shareToken ? undefined : animal?.name}
+      />
+      {animal ? (
+        <ShareContent animal={animal} />
+      ) : (
+        <ScrollContent>
+          <AnimalFallback skeleton={<SkeletonLayout rows={[{ height: 400 }]} listRowCount={2} />} />
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}
+
+function ShareContent({ animal }: { animal: OwnAnimal }): ReactElement {
+  const { t } = useTranslation();
+  const { url, createAction, linkAction, labelAction, withdrawAction } = usePedigreeShare(animal);
+  const { name, shareToken } = animal;
+
+  return (
+    <>
+      <ScrollContent gap={spacing.md}>
+        {shareToken ? (
+          <Panel>
+            <View>
+              <AppText variant="title" align="center" numberOfLines={2}>
+                {name}
+              </AppText>
+              <AppText variant="secondary" align="center" numberOfLines={2}>
+                {formatMorphAndYear(animal)}
+              </AppText>
+            </View>
+            <QrCode value={url} size={QR_CODE_SIZE} label={t("pedigree.share.qrCode", { name })} />
+            <AppText variant="secondary" align="center">
+              {t("pedigree.share.scanHint")}
+            </AppText>
+            <Button {...labelAction} variant="secondary" isCompact />
+          </Panel>
         ) : (
           <EmptyState
             illustration={getAnimalIllustration(animal)}
@@ -77,9 +83,7 @@ export function PedigreeShareScreen({ animalId }: { animalId: string }): ReactEl
             title={t("pedigree.share.visibleTitle")}
             subtitle={t("pedigree.share.visibleMessage")}
             onPress={
-              token
-                ? () => router.navigate({ pathname: "/share/pedigree/[token]", params: { token } })
-                : undefined
+              shareToken ? () => router.navigate(`/share/pedigree/${shareToken}`) : undefined
             }
           />
           <ListRow
@@ -88,61 +92,11 @@ export function PedigreeShareScreen({ animalId }: { animalId: string }): ReactEl
             subtitle={t("pedigree.share.hiddenMessage")}
           />
         </ListGroup>
+        {!!shareToken && <TextButton {...withdrawAction} color="danger" />}
       </ScrollContent>
       <BottomBar>
-        {url ? (
-          <>
-            <Button
-              label={t("pedigree.share.shareLink")}
-              icon="share-variant-outline"
-              onPress={() => shareLink(url)}
-            />
-            <Button
-              label={t("pedigree.share.withdraw")}
-              variant="ghost"
-              isCompact
-              isLoading={isWithdrawing}
-              onPress={confirmWithdrawal}
-            />
-          </>
-        ) : (
-          <Button
-            label={t("pedigree.share.create")}
-            icon="qrcode"
-            isLoading={isCreating}
-            onPress={createShare}
-          />
-        )}
+        <Button {...(shareToken ? linkAction : createAction)} />
       </BottomBar>
-    </Screen>
+    </>
   );
 }
-
-function QrCodePanel({ animal, url }: { animal: OwnAnimal; url: string }): ReactElement {
-  const { t } = useTranslation();
-
-  return (
-    <Panel style={styles.panel}>
-      <View>
-        <AppText variant="title" align="center" numberOfLines={2}>
-          {animal.name}
-        </AppText>
-        <AppText variant="secondary" align="center" numberOfLines={2}>
-          {formatMorphAndYear(animal)}
-        </AppText>
-      </View>
-      <QrCode
-        value={url}
-        size={QR_CODE_SIZE}
-        label={t("pedigree.share.qrCode", { name: animal.name })}
-      />
-      <AppText variant="secondary" align="center">
-        {t("pedigree.share.scanHint")}
-      </AppText>
-    </Panel>
-  );
-}
-
-const styles = StyleSheet.create({
-  panel: { gap: spacing.md },
-});

@@ -20,7 +20,7 @@ export function ProofAnimalRow({ name, facts, photoId }: ProofAnimalRowProps): R
       <AnimalThumbnail animal={{ species, photoIds: photoId ? [photoId] : [] }} />
       <View style={styles.text}>
         <AnimalName animal={{ name: name ?? speciesName, sex }} lineCount={2} />
-        <AppText variant="secondary">{speciesName}</AppText>
+        {!!name && <AppText variant="secondary">{speciesName}</AppText>}
         {species && <ScientificName name={species.scientificName} />}
       </View>
     </View>

@@ -15,12 +15,17 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { Section } from "@/components/ui/section";
+import { SkeletonLayout } from "@/components/ui/skeleton-layout";
 import { UserAvatar } from "@/components/users/user-avatar";
 import { spacing } from "@/constants/theme";
 import { useAnimal } from "@/hooks/animals/use-animals";
 import { openProofForm } from "@/hooks/proofs/proof-navigation";
 import { useHandover } from "@/hooks/transfers/use-handover";
 import { getUserName } from "@/utils/user-name";
+
+const STEP_SKELETON = (
+  <SkeletonLayout rows={[{ height: 24, width: "55%" }, { height: 32 }]} listRowCount={1} />
+);
 
 const STATUS_TONES = {
   offered: "accent",
@@ -37,7 +42,15 @@ export function HandoverScreen({ listingId }: { listingId: string }): ReactEleme
   return (
     <Screen>
       <ScreenHeader title={t("transfers.handover.title")} />
-      <QueryView query={query}>
+      <QueryView
+        query={query}
+        skeleton={
+          <ScrollContent gap={spacing.xl}>
+            {STEP_SKELETON}
+            {STEP_SKELETON}
+          </ScrollContent>
+        }
+      >
         {(handover) =>
           handover.animalId ? (
             <ScrollContent onRefresh={query.refetch} gap={spacing.xl}>

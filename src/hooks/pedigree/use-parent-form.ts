@@ -1,12 +1,11 @@
 import Joi from "joi";
 import { useTranslation } from "react-i18next";
 
-import { updateAnimal } from "@/api/generated";
+import { updateAnimal, type AnimalProfile } from "@/api/generated";
 import { refreshAnimalQueries } from "@/hooks/animals/animal-cache";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { showToast } from "@/state/toast";
-import type { OwnAnimal } from "@/utils/animal";
 import { PARENT_FIELDS, type ParentRole } from "@/utils/pedigree";
 import { createRequiredTextSchema } from "@/utils/validation";
 
@@ -34,7 +33,7 @@ type ParentFormResult = {
   removeParent: () => Promise<void>;
 };
 
-export function useParentForm(child: OwnAnimal, role: ParentRole): ParentFormResult {
+export function useParentForm(child: AnimalProfile, role: ParentRole): ParentFormResult {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { idField, nameField } = PARENT_FIELDS[role];

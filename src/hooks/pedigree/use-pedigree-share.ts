@@ -1,50 +1,49 @@
-import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
+import { getApiUrl } from "@/api/api-url";
 import { showErrorToast } from "@/api/errors";
-import type { PedigreeShare } from "@/api/generated";
+import type { AnimalProfile } from "@/api/generated";
 import {
-  getPedigreeShareOptions,
   sharePedigreeMutation,
   withdrawPedigreeShareMutation,
 } from "@/api/generated/@tanstack/react-query.gen";
-import { queryClient } from "@/api/query-client";
-import { ALWAYS_PERSISTED } from "@/api/query-persistence";
+import type { ButtonAction } from "@/components/ui/button";
 import { syncAnimals } from "@/hooks/animals/animal-sync";
-import { useAnimal } from "@/hooks/animals/use-animals";
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
-import type { OwnAnimal } from "@/utils/animal";
 
 type PedigreeShareResult = {
-  query: UseQueryResult<PedigreeShare>;
-  animal: OwnAnimal | undefined;
-  share: PedigreeShare | undefined;
-  isCreating: boolean;
-  isWithdrawing: boolean;
-  createShare: () => void;
-  shareLink: (url: string) => Promise<void>;
-  confirmWithdrawal: () => Promise<void>;
+  /** Valid only while the animal has a `shareToken`. */
+  url: string;
+  createAction: ButtonAction;
+  linkAction: ButtonAction;
+  labelAction: ButtonAction;
+  withdrawAction: ButtonAction;
 };
 
-export function usePedigreeShare(animalId: string): PedigreeShareResult {
+/** Builds the link from the stored animal, because expos often have no reception. */
+export function usePedigreeShare({ id, name, shareToken }: AnimalProfile): PedigreeShareResult {
   const { t } = useTranslation();
   const { dialogs, sharing } = useServices();
-  const { animal } = useAnimal(animalId);
-  const request = { path: { animal_id: animalId } };
-  const shareOptions = getPedigreeShareOptions(request);
-  // A breeder shows the code at expos, often without reception.
-  const shareQuery = useQuery({ ...shareOptions, meta: ALWAYS_PERSISTED });
+  const request = { path: { animal_id: id } };
+  const url = `${getApiUrl()}/share/pedigree/${shareToken}`;
 
-  function cacheShare(share: PedigreeShare): void {
-    queryClient.setQueryData(shareOptions.queryKey, share);
-    void syncAnimals();
-  }
-
-  const shareMutation = useMutation({ ...sharePedigreeMutation(), onSuccess: cacheShare });
+  const createMutation = useMutation({ ...sharePedigreeMutation(), onSuccess: syncAnimals });
   const withdrawMutation = useMutation({
     ...withdrawPedigreeShareMutation(),
-    onSuccess: cacheShare,
+    onSuccess: async () => {
+      await syncAnimals();
+      showToast(t("pedigree.share.withdrawn"));
+    },
+  });
+  const labelMutation = useMutation({
+    mutationFn: () =>
+      sharing.shareFile({
+        path: `/animals/${id}/share/label`,
+        name: `${t("pedigree.share.label")} ${name}.png`,
+        mimeType: "image/png",
+      }),
   });
 
   async function confirmWithdrawal(): Promise<void> {
@@ -54,22 +53,32 @@ export function usePedigreeShare(animalId: string): PedigreeShareResult {
       confirmLabel: t("pedigree.share.withdrawConfirm"),
       isDestructive: true,
     });
-    if (isConfirmed) {
-      withdrawMutation.mutate(request, {
-        onSuccess: () => showToast(t("pedigree.share.withdrawn")),
-      });
-    }
+    if (isConfirmed) withdrawMutation.mutate(request);
   }
 
   return {
-    query: shareQuery,
-    animal,
-    share: shareQuery.data,
-    isCreating: shareMutation.isPending,
-    isWithdrawing: withdrawMutation.isPending,
-    createShare: () => shareMutation.mutate(request),
-    shareLink: (url: string) =>
-      sharing.shareLink({ url, title: t("pedigree.title") }).catch(showErrorToast),
-    confirmWithdrawal,
+    url,
+    createAction: {
+      label: t("pedigree.share.create"),
+      icon: "qrcode",
+      isLoading: createMutation.isPending,
+      onPress: () => createMutation.mutate(request),
+    },
+    linkAction: {
+      label: t("pedigree.share.shareLink"),
+      icon: "share-variant-outline",
+      onPress: () => sharing.shareLink({ url, title: t("pedigree.title") }).catch(showErrorToast),
+    },
+    labelAction: {
+      label: t("pedigree.share.shareLabel"),
+      icon: "printer-outline",
+      isLoading: labelMutation.isPending,
+      onPress: () => labelMutation.mutate(),
+    },
+    withdrawAction: {
+      label: t("pedigree.share.withdraw"),
+      isLoading: withdrawMutation.isPending,
+      onPress: confirmWithdrawal,
+    },
   };
 }

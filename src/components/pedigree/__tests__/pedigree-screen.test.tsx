@@ -70,6 +70,29 @@ test("an empty slot saves an external name", async () => {
   });
 });
 
+test("an empty slot suggests only older animals", async () => {
+  const child = createAnimal({ name: "Kira", birthDate: "2024-07-01" });
+  mockAnimals([
+    child,
+    createAnimal({ name: "Freya", birthDate: "2019-07-01" }),
+    createAnimal({ name: "Mila", birthDate: "2025-07-01" }),
+  ]);
+
+  await renderApp(`/half-sheets/parent?animalId=${child.id}&role=mother`);
+
+  expect(await screen.findByRole("button", { name: "Freya" })).toBeOnTheScreen();
+  expect(screen.queryByText("Mila")).toBeNull();
+});
+
+test("the QR code of a shared pedigree comes from the stored animal", async () => {
+  mockAnimals([{ ...ANIMAL, shareToken: "token" }]);
+  apiMock.onGet(`/animals/${ANIMAL.id}/share`).networkError();
+
+  await renderApp(`/animals/${ANIMAL.id}/share`);
+
+  expect(await screen.findByLabelText("QR-Code zum Stammbaum von Nala")).toBeOnTheScreen();
+});
+
 test("a read-only animal offers no slot to fill", async () => {
   await renderPedigree(ANIMAL.id, []);
 
