@@ -11,7 +11,7 @@ from sonnenplatz.accounts.models import Role
 from sonnenplatz.accounts.roles import grant_role
 from sonnenplatz.accounts.tiers import Tier
 from sonnenplatz.billing.grants import grant_tier
-from sonnenplatz.config import Settings
+from sonnenplatz.config import load_settings
 from sonnenplatz.errors import ApiError, NotFoundError
 from sonnenplatz.logs import build_api_log_config
 from sonnenplatz.openapi import build_openapi_document
@@ -37,13 +37,13 @@ def run_migrations() -> None:
     # Each API worker imports this module, and Alembic would add 8 MB to it.
     from sonnenplatz.migrations import upgrade_database  # noqa: PLC0415
 
-    upgrade_database(Settings().database_url)
+    upgrade_database(load_settings().database_url)
 
 
 @cli.command("load-product-data")
 def run_product_data_load() -> None:
     """Load the bundled postcodes, species and channels. Safe to repeat."""
-    asyncio.run(load_product_data(Settings()))
+    asyncio.run(load_product_data(load_settings()))
 
 
 @cli.command("grant-tier")
@@ -55,7 +55,7 @@ def run_tier_grant(
     """Grant a tier to an account. It replaces an earlier grant, so `free` withdraws one."""
     try:
         entitlement = asyncio.run(
-            grant_tier(Settings(), email=email, tier=tier, until=until.date())
+            grant_tier(load_settings(), email=email, tier=tier, until=until.date())
         )
     except ApiError as error:
         raise typer.BadParameter(str(error)) from error
@@ -67,7 +67,7 @@ def run_tier_grant(
 def run_role_grant(email: str, role: Role) -> None:
     """Set the role of the account with EMAIL. The role "user" withdraws moderation rights."""
     try:
-        asyncio.run(grant_role(Settings(), email=email, role=role))
+        asyncio.run(grant_role(load_settings(), email=email, role=role))
     except NotFoundError as error:
         raise typer.BadParameter(str(error), param_hint="EMAIL") from error
     typer.echo(f"{email} has the role {role}.")
@@ -84,7 +84,7 @@ def export_openapi(output_file: Annotated[Path, typer.Argument()] = Path("openap
 def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
     """Run the API."""
     # Fails before uvicorn starts workers that would each fail on invalid settings.
-    Settings()
+    load_settings()
     uvicorn.run(
         "sonnenplatz.main:create_app_from_environment",
         factory=True,
@@ -101,7 +101,9 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None
 @cli.command("worker")
 def run_worker(concurrency: int = 2) -> None:
     """Run background tasks."""
-    create_worker(Settings()).start(["worker", f"--concurrency={concurrency}", "--loglevel=INFO"])
+    create_worker(load_settings()).start(
+        ["worker", f"--concurrency={concurrency}", "--loglevel=INFO"]
+    )
 
 
 @cli.command("scheduler")
@@ -109,4 +111,4 @@ def run_scheduler() -> None:
     """Enqueue the periodic tasks. Run one scheduler per deployment."""
     # The default scheduler writes a state file to the working directory.
     arguments = ["beat", "--scheduler=celery.beat:Scheduler", "--loglevel=INFO"]
-    create_worker(Settings()).start(arguments)
+    create_worker(load_settings()).start(arguments)

@@ -10,7 +10,7 @@ pytestmark = pytest.mark.real_commits
 
 @pytest.fixture
 async def run_grant(session, settings, monkeypatch):
-    monkeypatch.setattr("sonnenplatz.cli.Settings", lambda: settings)
+    monkeypatch.setattr("sonnenplatz.cli.load_settings", lambda: settings)
 
     async def run_grant(email, tier, until="2099-06-30"):
         await session.commit()
