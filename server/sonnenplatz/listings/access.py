@@ -68,6 +68,11 @@ async def find_public_listing(session: AsyncSession, *, listing_id: str) -> List
     return listings.one_or_none()
 
 
+async def get_own_listing(session: AsyncSession, *, seller_id: UUID, listing_id: UUID) -> Listing:
+    statement = select_own_listings(seller_id=seller_id).where(HAS_LISTING_ID)
+    return await _get_listing(session, statement, listing_id)
+
+
 async def lock_own_listing(session: AsyncSession, *, seller_id: UUID, listing_id: UUID) -> Listing:
     """Lock the seller and the listing. Every function that changes a listing expects both locks."""
     await lock_user(session, user_id=seller_id)

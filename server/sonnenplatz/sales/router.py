@@ -1,7 +1,11 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
+from sonnenplatz.accounts.dependencies import CurrentUser
 from sonnenplatz.accounts.rate_limits import limit_by_user
 from sonnenplatz.database import SessionDependency
+from sonnenplatz.listings.access import get_own_listing
 from sonnenplatz.listings.dependencies import LockedOwnListing
 from sonnenplatz.listings.responses import build_own_listing_detail
 from sonnenplatz.listings.schemas import ListingDetail
@@ -14,15 +18,17 @@ router = APIRouter(tags=["sales"])
 
 @router.get("/listings/{listing_id}/buyer-candidates")
 async def list_buyer_candidates(
-    listing: LockedOwnListing, session: SessionDependency, page: PageDependency
+    listing_id: UUID, session: SessionDependency, user: CurrentUser, page: PageDependency
 ) -> Page[BuyerCandidate]:
+    listing = await get_own_listing(session, seller_id=user.id, listing_id=listing_id)
     return await service.fetch_buyer_candidates_page(session, listing=listing, page=page)
 
 
 @router.get("/listings/{listing_id}/statistics")
 async def get_listing_statistics(
-    listing: LockedOwnListing, session: SessionDependency
+    listing_id: UUID, session: SessionDependency, user: CurrentUser
 ) -> ListingStatistics:
+    listing = await get_own_listing(session, seller_id=user.id, listing_id=listing_id)
     return await service.fetch_listing_statistics(session, listing=listing)
 
 

@@ -1,4 +1,4 @@
-"""The seller's side of a transfer. `listing` comes from `lock_sold_listing`."""
+"""The seller's side of a transfer. For a change, the caller locks the seller."""
 
 from uuid import UUID
 
@@ -6,7 +6,6 @@ from sqlalchemy import exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.accounts.models import User
-from sonnenplatz.accounts.service import lock_user
 from sonnenplatz.animals.models import Animal
 from sonnenplatz.blocks.service import is_user_visible
 from sonnenplatz.errors import NotFoundError
@@ -24,9 +23,8 @@ from sonnenplatz.transfers.mails import build_offer_mail
 from sonnenplatz.transfers.models import Transfer, TransferStatus
 
 
-async def lock_sold_listing(session: AsyncSession, *, seller_id: UUID, listing_id: UUID) -> Listing:
-    """Lock the seller and return the listing. A sale outlives the deletion of its listing."""
-    await lock_user(session, user_id=seller_id)
+async def get_sold_listing(session: AsyncSession, *, seller_id: UUID, listing_id: UUID) -> Listing:
+    """A sale outlives the deletion of its listing."""
     listing = await session.get(Listing, listing_id)
     if listing is None or listing.seller_id != seller_id or listing.sold_at is None:
         raise NotFoundError(f"Listing {listing_id} is not a sale of the user")

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Depends
 
 from sonnenplatz.accounts.dependencies import CurrentUser
 from sonnenplatz.accounts.rate_limits import limit_by_user
+from sonnenplatz.accounts.service import lock_user
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.listings.models import Listing
 from sonnenplatz.resources import ResourcesDependency
@@ -17,13 +18,21 @@ OFFER_RATE_LIMIT = limit_by_user("offer_transfer", "60/hour")
 router = APIRouter(tags=["transfers"])
 
 
+async def get_sold_listing(
+    listing_id: UUID, session: SessionDependency, user: CurrentUser
+) -> Listing:
+    return await offers.get_sold_listing(session, seller_id=user.id, listing_id=listing_id)
+
+
 async def lock_sold_listing(
     listing_id: UUID, session: SessionDependency, user: CurrentUser
 ) -> Listing:
-    return await offers.lock_sold_listing(session, seller_id=user.id, listing_id=listing_id)
+    await lock_user(session, user_id=user.id)
+    return await get_sold_listing(listing_id, session, user)
 
 
-SoldListing = Annotated[Listing, Depends(lock_sold_listing)]
+SoldListing = Annotated[Listing, Depends(get_sold_listing)]
+LockedSoldListing = Annotated[Listing, Depends(lock_sold_listing)]
 
 
 @router.get("/listings/{listing_id}/handover")
@@ -35,7 +44,7 @@ async def get_handover(
 
 @router.put("/listings/{listing_id}/transfer", dependencies=[OFFER_RATE_LIMIT])
 async def offer_transfer(
-    listing: SoldListing, session: SessionDependency, resources: ResourcesDependency
+    listing: LockedSoldListing, session: SessionDependency, resources: ResourcesDependency
 ) -> Handover:
     await offers.offer_transfer(session, listing=listing)
     return await build_handover(session, resources.settings, listing=listing)
@@ -43,7 +52,7 @@ async def offer_transfer(
 
 @router.delete("/listings/{listing_id}/transfer")
 async def withdraw_transfer(
-    listing: SoldListing, session: SessionDependency, resources: ResourcesDependency
+    listing: LockedSoldListing, session: SessionDependency, resources: ResourcesDependency
 ) -> Handover:
     await offers.withdraw_transfer(session, listing=listing)
     return await build_handover(session, resources.settings, listing=listing)
