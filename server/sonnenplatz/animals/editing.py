@@ -21,7 +21,7 @@ from sonnenplatz.animals.service import (
     apply_content,
     check_animal_is_writable,
     check_animal_limit,
-    check_stored_animal_limit,
+    check_can_add_animals,
     find_writable_ids,
     get_own_animals,
     select_own_animals,
@@ -41,8 +41,7 @@ async def create_animal(
     ):
         return replayed_animal
     owner = await lock_user(session, user_id=owner_id)
-    await check_animal_limit(session, owner=owner)
-    await check_stored_animal_limit(session, owner_id=owner_id)
+    await check_can_add_animals(session, owner=owner)
     animal = Animal(owner_id=owner.id, owner=owner, client_id=request.client_id, photo_ids=[])
     await _save_content(session, animal, request)
     return animal

@@ -109,9 +109,13 @@ async def check_animal_limit(session: AsyncSession, *, owner: User, added_count:
         )
 
 
-async def check_stored_animal_limit(session: AsyncSession, *, owner_id: UUID) -> None:
-    statement = select(func.count()).where(Animal.owner_id == owner_id)
-    if (await session.scalars(statement)).one() >= MAX_STORED_ANIMAL_COUNT:
+async def check_can_add_animals(
+    session: AsyncSession, *, owner: User, added_count: int = 1
+) -> None:
+    """Check the tier's limit and that of all stored animals. `owner` must be locked."""
+    await check_animal_limit(session, owner=owner, added_count=added_count)
+    statement = select(func.count()).where(Animal.owner_id == owner.id)
+    if (await session.scalars(statement)).one() + added_count > MAX_STORED_ANIMAL_COUNT:
         raise StoredAnimalLimitReachedError(
             f"A keeper can store at most {MAX_STORED_ANIMAL_COUNT} animals"
         )

@@ -10,7 +10,7 @@ from sonnenplatz.accounts.models import User
 from sonnenplatz.animals.models import Animal, AnimalOrigin
 from sonnenplatz.animals.parentage import check_parentage
 from sonnenplatz.animals.schemas import AnimalContent
-from sonnenplatz.animals.service import apply_content, check_animal_limit
+from sonnenplatz.animals.service import apply_content, check_can_add_animals
 from sonnenplatz.breeding.checks import check_action, check_dates, count_profiles
 from sonnenplatz.breeding.clutches import update_clutch
 from sonnenplatz.breeding.models import Clutch, Hatchling, Mating
@@ -33,7 +33,7 @@ async def create_hatchlings(
     missing_count = clutch.hatched_count - profile_count
     if missing_count == 0:
         return
-    await check_animal_limit(session, owner=owner, added_count=missing_count)
+    await check_can_add_animals(session, owner=owner, added_count=missing_count)
     await _set_hatch_date(session, clutch, request.hatch_date)
 
     prefix = request.name_prefix or await suggest_name_prefix(session, mating=clutch.mating)

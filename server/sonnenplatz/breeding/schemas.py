@@ -76,7 +76,9 @@ class CreateHatchlingsRequest(ApiModel):
     """`namePrefix` defaults to the clutch's `suggestedNamePrefix`."""
 
     hatch_date: PastDate
-    name_prefix: Annotated[str, constrain_text(max_length=MAX_NAME_PREFIX_LENGTH)] = ""
+    name_prefix: Annotated[
+        str, constrain_text(max_length=MAX_NAME_PREFIX_LENGTH, is_single_line=True)
+    ] = ""
     morph: OptionalShortText = None
     enclosure: OptionalShortText = None
     feeding_interval_days: FeedingIntervalDays | None = None

@@ -11,7 +11,7 @@ from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.service import lock_user
 from sonnenplatz.animals.editing import archive_animal
 from sonnenplatz.animals.models import Animal
-from sonnenplatz.animals.service import check_animal_limit
+from sonnenplatz.animals.service import check_can_add_animals
 from sonnenplatz.blocks.service import is_user_visible
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.notifications.payloads import TransferAnswerPayload, TransferOfferPayload
@@ -53,7 +53,7 @@ async def accept_transfer(
     if transfer.status == TransferStatus.ACCEPTED:
         return transfer
     animal = await _get_offered_animal(session, transfer)
-    await check_animal_limit(session, owner=buyer)
+    await check_can_add_animals(session, owner=buyer)
 
     received_animal = await copy_animal(session, resources, animal=animal, buyer=buyer)
     if proof := await find_sale_proof(session, listing_id=transfer.listing_id):

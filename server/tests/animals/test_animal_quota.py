@@ -80,3 +80,10 @@ async def test_parallel_creates_with_one_slot_left_store_one(client, session, us
     responses = await asyncio.gather(*(post_animal(client) for _ in range(5)))
 
     assert Counter(response.status_code for response in responses) == {201: 1, 409: 4}
+
+
+async def test_archived_animals_count_towards_the_stored_limit(client, session, user, monkeypatch):
+    monkeypatch.setattr("sonnenplatz.animals.service.MAX_STORED_ANIMAL_COUNT", 1)
+    await create_animal(session, owner=user, archived=True)
+
+    assert (await post_animal(client)).json()["code"] == "stored_animal_limit_reached"

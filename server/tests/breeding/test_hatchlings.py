@@ -116,3 +116,13 @@ async def test_deleted_parent_becomes_an_external_parent(client, session, mating
     await post_hatchlings(client, hatched_clutch)
 
     assert {child.external_mother for child in await list_offspring(session)} == {"Nala"}
+
+
+async def test_hatchlings_cannot_exceed_the_stored_animal_limit(
+    client, hatched_clutch, monkeypatch
+):
+    monkeypatch.setattr("sonnenplatz.animals.service.MAX_STORED_ANIMAL_COUNT", 5)
+
+    response = await post_hatchlings(client, hatched_clutch)
+
+    assert response.json()["code"] == "stored_animal_limit_reached"
