@@ -26,6 +26,7 @@ async def delete_account(session: AsyncSession, *, user: User) -> None:
     await revoke_sign_ins(session, SignIn.user_id == user.id)
     await revoke_mail_tokens(session, user=user)
     await erase_user_content(session, user_id=user.id)
+    user.deleted_at = get_current_time()
     anonymize_user(user)
 
 
@@ -39,7 +40,6 @@ async def delete_queued_mails(session: AsyncSession, *, user: User) -> None:
 
 
 def anonymize_user(user: User) -> None:
-    user.deleted_at = get_current_time()
     user.display_name = DELETED_DISPLAY_NAME
     user.email = user.password_hash = user.postcode = user.avatar_id = None
     user.email_confirmed_at = user.adult_confirmed_at = user.suspended_at = None

@@ -4,8 +4,10 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from sonnenplatz.accounts.models import User
+from sonnenplatz.accounts.service import lock_user
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.database import open_transaction
+from sonnenplatz.privacy.deletion import anonymize_user
 from sonnenplatz.privacy.erasure import erase_user_content
 from sonnenplatz.privacy.export_jobs import build_export, claim_due_export
 from sonnenplatz.privacy.exports import delete_exports
@@ -41,4 +43,5 @@ async def erase_late_writes(resources: Resources) -> None:
         user_ids = list(await session.scalars(select(User.id).where(User.deleted_at > cutoff)))
     for user_id in user_ids:
         async with open_transaction(resources) as session:
+            anonymize_user(await lock_user(session, user_id=user_id))
             await erase_user_content(session, user_id=user_id)

@@ -14,6 +14,7 @@ from tests.factories.animals import create_animal
 from tests.factories.blocks import create_block
 from tests.factories.listings import create_listing
 from tests.privacy.helpers import delete_account, find_columns_containing, list_stored_media_ids
+from tests.support.rows import update_row
 from tests.support.table_rows import read_all_rows
 
 
@@ -184,6 +185,17 @@ async def test_scan_erases_rows_of_a_request_that_outlasted_the_deletion(
     await delete_account(client, auth_headers)
     await create_animal(session, owner=user, name=PERSONAL_TEXT)
     await create_listing(session, seller=user, title=PERSONAL_TEXT)
+
+    await erase_late_writes(resources)
+
+    assert find_columns_containing(await read_all_rows(session), PERSONAL_TEXT) == set()
+
+
+async def test_scan_erases_a_profile_update_that_outlasted_the_deletion(
+    client, session, resources, user, auth_headers
+):
+    await delete_account(client, auth_headers)
+    await update_row(session, user, display_name=PERSONAL_TEXT, bio=PERSONAL_TEXT)
 
     await erase_late_writes(resources)
 
