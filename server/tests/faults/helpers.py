@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sonnenplatz.database import open_transaction
 from sonnenplatz.mail.models import OutgoingMail
 from tests.factories.accounts import build_auth_headers
-from tests.faults.services import POLL_INTERVAL_SECONDS, TIMEOUT_SECONDS, wait_until
+from tests.support.polling import POLL_INTERVAL_SECONDS, TIMEOUT_SECONDS, wait_until
 
 WRITER_COUNT = 8
 WRITE_COUNT_BEFORE_FAULT = 20

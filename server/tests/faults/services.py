@@ -8,15 +8,6 @@ from psycopg.sql import SQL, Identifier
 
 from dev import databases
 
-TIMEOUT_SECONDS = 120
-POLL_INTERVAL_SECONDS = 0.1
-
-
-async def wait_until(predicate):
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while not predicate():  # noqa: ASYNC110
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
-
 
 def find_free_port():
     with socket.create_server(("127.0.0.1", 0)) as listener:

@@ -9,8 +9,8 @@ from pathlib import Path
 
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.worker import get_task_name
-from tests.faults.services import wait_until
 from tests.support.api_processes import build_environment
+from tests.support.polling import wait_until
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 

@@ -11,7 +11,7 @@ async def pending_request(session, resources, user):
 
 
 @pytest.fixture
-def submit_documents(client, auth_headers):
+def submit_documents(client, auth_headers, subprocess_pool):
     """Upload each of `contents` as `user` and apply with them."""
 
     async def upload_document(content):
