@@ -8,15 +8,15 @@ from sonnenplatz.accounts.models import Role, SellerType
 from sonnenplatz.accounts.tiers import Tier, TierLimits
 from sonnenplatz.geo.schemas import PostcodeText
 from sonnenplatz.languages import Language
-from sonnenplatz.schemas import ApiModel, constrain_text
+from sonnenplatz.schemas import ApiModel, build_cleaner, clean_line, constrain_text
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 200
 
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+EmailAddress = Annotated[EmailStr, build_cleaner(clean_line), AfterValidator(str.lower)]
 Password = Annotated[str, StringConstraints(max_length=MAX_PASSWORD_LENGTH)]
 NewPassword = Annotated[Password, StringConstraints(min_length=MIN_PASSWORD_LENGTH)]
-DisplayName = Annotated[str, constrain_text(min_length=2, max_length=50)]
+DisplayName = Annotated[str, constrain_text(min_length=2, max_length=50, is_single_line=True)]
 
 
 class UserSummary(ApiModel):

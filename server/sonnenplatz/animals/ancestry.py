@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sonnenplatz.animals.models import Animal
 from sonnenplatz.animals.schemas import PedigreeAnimal
 from sonnenplatz.media.service import detach_media
+from sonnenplatz.schemas import clean_line
 
 
 def list_nodes(node: PedigreeAnimal | None) -> list[PedigreeAnimal]:
@@ -29,12 +30,16 @@ def store_parent_snapshots(animal: Animal, *, pedigree: PedigreeAnimal) -> None:
 
 async def drop_replaced_snapshots(session: AsyncSession, *, animal: Animal) -> None:
     """Drop the snapshot of each parent that the keeper has replaced or removed."""
-    if animal.father_snapshot and animal.father_snapshot["name"] != animal.external_father:
+    if is_snapshot_replaced(animal.father_snapshot, animal.external_father):
         await detach_snapshot_photos(session, animal.father_snapshot)
         animal.father_snapshot = None
-    if animal.mother_snapshot and animal.mother_snapshot["name"] != animal.external_mother:
+    if is_snapshot_replaced(animal.mother_snapshot, animal.external_mother):
         await detach_snapshot_photos(session, animal.mother_snapshot)
         animal.mother_snapshot = None
+
+
+def is_snapshot_replaced(snapshot: dict[str, Any] | None, parent_name: str | None) -> bool:
+    return snapshot is not None and clean_line(snapshot["name"]) != clean_line(parent_name or "")
 
 
 async def detach_snapshot_photos(session: AsyncSession, *snapshots: dict[str, Any] | None) -> None:

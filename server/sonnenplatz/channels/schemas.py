@@ -6,7 +6,7 @@ from pydantic import Field
 from sonnenplatz.channels.models import MAX_CHANNEL_COUNT, ChannelGroup, ChannelIllustration
 from sonnenplatz.schemas import ApiModel, constrain_text
 
-ChannelName = Annotated[str, constrain_text(min_length=1, max_length=50)]
+ChannelName = Annotated[str, constrain_text(min_length=1, max_length=50, is_single_line=True)]
 ChannelDescription = Annotated[str, constrain_text(min_length=1, max_length=200)]
 
 
@@ -23,8 +23,14 @@ class CreateChannelRequest(ChannelAttributes):
     client_id: UUID
 
 
-class ChannelSummary(ChannelAttributes):
+class ChannelSummary(ApiModel):
     id: UUID
+    group: ChannelGroup
+    german_name: str
+    english_name: str
+    german_description: str
+    english_description: str
+    illustration: ChannelIllustration
     sort: int
     is_archived: bool
 

@@ -3,9 +3,9 @@ from typing import Annotated, Self
 from pydantic import StringConstraints
 
 from sonnenplatz.geo.models import Postcode
-from sonnenplatz.schemas import ApiModel
+from sonnenplatz.schemas import ApiModel, build_cleaner, clean_line
 
-PostcodeText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[0-9]{5}$")]
+PostcodeText = Annotated[str, StringConstraints(pattern=r"^[0-9]{5}$"), build_cleaner(clean_line)]
 
 
 class PostcodeLocation(ApiModel):

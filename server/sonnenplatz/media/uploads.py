@@ -19,6 +19,9 @@ from sonnenplatz.media.models import (
 )
 from sonnenplatz.resources import Resources
 
+# PDF readers skip this many bytes before the header, such as a byte order mark.
+MAX_PDF_HEADER_OFFSET = 1024
+
 # Bounds the CPU and memory that uploads take. A waiting upload stays in its temporary file.
 conversion_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="media-conversion")
 
@@ -54,7 +57,7 @@ async def store_upload(
 def convert_upload(file: BinaryIO, purpose: MediaPurpose) -> tuple[str, storage.MediaFiles]:
     """Return the content type and the files to store. The content decides, not the file name."""
     content = file.read()
-    if purpose == MediaPurpose.VERIFICATION and content.startswith(b"%PDF-"):
+    if purpose == MediaPurpose.VERIFICATION and b"%PDF-" in content[:MAX_PDF_HEADER_OFFSET]:
         if b"%%EOF" not in content:
             raise FileCorruptError("file is a PDF without an end-of-file marker")
         return PDF_CONTENT_TYPE, {MediaSize.ORIGINAL: content}

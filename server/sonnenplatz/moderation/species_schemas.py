@@ -17,11 +17,6 @@ MAX_NAME_COUNT = 50
 MAX_INCUBATION_DAYS = 730
 
 
-def normalize_scientific_name(name: str) -> str:
-    """Return `name` with single spaces and only its genus capitalised."""
-    return " ".join(name.split()).capitalize()
-
-
 NameList = Annotated[list[RequiredShortText], Field(max_length=MAX_NAME_COUNT)]
 IncubationDays = Annotated[int, Field(ge=1, le=MAX_INCUBATION_DAYS)]
 
@@ -29,11 +24,11 @@ IncubationDays = Annotated[int, Field(ge=1, le=MAX_INCUBATION_DAYS)]
 class SpeciesContent(ApiModel):
     """An empty `taxonKey` is derived from `scientificName`."""
 
-    scientific_name: Annotated[RequiredShortText, AfterValidator(normalize_scientific_name)]
+    scientific_name: Annotated[RequiredShortText, AfterValidator(str.capitalize)]
     german_name: RequiredShortText
     english_name: RequiredShortText
     group: SpeciesGroup
-    taxon_key: Annotated[str, constrain_text(max_length=200)] = ""
+    taxon_key: Annotated[str, constrain_text(max_length=200, is_single_line=True)] = ""
     synonyms: NameList
     trade_names: NameList
     popularity_rank: Annotated[int, Field(ge=1, le=DEFAULT_POPULARITY_RANK)] = (

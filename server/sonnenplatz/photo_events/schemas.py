@@ -11,7 +11,7 @@ from sonnenplatz.schemas import ApiModel, constrain_text
 class PhotoEventAttributes(ApiModel):
     """Entries are accepted until `lastDay` ends in Berlin."""
 
-    theme: Annotated[str, constrain_text(min_length=1, max_length=60)]
+    theme: Annotated[str, constrain_text(min_length=1, max_length=60, is_single_line=True)]
     description: Annotated[str, constrain_text(max_length=500)] = ""
     last_day: date
 

@@ -85,22 +85,29 @@ class StoredEntry(ApiModel):
     id: UUID
     client_id: UUID
     created_at: datetime.datetime
+    date: datetime.date
 
 
-class FeedingEntry(StoredEntry, FeedingContent):
+class FeedingEntry(StoredEntry):
     kind: Literal[RecordKind.FEEDING]
+    food: str
+    count: int
+    refused: bool
 
 
-class WeightEntry(StoredEntry, WeightContent):
+class WeightEntry(StoredEntry):
     kind: Literal[RecordKind.WEIGHT]
+    grams: float
 
 
-class ShedEntry(StoredEntry, SheddingContent):
+class ShedEntry(StoredEntry):
     kind: Literal[RecordKind.SHEDDING]
+    complete: bool
 
 
-class DiaryEntry(StoredEntry, DiaryContent):
+class DiaryEntry(StoredEntry):
     kind: Literal[RecordKind.DIARY]
+    text: str
 
 
 RecordEntry = TypeAliasType("RecordEntry", FeedingEntry | WeightEntry | ShedEntry | DiaryEntry)

@@ -36,13 +36,14 @@ def test_narrow_photo_keeps_at_least_one_pixel():
     assert render_photo(build_jpeg((9000, 1)), "small").size == (560, 1)
 
 
-def test_exif_orientation_is_applied():
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_exif_orientation_is_applied(image_format):
     image = Image.new("RGB", (80, 40), "white")
     image.paste("black", (0, 0, 40, 40))
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
 
-    photo = render_photo(encode_image(image, exif=exif)).convert("L")
+    photo = render_photo(encode_image(image, image_format, exif=exif)).convert("L")
 
     assert photo.size == (40, 80)
     assert photo.getpixel((20, 10)) < 10 < 245 < photo.getpixel((20, 70))
@@ -73,7 +74,7 @@ def test_metadata_is_removed(size):
     )
 
 
-def test_colour_profile_is_applied():
+def test_color_profile_is_applied():
     srgb = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
     red_blue_swapped = (
         srgb.replace(b"rXYZ", b"####").replace(b"bXYZ", b"rXYZ").replace(b"####", b"bXYZ")
@@ -89,7 +90,7 @@ def test_photo_with_invalid_metadata_is_accepted(metadata):
 
 
 @pytest.mark.parametrize(
-    ("mode", "colour", "image_format", "expected"),
+    ("mode", "color", "image_format", "expected"),
     [
         ("RGBA", (0, 0, 0, 0), "PNG", (255, 255, 255)),
         ("LA", (0, 0), "PNG", (255, 255, 255)),
@@ -101,8 +102,8 @@ def test_photo_with_invalid_metadata_is_accepted(metadata):
         ("RGB", (10, 120, 60), "WEBP", (10, 120, 60)),
     ],
 )
-def test_pixel_mode_keeps_its_colour(mode, colour, image_format, expected):
-    content = encode_image(Image.new(mode, (16, 16), colour), image_format)
+def test_pixel_mode_keeps_its_color(mode, color, image_format, expected):
+    content = encode_image(Image.new(mode, (16, 16), color), image_format)
 
     assert render_photo(content).getpixel((8, 8)) == pytest.approx(expected, abs=6)
 
@@ -145,3 +146,15 @@ def test_108_megapixel_baseline_jpeg_is_accepted():
 def test_other_file_types_are_refused(content):
     with pytest.raises(UnsupportedFileTypeError):
         render_photo_sizes(content)
+
+
+@pytest.mark.parametrize("image_format", ["MPO", "PNG", "WEBP"])
+def test_photo_with_several_frames_keeps_the_first(image_format):
+    first_frame, second_frame = (Image.new("RGB", (16, 16), color) for color in ("red", "blue"))
+    content = encode_image(first_frame, image_format, save_all=True, append_images=[second_frame])
+
+    assert render_photo(content).getpixel((8, 8)) == pytest.approx((255, 0, 0), abs=6)
+
+
+def test_video_after_a_motion_photo_is_ignored():
+    assert render_photo(build_jpeg((64, 48)) + b"\0\0\0\x18ftypmp42").size == (64, 48)

@@ -1,3 +1,4 @@
+import codecs
 from io import BytesIO
 
 import pytest
@@ -97,3 +98,7 @@ async def test_map_opt_in_needs_the_badge(
     )
 
     assert response.status_code == expected_status
+
+
+async def test_pdf_may_start_with_a_byte_order_mark(submit_documents):
+    assert (await submit_documents(codecs.BOM_UTF8 + build_pdf())).status_code == 201
