@@ -21,7 +21,7 @@ PREPAYMENT_PATTERNS = [
     r"\bpaypal (?:an )?(?:freunde|friends|f ?& ?f)",
     r"\b(?:western ?union|moneygram|paysafe|gutscheinkarte|gift ?card)",
     r"\biban\b",
-    r"\bde\d{2}(?: ?\d){18}\b",
+    r"\bde\d{2}(?:\s?\d){18}\b",
     f"{IN_ADVANCE}{SAME_SENTENCE}{PAYMENT}",
     f"{PAYMENT}{SAME_SENTENCE}{IN_ADVANCE}",
 ]

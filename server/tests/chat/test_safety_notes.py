@@ -13,6 +13,7 @@ from tests.factories.chat import create_conversation
         "Bitte ueberweise den Betrag im Voraus",
         "PayPal Freunde & Familie wäre super",
         "DE89 3704 0044 0532 0130 00",
+        "DE89 3704 0044 0532 0130 00".replace(" ", "\u00a0"),
         "Please pay in advance",
     ],
 )
