@@ -31,6 +31,7 @@ ERRORS_BY_PYDANTIC_TYPE: dict[str, type[errors.ApiError]] = {
 }
 TEMPLATES_BY_HTTP_STATUS = {
     404: "errors/not_found.html",
+    405: "errors/not_found.html",
     422: "errors/not_found.html",
     429: "errors/rate_limited.html",
 }

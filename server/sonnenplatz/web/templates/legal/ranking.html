@@ -5,7 +5,7 @@
 
 {% block text %}
 <h2>Welche Anzeigen du siehst</h2>
-<p>Der Markt zeigt alle aktiven Anzeigen, die zu deiner Suche und deinen Filtern passen. Die Suche vergleicht deine Wörter mit Titel, Morph und Artnamen. Den Umkreis messen wir als Luftlinie zwischen den Mittelpunkten der Postleitzahlgebiete.</p>
+<p>Der Markt zeigt alle aktiven Anzeigen, die zu deiner Suche und deinen Filtern passen. Die Suche vergleicht deine Wörter mit Titel, Morph, Unterart, Artnamen, Tiergruppe, Geschlecht und Zubehör-Kategorie. Den Umkreis messen wir als Luftlinie zwischen den Mittelpunkten der Postleitzahlgebiete.</p>
 <p>„Ähnliche Anzeigen“ sind solche derselben Art oder Zubehör-Kategorie, danach solche derselben Tiergruppe.</p>
 <p>Es fehlen nur Anzeigen gesperrter Konten und von Mitgliedern, die du blockiert hast oder die dich blockiert haben.</p>
 
