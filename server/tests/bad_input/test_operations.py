@@ -18,6 +18,7 @@ from tests.bad_input.requests import (
     generate_requests,
     insert_real_values,
 )
+from tests.factories.accounts import PASSWORD
 
 FIELD_SCHEMAS_BY_LABEL = {
     label: get_field_schemas(operation) for label, operation in OPERATIONS_BY_LABEL.items()
@@ -31,6 +32,19 @@ LABELS_WITH_QUERY_OR_BODY = [
 LABELS_WITH_CURSOR = [
     label for label, fields in FIELD_SCHEMAS_BY_LABEL.items() if ("query", "cursor") in fields
 ]
+# These pages parse their forms themselves, so the OpenAPI document lacks the fields.
+FORMS_BY_PATH = {
+    "/report": {
+        "client_id": uuid4(),
+        "location": "/share/listing/" + "-" * 36,
+        "reason": "child_safety",
+        "details": "Bitte prüfen.",
+        "name": "Lena Hoffmann",
+        "good_faith": "on",
+    },
+    "/delete-account": {"password": PASSWORD, "confirmation": "on"},
+    "/delete-account/password-reset": {},
+}
 ALL_EDGE_VALUES = [value for values in EDGE_VALUES_BY_TYPE.values() for value in values]
 
 
@@ -81,23 +95,15 @@ async def test_altered_cursor_causes_no_server_error(demo, send_request, label):
         assert response.status_code < 500
 
 
-async def test_edge_value_in_the_report_form_causes_no_server_error(send_request):
-    form = {
-        "client_id": uuid4(),
-        "location": "/share/listing/" + "-" * 36,
-        "reason": "child_safety",
-        "details": "Bitte prüfen.",
-        "name": "Lena Hoffmann",
-        "email": "lena@example.com",
-        "good_faith": "on",
-    }
-    request = Request("POST", "/report", body=form, media_type=FORM_MEDIA_TYPE)
+@pytest.mark.parametrize("path", FORMS_BY_PATH)
+async def test_edge_value_in_a_web_form_causes_no_server_error(demo, send_request, path):
+    form = FORMS_BY_PATH[path] | {"email": demo.user.email}
+    request = Request("POST", path, body=form, media_type=FORM_MEDIA_TYPE)
     (await send_request(request)).raise_for_status()
 
     for name in form:
         for value in ALL_EDGE_VALUES:
             response = await send_request(request.replace_field("body", name, value))
-
             assert response.status_code < 500
 
 

@@ -1,6 +1,8 @@
+import tracemalloc
+
 import pytest
 
-from sonnenplatz.body_limits import MAX_BODY_BYTES, MEGABYTE
+from sonnenplatz.body_limits import MAX_BODY_BYTES, MAX_UPLOAD_BYTES, MEGABYTE
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -31,3 +33,35 @@ async def test_upload_is_limited_to_25_megabytes(client, auth_headers, megabytes
     response = await client.post("/media", files=files, headers=auth_headers)
 
     assert (response.status_code == 413) == is_too_large
+
+
+async def test_body_declared_as_too_large_is_not_read(client):
+    read_chunks = []
+
+    async def generate_chunks():
+        read_chunks.append(b"{}")
+        yield b"{}"
+
+    headers = JSON_HEADERS | {"Content-Length": str(MAX_BODY_BYTES + 1)}
+    response = await client.post("/auth/login", content=generate_chunks(), headers=headers)
+
+    assert (response.status_code, read_chunks) == (413, [])
+
+
+async def test_endless_upload_is_refused_within_bounded_memory(client, auth_headers):
+    async def generate_chunks():
+        yield b'--x\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n'
+        while True:
+            yield bytes(65_536)
+
+    headers = auth_headers | {"Content-Type": "multipart/form-data; boundary=x"}
+    # The first request of a process builds the routes.
+    await client.post("/media")
+
+    tracemalloc.start()
+    response = await client.post("/media", content=generate_chunks(), headers=headers)
+    _, peak_bytes = tracemalloc.get_traced_memory()
+    tracemalloc.stop()
+
+    assert response.status_code == 413
+    assert peak_bytes < MAX_UPLOAD_BYTES / 4

@@ -1,8 +1,18 @@
+from uuid import UUID
+
 import pytest
 
+from sonnenplatz.chat.models import Message
 from sonnenplatz.records.models import Record
-from tests.faults.helpers import WriteLoad, fetch_column, open_client, post_diary_entry
+from tests.faults.helpers import (
+    WriteLoad,
+    build_inquiry,
+    fetch_column,
+    open_client,
+    post_diary_entry,
+)
 from tests.support.api_processes import run_api_process
+from tests.support.socket_clients import open_socket
 
 
 @pytest.fixture
@@ -31,3 +41,21 @@ async def test_retries_on_another_process_store_each_write_once(
         (await post_diary_entry(client, animal, client_id)).raise_for_status()
 
     assert await fetch_column(resources, Record.client_id) == interrupted_load.client_ids
+
+
+async def test_message_resent_to_another_process_is_stored_once(
+    resources, settings, api, access_token, listing
+):
+    inquiry = build_inquiry(listing)
+    async with (
+        run_api_process(settings) as process,
+        open_socket(process.url, access_token) as socket,
+    ):
+        acknowledgement = await socket.call("message:send", inquiry)
+        await process.kill()
+
+    async with open_socket(api.url, access_token) as socket:
+        await socket.call("message:send", inquiry)
+
+    expected_id = UUID(acknowledgement["data"]["message"]["id"])
+    assert await fetch_column(resources, Message.id) == [expected_id]

@@ -21,17 +21,30 @@ def scheduled_tasks():
     return [send_hatch_reminders, send_due_mails]
 
 
+async def create_due_clutch(session, owner):
+    mating = await create_mating(session, owner=owner)
+    laid_date = get_current_berlin_date() - timedelta(days=mating.female.species.incub_min_days)
+    await create_clutch(session, mating=mating, laid_date=laid_date)
+    await session.commit()
+
+
 async def test_reminder_due_during_a_redis_outage_arrives_once_afterwards(
     resources, session, redis_server, user, worker, mail_sink
 ):
-    mating = await create_mating(session, owner=user)
-    laid_date = get_current_berlin_date() - timedelta(days=mating.female.species.incub_min_days)
-    await create_clutch(session, mating=mating, laid_date=laid_date)
-
     async with interrupt_server(redis_server):
         await worker.wait_for_log("Couldn't apply scheduled task")
-        await session.commit()
+        await create_due_clutch(session, user)
     await worker.wait_for_further_runs(send_hatch_reminders, run_count=3)
 
     assert await wait_for_mails(resources, mail_sink) == [user.email]
     assert await fetch_column(resources, Notification.user_id) == [user.id]
+
+
+async def test_reminder_due_during_an_smtp_outage_arrives_once_afterwards(
+    resources, session, smtp_server, user, worker, mail_sink
+):
+    async with interrupt_server(smtp_server):
+        await create_due_clutch(session, user)
+        await worker.wait_for_log("is retried")
+
+    assert await wait_for_mails(resources, mail_sink) == [user.email]

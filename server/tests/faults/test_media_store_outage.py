@@ -1,5 +1,5 @@
 from unittest.mock import AsyncMock
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 from aiohttp.test_utils import RawTestServer
@@ -10,8 +10,10 @@ from sonnenplatz.errors import ServiceUnavailableError
 from sonnenplatz.media.models import Media
 from sonnenplatz.media.storage import write_files
 from sonnenplatz.media.tasks import erase_deleted_media
+from sonnenplatz.proofs.models import Proof
 from sonnenplatz.resources import create_media_store
 from tests.factories.media import build_jpeg, create_stored_photo
+from tests.factories.proofs import post_proof
 from tests.faults.helpers import fetch_column
 from tests.faults.services import interrupt_media_store
 
@@ -75,3 +77,22 @@ async def test_refusal_by_an_s3_server_is_an_outage(
             await write_files(store, {})
 
     assert handler.await_count == expected_request_count
+
+
+async def test_retried_proof_is_issued_once(resources, client, animal, media_directory):
+    client_id = uuid4()
+    with interrupt_media_store(media_directory):
+        assert (await post_proof(client, animal.id, clientId=str(client_id))).status_code == 503
+
+    proof = (await post_proof(client, animal.id, clientId=str(client_id))).json()
+
+    assert await fetch_column(resources, Proof.pdf_id) == [UUID(proof["pdfId"])]
+
+
+async def test_failed_correction_keeps_the_proof_valid(client, animal, media_directory):
+    proof = (await post_proof(client, animal.id)).json()
+
+    with interrupt_media_store(media_directory):
+        await post_proof(client, animal.id, replacedProofId=proof["id"])
+
+    assert (await client.get("/proofs")).json()["items"] == [proof]

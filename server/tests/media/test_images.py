@@ -1,7 +1,11 @@
 import struct
+from contextlib import suppress
 from io import BytesIO
+from unittest.mock import patch
 
 import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
 from PIL import ExifTags, Image, ImageCms
 
 from sonnenplatz.media.errors import FileCorruptError, ImageTooLargeError, UnsupportedFileTypeError
@@ -116,9 +120,24 @@ def test_truncated_image_is_refused(image_format):
         render_photo_sizes(content[: len(content) // 2])
 
 
-def test_200_megapixel_header_is_refused():
-    with pytest.raises(ImageTooLargeError):
-        render_photo_sizes(declare_jpeg_size(20_000, 10_000))
+def test_200_megapixel_header_is_refused_without_decoding():
+    content = declare_jpeg_size(20_000, 10_000)
+
+    with patch("PIL.ImageFile.ImageFile.load") as load, pytest.raises(ImageTooLargeError):
+        render_photo_sizes(content)
+
+    load.assert_not_called()
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@settings(max_examples=40, deadline=None, derandomize=True)
+@given(index=st.integers(0, 700), value=st.integers(0, 255))
+def test_damaged_byte_gives_a_photo_or_a_refusal(image_format, index, value):
+    content = bytearray(encode_image(Image.radial_gradient("L").resize((32, 24)), image_format))
+    content[index % len(content)] = value
+
+    with suppress(FileCorruptError, ImageTooLargeError, UnsupportedFileTypeError):
+        assert render_photo(bytes(content)).format == "WEBP"
 
 
 @pytest.mark.parametrize(
