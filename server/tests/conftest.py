@@ -21,6 +21,7 @@ from sonnenplatz.main import create_app
 from sonnenplatz.migrations import upgrade_database
 from sonnenplatz.product_data import load_product_data
 from sonnenplatz.resources import open_resources
+from tests.factories.account_data import create_account_data
 from tests.factories.accounts import create_auth_headers, create_user
 from tests.settings import BASE_SETTINGS, override_settings
 from tests.support.polling import wait_until
@@ -126,6 +127,11 @@ async def moderator(session):
 @pytest.fixture
 async def moderator_headers(session, moderator):
     return await create_auth_headers(session, moderator)
+
+
+@pytest.fixture
+async def account_data(session, resources, client):
+    return await create_account_data(session, resources, client)
 
 
 @pytest.fixture

@@ -44,7 +44,7 @@ async def test_only_the_old_address_works_after_merely_opening_the_link(client, 
     assert not await can_sign_in(client, NEW_EMAIL)
 
 
-async def test_account_shows_the_normalised_pending_address(request_change):
+async def test_account_shows_the_normalized_pending_address(request_change):
     response = await request_change(email=" Neu@Example.com ")
 
     assert response.json()["pendingEmail"] == NEW_EMAIL

@@ -5,19 +5,9 @@ import pytest
 
 from tests.breeding.helpers import post_clutch, put_clutch, put_hatch
 from tests.factories.breeding import create_clutch, create_mating
+from tests.support.responses import fetch_all_ids
 
 SPECIES_WITHOUT_RANGE = "Paroedura masobe"
-
-
-async def list_clutch_ids(client, **parameters):
-    """Read the whole list in pages of one clutch."""
-    clutch_ids = []
-    while True:
-        page = (await client.get("/clutches", params={"limit": 1, **parameters})).json()
-        clutch_ids += [item["id"] for item in page["items"]]
-        if page["nextCursor"] is None:
-            return clutch_ids
-        parameters["cursor"] = page["nextCursor"]
 
 
 async def test_hatch_window_adds_the_incubation_range_to_the_laid_date(client, mating):
@@ -99,8 +89,8 @@ async def test_fertile_cannot_drop_below_hatched(client, hatched_clutch):
 async def test_failed_clutch_moves_to_the_finished_list(client, clutch):
     await client.post(f"/clutches/{clutch.id}/fail")
 
-    assert await list_clutch_ids(client, stage="incubating") == []
-    assert await list_clutch_ids(client, stage="finished") == [str(clutch.id)]
+    assert await fetch_all_ids(client, "/clutches", stage="incubating") == []
+    assert await fetch_all_ids(client, "/clutches", stage="finished") == [str(clutch.id)]
 
 
 async def test_failed_clutch_can_be_reopened(client, clutch):
@@ -120,7 +110,7 @@ async def test_hatched_clutch_cannot_fail(client, hatched_clutch):
 async def test_deleted_clutch_leaves_the_list(client, clutch):
     await client.delete(f"/clutches/{clutch.id}")
 
-    assert await list_clutch_ids(client) == []
+    assert await fetch_all_ids(client, "/clutches") == []
 
 
 async def test_clutches_are_ordered_by_hatch_window(client, session, user, clutch):
@@ -129,7 +119,11 @@ async def test_clutches_are_ordered_by_hatch_window(client, session, user, clutc
     last = await create_clutch(session, mating=unpredictable, laid_date=date(2026, 3, 1))
     first = await create_clutch(session, mating=geckos, laid_date=date(2026, 6, 10))
 
-    assert await list_clutch_ids(client) == [str(first.id), str(clutch.id), str(last.id)]
+    assert await fetch_all_ids(client, "/clutches", limit=1) == [
+        str(first.id),
+        str(clutch.id),
+        str(last.id),
+    ]
 
 
 @pytest.mark.parametrize("path", ["/clutches", "/matings"])
