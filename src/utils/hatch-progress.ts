@@ -32,12 +32,12 @@ export function formatCountdown({ start, end }: HatchWindow, today: string): str
   return i18n.t("breeding.countdown.range", { minDays, maxDays });
 }
 
-/** "26. Juli – 5. August" */
+/** "26. Juli – 5. August", which wraps only between the dates. */
 export function formatHatchWindow(
   { start, end }: HatchWindow,
   formatDate = formatDayAndMonth,
 ): string {
-  return `${formatDate(start)} – ${formatDate(end)}`;
+  return [start, end].map((date) => formatDate(date).replaceAll(" ", "\u00A0")).join(" – ");
 }
 
 export function getCountdownTone({ start, end }: HatchWindow, today: string): Tone {

@@ -7,9 +7,10 @@ import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { Pill } from "@/components/ui/pill";
 import { radii, spacing } from "@/constants/theme";
-import { openAnimal } from "@/hooks/animals/animal-navigation";
+import { openAnimal, openRecordKinds } from "@/hooks/animals/animal-navigation";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useTheme } from "@/hooks/use-theme";
-import { getAnimalIllustration, getAnimalSpeciesName } from "@/utils/animal";
+import { acceptsRecords, getAnimalIllustration, getAnimalSpeciesName } from "@/utils/animal";
 import { describeAnimal, getAnimalStatus } from "@/utils/animal-status";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 
@@ -21,6 +22,8 @@ const SCREEN_WIDTH_PER_CHARACTER = 43;
 
 export function AnimalCard({ animal }: { animal: ScheduledAnimal }): ReactElement {
   const { colors } = useTheme();
+  // At large font scales, a card is as wide as the screen.
+  const aspectRatio = useIsLargeText() ? 4 / 3 : 4 / 5;
   const status = getAnimalStatus(animal);
   const [photoId] = animal.photoIds;
   const isNameLong = animal.name.length * SCREEN_WIDTH_PER_CHARACTER > useWindowDimensions().width;
@@ -30,7 +33,8 @@ export function AnimalCard({ animal }: { animal: ScheduledAnimal }): ReactElemen
     <AppPressable
       aria-label={describeAnimal(animal)}
       onPress={() => openAnimal(animal.id)}
-      style={[styles.card, { backgroundColor: colors.surfaceMuted }]}
+      onLongPress={acceptsRecords(animal) ? () => openRecordKinds(animal.id) : undefined}
+      style={[styles.card, { aspectRatio, backgroundColor: colors.surfaceMuted }]}
     >
       <Photo
         mediaId={photoId}
@@ -64,7 +68,6 @@ export function AnimalCard({ animal }: { animal: ScheduledAnimal }): ReactElemen
 
 const styles = StyleSheet.create({
   card: {
-    aspectRatio: 0.8,
     justifyContent: "space-between",
     borderRadius: radii.panel,
     overflow: "hidden",

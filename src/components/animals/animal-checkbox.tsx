@@ -6,6 +6,7 @@ import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { spacing, type ColorName } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { joinLabels } from "@/utils/join-text";
 
@@ -29,6 +30,7 @@ export function AnimalCheckbox({
   onChange,
 }: AnimalCheckboxProps): ReactElement {
   const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
 
   return (
     <AppPressable
@@ -43,13 +45,13 @@ export function AnimalCheckbox({
         size={24}
         color={value ? "accentText" : "textSecondary"}
       />
-      {!isNarrowScreen && <AnimalThumbnail animal={animal} />}
+      {!isNarrowScreen && !isLargeText && <AnimalThumbnail animal={animal} />}
       <View style={styles.text}>
         <AnimalName animal={animal} lineCount={2} />
         <AppText
           variant={detailColor ? "secondaryStrong" : "secondary"}
           color={detailColor}
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 2 : 1}
         >
           {detail}
         </AppText>

@@ -16,7 +16,7 @@ import { ItemList } from "@/components/ui/item-list";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { SkeletonList } from "@/components/ui/skeleton-list";
-import { openRecordForm } from "@/hooks/animals/animal-navigation";
+import { openRecordForm, openRecordKinds } from "@/hooks/animals/animal-navigation";
 import { useAnimalActions } from "@/hooks/animals/use-animal-actions";
 import { usePhotoHeader } from "@/hooks/media/use-photo-header";
 import { recordEditRequest } from "@/hooks/records/record-requests";
@@ -40,7 +40,7 @@ export function AnimalDetail({ animal }: { animal: ScheduledAnimal }): ReactElem
 
   function addRecord(): void {
     if (kind) openRecordForm(animal.id, kind);
-    else router.navigate({ pathname: "/half-sheets/add-record", params: { animalId: animal.id } });
+    else openRecordKinds(animal.id);
   }
 
   const header = (

@@ -58,7 +58,7 @@ export function AnimalPickerSheet(): ReactElement {
               animal.birthDate?.split("-")[0],
             )}
             subtitleLineCount={2}
-            trailing={animal.archived && <Pill label={t("animals.status.archived")} />}
+            accessory={animal.archived && <Pill label={t("animals.status.archived")} />}
             hasChevron={false}
             onPress={() => request.complete(animal)}
           />

@@ -5,9 +5,9 @@ import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { Pill } from "@/components/ui/pill";
 import { spacing } from "@/constants/theme";
-import { openAnimal } from "@/hooks/animals/animal-navigation";
+import { openAnimal, openRecordKinds } from "@/hooks/animals/animal-navigation";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
-import { getAnimalSpeciesName } from "@/utils/animal";
+import { acceptsRecords, getAnimalSpeciesName } from "@/utils/animal";
 import { describeAnimal, type AnimalStatus } from "@/utils/animal-status";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 import { joinDetails } from "@/utils/join-text";
@@ -30,6 +30,7 @@ export function AnimalRow({ animal, status, subtitle }: AnimalRowProps): ReactEl
     <AppPressable
       aria-label={describeAnimal(animal)}
       onPress={() => openAnimal(animal.id)}
+      onLongPress={acceptsRecords(animal) ? () => openRecordKinds(animal.id) : undefined}
       style={styles.row}
     >
       <AnimalThumbnail animal={animal} />
@@ -40,7 +41,7 @@ export function AnimalRow({ animal, status, subtitle }: AnimalRowProps): ReactEl
           </View>
           {!isLargeText && pill}
         </View>
-        <AppText variant="secondary" numberOfLines={1}>
+        <AppText variant="secondary" numberOfLines={isLargeText ? 2 : 1}>
           {subtitle ?? joinDetails(getAnimalSpeciesName(animal), animal.enclosure, animal.morph)}
         </AppText>
         {isLargeText && pill}

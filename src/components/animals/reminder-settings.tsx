@@ -42,7 +42,7 @@ export function ReminderSettings(): ReactElement {
           <ListRow
             icon="clock-outline"
             title={t("animals.reminder.time", { hour })}
-            trailing={
+            accessory={
               <Stepper
                 label={t("animals.reminder.hour")}
                 value={hour}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import type { AnimalProfile } from "@/api/generated";
 import { AppPressable } from "@/components/ui/app-pressable";
@@ -16,46 +17,52 @@ export function SelectionActionBar({
   animals,
   onCompleted,
 }: SelectionActionBarProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const actions = useSelectionActions(animals, onCompleted);
   const isDisabled = animals.length === 0 || actions.some((action) => action.isLoading);
 
   return (
-    <BottomBar style={styles.bar}>
-      {actions.map(({ label, icon, isLoading, onPress }) => (
-        <AppPressable
-          key={icon}
-          aria-label={label}
-          aria-busy={isLoading}
-          disabled={isDisabled}
-          onPress={onPress}
-          style={styles.action}
-        >
-          {isLoading ? (
-            <ActivityIndicator color={colors.accentText} style={styles.spinner} />
-          ) : (
-            <IconDisc
-              icon={icon}
-              tone={isDisabled ? "neutral" : "accentSolid"}
-              size={sizes.touchTarget}
-            />
-          )}
-          <AppText
-            variant="badge"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.25}
-            adjustsFontSizeToFit
+    <BottomBar>
+      <AppText variant="caption" align="center" aria-live="polite">
+        {t("animals.selection.count", { count: animals.length })}
+      </AppText>
+      <View style={styles.actions}>
+        {actions.map(({ label, icon, isLoading, onPress }) => (
+          <AppPressable
+            key={icon}
+            aria-label={label}
+            aria-busy={isLoading}
+            disabled={isDisabled}
+            onPress={onPress}
+            style={styles.action}
           >
-            {label}
-          </AppText>
-        </AppPressable>
-      ))}
+            {isLoading ? (
+              <ActivityIndicator color={colors.accentText} style={styles.spinner} />
+            ) : (
+              <IconDisc
+                icon={icon}
+                tone={isDisabled ? "neutral" : "accentSolid"}
+                size={sizes.touchTarget}
+              />
+            )}
+            <AppText
+              variant="badge"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.25}
+              adjustsFontSizeToFit
+            >
+              {label}
+            </AppText>
+          </AppPressable>
+        ))}
+      </View>
     </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row" },
+  actions: { flexDirection: "row" },
   action: { flex: 1, alignItems: "center", gap: spacing.xs },
   spinner: { height: sizes.touchTarget },
 });

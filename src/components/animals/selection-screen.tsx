@@ -10,6 +10,7 @@ import { spacing } from "@/constants/theme";
 import { useAnimalFilter } from "@/hooks/animals/use-animal-filter";
 import { getAnimalSpeciesName } from "@/utils/animal";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
+import { formatDecimal } from "@/utils/format-number";
 import { joinDetails } from "@/utils/join-text";
 
 import { AnimalCheckbox } from "./animal-checkbox";
@@ -37,6 +38,7 @@ function SelectionList({ animals }: { animals: ScheduledAnimal[] }): ReactElemen
   const filter = useAnimalFilter(animals);
   const [selectedIds, setSelectedIds] = useState(new Set<string>());
   const selectedAnimals = animals.filter(({ id }) => selectedIds.has(id));
+  const matchCount = filter.matches.length;
   const hasUnselectedMatch = filter.matches.some(({ id }) => !selectedIds.has(id));
 
   function setSelected(changedAnimals: ScheduledAnimal[], isSelected: boolean): void {
@@ -62,12 +64,12 @@ function SelectionList({ animals }: { animals: ScheduledAnimal[] }): ReactElemen
       />
       <EnclosureChips filter={filter} />
       <View style={styles.summary}>
-        <AppText variant="figureSmall" aria-live="polite">
-          {t("animals.selection.count", { count: selectedAnimals.length })}
+        <AppText variant="figureSmall">
+          {t("animals.list.count", { count: matchCount, value: formatDecimal(matchCount) })}
         </AppText>
         <TextButton
           label={t(`animals.selection.${hasUnselectedMatch ? "selectAll" : "selectNone"}`)}
-          disabled={filter.matches.length === 0}
+          disabled={matchCount === 0}
           onPress={() => setSelected(filter.matches, hasUnselectedMatch)}
         />
       </View>

@@ -9,6 +9,7 @@ import { Icon } from "@/components/ui/icon";
 import { Panel } from "@/components/ui/panel";
 import { Pill } from "@/components/ui/pill";
 import { spacing } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useToday } from "@/hooks/use-today";
 import { getAnimalSpeciesName } from "@/utils/animal";
 import { formatOutcome, getClutchBadge, getClutchTitle, getPairName } from "@/utils/breeding";
@@ -32,6 +33,7 @@ type ClutchCardProps = {
 };
 
 export function ClutchCard({ clutch, hasParents = true }: ClutchCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { id, mating, status } = clutch;
 
   return (
@@ -46,7 +48,7 @@ export function ClutchCard({ clutch, hasParents = true }: ClutchCardProps): Reac
             {hasParents ? getPairName(mating) : getClutchTitle(clutch)}
           </AppText>
           {hasParents && (
-            <AppText variant="secondary" numberOfLines={1}>
+            <AppText variant="secondary" numberOfLines={isLargeText ? 2 : 1}>
               {joinDetails(getClutchTitle(clutch), getAnimalSpeciesName(mating))}
             </AppText>
           )}

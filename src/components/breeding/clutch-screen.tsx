@@ -100,7 +100,7 @@ function ClutchOverview({ clutch, onRefresh }: ClutchOverviewProps): ReactElemen
         <ListGroup>
           <PairRow
             mating={mating}
-            trailing={<Pill {...getClutchBadge(clutch)} />}
+            accessory={<Pill {...getClutchBadge(clutch)} />}
             onPress={openMating}
           />
         </ListGroup>

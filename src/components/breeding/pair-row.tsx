@@ -7,7 +7,7 @@ import { getPairName } from "@/utils/breeding";
 
 import { ParentPhotos } from "./parent-photos";
 
-type PairRowProps = Pick<ListRowProps, "subtitle" | "trailing" | "onPress"> & {
+type PairRowProps = Pick<ListRowProps, "subtitle" | "accessory" | "onPress"> & {
   mating: MatingDetail;
 };
 

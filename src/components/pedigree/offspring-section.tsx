@@ -16,7 +16,6 @@ const PAGE_SIZE = 12;
 
 type OffspringSectionProps = {
   offspring: OwnAnimal[];
-  /** A returned element replaces the sex icon of that animal's row. */
   renderStatus?: (animal: OwnAnimal) => ReactNode;
 };
 
@@ -42,7 +41,8 @@ export function OffspringSection({
               formatMorphAndYear(animal),
               animal.archived && t("pedigree.archived"),
             )}
-            trailing={renderStatus?.(animal) ?? <SexIcon sex={animal.sex} size={18} />}
+            accessory={renderStatus?.(animal)}
+            trailing={<SexIcon sex={animal.sex} size={18} />}
             subtitleLineCount={2}
             hasChevron
             onPress={() => openAnimal(animal.id)}

@@ -81,7 +81,7 @@ export function PedigreeCard({
         detail
           .split(" · ")
           .map((line, index) => (
-            <WholeWords key={index} text={line} maxWordCount={5} variant="small" />
+            <WholeWords key={index} text={line} maxWordCount={4} variant="small" />
           ))
       ) : (
         <AppText variant="secondary" align="center" numberOfLines={3}>

@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
 
+import { AnimalThumbnail } from "@/components/animals/animal-thumbnail";
+import { IconDisc } from "@/components/ui/icon-disc";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import {
   describeSlot,
   listVisibleSlots,
+  PARENT_FIELDS,
   PARENT_ROLES,
   type GetSlotAction,
   type PedigreeNode,
@@ -22,14 +25,26 @@ export function PedigreeList({ root, getSlotAction }: PedigreeListProps): ReactE
   return (
     <ListGroup>
       {slots.map((slot, index) => {
+        const parent = slot.child[slot.role];
         const onPress = getSlotAction?.(slot);
         const { relation, title, detail, label } = describeSlot(slot, !!onPress);
         return (
           <ListRow
             key={index}
             aria-label={label}
-            title={slot.child[slot.role] ? `${relation}: ${title}` : relation}
-            subtitle={detail}
+            leading={
+              parent?.isExternal === false ? (
+                <AnimalThumbnail animal={parent} />
+              ) : (
+                <IconDisc
+                  icon={`gender-${PARENT_FIELDS[slot.role].sex}`}
+                  tone="neutral"
+                  size={48}
+                />
+              )
+            }
+            title={parent ? title : relation}
+            subtitle={parent ? `${relation}\n${detail}` : detail}
             onPress={onPress}
           />
         );

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AnimalFallback } from "@/components/animals/animal-fallback";
 import { AppText } from "@/components/ui/app-text";
@@ -55,7 +55,7 @@ function ShareContent({ animal }: { animal: OwnAnimal }): ReactElement {
     <>
       <ScrollContent gap={spacing.md}>
         {shareToken ? (
-          <Panel>
+          <Panel style={styles.codePanel}>
             <View>
               <AppText variant="title" align="center" numberOfLines={2}>
                 {name}
@@ -100,3 +100,7 @@ function ShareContent({ animal }: { animal: OwnAnimal }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  codePanel: { gap: spacing.md },
+});

@@ -47,7 +47,7 @@ export function PedigreeTree({
         <PedigreeCard
           node={slot.child[slot.role]}
           title={title}
-          detail={isGrandparent ? detail.replace(" · ", "\n") : detail}
+          detail={detail}
           label={label}
           portraitSize={isGrandparent ? sizes.grandparent : sizes.parent}
           hasSmallText={isGrandparent}

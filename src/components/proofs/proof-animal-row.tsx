@@ -17,7 +17,7 @@ export function ProofAnimalRow({ name, facts, photoId }: ProofAnimalRowProps): R
 
   return (
     <View accessible style={styles.row}>
-      <AnimalThumbnail animal={{ species, photoIds: photoId ? [photoId] : [] }} />
+      <AnimalThumbnail animal={{ species, photoId }} />
       <View style={styles.text}>
         <AnimalName animal={{ name: name ?? speciesName, sex }} lineCount={2} />
         {!!name && <AppText variant="secondary">{speciesName}</AppText>}

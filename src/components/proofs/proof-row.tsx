@@ -20,12 +20,12 @@ export function ProofRow({ proof }: { proof: OwnProof }): ReactElement {
 
   return (
     <ListRow
-      leading={<AnimalThumbnail animal={{ ...facts, photoIds: photoId ? [photoId] : [] }} />}
+      leading={<AnimalThumbnail animal={{ ...facts, photoId }} />}
       title={details?.animalName ?? getAnimalSpeciesName(facts)}
       titleLineCount={1}
       subtitle={`${proof.number}\n${party}`}
       subtitleLineCount={3}
-      trailing={<ProofStatusPill isRevoked={proof.isRevoked} />}
+      accessory={<ProofStatusPill isRevoked={proof.isRevoked} />}
       onPress={() => openProof(proof.id)}
     />
   );

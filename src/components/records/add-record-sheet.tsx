@@ -7,14 +7,17 @@ import type { RecordKind } from "@/api/generated";
 import { AnimalSheet } from "@/components/animals/animal-sheet";
 import { AppText } from "@/components/ui/app-text";
 import { Columns } from "@/components/ui/columns";
+import { ListRow } from "@/components/ui/list-row";
 import { Panel } from "@/components/ui/panel";
 import { Sheet } from "@/components/ui/sheet";
 import { SkeletonLayout } from "@/components/ui/skeleton-layout";
 import { radii, spacing } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 import { formatRelativeDay } from "@/utils/format-date";
 import { formatWeight } from "@/utils/format-number";
+import { joinLabels } from "@/utils/join-text";
 import { selectRecords } from "@/utils/records";
 
 import { RecordDisc } from "./record-disc";
@@ -26,14 +29,30 @@ type KindTileProps = { animalId: string; kind: RecordKind; hint: string | null |
 
 function KindTile({ animalId, kind, hint }: KindTileProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isCompact = useIsNarrowScreen();
   const title = t(`records.${kind}.title`);
   const subtitle = hint ?? t("records.noEntry");
+  const openForm = () =>
+    router.replace({ pathname: "/sheets/new-record", params: { animalId, kind } });
+
+  if (isLargeText) {
+    return (
+      <Panel isPadded={false}>
+        <ListRow
+          leading={<RecordDisc kind={kind} />}
+          title={title}
+          subtitle={subtitle}
+          onPress={openForm}
+        />
+      </Panel>
+    );
+  }
 
   return (
     <Panel
-      aria-label={`${title}, ${subtitle}`}
-      onPress={() => router.replace({ pathname: "/sheets/new-record", params: { animalId, kind } })}
+      aria-label={joinLabels(title, subtitle)}
+      onPress={openForm}
       style={[styles.tile, isCompact && styles.compactTile]}
     >
       <RecordDisc kind={kind} size={isCompact ? 40 : 62} />

@@ -6,7 +6,6 @@ import { AnimalCheckbox } from "@/components/animals/animal-checkbox";
 import { IconButton } from "@/components/ui/icon-button";
 import { spacing } from "@/constants/theme";
 import type { RoundChoice, RoundRow } from "@/hooks/records/use-feeding-round";
-import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { formatPortion } from "@/utils/foods";
 import { joinDetails } from "@/utils/join-text";
 
@@ -22,7 +21,6 @@ export function FeedingRoundRow({
   onChangePortion,
 }: FeedingRoundRowProps): ReactElement {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const { animal, isSelected, portion, refused } = row;
 
   function formatDetail(): string {
@@ -35,7 +33,7 @@ export function FeedingRoundRow({
   }
 
   return (
-    <View style={!isLargeText && styles.row}>
+    <View style={styles.row}>
       <AnimalCheckbox
         animal={animal}
         detail={formatDetail()}
@@ -65,10 +63,5 @@ export function FeedingRoundRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
-  actions: {
-    flexDirection: "row",
-    justifyContent: "flex-end",
-    paddingRight: spacing.md,
-    paddingVertical: spacing.sm,
-  },
+  actions: { flexDirection: "row", paddingRight: spacing.md },
 });

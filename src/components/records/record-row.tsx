@@ -65,7 +65,7 @@ export function RecordRow({ record, previousRecord, onPress }: RecordRowProps): 
       subtitle={formatCalendarDate(record.date)}
       value={record.delivery ? null : formatChange()}
       valueVariant="secondary"
-      trailing={
+      accessory={
         (isRefused || record.delivery) && (
           <View style={styles.pills}>
             {isRefused && <Pill tone="danger" label={t("records.feeding.refused")} />}

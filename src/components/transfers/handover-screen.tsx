@@ -133,7 +133,7 @@ function TransferStep({
           leading={<UserAvatar user={buyer} size={48} />}
           title={getUserName(buyer)}
           titleLineCount={1}
-          trailing={
+          accessory={
             status && <Pill tone={STATUS_TONES[status]} label={t(`transfers.statuses.${status}`)} />
           }
         />

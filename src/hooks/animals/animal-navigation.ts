@@ -10,6 +10,10 @@ export function openAnimalEditor(animalId: string): void {
   router.navigate({ pathname: "/animals/[id]/edit", params: { id: animalId } });
 }
 
+export function openRecordKinds(animalId: string): void {
+  router.navigate({ pathname: "/half-sheets/add-record", params: { animalId } });
+}
+
 export function openRecordForm(animalId: string, kind: RecordKind): void {
   router.navigate({ pathname: "/sheets/new-record", params: { animalId, kind } });
 }
