@@ -21,11 +21,13 @@ export function FeedingRoundRow({
   onChangePortion,
 }: FeedingRoundRowProps): ReactElement {
   const { t } = useTranslation();
-  const { animal, isSelected, portion, refused } = row;
+  const { animal, isSelected, portion, refused, loggedFeeding } = row;
 
   function formatDetail(): string {
     if (isSelected && refused) return t("records.feeding.refused");
-    if (!isSelected && row.isFed) return t("records.round.alreadyFed");
+    if (!isSelected && loggedFeeding) {
+      return t(`records.round.${loggedFeeding.refused ? "alreadyRefused" : "alreadyFed"}`);
+    }
     return joinDetails(
       animal.isBrumating && t("animals.status.brumating"),
       portion ? formatPortion(portion) : t("records.round.noFood"),

@@ -71,6 +71,8 @@ export function WeightChart({ points }: { points: WeightPoint[] }): ReactNode {
               maxValue={PLOT_HEIGHT}
               noOfSections={2}
               initialSpacing={POINT_RADIUS + (positions[0]?.x ?? 0) * lineWidth}
+              // The area ends at the sum of this spacing, whatever the spacing of each point.
+              spacing={lineWidth / Math.max(1, points.length - 1)}
               endSpacing={POINT_RADIUS}
               disableScroll
               hideYAxisText

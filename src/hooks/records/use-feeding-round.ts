@@ -11,6 +11,7 @@ import { getToday } from "@/utils/calendar-date";
 import { isDue, type ScheduledAnimal } from "@/utils/feeding-schedule";
 import { getLastPortion, suggestFoods, type Portion } from "@/utils/foods";
 import { joinDetails } from "@/utils/join-text";
+import { selectRecords, type RecordOfKind } from "@/utils/records";
 import { sortByText } from "@/utils/text-search";
 
 import { portionRequest } from "./record-requests";
@@ -21,8 +22,8 @@ export type RoundChoice = { isSelected: boolean; portion: Portion | null; refuse
 
 export type RoundRow = RoundChoice & {
   animal: ScheduledAnimal;
-  /** Whether the animal's last feeding has the date of the round. */
-  isFed: boolean;
+  /** A feeding that the animal already has on the date of the round. */
+  loggedFeeding: RecordOfKind<"feeding"> | undefined;
 };
 
 type RoundValues = { date: string; choicesByAnimalId: Record<string, Partial<RoundChoice>> };
@@ -32,11 +33,13 @@ function buildRows(
   { date, choicesByAnimalId }: RoundValues,
 ): RoundRow[] {
   return animals.map((animal) => {
-    const isFed = animal.lastFedOn === date;
+    const loggedFeeding = selectRecords(animal.recentRecords, "feeding").find(
+      (feeding) => feeding.date === date && !feeding.delivery?.isFailed,
+    );
     return {
       animal,
-      isFed,
-      isSelected: !animal.isBrumating && !isFed,
+      loggedFeeding,
+      isSelected: !animal.isBrumating && !loggedFeeding,
       portion: getLastPortion(animal),
       refused: false,
       ...choicesByAnimalId[animal.id],

@@ -48,21 +48,25 @@ export function useRecordForm({
   const goBack = useGoBack();
   const enqueueOnce = useEnqueueOnce();
 
+  const otherWeights = selectRecords(history, "weight").filter(
+    ({ clientId }) => clientId !== record?.clientId,
+  );
+
   function findPreviousWeight(date: string): WeightPoint | undefined {
-    return selectRecords(history, "weight").find(
-      (weight) => weight.date <= date && weight.clientId !== record?.clientId,
-    );
+    return otherWeights.find((weight) => weight.date <= date);
   }
 
-  async function confirmWeight({ date, grams }: WeightPoint): Promise<boolean> {
-    const previous = findPreviousWeight(date);
-    const isUnchanged = record?.kind === "weight" && record.grams === grams;
-    if (isUnchanged || !previous || !isWeightJump(previous.grams, grams)) return true;
+  async function confirmWeight(weight: WeightPoint): Promise<boolean> {
+    const previous = findPreviousWeight(weight.date);
+    // A weight that is backdated before all others is compared with the following one.
+    const [earlier, later] = previous ? [previous, weight] : [weight, otherWeights.at(-1)];
+    const isUnchanged = record?.kind === "weight" && record.grams === weight.grams;
+    if (isUnchanged || !later || !isWeightJump(earlier.grams, later.grams)) return true;
     return dialogs.confirm({
       title: t("records.weight.jumpTitle"),
       message: t("records.weight.jumpMessage", {
-        previous: formatWeight(previous.grams),
-        weight: formatWeight(grams),
+        previous: formatWeight(earlier.grams),
+        weight: formatWeight(later.grams),
       }),
       confirmLabel: t("records.weight.jumpConfirm"),
       cancelLabel: t("records.weight.jumpCancel"),

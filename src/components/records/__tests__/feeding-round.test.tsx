@@ -3,7 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { recordWrite } from "@/hooks/records/record-write";
 import { outboxEntries$ } from "@/state/outbox-store";
 import { apiMock } from "@/testing/api-mock";
-import { createAnimal, mockAnimals } from "@/testing/factories/animals";
+import { createAnimal, createRecord, mockAnimals } from "@/testing/factories/animals";
 import { startTestOutbox } from "@/testing/outbox";
 import { pressText } from "@/testing/press";
 import { renderApp } from "@/testing/render-app";
@@ -27,13 +27,20 @@ test("a round asks for missing food once for each species", async () => {
   );
 });
 
-test("an animal that was fed today is not preselected", async () => {
-  mockAnimals([
-    createAnimal({ name: "Nala", lastFedOn: getToday() }),
-    createAnimal({ name: "Odin" }),
-  ]);
+test.each([
+  { refused: false, expectedName: "Nala, Schon gefüttert" },
+  { refused: true, expectedName: "Nala, Hat schon verweigert" },
+])("a feeding of today leaves $expectedName unselected", async ({ refused, expectedName }) => {
+  const feeding = createRecord({
+    kind: "feeding",
+    date: getToday(),
+    food: "Maus",
+    count: 1,
+    refused,
+  });
+  mockAnimals([createAnimal({ recentRecords: [feeding] })]);
 
   await renderApp("/animals/feeding-round");
 
-  expect(await screen.findByRole("checkbox", { name: "Nala, Schon gefüttert" })).not.toBeChecked();
+  expect(await screen.findByRole("checkbox", { name: expectedName })).not.toBeChecked();
 });

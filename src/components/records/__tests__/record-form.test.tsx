@@ -30,10 +30,11 @@ async function renderDetail() {
   return services;
 }
 
-async function enterWeight(text: string) {
+async function enterWeight(text: string, dayLabel?: string) {
   await pressText("Eintrag hinzufügen");
   await pressText("zuletzt 1.000 g");
   await act(async () => fireEvent.changeText(screen.getByLabelText("Gewicht"), text));
+  if (dayLabel) await pressText(dayLabel);
   await pressText("Speichern");
 }
 
@@ -101,6 +102,17 @@ test("a declined weight jump is not saved", async () => {
     expect.objectContaining({ title: "Stimmt das Gewicht?" }),
   );
   expect(outboxEntries$.peek()).toEqual([]);
+});
+
+test("a jump from a weight that is backdated before all others asks first", async () => {
+  const { dialogs } = await renderDetail();
+  jest.setSystemTime(new Date(2026, 5, 20, 12));
+
+  await enterWeight("98", "Gestern");
+
+  expect(dialogs.confirm).toHaveBeenCalledWith(
+    expect.objectContaining({ message: expect.stringMatching(/^Von 98\sg auf 1\.000\sg/) }),
+  );
 });
 
 test("an entry that the server refuses shows as not sent", async () => {
