@@ -21,6 +21,23 @@ const ILLUSTRATIONS_BY_GROUP: Record<SpeciesGroup, IllustrationName> = {
 
 /** The genera that look unlike the drawing of their group. */
 const ILLUSTRATIONS_BY_GENUS: Record<string, IllustrationName> = {
+  Boa: "boa",
+  Eryx: "sand-boa",
+  Heterodon: "hognose-snake",
+  Lampropeltis: "milk-snake",
+  Pantherophis: "corn-snake",
+  Thamnophis: "garter-snake",
+  Correlophus: "crested-gecko",
+  Gekko: "tokay-gecko",
+  Lygodactylus: "dwarf-gecko",
+  Phelsuma: "day-gecko",
+  Uromastyx: "spiny-tailed-lizard",
+  Lacerta: "ocellated-lizard",
+  Timon: "ocellated-lizard",
+  Salvator: "tegu",
+  Agalychnis: "tree-frog",
+  Bombina: "toad",
+  Ceratophrys: "horned-frog",
   Ambystoma: "axolotl",
   Androctonus: "scorpion",
   Hadrurus: "scorpion",

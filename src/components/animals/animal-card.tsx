@@ -16,14 +16,21 @@ import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 
 import { AnimalName } from "./animal-name";
 
-const SCRIM_COLORS = ["#14100B00", "#14100B33", "#14100BA8", "#14100BE6"] as const;
+const CAPTION_COLOR = "#241A10";
+const FADE_COLORS = [
+  `${CAPTION_COLOR}00`,
+  `${CAPTION_COLOR}33`,
+  `${CAPTION_COLOR}B3`,
+  CAPTION_COLOR,
+  CAPTION_COLOR,
+] as const;
 /** The screen width that each character of a name needs to fit a card in the title face. */
 const SCREEN_WIDTH_PER_CHARACTER = 43;
 
 export function AnimalCard({ animal }: { animal: ScheduledAnimal }): ReactElement {
   const { colors } = useTheme();
   // At large font scales, a card is as wide as the screen.
-  const aspectRatio = useIsLargeText() ? 4 / 3 : 4 / 5;
+  const aspectRatio = useIsLargeText() ? 1 : 4 / 5;
   const status = getAnimalStatus(animal);
   const [photoId] = animal.photoIds;
   const isNameLong = animal.name.length * SCREEN_WIDTH_PER_CHARACTER > useWindowDimensions().width;
@@ -36,22 +43,18 @@ export function AnimalCard({ animal }: { animal: ScheduledAnimal }): ReactElemen
       onLongPress={acceptsRecords(animal) ? () => openRecordKinds(animal.id) : undefined}
       style={[styles.card, { aspectRatio, backgroundColor: colors.surfaceMuted }]}
     >
-      <Photo
-        mediaId={photoId}
-        illustration={getAnimalIllustration(animal)}
-        style={[StyleSheet.absoluteFill, !photoId && styles.illustration]}
-      />
+      <Photo mediaId={photoId} illustration={getAnimalIllustration(animal)} style={styles.photo} />
+      {!!photoId && (
+        <LinearGradient
+          colors={FADE_COLORS}
+          locations={[0, 0.18, 0.38, 0.52, 1]}
+          style={styles.fade}
+        />
+      )}
       <View style={styles.status}>
         {status && <Pill {...status} tone={status.tone === "neutral" ? "onPhoto" : status.tone} />}
       </View>
       <View style={styles.caption}>
-        {!!photoId && (
-          <LinearGradient
-            colors={SCRIM_COLORS}
-            locations={[0, 0.25, 0.55, 1]}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
         <AnimalName
           animal={animal}
           variant={isNameLong ? "bodyStrong" : "title"}
@@ -72,11 +75,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     overflow: "hidden",
   },
-  illustration: { bottom: spacing.xl },
+  // Filling the whole card would cut 40% off the width of a 4:3 photo, and with it most heads.
+  photo: { position: "absolute", top: 0, width: "100%", height: "79%" },
+  fade: { position: "absolute", bottom: 0, width: "100%", height: "45%" },
   status: { padding: 10 },
   caption: {
     paddingHorizontal: spacing.rowInset,
-    paddingTop: spacing.xxxl,
     paddingBottom: spacing.md,
   },
 });

@@ -42,7 +42,7 @@ export function SelectionActionBar({
             ) : (
               <IconDisc
                 icon={icon}
-                tone={isDisabled ? "neutral" : "accentSolid"}
+                tone={isDisabled ? "neutral" : "accent"}
                 size={sizes.touchTarget}
               />
             )}

@@ -10,7 +10,7 @@ import type { OwnAnimal } from "@/utils/animal";
 import { AnimalSelectBox } from "./animal-select-box";
 
 /** Among more candidates, the picker's search is faster than a row of chips. */
-const MAX_SUGGESTION_COUNT = 6;
+const MAX_SUGGESTION_COUNT = 10;
 
 export type ParentFieldProps = {
   name: string;

@@ -26,6 +26,15 @@ test("an enclosure chip hides the other animals", async () => {
   expect(screen.queryByText("Balu")).toBeNull();
 });
 
+test("a long press on an animal offers a new entry", async () => {
+  mockAnimals([createAnimal()]);
+  await renderApp("/animals");
+
+  fireEvent(await screen.findByText("Nala"), "longPress");
+
+  expect(await screen.findByText("Was gibt es Neues bei Nala?")).toBeOnTheScreen();
+});
+
 test("adding an animal at the limit shows the upgrade prompt", async () => {
   mockAnimals(Array.from({ length: 20 }, () => createAnimal()));
   await renderApp("/animals");
