@@ -1,5 +1,6 @@
 """The fonts of the PDFs, and the conversion of users' text into ReportLab's markup."""
 
+import re
 import unicodedata
 from functools import cache
 from pathlib import Path
@@ -18,6 +19,7 @@ FIGURE_FONT = "space-mono-700"
 
 # ReportLab would print these bidirectional classes in reverse order.
 RIGHT_TO_LEFT_CLASSES = {"R", "AL"}
+EMOJI_PATTERN = re.compile(r"[\U0001f000-\U0001faff\u2700-\u27bf\u2b50\ufe0f\u200d]")
 
 
 @cache
@@ -39,7 +41,11 @@ def find_unprintable_characters(text: str) -> list[str]:
 
 
 def convert_to_markup(text: str) -> str:
-    """Escape `text` and keep its line breaks. An unprintable character becomes `[U+1F40D]`."""
+    """Escape `text` and keep its line breaks.
+
+    Emoji are omitted, unless `text` has nothing else. An unprintable character becomes `[U+738B]`.
+    """
+    text = EMOJI_PATTERN.sub("", text).strip() or text
     lines = filter(None, map(_normalize_line, text.splitlines()))
     return "<br/>".join(escape("".join(map(_convert_character, line))) for line in lines)
 

@@ -61,11 +61,16 @@ async def test_buyer_name_comes_out_unchanged(client, animal, name, normal_form)
     assert name in await read_pdf_text(client, response.json())
 
 
-async def test_character_without_a_glyph_is_printed_as_its_code_point(client, session, user):
-    animal = await create_animal(session, owner=user, name="Nala 🐍")
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [("Nala 🐍❤️", "Nala"), ("Nala ♀", "Nala ♀"), ("Nala 王", "Nala [U+738B]"), ("🐍", "[U+1F40D]")],
+)
+async def test_name_loses_its_emoji_but_no_letter(client, session, user, name, expected):
+    animal = await create_animal(session, owner=user, name=name)
+
     response = await post_proof(client, animal.id)
 
-    assert "Nala [U+1F40D]" in await read_pdf_text(client, response.json())
+    assert f"Name or no. {expected} Farbform" in await read_pdf_text(client, response.json())
 
 
 async def test_birth_month_is_printed_without_a_day(client, session, user):
