@@ -7,7 +7,7 @@ from babel import dates
 
 from sonnenplatz.birth_dates import DatePrecision
 from sonnenplatz.languages import Language
-from sonnenplatz.sex import Sex
+from sonnenplatz.sex import SEX_NOTATIONS, Sex
 
 
 class BilingualText(NamedTuple):
@@ -16,9 +16,9 @@ class BilingualText(NamedTuple):
 
 
 SEX_TEXTS = {
-    Sex.MALE: BilingualText("1.0 Männlich", "male"),
-    Sex.FEMALE: BilingualText("0.1 Weiblich", "female"),
-    Sex.UNKNOWN: BilingualText("0.0.1 Unbestimmt", "undetermined"),
+    Sex.MALE: BilingualText(f"{SEX_NOTATIONS[Sex.MALE]} Männlich", "male"),
+    Sex.FEMALE: BilingualText(f"{SEX_NOTATIONS[Sex.FEMALE]} Weiblich", "female"),
+    Sex.UNKNOWN: BilingualText(f"{SEX_NOTATIONS[Sex.UNKNOWN]} Unbestimmt", "undetermined"),
 }
 DATE_FORMATS = {DatePrecision.DAY: "long", DatePrecision.MONTH: "MMMM y", DatePrecision.YEAR: "y"}
 LOCALES_BY_LANGUAGE = {Language.GERMAN: "de", Language.ENGLISH: "en_GB"}

@@ -1,4 +1,5 @@
 from functools import partial
+from importlib.metadata import version
 
 from babel.numbers import format_decimal
 from fastapi.responses import HTMLResponse
@@ -28,6 +29,8 @@ templates = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
+# In the URL of each stylesheet, so that a browser does not use that of an earlier release.
+templates.globals["RELEASE"] = version("sonnenplatz")
 templates.globals["SEX_TEXTS"] = SEX_TEXTS
 templates.filters["format_date"] = format_date
 templates.filters["format_decimal"] = partial(format_decimal, locale="de")

@@ -136,7 +136,13 @@
   color: var(--success);
 }
 
-.seller p .icon {
+.seller-facts {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 10px;
+}
+
+.seller-facts .icon {
   color: var(--accent-text);
 }
 

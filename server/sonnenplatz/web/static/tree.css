@@ -13,7 +13,7 @@
 .pair {
   display: grid;
   grid-template-columns: repeat(2, minmax(0, 1fr));
-  gap: var(--pair-gap);
+  column-gap: var(--pair-gap);
 }
 
 .parents {
@@ -100,7 +100,8 @@
 /* Four columns would break most names apart. */
 @media (max-width: 359px) {
   .grandparents {
-    grid-template-columns: minmax(0, 1fr);
+    grid-template: 1fr 1fr / minmax(0, 1fr);
+    row-gap: var(--pair-gap);
   }
 
   .grandparents .card {

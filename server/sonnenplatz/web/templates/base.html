@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>{% block title required %}{% endblock %} · Sonnenplatz</title>
     <link rel="icon" href="/static/mark.svg" type="image/svg+xml">
-    <link rel="stylesheet" href="/static/base.css">
+    <link rel="stylesheet" href="/static/base.css?v={{ RELEASE }}">
     {% block head %}{% endblock %}
   </head>
   <body>

@@ -1,7 +1,7 @@
 {# One panel: a title, a message in two languages and an action. The page sets `icon` and may set `tone`. #}
 {% extends "base.html" %}
 {% from "icons.html" import render_icon %}
-{% block head %}<link rel="stylesheet" href="/static/dialog.css">{% endblock %}
+{% block head %}<link rel="stylesheet" href="/static/dialog.css?v={{ RELEASE }}">{% endblock %}
 {% block content %}
 <section class="panel">
   <header class="dialog-header">

@@ -1,8 +1,8 @@
 {# The page behind a shared link. On a wide screen, its `.visual` element gets the left column. #}
 {% extends "base.html" %}
 {% block head %}
-<link rel="stylesheet" href="/static/share.css">
-<link rel="stylesheet" href="/static/tree.css">
+<link rel="stylesheet" href="/static/share.css?v={{ RELEASE }}">
+<link rel="stylesheet" href="/static/tree.css?v={{ RELEASE }}">
 {% endblock %}
 {% block content %}
 <div class="stack columns">

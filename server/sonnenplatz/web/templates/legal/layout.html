@@ -1,6 +1,6 @@
 {% extends "base.html" %}
 
-{% block head %}<link rel="stylesheet" href="/static/legal.css">{% endblock %}
+{% block head %}<link rel="stylesheet" href="/static/legal.css?v={{ RELEASE }}">{% endblock %}
 
 {% block content %}
 <article class="panel">

@@ -10,11 +10,11 @@
       <span role="img" title="Verifiziert">{{ render_icon("check-decagram") }}</span>
       {% endif %}
     </strong>
-    <p class="secondary">
+    <p class="secondary seller-facts">
       {% if seller.rating_count %}
-      {{ render_icon("star") }} {{ seller.rating_avg | format_decimal("0.0") }} ({{ seller.rating_count }}) ·
+      <span>{{ render_icon("star") }} {{ seller.rating_avg | format_decimal("0.0") }} ({{ seller.rating_count | format_decimal }})</span>
       {% endif %}
-      {{ "Gewerblich" if seller.seller_type == "commercial" else "Privat" }} · dabei&nbsp;seit&nbsp;{{ seller.created_at.year }}
+      <span>{{ "Gewerblich" if seller.seller_type == "commercial" else "Privat" }} · dabei seit {{ seller.created_at.year }}</span>
     </p>
   </div>
   {% if seller.seller_type == "commercial" %}
