@@ -1,7 +1,7 @@
 from datetime import date
 from enum import StrEnum
 
-from sonnenplatz.clock import get_current_berlin_date
+from sonnenplatz.clock import is_future_date
 from sonnenplatz.errors import OutOfRangeError
 
 MIN_BIRTH_DATE = date(1900, 1, 1)
@@ -23,6 +23,6 @@ def normalize_birth_date(
         birth_date = birth_date.replace(month=1, day=1)
     elif precision == DatePrecision.MONTH:
         birth_date = birth_date.replace(day=1)
-    if birth_date > get_current_berlin_date():
+    if is_future_date(birth_date):
         raise OutOfRangeError(f"birthDate {birth_date} is in the future", field="birthDate")
     return birth_date, precision or DatePrecision.DAY

@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime, time
+from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 BERLIN = ZoneInfo("Europe/Berlin")
@@ -10,6 +10,11 @@ def get_current_time() -> datetime:
 
 def get_current_berlin_date() -> date:
     return convert_to_berlin_date(get_current_time())
+
+
+def is_future_date(day: date) -> bool:
+    # The calendar date on a phone east of Berlin can be one day ahead.
+    return day > get_current_berlin_date() + timedelta(days=1)
 
 
 def convert_to_berlin_date(instant: datetime) -> date:

@@ -1,4 +1,4 @@
-from datetime import date, datetime, timedelta
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field
 
 from sonnenplatz.animals.models import MAX_FEEDING_INTERVAL_DAYS, AnimalOrigin
 from sonnenplatz.birth_dates import MIN_BIRTH_DATE, DatePrecision
-from sonnenplatz.clock import get_current_berlin_date
+from sonnenplatz.clock import is_future_date
 from sonnenplatz.schemas import ApiModel, OptionalShortText, RequiredShortText
 from sonnenplatz.sex import Sex
 from sonnenplatz.species.schemas import SpeciesSummary
@@ -16,8 +16,7 @@ MAX_SELECTED_ANIMAL_COUNT = 2000
 
 
 def check_date_is_not_future(value: date) -> date:
-    # The calendar date on a phone east of Berlin can be one day ahead.
-    if value > get_current_berlin_date() + timedelta(days=1):
+    if is_future_date(value):
         raise ValueError(f"{value} is in the future")
     return value
 

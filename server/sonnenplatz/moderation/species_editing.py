@@ -10,7 +10,7 @@ from sqlalchemy.orm import joinedload
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.animals.models import NEXT_REVISION, Animal
-from sonnenplatz.clock import get_current_berlin_date, get_current_time
+from sonnenplatz.clock import get_current_time, is_future_date
 from sonnenplatz.errors import OutOfRangeError
 from sonnenplatz.listings.checks import check_species
 from sonnenplatz.listings.content import update_derived_columns
@@ -134,7 +134,7 @@ async def check_content(session: AsyncSession, species: Species, content: Specie
             f"Species {duplicate_id} is named {content.scientific_name!r}", field="scientificName"
         )
     checked_on = content.legal_status_checked_on
-    if checked_on and checked_on > get_current_berlin_date():
+    if checked_on and is_future_date(checked_on):
         raise OutOfRangeError(
             f"legalStatusCheckedOn {checked_on} is in the future", field="legalStatusCheckedOn"
         )

@@ -1,8 +1,9 @@
 import asyncio
-from datetime import date
+from datetime import date, timedelta
 
 import pytest
 
+from sonnenplatz.clock import get_current_berlin_date
 from tests.breeding.helpers import list_offspring, post_hatchlings, put_hatch
 from tests.factories.animals import create_animal
 
@@ -126,3 +127,14 @@ async def test_hatchlings_cannot_exceed_the_stored_animal_limit(
     response = await post_hatchlings(client, hatched_clutch)
 
     assert response.json()["code"] == "stored_animal_limit_reached"
+
+
+@pytest.mark.parametrize(("days_ahead", "expected_status"), [(1, 200), (2, 422)])
+async def test_hatch_date_may_be_today_on_a_phone_east_of_berlin(
+    client, hatched_clutch, days_ahead, expected_status
+):
+    hatch_date = get_current_berlin_date() + timedelta(days=days_ahead)
+
+    response = await post_hatchlings(client, hatched_clutch, hatchDate=str(hatch_date))
+
+    assert response.status_code == expected_status
