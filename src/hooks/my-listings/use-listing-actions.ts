@@ -15,16 +15,12 @@ import {
   unreserveListing,
 } from "@/api/generated";
 import { useClientId } from "@/hooks/use-client-id";
+import { useFocusGuard } from "@/hooks/use-focus-guard";
 import { useServices } from "@/services/services-context";
 import { showToast } from "@/state/toast";
 import { getListingTitle } from "@/utils/listing";
 
-import {
-  getSupportedActions,
-  ICONS_BY_ACTION,
-  type ActionableListing,
-  type SupportedAction,
-} from "./listing-actions";
+import { ICONS_BY_ACTION, type ActionableListing, type SupportedAction } from "./listing-actions";
 import { refreshListingQueries } from "./listing-cache";
 import { confirmBoost, confirmDeletion, sendWithPrompts } from "./listing-prompts";
 
@@ -48,8 +44,7 @@ type ListingActionsOptions = {
 export type ListingActions = {
   /** Runs `action` with its prompts and its toast. Does nothing while another action runs. */
   runAction: (listing: ActionableListing, action: SupportedAction) => void;
-  /** `actions` defaults to all that the server permits. */
-  showActionMenu: (listing: ActionableListing, actions?: SupportedAction[]) => void;
+  showActionMenu: (listing: ActionableListing, actions: SupportedAction[]) => void;
   getPendingAction: (listing: ActionableListing) => SupportedAction | null;
 };
 
@@ -71,6 +66,10 @@ export function useListingActions({
   const { getClientId, resetClientId } = useClientId();
   // A second tap can arrive before React has rendered `isPending`.
   const isRunningRef = useRef(false);
+  const openCopy = useFocusGuard(onCopied);
+  const openPublishedScreen = useFocusGuard((id: string) =>
+    router.navigate({ pathname: "/listings/[id]/published", params: { id } }),
+  );
 
   async function createCopy({ id }: ActionableListing): Promise<void> {
     const { data: copy } = await copyListing({
@@ -79,7 +78,7 @@ export function useListingActions({
     });
     resetClientId(id);
     showToast(t("myListings.results.copy"));
-    onCopied(copy.id);
+    openCopy(copy.id);
     await refreshListingQueries(copy);
   }
 
@@ -101,8 +100,7 @@ export function useListingActions({
     );
     if (!response) return;
     await refreshListingQueries(response.data);
-    if (action === "publish")
-      router.navigate({ pathname: "/listings/[id]/published", params: { id } });
+    if (action === "publish") openPublishedScreen(id);
     else showToast(t(`myListings.results.${action}`));
   }
 
@@ -135,10 +133,10 @@ export function useListingActions({
     mutate({ listing, action });
   }
 
-  function showActionMenu(listing: ActionableListing, actions?: SupportedAction[]): void {
+  function showActionMenu(listing: ActionableListing, actions: SupportedAction[]): void {
     dialogs.showMenu({
       title: getListingTitle(listing),
-      actions: (actions ?? getSupportedActions(listing)).map((action) => ({
+      actions: actions.map((action) => ({
         label: t(`myListings.actions.${action}`),
         icon: ICONS_BY_ACTION[action],
         isDestructive: action === "delete",

@@ -8,6 +8,7 @@ import {
   createOwnerDetails,
   createProtection,
 } from "@/testing/factories/listings";
+import { pressText } from "@/testing/press";
 import { renderApp } from "@/testing/render-app";
 
 const DRAFT = createListingDetail({
@@ -201,4 +202,17 @@ test("another user's listing cannot be edited", async () => {
   await renderApp(`${LISTING_URL}/edit`);
 
   expect(await screen.findByText("Nicht bearbeitbar")).toBeOnTheScreen();
+});
+
+test("a copy that finishes after its screen was closed opens no editor", async () => {
+  const copy = { ...DRAFT, id: "copy-1" };
+  mockListingRoutes();
+  apiMock.onPost(`${LISTING_URL}/copy`).withDelayInMs(1_000).reply(201, copy);
+  await renderApp(`${LISTING_URL}/published`);
+  await pressText("Kopie erstellen");
+
+  await pressButton("Schließen");
+  await screen.findByText("Kopie als Entwurf angelegt", {}, { timeout: 2_000 });
+
+  expect(screen).toHavePathname("/");
 });
