@@ -24,6 +24,7 @@ export function AnimalSection({ protection }: { protection: Protection | null })
           name="subspecies"
           label={t("listingEditor.animal.subspecies")}
           placeholder={t("listingEditor.optional")}
+          returnKeyType="next"
           autoCapitalize="none"
           autoCorrect={false}
         />

@@ -18,6 +18,7 @@ import { useAccount } from "@/hooks/use-account";
 
 import { AnimalSection } from "./animal-section";
 import { LinkedAnimalField } from "./linked-animal-field";
+import { QuotaNotice } from "./quota-notice";
 
 /** Edits `listing`, or creates a listing without it. */
 export function ListingForm({ listing, animal }: ListingFormSource): ReactElement {
@@ -46,6 +47,7 @@ export function ListingForm({ listing, animal }: ListingFormSource): ReactElemen
         )
       }
     >
+      {isDraft && <QuotaNotice />}
       <FormSection>
         <SegmentedField
           name="kind"

@@ -64,6 +64,14 @@ test("a seller without animals is offered no profile", async () => {
   expect(screen.queryByText("Profil verknüpfen")).toBeNull();
 });
 
+test("a full quota is named before anything is typed", async () => {
+  apiMock.onGet("/account/listings/summary").reply(200, { quotaUsed: 20, quotaLimit: 20 });
+
+  await renderApp("/listings/new");
+
+  expect(await screen.findByText("Anzeigenlimit erreicht")).toBeOnTheScreen();
+});
+
 test("a double tap creates one listing", async () => {
   await renderFilledAccessoryForm();
 
