@@ -10,11 +10,10 @@ import { refreshAffectedQueries } from "./affected-queries";
 import { refreshNotificationQueries } from "./notification-cache";
 
 function isOnScreen(payload: NotificationPayload): boolean {
-  return (
-    payload.type === "chat" &&
-    payload.conversationId === activeConversationId$.peek() &&
-    AppState.currentState !== "background"
-  );
+  if (AppState.currentState === "background") return false;
+  // The report sheet shows its own receipt.
+  if (payload.type === "report_receipt") return true;
+  return payload.type === "chat" && payload.conversationId === activeConversationId$.peek();
 }
 
 /** Keeps the inbox current, and displays each new notification as a push message. */

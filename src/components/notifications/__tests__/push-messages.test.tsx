@@ -70,6 +70,17 @@ describe("a new notification", () => {
     expect(services.push.display).not.toHaveBeenCalled();
   });
 
+  it("is not displayed for the receipt of a report", async () => {
+    const { services } = await renderApp("/notifications");
+    const receipt = createNotification({
+      payload: { type: "report_receipt", reportId: "report-1" },
+    });
+
+    await receiveEvent("notification:new", { notification: receipt, isPushEnabled: true });
+
+    expect(services.push.display).not.toHaveBeenCalled();
+  });
+
   it("is dismissed once it has been read elsewhere", async () => {
     const { services } = await renderApp("/notifications");
 
