@@ -7,6 +7,7 @@ import { Illustration } from "@/components/illustrations/illustration";
 import { AppText } from "@/components/ui/app-text";
 import { radii, spacing } from "@/constants/theme";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { useTheme } from "@/hooks/use-theme";
 import { formatLongDate } from "@/utils/format-date";
 
@@ -14,6 +15,7 @@ export function CurrentPlanCard({ entitlement }: { entitlement: Entitlement }): 
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
   const { tier, source, validUntil } = entitlement;
 
   return (
@@ -31,7 +33,7 @@ export function CurrentPlanCard({ entitlement }: { entitlement: Entitlement }): 
             : t("billing.current.free")}
         </AppText>
       </View>
-      {!isLargeText && <Illustration name="sun" size={80} />}
+      {!isLargeText && !isNarrowScreen && <Illustration name="sun" size={80} />}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { radii, sizes, spacing } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useTheme } from "@/hooks/use-theme";
 import { formatPrice } from "@/utils/format-number";
 
@@ -22,6 +23,7 @@ type PlanTileProps = { plan: Plan; isSelected: boolean; onSelect: () => void };
 export function PlanTile({ plan, isSelected, onSelect }: PlanTileProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const name = t(`billing.tiers.${plan.tier}`);
   const price = formatPrice(plan.priceCents);
   const period = t(`billing.period.${plan.tier === "free" ? "permanent" : plan.period}`);
@@ -34,14 +36,17 @@ export function PlanTile({ plan, isSelected, onSelect }: PlanTileProps): ReactEl
       onPress={onSelect}
       style={[
         styles.tile,
+        isLargeText && styles.wideTile,
         { backgroundColor: colors.surface, borderColor: colors.border },
         isSelected && { borderColor: colors.accent, boxShadow: `0 0 0 1.5px ${colors.accent}` },
       ]}
     >
       <Illustration name={ILLUSTRATIONS_BY_TIER[plan.tier]} size={72} />
-      <AppText variant="title">{name}</AppText>
-      <AppText variant="figure">{price}</AppText>
-      <AppText variant="secondary">{period}</AppText>
+      <View style={!isLargeText && styles.centered}>
+        <AppText variant="title">{name}</AppText>
+        <AppText variant="figure">{price}</AppText>
+        <AppText variant="secondary">{period}</AppText>
+      </View>
       {isSelected && (
         <View style={[styles.checkmark, { backgroundColor: colors.accent }]}>
           <Icon name="check-bold" size={12} color="onAccent" allowFontScaling={false} />
@@ -60,5 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     borderWidth: sizes.hairline,
   },
+  wideTile: { flexDirection: "row", gap: spacing.lg, paddingHorizontal: spacing.lg },
+  centered: { alignItems: "center" },
   checkmark: { position: "absolute", top: -6, right: -4, padding: 3, borderRadius: radii.pill },
 });

@@ -60,7 +60,7 @@ export function UpgradeSheet(): ReactElement {
               leading={<IconDisc icon={ICONS_BY_LIMIT[limit]} />}
               title={benefit}
               subtitle={formatPlanPrice(plan)}
-              trailing={<TierBadge tier={plan.tier} />}
+              accessory={<TierBadge tier={plan.tier} />}
               hasChevron
               onPress={() => openSubscription(plan.tier)}
             />

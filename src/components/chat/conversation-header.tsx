@@ -12,12 +12,19 @@ import { sizes } from "@/constants/theme";
 import type { Thread } from "@/hooks/chat/thread";
 import { openPartnerProfile, useConversationMenu } from "@/hooks/chat/use-conversation-menu";
 import { useIsPartnerTyping } from "@/hooks/chat/use-typing";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 
 export function ConversationHeader({ thread }: { thread: Thread }): ReactElement {
   const { t } = useTranslation();
   const showMenu = useConversationMenu(thread);
   const isTyping = useIsPartnerTyping(thread);
   const { partner, restriction } = thread;
+  const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
+  const name = (
+    <UserName user={partner} variant="headline" hasTierBadge={!isNarrowScreen && !isLargeText} />
+  );
 
   return (
     <ScreenHeader
@@ -28,18 +35,16 @@ export function ConversationHeader({ thread }: { thread: Thread }): ReactElement
       }
     >
       {restriction ? (
-        <View style={styles.partner}>
-          <UserName user={partner} variant="headline" />
-        </View>
+        <View style={styles.partner}>{name}</View>
       ) : (
         <AppPressable onPress={() => openPartnerProfile(thread)} style={styles.partner}>
-          <UserName user={partner} variant="headline" />
+          {name}
           {isTyping ? (
             <AppText variant="secondary" color="success" aria-live="polite">
               {t("chat.typing")}
             </AppText>
           ) : (
-            <UserRatingLine user={partner} />
+            <UserRatingLine user={partner} lineCount={1} />
           )}
         </AppPressable>
       )}

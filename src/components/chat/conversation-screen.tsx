@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { isNotFoundError } from "@/api/errors";
 import { Composer } from "@/components/chat/composer";
@@ -54,6 +55,8 @@ export function ConversationScreen(params: ThreadParams): ReactElement {
 function Conversation({ thread }: { thread: Thread }): ReactElement {
   const { t } = useTranslation();
   useActiveConversation(thread.id);
+  // Above the keyboard of a small phone, the notices would leave no room for messages.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   // Apart from its seller, only its buyer can view a sold listing.
   const isSeller = thread.partner.id === thread.buyerId;
   const isPurchase = !isSeller && thread.listing.status === "sold" && thread.listing.isViewable;
@@ -64,8 +67,8 @@ function Conversation({ thread }: { thread: Thread }): ReactElement {
         <ConversationHeader thread={thread} />
         <View style={styles.pinned}>
           <PinnedListing listing={thread.listing} />
-          {isPurchase && <RatingPrompt listingId={thread.listing.id} />}
-          {thread.isPartnerOnVacation && !thread.restriction && (
+          {isPurchase && !isKeyboardVisible && <RatingPrompt listingId={thread.listing.id} />}
+          {thread.isPartnerOnVacation && !thread.restriction && !isKeyboardVisible && (
             <Notice
               icon="palm-tree"
               message={t("chat.vacation", { name: thread.partner.displayName })}

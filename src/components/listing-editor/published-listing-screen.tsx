@@ -1,16 +1,17 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { ShareListingButton } from "@/components/listings/share-listing-button";
 import { OwnListingRow } from "@/components/my-listings/own-listing-row";
 import { BottomBar } from "@/components/ui/bottom-bar";
 import { Button } from "@/components/ui/button";
-import { EmptyState } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
 import { Panel } from "@/components/ui/panel";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScreenIntro } from "@/components/ui/screen-intro";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { SkeletonIntro } from "@/components/ui/skeleton-intro";
 import { usePublishedListing } from "@/hooks/listing-editor/use-published-listing";
@@ -29,8 +30,8 @@ export function PublishedListingScreen({ listingId }: { listingId: string }): Re
       <QueryView query={query} skeleton={<SkeletonIntro />}>
         {(listing) => (
           <>
-            <ScrollContent>
-              <EmptyState
+            <ScrollContent contentContainerStyle={styles.content}>
+              <ScreenIntro
                 illustration="mark"
                 title={t("listingEditor.published.title")}
                 message={t("listingEditor.published.message")}
@@ -60,3 +61,7 @@ export function PublishedListingScreen({ listingId }: { listingId: string }): Re
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: "center" },
+});

@@ -46,21 +46,21 @@ export function ListingRow({
   const price = listing.priceCents !== null && formatListingPrice(listing);
   const rowProps = {
     "aria-label": joinLabels(title, subtitle, price, ...badges.map((badge) => badge.label)),
-    style: [styles.content, !isLargeText && styles.row],
+    style: styles.row,
   };
   const content = (
     <>
       <Photo
         mediaId={photoId}
         illustration={getListingIllustration(listing)}
-        style={[styles.photo, isUnavailable && styles.faded]}
+        style={[styles.photo, isLargeText && styles.smallPhoto, isUnavailable && styles.faded]}
       />
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="secondary" numberOfLines={1}>
+          <AppText variant="secondary" numberOfLines={isLargeText ? 2 : 1}>
             {subtitle}
           </AppText>
         )}
@@ -86,9 +86,9 @@ export function ListingRow({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.md },
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
   photo: { width: 96, aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: radii.thumbnail },
+  smallPhoto: { width: 60, alignSelf: "flex-start" },
   faded: { opacity: 0.4 },
   priceRow: {
     flexDirection: "row",

@@ -9,15 +9,18 @@ import { UserAvatar } from "@/components/users/user-avatar";
 import { UserName } from "@/components/users/user-name";
 import { UserRatingLine } from "@/components/users/user-rating-line";
 import { spacing } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 
 export function SellerCard({ seller }: { seller: UserSummary }): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <Panel
       isPadded={false}
       onPress={() => router.navigate({ pathname: "/users/[id]", params: { id: seller.id } })}
       style={styles.card}
     >
-      <UserAvatar user={seller} />
+      {!isLargeText && <UserAvatar user={seller} />}
       <View style={styles.text}>
         <UserName user={seller} />
         {!seller.isDeleted && <UserRatingLine user={seller} />}

@@ -7,7 +7,7 @@ import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 
 import { AppText } from "@/components/ui/app-text";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { sizes } from "@/constants/theme";
+import { MAX_BAR_FONT_SCALE, sizes } from "@/constants/theme";
 import { usePhotoHeaderHeight } from "@/hooks/media/use-photo-header";
 import { useTheme } from "@/hooks/use-theme";
 
@@ -56,7 +56,12 @@ export function PhotoHeader({
       )}
       <ScreenHeader isFloating actions={actions}>
         {isCollapsed && (
-          <AppText aria-hidden variant="title" numberOfLines={1}>
+          <AppText
+            aria-hidden
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}

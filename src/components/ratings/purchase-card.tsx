@@ -44,7 +44,7 @@ export function PurchaseCard({ purchase }: { purchase: Purchase }): ReactElement
           subtitle={t("ratings.purchases.deadline", {
             date: formatDayAndMonth(purchase.ratingDeadline),
           })}
-          trailing={
+          accessory={
             <Button isCompact label={t("ratings.purchases.rate")} onPress={openRatingSheet} />
           }
         />

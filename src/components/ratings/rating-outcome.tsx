@@ -16,7 +16,7 @@ export function RatingOutcome({ rating }: { rating: OwnRating | null }): ReactEl
     <ListRow
       title={t("ratings.own")}
       subtitle={rating.isRemoved ? t("ratings.removed") : rating.text}
-      trailing={<StarRating value={rating.stars} />}
+      accessory={<StarRating value={rating.stars} />}
     />
   );
 }

@@ -8,8 +8,10 @@ import { Icon } from "@/components/ui/icon";
 import { spacing } from "@/constants/theme";
 import { formatDecimal, formatRating } from "@/utils/format-number";
 
+type UserRatingLineProps = { user: UserSummary; lineCount?: number };
+
 /** "4,9 (38) · dabei seit 2024", with "Neu" in place of a missing rating. */
-export function UserRatingLine({ user }: { user: UserSummary }): ReactElement {
+export function UserRatingLine({ user, lineCount }: UserRatingLineProps): ReactElement {
   const { t } = useTranslation();
   const { ratingAvg, ratingCount } = user;
   const average = ratingAvg === null ? null : formatRating(ratingAvg);
@@ -26,7 +28,7 @@ export function UserRatingLine({ user }: { user: UserSummary }): ReactElement {
   return (
     <View accessible aria-label={`${ratingLabel}, ${memberSince}`} style={styles.row}>
       <Icon name={average ? "star" : "star-outline"} size={15} color="accentText" />
-      <AppText variant="secondary" style={styles.text}>
+      <AppText variant="secondary" numberOfLines={lineCount} style={styles.text}>
         {rating} · {memberSince}
       </AppText>
     </View>

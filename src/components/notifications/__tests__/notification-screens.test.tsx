@@ -32,7 +32,7 @@ describe("the inbox", () => {
     });
     await renderApp("/notifications");
 
-    fireEvent.press(await screen.findByText("Als gelesen markieren"));
+    fireEvent.press(await screen.findByText("Alle gelesen"));
 
     expect(await screen.findByLabelText(/^Nachricht von/)).toBeOnTheScreen();
   });
