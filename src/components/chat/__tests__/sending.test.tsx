@@ -6,14 +6,11 @@ import { mockAcknowledgement, mockMessages, renderConversation, sendText } from 
 import { createAccount } from "@/testing/factories/account";
 import { createMessage } from "@/testing/factories/chat";
 import { createListingDetail } from "@/testing/factories/listings";
+import { pressButton } from "@/testing/press";
 import { renderApp, runAndSettle } from "@/testing/render-app";
 import { socketMock } from "@/testing/socket-mock";
 
 const BLOCKED_ACKNOWLEDGEMENT = { error: "blocked", status: 403, message: "", fields: {} };
-
-async function pressButton(name: string) {
-  await runAndSettle(() => fireEvent.press(screen.getByRole("button", { name })));
-}
 
 it("shows a message as pending until it is acknowledged", async () => {
   await renderConversation();

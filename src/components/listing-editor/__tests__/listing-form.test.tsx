@@ -8,7 +8,7 @@ import {
   createOwnerDetails,
   createProtection,
 } from "@/testing/factories/listings";
-import { pressText } from "@/testing/press";
+import { pressButton, pressText } from "@/testing/press";
 import { renderApp } from "@/testing/render-app";
 
 const DRAFT = createListingDetail({
@@ -18,10 +18,6 @@ const DRAFT = createListingDetail({
 });
 const LISTING_URL = `/listings/${DRAFT.id}`;
 const PUBLISH_URL = `${LISTING_URL}/publish`;
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
 
 function getRequestBodies(method: "post" | "patch" | "put", url: string) {
   const requests = apiMock.history[method].filter((request) => request.url === url);
@@ -75,8 +71,9 @@ test("a full quota is named before anything is typed", async () => {
 test("a double tap creates one listing", async () => {
   await renderFilledAccessoryForm();
 
-  pressButton("Veröffentlichen");
-  pressButton("Veröffentlichen");
+  const button = screen.getByRole("button", { name: "Veröffentlichen" });
+  fireEvent.press(button);
+  fireEvent.press(button);
 
   await screen.findByText("Deine Anzeige ist online");
   expect(getRequestBodies("post", "/listings")).toHaveLength(1);
@@ -86,10 +83,10 @@ describe("after a lost create response", () => {
   beforeEach(async () => {
     apiMock.onPost("/listings").networkErrorOnce();
     await renderFilledAccessoryForm();
-    pressButton("Veröffentlichen");
+    await pressButton("Veröffentlichen");
     await screen.findByText(/^Keine Verbindung zum Server\. /);
     fireEvent.changeText(screen.getByLabelText("Preis"), "70");
-    pressButton("Veröffentlichen");
+    await pressButton("Veröffentlichen");
     await screen.findByText("Deine Anzeige ist online");
   });
 
@@ -106,10 +103,10 @@ describe("after a lost create response", () => {
 test("a retry after a failed publish reuses the draft", async () => {
   apiMock.onPost(PUBLISH_URL).replyOnce(500, { code: "internal_error" });
   await renderFilledAccessoryForm();
-  pressButton("Veröffentlichen");
+  await pressButton("Veröffentlichen");
   await screen.findByText(/etwas schiefgegangen/);
 
-  pressButton("Veröffentlichen");
+  await pressButton("Veröffentlichen");
 
   await screen.findByText("Deine Anzeige ist online");
   expect(getRequestBodies("post", "/listings")).toHaveLength(1);
@@ -119,7 +116,7 @@ test("a draft with an ambiguous price is not saved", async () => {
   await renderEditor();
   fireEvent.changeText(screen.getByLabelText("Preis"), "1,250");
 
-  pressButton("Entwurf sichern");
+  await pressButton("Entwurf sichern");
 
   expect(await screen.findByText(/^Gib einen Preis/)).toBeOnTheScreen();
   expect(getRequestBodies("patch", LISTING_URL)).toEqual([]);
@@ -130,7 +127,7 @@ test("declining the age confirmation keeps the draft unpublished", async () => {
   const dialogs = await renderEditor();
   dialogs.confirm.mockResolvedValue(false);
 
-  pressButton("Veröffentlichen");
+  await pressButton("Veröffentlichen");
 
   await screen.findByText("Als Entwurf gesichert");
   expect(apiMock.history.post.map((request) => request.url)).toEqual([PUBLISH_URL]);
@@ -141,7 +138,7 @@ test("accepting the vacation offer ends the vacation and publishes", async () =>
   apiMock.onPut("/account/vacation").reply(200, createAccount());
   await renderEditor();
 
-  pressButton("Veröffentlichen");
+  await pressButton("Veröffentlichen");
 
   await screen.findByText("Deine Anzeige ist online");
   expect(getRequestBodies("put", "/account/vacation")).toEqual([{ enabled: false }]);
@@ -177,7 +174,7 @@ test("another species does not inherit the protection notice", async () => {
   await renderEditor();
   await screen.findByText("Keine Nachweispflicht bekannt");
 
-  pressButton("Art, Königspython");
+  await pressButton("Art, Königspython");
   fireEvent.press(await screen.findByText("Kaiserboa"));
   await screen.findByRole("button", { name: "Art, Kaiserboa" });
 
@@ -189,7 +186,7 @@ test("a trade prohibition shows under the species", async () => {
   apiMock.onPost(PUBLISH_URL).replyOnce(422, { code, fields: { speciesId: code } });
   await renderEditor();
 
-  pressButton("Veröffentlichen");
+  await pressButton("Veröffentlichen");
 
   expect(await screen.findByText("Diese Art darf nicht gehandelt werden.")).toBeOnTheScreen();
   expect(screen.getByText("Bitte prüf die markierten Felder.")).toBeOnTheScreen();
@@ -198,7 +195,7 @@ test("a trade prohibition shows under the species", async () => {
 test("saving a paused listing does not publish it", async () => {
   await renderEditor({ ...DRAFT, status: "paused" });
 
-  pressButton("Speichern");
+  await pressButton("Speichern");
 
   await waitFor(() => expect(screen.queryByLabelText("Titel")).toBeNull());
   expect(apiMock.history.post).toEqual([]);

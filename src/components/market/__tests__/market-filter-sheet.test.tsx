@@ -3,6 +3,7 @@ import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from "expo
 
 import { marketFilters$ } from "@/state/market-filters";
 import { apiMock } from "@/testing/api-mock";
+import { pressButton } from "@/testing/press";
 import { renderApp } from "@/testing/render-app";
 import { DEFAULT_FILTERS } from "@/utils/listing-filters";
 
@@ -19,11 +20,6 @@ async function renderSheet() {
 
 async function enterText(label: string, text: string) {
   await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await act(() => jest.advanceTimersByTimeAsync(50));
 }
 
 function mockLocationPermission(granted: boolean) {
