@@ -6,13 +6,14 @@ import { Keyboard, StyleSheet, View } from "react-native";
 
 import type { ListingCount } from "@/api/generated";
 import { AccountButton } from "@/components/account/account-button";
-import { ListingGrid } from "@/components/listings/listing-grid";
+import { ListingCard } from "@/components/listings/listing-card";
 import { MarketChips } from "@/components/market/market-chips";
 import { MarketEmptyState } from "@/components/market/market-empty-state";
 import { NotificationBell } from "@/components/notifications/notification-bell";
 import { FloatingActionButton } from "@/components/ui/floating-action-button";
 import { IconButton } from "@/components/ui/icon-button";
 import { PageHeader } from "@/components/ui/page-header";
+import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
 import { Section } from "@/components/ui/section";
@@ -82,9 +83,11 @@ export function MarketScreen(): ReactElement {
         aria-busy={feedQuery.isPlaceholderData}
         style={[styles.fill, feedQuery.isPlaceholderData && styles.stale]}
       >
-        <ListingGrid
+        <PagedList
           ref={listRef}
           query={feedQuery}
+          columnCount={2}
+          renderItem={(listing) => <ListingCard listing={listing} />}
           hasFloatingButton
           header={
             saveSearchAction &&

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { SellerProfile } from "@/api/generated";
-import { ListingGrid } from "@/components/listings/listing-grid";
+import type { ListingCard as ListingCardData, SellerProfile, SellerRating } from "@/api/generated";
+import { ListingCard } from "@/components/listings/listing-card";
 import { RatingCard } from "@/components/ratings/rating-card";
 import { RatingDistribution } from "@/components/ratings/rating-distribution";
 import { SellerMenuButton } from "@/components/sellers/seller-menu-button";
@@ -76,24 +76,19 @@ export function SellerScreen({
           />
         }
       >
-        {(seller) =>
-          tab === "listings" ? (
-            <ListingGrid
-              query={listingsQuery}
-              header={renderHeader(seller)}
-              emptyState={emptyState}
-              onRefresh={profileQuery.refetch}
-            />
-          ) : (
-            <PagedList
-              query={ratingsQuery}
-              header={renderHeader(seller)}
-              emptyState={emptyState}
-              onRefresh={profileQuery.refetch}
-              renderItem={(rating) => <RatingCard rating={rating} />}
-            />
-          )
-        }
+        {(seller) => (
+          // One list serves both tabs, so that switching keeps the scroll position.
+          <PagedList<ListingCardData | SellerRating>
+            query={tab === "listings" ? listingsQuery : ratingsQuery}
+            columnCount={tab === "listings" ? 2 : 1}
+            header={renderHeader(seller)}
+            emptyState={emptyState}
+            onRefresh={profileQuery.refetch}
+            renderItem={(item) =>
+              "stars" in item ? <RatingCard rating={item} /> : <ListingCard listing={item} />
+            }
+          />
+        )}
       </QueryView>
     </Screen>
   );
