@@ -6,14 +6,14 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from sqlalchemy import DateTime, Enum, MetaData, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.database_errors import translate_database_outage
-from sonnenplatz.resources import Resources, ResourcesDependency
+from sonnenplatz.resources import Resources, get_resources
 
 logger = logging.getLogger(__name__)
 
@@ -86,8 +86,20 @@ async def open_transaction(resources: Resources) -> AsyncIterator[AsyncSession]:
             logger.exception("After-commit callback %r failed", callback)
 
 
-async def get_session(resources: ResourcesDependency) -> AsyncIterator[AsyncSession]:
-    async with open_transaction(resources) as session:
+@asynccontextmanager
+async def open_read_session(resources: Resources) -> AsyncIterator[AsyncSession]:
+    """Yield a session without a transaction, for a block that neither writes nor locks.
+
+    It saves BEGIN and COMMIT. Under READ COMMITTED, each statement has its own snapshot anyway.
+    """
+    with translate_database_outage():
+        async with resources.autocommit_session_factory() as session:
+            yield session
+
+
+async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+    open_session = open_read_session if request.method == "GET" else open_transaction
+    async with open_session(await get_resources(request)) as session:
         yield session
 
 

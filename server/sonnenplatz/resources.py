@@ -11,17 +11,11 @@ from limits.aio.storage import RedisStorage
 from limits.aio.strategies import MovingWindowRateLimiter, RateLimiter
 from obstore.store import LocalStore, S3Store
 from redis.asyncio import BlockingConnectionPool, Redis
-from sqlalchemy import event
-from sqlalchemy.ext.asyncio import (
-    AsyncEngine,
-    AsyncSession,
-    async_sessionmaker,
-    create_async_engine,
-)
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
 from sonnenplatz.clock import BERLIN
 from sonnenplatz.config import Settings
-from sonnenplatz.database_errors import redact_row_values
+from sonnenplatz.database_engine import create_database_engine
 
 REDIS_TIMEOUT_SECONDS = 2
 S3_RETRY_TIMEOUT = timedelta(seconds=10)
@@ -40,6 +34,7 @@ class Resources:
     settings: Settings
     engine: AsyncEngine
     session_factory: async_sessionmaker[AsyncSession]
+    autocommit_session_factory: async_sessionmaker[AsyncSession]
     redis: Redis
     rate_limiter: RateLimiter
     celery: Celery
@@ -53,8 +48,9 @@ def create_resources(settings: Settings) -> Resources:
     return Resources(
         settings=settings,
         engine=engine,
-        session_factory=async_sessionmaker(
-            engine, expire_on_commit=False, info={PUBLIC_URL_KEY: settings.public_url}
+        session_factory=create_session_factory(settings, engine),
+        autocommit_session_factory=create_session_factory(
+            settings, engine.execution_options(isolation_level="AUTOCOMMIT")
         ),
         redis=redis,
         rate_limiter=create_rate_limiter(settings, redis),
@@ -80,22 +76,12 @@ async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
         await close_resources(resources)
 
 
-def create_database_engine(settings: Settings) -> AsyncEngine:
-    engine = create_async_engine(
-        settings.database_url,
-        pool_size=settings.database_pool_size,
-        max_overflow=0,
-        pool_pre_ping=True,
-        hide_parameters=True,
-        connect_args={
-            "connect_timeout": 5,
-            # Generic plans of prepared statements and JIT compilation slow the feed query down.
-            "prepare_threshold": None,
-            "options": "-c jit=off -c random_page_cost=1.1 -c timezone=UTC",
-        },
+def create_session_factory(
+    settings: Settings, engine: AsyncEngine
+) -> async_sessionmaker[AsyncSession]:
+    return async_sessionmaker(
+        engine, expire_on_commit=False, info={PUBLIC_URL_KEY: settings.public_url}
     )
-    event.listen(engine.sync_engine, "handle_error", redact_row_values)
-    return engine
 
 
 def create_redis(settings: Settings) -> Redis:

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlalchemy import and_
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -52,13 +54,18 @@ async def reauthenticate_user(
 
 
 async def change_password(
-    session: AsyncSession, settings: Settings, *, sign_in: SignIn, password: str, new_password: str
+    session: AsyncSession,
+    settings: Settings,
+    *,
+    user: User,
+    sign_in_id: UUID,
+    password: str,
+    new_password: str,
 ) -> None:
-    """Set `new_password` and revoke all mail tokens and every sign-in except `sign_in`."""
-    user = sign_in.user
+    """Set `new_password` and revoke all mail tokens and every sign-in except `sign_in_id`."""
     await reauthenticate_user(session, settings, user=user, password=password)
     user.password_hash = await hash_password(settings, new_password)
-    await revoke_sign_ins(session, and_(SignIn.user_id == user.id, SignIn.id != sign_in.id))
+    await revoke_sign_ins(session, and_(SignIn.user_id == user.id, SignIn.id != sign_in_id))
     await revoke_mail_tokens(session, user=user)
     queue_password_changed_mail(session, settings, user=user)
 

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from sonnenplatz.accounts import credentials, email_change
-from sonnenplatz.accounts.dependencies import CurrentSignIn, CurrentUser
+from sonnenplatz.accounts.dependencies import AccessTokenClaims, CurrentUser
 from sonnenplatz.accounts.rate_limits import limit_by_user
 from sonnenplatz.accounts.schemas import (
     Account,
@@ -48,7 +48,8 @@ async def cancel_email_change(user: CurrentUser, session: SessionDependency) -> 
 @router.post("/password", dependencies=[REAUTHENTICATION_LIMIT])
 async def change_password(
     body: PasswordChangeRequest,
-    sign_in: CurrentSignIn,
+    user: CurrentUser,
+    claims: AccessTokenClaims,
     session: SessionDependency,
     resources: ResourcesDependency,
 ) -> Account:
@@ -56,8 +57,9 @@ async def change_password(
     await credentials.change_password(
         session,
         resources.settings,
-        sign_in=sign_in,
+        user=user,
+        sign_in_id=claims.sign_in_id,
         password=body.password,
         new_password=body.new_password,
     )
-    return Account.model_validate(sign_in.user)
+    return Account.model_validate(user)

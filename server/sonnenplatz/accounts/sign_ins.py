@@ -1,9 +1,8 @@
 from functools import cache, partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, delete, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager
 
 from sonnenplatz.accounts.errors import AccountDeletedError
 from sonnenplatz.accounts.models import SignIn, User
@@ -16,6 +15,9 @@ from sonnenplatz.errors import UnauthorizedError
 from sonnenplatz.sockets import disconnect_sign_ins
 
 SIGN_IN_LIFETIME = TOKEN_LIFETIMES[TokenKind.REFRESH]
+IS_VALID_SIGN_IN = and_(
+    SignIn.id == bindparam("sign_in_id"), User.suspended_at.is_(None), User.deleted_at.is_(None)
+)
 
 
 async def create_sign_in(session: AsyncSession, settings: Settings, *, user: User) -> TokenPair:
@@ -25,15 +27,11 @@ async def create_sign_in(session: AsyncSession, settings: Settings, *, user: Use
     return encode_token_pair(settings, sign_in)
 
 
-async def authenticate_access_token(
-    session: AsyncSession, settings: Settings, *, access_token: str
-) -> SignIn:
-    """Return the sign-in of `access_token` with its user, in one query."""
-    claims = decode_token(settings, access_token, TokenKind.ACCESS)
-    sign_in = await find_valid_sign_in(session, sign_in_id=claims.sign_in_id)
-    if sign_in is None:
-        raise UnauthorizedError(f"Sign-in {claims.sign_in_id} is revoked")
-    return sign_in
+async def get_signed_in_user(session: AsyncSession, *, sign_in_id: UUID) -> User:
+    user = await session.scalar(_select_signed_in_user(), {"sign_in_id": sign_in_id})
+    if user is None:
+        raise UnauthorizedError(f"Sign-in {sign_in_id} is revoked")
+    return user
 
 
 async def refresh_sign_in(
@@ -46,7 +44,8 @@ async def refresh_sign_in(
     """
     claims = decode_token(settings, refresh_token, TokenKind.REFRESH)
     sign_in = await session.scalar(
-        select_valid_sign_in().with_for_update(of=SignIn), {"id": claims.sign_in_id}
+        select(SignIn).join(User).where(IS_VALID_SIGN_IN).with_for_update(of=SignIn),
+        {"sign_in_id": claims.sign_in_id},
     )
     if sign_in is None:
         user = await session.get(User, claims.user_id)
@@ -74,15 +73,6 @@ async def revoke_sign_ins(session: AsyncSession, condition: ColumnElement[bool])
     )
 
 
-async def find_valid_sign_in(session: AsyncSession, *, sign_in_id: UUID) -> SignIn | None:
-    return (await session.scalars(select_valid_sign_in(), {"id": sign_in_id})).one_or_none()
-
-
 @cache
-def select_valid_sign_in() -> Select[SignIn]:
-    return (
-        select(SignIn)
-        .join(SignIn.user)
-        .options(contains_eager(SignIn.user))
-        .where(SignIn.id == bindparam("id"), User.suspended_at.is_(None), User.deleted_at.is_(None))
-    )
+def _select_signed_in_user() -> Select[User]:
+    return select(User).join(SignIn).where(IS_VALID_SIGN_IN)

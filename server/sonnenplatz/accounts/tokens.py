@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 from enum import StrEnum
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -54,5 +55,6 @@ def decode_token(settings: Settings, token: str, kind: TokenKind) -> TokenClaims
         raise UnauthorizedError(f"The {kind} token is invalid or expired") from error
 
 
+@cache
 def load_signing_key(settings: Settings) -> jwt.Key:
     return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)

@@ -9,8 +9,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, File, Response
 
-from sonnenplatz.accounts.dependencies import BearerCredentials, get_current_sign_in
-from sonnenplatz.database import open_transaction
+from sonnenplatz.accounts.dependencies import BearerCredentials, get_current_user
+from sonnenplatz.database import open_read_session
 from sonnenplatz.errors import NotFoundError
 from sonnenplatz.media import service
 from sonnenplatz.media.access import can_read_media
@@ -35,12 +35,12 @@ async def upload_media(
     upload: Annotated[MediaUpload, File()],
 ) -> UploadedMedia:
     """Store a JPEG, PNG or WebP photo. The purpose `verification` also takes a PDF."""
-    async with open_transaction(resources) as session:
-        sign_in = await get_current_sign_in(session, resources, bearer)
-    await check_rate_limit(resources, action="upload", rate=UPLOAD_RATE, key=str(sign_in.user_id))
+    async with open_read_session(resources) as session:
+        user = await get_current_user(session, resources, bearer)
+    await check_rate_limit(resources, action="upload", rate=UPLOAD_RATE, key=str(user.id))
     media = await store_upload(
         resources,
-        owner_id=sign_in.user_id,
+        owner_id=user.id,
         client_id=upload.client_id,
         purpose=MediaPurpose(upload.purpose),
         file=upload.file.file,
@@ -55,8 +55,8 @@ async def download_media(
     resources: ResourcesDependency, bearer: BearerCredentials, media_id: UUID, size: MediaSize
 ) -> Response:
     """Public media needs no token. Private media is not found unless its reader sends one."""
-    async with open_transaction(resources) as session:
-        reader = (await get_current_sign_in(session, resources, bearer)).user if bearer else None
+    async with open_read_session(resources) as session:
+        reader = await get_current_user(session, resources, bearer) if bearer else None
         media = await service.get_media(session, media_id=media_id)
         if not await can_read_media(session, media=media, reader=reader):
             raise NotFoundError(f"Media {media_id} does not exist")

@@ -13,8 +13,9 @@ from sqlalchemy import ARRAY, Uuid, any_, literal, select
 
 from sonnenplatz import errors
 from sonnenplatz.accounts.models import SignIn
-from sonnenplatz.accounts.sign_ins import authenticate_access_token, find_valid_sign_in
-from sonnenplatz.database import open_transaction
+from sonnenplatz.accounts.sign_ins import get_signed_in_user
+from sonnenplatz.accounts.tokens import TokenClaims, TokenKind, decode_token
+from sonnenplatz.database import open_read_session, open_transaction
 from sonnenplatz.discovery import import_domain_modules
 from sonnenplatz.error_handlers import convert_validation_errors
 from sonnenplatz.realtime.schemas import ErrorAcknowledgement, SocketHandshake
@@ -46,25 +47,25 @@ class SocketGateway:
         if self.is_established(socket_id):
             return
         try:
-            sign_in = await self.authenticate_handshake(auth)
+            claims = await self.authenticate_handshake(auth)
         except Exception as error:
             refusal = build_error_acknowledgement(error)
             raise socketio.exceptions.ConnectionRefusedError(refusal["message"], refusal) from error
-        self.sign_in_ids_by_socket_id[socket_id] = sign_in.id
-        await self.server.enter_room(socket_id, build_user_room(sign_in.user_id))
+        self.sign_in_ids_by_socket_id[socket_id] = claims.sign_in_id
+        await self.server.enter_room(socket_id, build_user_room(claims.user_id))
         # `disconnect_revoked_sockets` covers a socket without a record.
         with suppress(RedisError):
-            await record_socket(self.resources, sign_in_id=sign_in.id, socket_id=socket_id)
+            await record_socket(self.resources, sign_in_id=claims.sign_in_id, socket_id=socket_id)
 
-    async def authenticate_handshake(self, auth: object) -> SignIn:
+    async def authenticate_handshake(self, auth: object) -> TokenClaims:
         try:
             handshake = SocketHandshake.model_validate(auth)
         except ValidationError as error:
             raise errors.UnauthorizedError("The handshake's auth holds no token") from error
-        async with open_transaction(self.resources) as session:
-            return await authenticate_access_token(
-                session, self.resources.settings, access_token=handshake.token
-            )
+        claims = decode_token(self.resources.settings, handshake.token, TokenKind.ACCESS)
+        async with open_read_session(self.resources) as session:
+            await get_signed_in_user(session, sign_in_id=claims.sign_in_id)
+        return claims
 
     async def handle_disconnect(self, socket_id: str, _reason: str) -> None:
         if self.is_established(socket_id):
@@ -90,15 +91,13 @@ class SocketGateway:
         payload = parse_payload(event.payload_class, data)
         sign_in_id = self.sign_in_ids_by_socket_id[socket_id]
         async with open_transaction(self.resources) as session:
-            sign_in = await find_valid_sign_in(session, sign_in_id=sign_in_id)
-            if sign_in is None:
-                raise errors.UnauthorizedError(f"Sign-in {sign_in_id} is revoked")
-            return await event.handler(EventContext(session, self.resources, sign_in.user), payload)
+            user = await get_signed_in_user(session, sign_in_id=sign_in_id)
+            return await event.handler(EventContext(session, self.resources, user), payload)
 
     async def disconnect_revoked_sockets(self) -> None:
         connections = dict(self.sign_in_ids_by_socket_id)
         sign_in_ids = literal(list(connections.values()), ARRAY(Uuid))
-        async with open_transaction(self.resources) as session:
+        async with open_read_session(self.resources) as session:
             statement = select(SignIn.id).where(SignIn.id == any_(sign_in_ids))
             existing_ids = set(await session.scalars(statement))
         for socket_id, sign_in_id in connections.items():

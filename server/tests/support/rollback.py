@@ -15,5 +15,12 @@ async def open_rollback_resources(resources):
             join_transaction_mode="create_savepoint",
             info=resources.session_factory.kw["info"],
         )
-        yield connection, replace(resources, session_factory=session_factory)
+        yield (
+            connection,
+            replace(
+                resources,
+                session_factory=session_factory,
+                autocommit_session_factory=session_factory,
+            ),
+        )
         await connection.rollback()
