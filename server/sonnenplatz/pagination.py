@@ -1,4 +1,5 @@
 import base64
+import json
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
@@ -6,7 +7,7 @@ from functools import cached_property
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
-from fastapi import Depends, Query
+from fastapi import Depends, Query, Response
 from pydantic import AwareDatetime, BaseModel
 from sqlalchemy import Integer, Select, SQLColumnExpression, asc, bindparam, desc, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -26,6 +27,18 @@ CursorT = TypeVar("CursorT", bound=BaseModel)
 class Page(ApiModel, Generic[ItemT]):
     items: list[ItemT]
     next_cursor: str | None
+
+
+@dataclass(frozen=True)
+class JsonPage:
+    """A `Page` whose items PostgreSQL has already serialised."""
+
+    items: list[str]
+    next_cursor: str | None
+
+    def build_response(self) -> Response:
+        body = f'{{"items":[{",".join(self.items)}],"nextCursor":{json.dumps(self.next_cursor)}}}'
+        return Response(body, media_type="application/json")
 
 
 @dataclass(frozen=True)

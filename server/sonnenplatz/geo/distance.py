@@ -57,12 +57,18 @@ def build_distance_km_expression(
     lat: SQLColumnExpression[float],
     lng: SQLColumnExpression[float],
 ) -> ColumnElement[float]:
-    """Return `calculate_distance_km` from `origin` to the columns `lat` and `lng` as SQL."""
-    lat_term = func.power(func.sin(func.radians(lat - origin.lat) * 0.5), 2)
-    lng_term = func.power(func.sin(func.radians(lng - origin.lng) * 0.5), 2)
-    lng_scale = func.cos(func.radians(origin.lat)) * func.cos(func.radians(lat))
-    haversine = func.least(1.0, lat_term + lng_scale * lng_term)
-    return 2 * EARTH_RADIUS_KM * func.asin(func.sqrt(haversine), type_=Double)
+    """Return `calculate_distance_km` from `origin` to the columns `lat` and `lng` as SQL.
+
+    It substitutes 1 - cos(x) for 2 sin²(x / 2), because `power` is the slowest of these functions.
+    """
+    lng_scale = _build_cosine(origin.lat) * _build_cosine(lat)
+    lng_term = 1 - _build_cosine(lng - origin.lng)
+    cosine = _build_cosine(lat - origin.lat) - lng_scale * lng_term
+    return EARTH_RADIUS_KM * func.acos(func.greatest(-1.0, cosine), type_=Double)
+
+
+def _build_cosine(degrees: float | SQLColumnExpression[float]) -> ColumnElement[float]:
+    return func.cos(func.radians(degrees), type_=Double)
 
 
 def calculate_bounding_box(center: Coordinates, *, radius_km: float) -> BoundingBox:

@@ -1,4 +1,4 @@
-"""The market feed: cached statements, read as rows instead of entities."""
+"""The market feed. Each item of a page is the JSON of a `ListingCard`."""
 
 from collections.abc import Sequence
 from datetime import datetime
@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sonnenplatz.accounts.models import User
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.errors import InvalidValueError
-from sonnenplatz.geo.distance import BoundingBox, Point
+from sonnenplatz.geo.distance import BoundingBox
 from sonnenplatz.listings.feed_keys import FEATURED_SEGMENT, REGULAR_SEGMENT
 from sonnenplatz.listings.feed_statements import (
     build_count_statement,
@@ -20,24 +20,22 @@ from sonnenplatz.listings.feed_statements import (
 )
 from sonnenplatz.listings.filters import build_filter_parameters
 from sonnenplatz.listings.models import BOOST_DURATION
-from sonnenplatz.listings.origin import calculate_rounded_distance_km, get_origin
 from sonnenplatz.listings.schemas import (
     FeedRequest,
-    ListingCard,
     ListingCount,
     ListingFilter,
     ListingSort,
     PriceCents,
 )
 from sonnenplatz.listings.search import build_search_parameters, get_index_condition
-from sonnenplatz.pagination import Page, PageRequest, decode_cursor, encode_cursor
+from sonnenplatz.pagination import JsonPage, PageRequest, decode_cursor, encode_cursor
 
 MAX_RESULT_COUNT = 1000
 # Covers the hidden sellers of almost every page.
 EXTRA_KEY_COUNT = 10
-FIRST_SEARCH_KEY_LIMIT = 400
+FIRST_SEARCH_KEY_LIMIT = 150
 # A text that needs more keys to fill a page is rare enough for the search index.
-MAX_SEARCH_KEY_LIMIT = 6000
+MAX_SEARCH_KEY_LIMIT = 4000
 
 SortKeyT = TypeVar("SortKeyT")
 
@@ -60,20 +58,18 @@ CURSOR_CLASSES_BY_SORT: dict[ListingSort, type[FeedCursor[Any]]] = {
 }
 
 
-async def fetch_feed_page(
-    session: AsyncSession, *, viewer: User, request: FeedRequest
-) -> Page[ListingCard]:
+async def fetch_feed_page(session: AsyncSession, *, viewer: User, request: FeedRequest) -> JsonPage:
     parameters = _build_match_parameters(request, viewer) | {"has_featured_segment": True}
-    return await _fetch_page(session, viewer, request, parameters)
+    return await _fetch_page(session, request, parameters)
 
 
 async def fetch_box_page(
     session: AsyncSession, *, viewer: User, box: BoundingBox, page: PageRequest
-) -> Page[ListingCard]:
+) -> JsonPage:
     """Return the listings inside `box`, newest first. Featured listings have no priority."""
     request = FeedRequest(cursor=page.cursor, limit=page.limit)
     parameters = _build_match_parameters(request, viewer) | {"has_featured_segment": False}
-    return await _fetch_page(session, viewer, request, parameters | vars(box))
+    return await _fetch_page(session, request, parameters | vars(box))
 
 
 async def count_matches(
@@ -87,18 +83,17 @@ async def count_matches(
 
 
 async def _fetch_page(
-    session: AsyncSession, viewer: User, request: FeedRequest, parameters: dict[str, object]
-) -> Page[ListingCard]:
+    session: AsyncSession, request: FeedRequest, parameters: dict[str, object]
+) -> JsonPage:
     cursor = _decode_feed_cursor(request)
     now = get_current_time()
     first_page_at = min(cursor.first_page_at, now) if cursor else now
     parameters |= _build_page_parameters(cursor, first_page_at=first_page_at, limit=request.limit)
     rows = await _fetch_rows(session, request, parameters, cursor.segment if cursor else None)
 
-    origin = get_origin(viewer, postcode=request.postcode)
-    cards = [_build_card(row, origin) for row in rows[: request.limit]]
+    cards = [row.card_json for row in rows[: request.limit]]
     if len(rows) <= request.limit:
-        return Page[ListingCard](items=cards, next_cursor=None)
+        return JsonPage(items=cards, next_cursor=None)
     last_row = rows[request.limit - 1]
     next_cursor = CURSOR_CLASSES_BY_SORT[request.sort](
         sort=request.sort,
@@ -107,7 +102,7 @@ async def _fetch_page(
         sort_key=last_row.sort_key,
         id=last_row.id,
     )
-    return Page[ListingCard](items=cards, next_cursor=encode_cursor(next_cursor))
+    return JsonPage(items=cards, next_cursor=encode_cursor(next_cursor))
 
 
 async def _fetch_rows(
@@ -166,10 +161,3 @@ def _build_page_parameters(
     if cursor:
         parameters |= {"cursor_sort_key": cursor.sort_key, "cursor_id": cursor.id}
     return parameters
-
-
-def _build_card(row: Row[*tuple[Any, ...]], origin: Point) -> ListingCard:
-    values = row._asdict()
-    values["distance_km"] = calculate_rounded_distance_km(origin, row)
-    values["species"] = {**values, "id": row.species_id} if row.species_id else None
-    return ListingCard.model_validate(values)

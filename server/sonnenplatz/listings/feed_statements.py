@@ -4,15 +4,14 @@ A page reads the listings of its keys in order, and checks seller and search tex
 """
 
 from functools import cache
-from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
     Executable,
     Integer,
+    Numeric,
     Select,
-    SQLColumnExpression,
-    and_,
+    Text,
     bindparam,
     func,
     or_,
@@ -21,7 +20,13 @@ from sqlalchemy import (
 )
 
 from sonnenplatz.accounts.models import User
-from sonnenplatz.blocks.visibility import VIEWER_ID, build_visible_user_condition
+from sonnenplatz.blocks.visibility import (
+    VIEWER_ID,
+    build_visible_account_condition,
+    build_visible_user_condition,
+)
+from sonnenplatz.database_json import build_json_expression
+from sonnenplatz.geo.distance import build_distance_km_expression
 from sonnenplatz.listings.feed_keys import (
     IS_CANDIDATE,
     IS_FEATURED,
@@ -29,37 +34,30 @@ from sonnenplatz.listings.feed_keys import (
     build_key_order,
     select_page_keys,
 )
+from sonnenplatz.listings.filters import ORIGIN
 from sonnenplatz.listings.models import Listing
-from sonnenplatz.listings.schemas import ListingSort
+from sonnenplatz.listings.schemas import ListingCard, ListingSort
 from sonnenplatz.listings.search import MATCHES_QUERY
 from sonnenplatz.species.models import Species
+from sonnenplatz.species.schemas import SpeciesSummary
 
 ROW_LIMIT = bindparam("row_limit", type_=Integer)
-IS_MATCH = and_(MATCHES_QUERY, build_visible_user_condition(Listing.seller_id, viewer_id=VIEWER_ID))
 
-CARD_COLUMNS: list[SQLColumnExpression[Any]] = [
-    Listing.id,
-    Listing.kind,
-    Listing.title,
-    Listing.sex,
-    Listing.accessory_category,
-    Listing.price_cents,
-    Listing.is_negotiable,
-    Listing.is_reserved,
-    Listing.postcode,
-    Listing.city,
-    Listing.lat,
-    Listing.lng,
-    Listing.published_at,
-    Listing.species_id,
-    Listing.photo_ids[1].label("cover_photo_id"),
-    IS_FEATURED.is_(True).label("is_featured"),
-    User.verified.label("is_seller_verified"),
-    Species.german_name,
-    Species.english_name,
-    Species.scientific_name,
-    Species.group,
-]
+SPECIES_JSON = (
+    select(build_json_expression(SpeciesSummary, Species))
+    .where(Species.id == Listing.species_id)
+    .scalar_subquery()
+)
+DISTANCE_KM = build_distance_km_expression(ORIGIN, lat=Listing.lat, lng=Listing.lng)
+CARD_JSON = build_json_expression(
+    ListingCard,
+    Listing,
+    species=SPECIES_JSON,
+    is_featured=IS_FEATURED.is_(True),
+    cover_photo_id=Listing.photo_ids[1],
+    distance_km=DISTANCE_KM.cast(Numeric(6, 1)),
+    is_seller_verified=User.verified,
+)
 
 
 @cache
@@ -74,18 +72,22 @@ def build_page_statement(
     keys = select_page_keys(sort, cursor_segment, index_condition)
     key_number = func.row_number().over(order_by=build_key_order(keys, sort)).label("key_number")
     keys = select(keys, key_number).order_by(*build_key_order(keys, sort)).subquery()
+    is_last_key = keys.c.key_number == KEY_LIMIT
     # The limit keeps PostgreSQL from joining all keys at once.
     card = (
-        select(*CARD_COLUMNS)
+        select(CARD_JSON.cast(Text).label("card_json"))
         .join_from(Listing, User, User.id == Listing.seller_id)
-        .outerjoin(Species, Species.id == Listing.species_id)
-        .where(Listing.id == keys.c.id, or_(IS_MATCH, keys.c.key_number == KEY_LIMIT))
+        .where(
+            Listing.id == keys.c.id,
+            or_(MATCHES_QUERY, is_last_key),
+            or_(build_visible_account_condition(User, viewer_id=VIEWER_ID), is_last_key),
+        )
         .limit(1)
         .correlate(keys)
         .lateral("card")
     )
     return (
-        select(card, keys.c.segment, keys.c.sort_key, keys.c.key_number)
+        select(card, keys)
         .join_from(keys, card, true())
         .order_by(*build_key_order(keys, sort))
         .limit(ROW_LIMIT)
@@ -95,7 +97,8 @@ def build_page_statement(
 @cache
 def build_count_statement(index_condition: ColumnElement[bool] | None) -> Select[int]:
     """Count the matches, up to `row_limit`."""
-    matches = select(Listing.id).where(IS_CANDIDATE, IS_MATCH).limit(ROW_LIMIT)
+    is_visible = build_visible_user_condition(Listing.seller_id, viewer_id=VIEWER_ID)
+    matches = select(Listing.id).where(IS_CANDIDATE, MATCHES_QUERY, is_visible).limit(ROW_LIMIT)
     if index_condition is not None:
         matches = matches.where(index_condition)
     return select(func.count()).select_from(matches.subquery())

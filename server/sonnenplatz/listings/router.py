@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from sonnenplatz.accounts.dependencies import CurrentUser
 from sonnenplatz.accounts.schemas import Account
@@ -28,11 +28,12 @@ from sonnenplatz.pagination import Page, PageDependency
 router = APIRouter(tags=["listings"])
 
 
-@router.get("/listings")
+@router.get("/listings", response_model=Page[ListingCard])
 async def list_listings(
     request: Annotated[FeedRequest, Query()], session: SessionDependency, user: CurrentUser
-) -> Page[ListingCard]:
-    return await feed.fetch_feed_page(session, viewer=user, request=request)
+) -> Response:
+    page = await feed.fetch_feed_page(session, viewer=user, request=request)
+    return page.build_response()
 
 
 @router.get("/listings/count")

@@ -14,6 +14,7 @@ from sonnenplatz.geo.distance import BoundingBox
 from sonnenplatz.geo.models import Postcode
 from sonnenplatz.listings.feed import fetch_box_page
 from sonnenplatz.listings.origin import calculate_rounded_distance_km, get_origin
+from sonnenplatz.listings.schemas import ListingCard
 from sonnenplatz.map.locations import build_bounds_condition, select_visible_breeders
 from sonnenplatz.map.schemas import (
     BreederPin,
@@ -106,7 +107,8 @@ async def _fetch_listing_pins(
 ) -> LayerPage:
     box = BoundingBox(bounds.min_lat, bounds.max_lat, bounds.min_lng, bounds.max_lng)
     card_page = await fetch_box_page(session, viewer=viewer, box=box, page=page)
-    return [ListingPin(listing=card) for card in card_page.items], card_page.next_cursor
+    cards = map(ListingCard.model_validate_json, card_page.items)
+    return [ListingPin(listing=card) for card in cards], card_page.next_cursor
 
 
 FETCH_FUNCTIONS_BY_LAYER = {

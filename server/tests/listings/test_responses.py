@@ -4,7 +4,9 @@ import pytest
 
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.listings.models import BOOST_DURATION
-from tests.factories.listings import create_listing, create_listings
+from sonnenplatz.listings.schemas import ListingCard
+from sonnenplatz.pagination import Page
+from tests.factories.listings import create_accessory_listing, create_listing, create_listings
 from tests.listings.helpers import fetch_detail, fetch_summary
 from tests.support.responses import fetch_all_ids, fetch_json, get_ids
 from tests.support.rows import update_row
@@ -43,6 +45,16 @@ async def test_feed_card_agrees_with_the_detail(client, session, other_user):
 
     expected = detail | {"coverPhotoId": detail["photoIds"][0], "isSellerVerified": True}
     assert card == {field: expected[field] for field in card}
+
+
+@pytest.mark.parametrize("create", [create_listing, create_accessory_listing])
+async def test_feed_page_has_the_format_of_its_schema(client, session, user, create):
+    for _ in range(2):
+        await create(session, seller=user, title='„Işık“ <b> "60\\40" 🦎')
+
+    page = await fetch_json(client, "/listings", limit=1)
+
+    assert page == Page[ListingCard].model_validate(page).model_dump(mode="json")
 
 
 async def test_seller_reads_the_certificate_number(client, session, user):
