@@ -1,7 +1,7 @@
 """Model-written demo conversations about the demo listings."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Literal, NamedTuple
 from uuid import uuid4
 
@@ -10,7 +10,7 @@ from sqlalchemy import select
 from dev.seed.context import SeedContext
 from dev.seed.photos import create_demo_photo
 from sonnenplatz.accounts.models import User
-from sonnenplatz.chat.models import Conversation, Message
+from sonnenplatz.chat.models import Conversation
 from sonnenplatz.chat.storage import append_message, insert_conversation, mark_messages_read
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.listings.models import Listing
@@ -134,19 +134,19 @@ async def seed_chat(context: SeedContext) -> None:
         conversation = await insert_conversation(
             context.session, listing=listings.one(), buyer_id=context.users[demo.buyer].id
         )
-        conversation.last_message_at = get_current_time() - timedelta(hours=demo.age_hours)
+        sent_at = get_current_time() - timedelta(hours=demo.age_hours)
         for message in demo.messages:
-            await append_demo_message(context, conversation, message)
+            sent_at += MESSAGE_INTERVAL
+            await append_demo_message(context, conversation, message, sent_at)
 
 
 async def append_demo_message(
-    context: SeedContext, conversation: Conversation, demo: DemoMessage
+    context: SeedContext, conversation: Conversation, demo: DemoMessage, sent_at: datetime
 ) -> None:
     session = context.session
     sender_id = conversation.buyer_id if demo.sender == "buyer" else conversation.seller_id
     recipient_id = conversation.get_partner_id(sender_id)
-    sent_at = conversation.last_message_at + MESSAGE_INTERVAL
-    message = Message(sender_id=sender_id, client_id=uuid4(), text=demo.text)
+    image_id = None
     if demo.has_python_photo:
         photo = await create_demo_photo(
             context,
@@ -157,12 +157,20 @@ async def append_demo_message(
             index=0,
         )
         await grant_media_access(session, media_id=photo.id, user_id=recipient_id)
-        message.image_id = photo.id
-    await append_message(session, conversation=conversation, message=message, sent_at=sent_at)
+        image_id = photo.id
+    message = await append_message(
+        session,
+        conversation_id=conversation.id,
+        sender_id=sender_id,
+        client_id=uuid4(),
+        text=demo.text,
+        image_id=image_id,
+        sent_at=sent_at,
+    )
     if not demo.is_unread:
         await mark_messages_read(
             session,
-            conversation=conversation,
+            conversation_id=conversation.id,
             reader_id=recipient_id,
             sequence=message.sequence,
             read_at=sent_at,

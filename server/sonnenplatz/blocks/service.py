@@ -1,9 +1,6 @@
-from collections.abc import Collection
-from functools import cache
-from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, and_, any_, bindparam, delete, or_, select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
@@ -16,11 +13,6 @@ from sonnenplatz.blocks.visibility import build_visible_account_condition
 from sonnenplatz.errors import InvalidValueError, NotFoundError
 from sonnenplatz.pagination import Page, PageRequest, fetch_page
 from sonnenplatz.realtime.server import emit_to_user
-
-
-class BlockPair(NamedTuple):
-    blocker_id: UUID
-    blocked_id: UUID
 
 
 async def block_user(session: AsyncSession, *, blocker_id: UUID, blocked_id: UUID) -> None:
@@ -46,26 +38,6 @@ async def unblock_user(session: AsyncSession, *, blocker_id: UUID, blocked_id: U
     )
     if deleted_id:
         emit_to_user(session, user_id=blocked_id, event=BlockChangedEvent())
-
-
-async def find_block_pairs(
-    session: AsyncSession, *, user_id: UUID, other_user_ids: Collection[UUID]
-) -> set[BlockPair]:
-    """Return the blocks between `user_id` and `other_user_ids`, in both directions."""
-    parameters = {"user_id": user_id, "other_user_ids": list(other_user_ids)}
-    return {BlockPair(*row) for row in await session.execute(select_block_pairs(), parameters)}
-
-
-@cache
-def select_block_pairs() -> Select[UUID, UUID]:
-    user_id = bindparam("user_id", type_=Uuid)
-    any_other_id = any_(bindparam("other_user_ids", type_=ARRAY(Uuid)))
-    return select(Block.blocker_id, Block.blocked_id).where(
-        or_(
-            and_(Block.blocker_id == user_id, Block.blocked_id == any_other_id),
-            and_(Block.blocked_id == user_id, Block.blocker_id == any_other_id),
-        )
-    )
 
 
 async def fetch_blocked_users_page(

@@ -6,13 +6,16 @@ from uuid import UUID
 from pydantic import BaseModel, Field
 from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import contains_eager, joinedload, with_expression
 
 from sonnenplatz.blocks.visibility import VIEWER_ID, select_blocked_user_ids
+from sonnenplatz.chat.memberships import get_membership
 from sonnenplatz.chat.models import Conversation, ConversationMember, Message
-from sonnenplatz.chat.responses import build_conversations, build_message
+from sonnenplatz.chat.responses import build_conversation, build_message
+from sonnenplatz.chat.restrictions import select_restriction
 from sonnenplatz.chat.schemas import MAX_SEQUENCE, ChatConversation, ChatMessage, ChatSummary
 from sonnenplatz.errors import NotFoundError
+from sonnenplatz.listings.access import build_visible_listing_condition
 from sonnenplatz.listings.models import Listing
 from sonnenplatz.pagination import Page, PagedStatement, PageRequest, decode_cursor, encode_cursor
 
@@ -33,7 +36,7 @@ async def fetch_conversations_page(
     members, next_cursor = await _build_member_pages(is_blocked=is_blocked).fetch_page(
         session, page, viewer_id=user_id
     )
-    items = await build_conversations(session, viewer_id=user_id, members=members)
+    items = [build_conversation(member) for member in members]
     return Page[ChatConversation](items=items, next_cursor=next_cursor)
 
 
@@ -45,8 +48,7 @@ async def get_conversation(
     )
     if member is None:
         raise NotFoundError(f"Conversation {conversation_id} does not exist")
-    [conversation] = await build_conversations(session, viewer_id=user_id, members=[member])
-    return conversation
+    return build_conversation(member)
 
 
 async def find_listing_conversation(
@@ -58,18 +60,6 @@ async def find_listing_conversation(
     if conversation_id is None:
         return None
     return await get_conversation(session, user_id=buyer_id, conversation_id=conversation_id)
-
-
-async def get_partner_id(session: AsyncSession, *, user_id: UUID, conversation_id: UUID) -> UUID:
-    """Return the other member, and raise unless `user_id` is a member."""
-    partner_id = await session.scalar(
-        select(ConversationMember.partner_id).filter_by(
-            conversation_id=conversation_id, user_id=user_id
-        )
-    )
-    if partner_id is None:
-        raise NotFoundError(f"Conversation {conversation_id} does not exist")
-    return partner_id
 
 
 async def build_chat_summary(session: AsyncSession, *, user_id: UUID) -> ChatSummary:
@@ -92,7 +82,7 @@ async def fetch_messages_page(
     session: AsyncSession, *, user_id: UUID, conversation_id: UUID, page: PageRequest
 ) -> Page[ChatMessage]:
     """Return messages by descending `sequence`, which no clock difference can reorder."""
-    await get_partner_id(session, user_id=user_id, conversation_id=conversation_id)
+    await get_membership(session, user_id=user_id, conversation_id=conversation_id)
     statement = select(Message).where(Message.conversation_id == conversation_id)
     if page.cursor:
         cursor = decode_cursor(page.cursor, SequenceCursor)
@@ -120,13 +110,19 @@ def _select_member() -> Select[ConversationMember]:
 
 
 def _select_members() -> Select[ConversationMember]:
+    restriction = select_restriction(partner_id=ConversationMember.partner_id)
+    is_listing_viewable = build_visible_listing_condition(viewer_id=VIEWER_ID).is_(True)
     return (
         select(ConversationMember)
+        .join(ConversationMember.conversation)
+        .join(Conversation.listing)
         .where(IS_OWN)
         .options(
+            with_expression(ConversationMember.restriction, restriction),
+            with_expression(ConversationMember.is_listing_viewable, is_listing_viewable),
             joinedload(ConversationMember.partner, innerjoin=True),
-            joinedload(ConversationMember.conversation, innerjoin=True).options(
-                joinedload(Conversation.listing, innerjoin=True).joinedload(Listing.species),
+            contains_eager(ConversationMember.conversation).options(
+                contains_eager(Conversation.listing).joinedload(Listing.species),
                 joinedload(Conversation.last_message),
             ),
         )

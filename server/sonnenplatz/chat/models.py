@@ -1,13 +1,23 @@
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy import text as sql_text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.database import Entity
 from sonnenplatz.listings.models import Listing
+
+
+class ChatRestriction(StrEnum):
+    """Why a conversation is read-only."""
+
+    BLOCKED_BY_VIEWER = "blocked_by_viewer"
+    BLOCKED_BY_PARTNER = "blocked_by_partner"
+    PARTNER_DELETED = "partner_deleted"
+    PARTNER_SUSPENDED = "partner_suspended"
 
 
 class Conversation(Entity):
@@ -69,6 +79,10 @@ class ConversationMember(Entity):
     conversation: Mapped[Conversation] = relationship(lazy="raise")
     user: Mapped[User] = relationship(foreign_keys=user_id, lazy="raise")
     partner: Mapped[User] = relationship(foreign_keys=partner_id, lazy="raise")
+
+    # Loaded by the statements in `conversations`.
+    restriction: Mapped[ChatRestriction | None] = query_expression()
+    is_listing_viewable: Mapped[bool] = query_expression()
 
 
 class Message(Entity):

@@ -1,45 +1,49 @@
-from collections.abc import Collection
-from functools import cache
+"""Why one user may not write to another."""
+
 from uuid import UUID
 
-from sqlalchemy import Executable, bindparam, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import Enum, ScalarSelect, SQLColumnExpression, case, exists, select, type_coerce
+from sqlalchemy.orm import aliased
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.blocks.errors import BlockedError
-from sonnenplatz.blocks.service import BlockPair
-from sonnenplatz.blocks.visibility import VIEWER_ID, select_blocked_user_ids
+from sonnenplatz.blocks.models import Block
+from sonnenplatz.blocks.visibility import VIEWER_ID
 from sonnenplatz.chat.errors import ChatPartnerUnavailableError
-from sonnenplatz.chat.schemas import ChatRestriction
+from sonnenplatz.chat.models import ChatRestriction
+
+BLOCK_RESTRICTIONS = {ChatRestriction.BLOCKED_BY_VIEWER, ChatRestriction.BLOCKED_BY_PARTNER}
+
+Partner = aliased(User, name="partner")
 
 
-def find_restriction(
-    *, viewer_id: UUID, partner: User, block_pairs: Collection[BlockPair]
-) -> ChatRestriction | None:
-    if BlockPair(blocker_id=viewer_id, blocked_id=partner.id) in block_pairs:
-        return ChatRestriction.BLOCKED_BY_VIEWER
-    if BlockPair(blocker_id=partner.id, blocked_id=viewer_id) in block_pairs:
-        return ChatRestriction.BLOCKED_BY_PARTNER
-    if partner.is_deleted:
-        return ChatRestriction.PARTNER_DELETED
-    if partner.suspended_at:
-        return ChatRestriction.PARTNER_SUSPENDED
-    return None
-
-
-async def check_recipient(session: AsyncSession, *, sender_id: UUID, recipient_id: UUID) -> None:
-    """Raise unless `sender_id` may write to `recipient_id`."""
-    parameters = {"viewer_id": sender_id, "recipient_id": recipient_id}
-    recipient = (await session.execute(_select_recipient_state(), parameters)).one()
-    if recipient.has_block:
-        raise BlockedError(f"A block exists between the sender and user {recipient_id}")
-    if recipient.deleted_at or recipient.suspended_at:
-        raise ChatPartnerUnavailableError(f"User {recipient_id} is deleted or suspended")
-
-
-@cache
-def _select_recipient_state() -> Executable:
-    has_block = User.id.in_(select_blocked_user_ids(viewer_id=VIEWER_ID)).label("has_block")
-    return select(has_block, User.deleted_at, User.suspended_at).where(
-        User.id == bindparam("recipient_id")
+def select_restriction(
+    *, partner_id: UUID | SQLColumnExpression[UUID]
+) -> ScalarSelect[ChatRestriction | None]:
+    """Select the restriction between `VIEWER_ID` and `partner_id`, or null."""
+    has_block = exists().correlate(Partner)
+    is_blocked_by_viewer = has_block.where(
+        Block.blocker_id == VIEWER_ID, Block.blocked_id == Partner.id
     )
+    is_blocked_by_partner = has_block.where(
+        Block.blocker_id == Partner.id, Block.blocked_id == VIEWER_ID
+    )
+    restriction_name = case(
+        (is_blocked_by_viewer, ChatRestriction.BLOCKED_BY_VIEWER.name),
+        (is_blocked_by_partner, ChatRestriction.BLOCKED_BY_PARTNER.name),
+        (Partner.deleted_at.is_not(None), ChatRestriction.PARTNER_DELETED.name),
+        (Partner.suspended_at.is_not(None), ChatRestriction.PARTNER_SUSPENDED.name),
+    )
+    return (
+        select(type_coerce(restriction_name, Enum(ChatRestriction)))
+        .where(Partner.id == partner_id)
+        .correlate_except(Partner)
+        .scalar_subquery()
+    )
+
+
+def check_restriction(restriction: ChatRestriction | None, *, partner_id: UUID) -> None:
+    if restriction in BLOCK_RESTRICTIONS:
+        raise BlockedError(f"A block exists between the sender and user {partner_id}")
+    if restriction:
+        raise ChatPartnerUnavailableError(f"User {partner_id} is deleted or suspended")

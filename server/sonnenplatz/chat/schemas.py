@@ -1,11 +1,11 @@
 from datetime import datetime
-from enum import StrEnum
 from typing import Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
 
 from sonnenplatz.accounts.schemas import UserSummary
+from sonnenplatz.chat.models import ChatRestriction
 from sonnenplatz.chat.safety import SafetyNote
 from sonnenplatz.listings.actions import ListingAction
 from sonnenplatz.listings.models import ListingStatus
@@ -40,15 +40,6 @@ class ConversationListing(ListingSummary):
     is_deleted: bool
     is_viewable: bool
     actions: list[ListingAction]
-
-
-class ChatRestriction(StrEnum):
-    """Why a conversation is read-only."""
-
-    BLOCKED_BY_VIEWER = "blocked_by_viewer"
-    BLOCKED_BY_PARTNER = "blocked_by_partner"
-    PARTNER_DELETED = "partner_deleted"
-    PARTNER_SUSPENDED = "partner_suspended"
 
 
 class ChatConversation(ApiModel):

@@ -4,10 +4,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from sonnenplatz.blocks.service import find_block_pairs
 from sonnenplatz.chat.mails import build_unread_message_mail
+from sonnenplatz.chat.memberships import get_membership
 from sonnenplatz.chat.models import Conversation, ConversationMember
-from sonnenplatz.chat.restrictions import find_restriction
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.database import open_transaction
 from sonnenplatz.notifications.payloads import ChatPayload
@@ -45,10 +44,10 @@ async def _lock_next_due_member(session: AsyncSession) -> ConversationMember | N
 
 
 async def _send_unread_message_mail(session: AsyncSession, member: ConversationMember) -> None:
-    block_pairs = await find_block_pairs(
-        session, user_id=member.user_id, other_user_ids=[member.partner_id]
+    membership = await get_membership(
+        session, user_id=member.user_id, conversation_id=member.conversation_id
     )
-    if find_restriction(viewer_id=member.user_id, partner=member.partner, block_pairs=block_pairs):
+    if membership.restriction:
         return
     content = build_unread_message_mail(
         member.user.language,

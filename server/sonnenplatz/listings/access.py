@@ -23,17 +23,22 @@ def build_market_condition(*, viewer_id: ViewerId) -> ColumnElement[bool]:
     return and_(IS_ACTIVE, build_visible_user_condition(Listing.seller_id, viewer_id=viewer_id))
 
 
-def select_visible_listings(*, viewer_id: ViewerId) -> Select[Listing]:
-    """Select the market's listings, and those that the viewer sells or has bought."""
+def build_visible_listing_condition(*, viewer_id: ViewerId) -> ColumnElement[bool]:
+    """Match the market's listings, and those that the viewer sells or has bought."""
     is_bought_by_viewer = and_(
         Listing.status == ListingStatus.SOLD,
         Listing.buyer_id == viewer_id,
         build_visible_user_condition(Listing.seller_id, viewer_id=viewer_id),
     )
     is_on_market = build_market_condition(viewer_id=viewer_id)
-    return _select_listings().where(
-        or_(is_on_market, Listing.seller_id == viewer_id, is_bought_by_viewer)
+    return and_(
+        Listing.deleted_at.is_(None),
+        or_(is_on_market, Listing.seller_id == viewer_id, is_bought_by_viewer),
     )
+
+
+def select_visible_listings(*, viewer_id: ViewerId) -> Select[Listing]:
+    return _select_listings().where(build_visible_listing_condition(viewer_id=viewer_id))
 
 
 def select_own_listings(*, seller_id: UUID) -> Select[Listing]:

@@ -1,8 +1,6 @@
-from collections.abc import Collection
-from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, any_, bindparam, delete, select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -52,23 +50,3 @@ async def save_setting(
         await session.execute(delete(NotificationOptOut).filter_by(**key))
     else:
         await session.execute(insert(NotificationOptOut).values(key).on_conflict_do_nothing())
-
-
-async def find_opted_out_user_ids(
-    session: AsyncSession,
-    *,
-    user_ids: Collection[UUID],
-    category: NotificationCategory,
-    channel: NotificationChannel,
-) -> set[UUID]:
-    parameters = {"user_ids": list(user_ids), "category": category, "channel": channel}
-    return set(await session.scalars(select_opted_out_user_ids(), parameters))
-
-
-@cache
-def select_opted_out_user_ids() -> Select[UUID]:
-    return select(NotificationOptOut.user_id).where(
-        NotificationOptOut.user_id == any_(bindparam("user_ids")),
-        NotificationOptOut.category == bindparam("category"),
-        NotificationOptOut.channel == bindparam("channel"),
-    )

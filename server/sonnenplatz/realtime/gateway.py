@@ -9,7 +9,7 @@ from uuid import UUID
 import socketio
 from pydantic import ValidationError
 from redis import RedisError
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
+from sqlalchemy import ARRAY, Uuid, any_, func, literal, select
 
 from sonnenplatz import errors
 from sonnenplatz.accounts.models import SignIn
@@ -97,11 +97,13 @@ class SocketGateway:
     async def disconnect_revoked_sockets(self) -> None:
         connections = dict(self.sign_in_ids_by_socket_id)
         sign_in_ids = literal(list(connections.values()), ARRAY(Uuid))
+        statement = select(func.unnest(sign_in_ids)).except_(
+            select(SignIn.id).where(SignIn.id == any_(sign_in_ids))
+        )
         async with open_read_session(self.resources) as session:
-            statement = select(SignIn.id).where(SignIn.id == any_(sign_in_ids))
-            existing_ids = set(await session.scalars(statement))
+            revoked_ids = set(await session.scalars(statement))
         for socket_id, sign_in_id in connections.items():
-            if sign_in_id not in existing_ids:
+            if sign_in_id in revoked_ids:
                 await self.server.disconnect(socket_id, ignore_queue=True)
 
     async def run_revocation_checks(self) -> None:

@@ -63,7 +63,7 @@ async def test_receipt_is_emitted_to_both_members(
 ):
     await read_first_message(seller)
 
-    assert list_recipient_ids(emitted_events, "read") == [buyer.id, seller.id]
+    assert list_recipient_ids(emitted_events, "read") == [seller.id, buyer.id]
 
 
 async def test_non_member_cannot_mark_messages_read(read_first_message, user):

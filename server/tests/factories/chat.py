@@ -1,6 +1,5 @@
 from uuid import uuid4
 
-from sonnenplatz.chat.models import Message
 from sonnenplatz.chat.storage import append_message, insert_conversation
 from sonnenplatz.clock import get_current_time
 
@@ -12,11 +11,16 @@ async def create_conversation(session, *, listing, buyer, **message_overrides):
     return conversation
 
 
-async def create_message(session, *, conversation, sender, sent_at=None, **overrides):
+async def create_message(session, *, conversation, sender, removed_at=None, **overrides):
     """Append an unread message, without any check, event or notification."""
-    defaults = {"sender_id": sender.id, "client_id": uuid4(), "text": "Noch verfügbar?"}
-    message = Message(**defaults | overrides)
-    await append_message(
-        session, conversation=conversation, message=message, sent_at=sent_at or get_current_time()
+    defaults = {"text": "Noch verfügbar?", "image_id": None, "sent_at": get_current_time()}
+    message = await append_message(
+        session,
+        conversation_id=conversation.id,
+        sender_id=sender.id,
+        client_id=uuid4(),
+        **defaults | overrides,
     )
+    message.removed_at = removed_at
+    await session.flush()
     return message

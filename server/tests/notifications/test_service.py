@@ -105,10 +105,10 @@ async def test_excerpt_can_be_replaced(session, send_notification, list_inbox, p
     assert [item["excerpt"] for item in await list_inbox()] == ["Neu"]
 
 
-async def test_many_users_are_notified_in_three_statements(session, executed_statements, payload):
+async def test_many_users_are_notified_in_one_statement(session, executed_statements, payload):
     user_ids = [(await create_user(session)).id for _ in range(10)]
     executed_statements.clear()
 
     await service.notify_users(session, user_ids=user_ids, payload=payload)
 
-    assert len(executed_statements) == 3
+    assert len(executed_statements) == 1
