@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,12 +8,14 @@ import { FormScreen } from "@/components/form/form-screen";
 import { StepperField } from "@/components/form/stepper-field";
 import { TextField } from "@/components/form/text-field";
 import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
 import { QueryScreen } from "@/components/ui/query-screen";
 import { MAX_CLUTCH_SIZE, MAX_NOTE_LENGTH } from "@/hooks/breeding/input-limits";
 import { useClutch, useMating } from "@/hooks/breeding/use-breeding-queries";
 import { useClutchForm } from "@/hooks/breeding/use-clutch-form";
 import { useToday } from "@/hooks/use-today";
 import { getClutchTitle } from "@/utils/breeding";
+import { formatCalendarDate } from "@/utils/format-date";
 
 import { PairRow } from "./pair-row";
 
@@ -51,6 +54,12 @@ function ClutchForm({ mating, clutch }: ClutchFormProps): ReactElement {
     >
       <ListGroup>
         <PairRow mating={mating} />
+        <ListRow
+          icon="heart-outline"
+          title={t("breeding.mating.date")}
+          value={formatCalendarDate(mating.date)}
+          onPress={() => router.navigate(`/matings/${mating.id}/edit`)}
+        />
       </ListGroup>
       <DateField name="laidDate" label={t(`breeding.${kind}.laidDate`)} maximumDate={today} />
       {kind === "litter" ? (

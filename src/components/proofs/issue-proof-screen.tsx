@@ -58,7 +58,7 @@ function ProofForm({ source }: { source: ProofFormSource }): ReactElement {
           message={t("proofs.form.correction", { number: replacedProof.number })}
         />
       )}
-      <ProofPreview draft={draft} />
+      <ProofPreview animalId={source.animalId} draft={draft} />
       <FormSection title={t("proofs.buyer.title")} description={t("proofs.form.privacy")}>
         {!!draft.recipientName && (
           <Notice message={t("proofs.form.recipient", { name: draft.recipientName })} />

@@ -16,6 +16,7 @@ export function PartyFields({ party }: { party: "seller" | "buyer" }): ReactElem
         autoCapitalize="words"
         autoComplete={hasAutofill ? "name" : "off"}
         autoCorrect={false}
+        returnKeyType="next"
       />
       <TextField
         name={`${party}.address`}

@@ -5,15 +5,21 @@ import type { ProofDraft } from "@/api/generated";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Section } from "@/components/ui/section";
+import { openAnimalEditor } from "@/hooks/animals/animal-navigation";
 import { formatParents, formatProtection, listAnimalFacts } from "@/utils/proofs";
 
 import { ProofAnimalRow } from "./proof-animal-row";
 
-export function ProofPreview({ draft }: { draft: ProofDraft }): ReactElement {
+type ProofPreviewProps = { animalId: string; draft: ProofDraft };
+
+export function ProofPreview({ animalId, draft }: ProofPreviewProps): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Section caption={t("proofs.form.preview")}>
+    <Section
+      caption={t("proofs.form.preview")}
+      action={{ label: t("common.edit"), onPress: () => openAnimalEditor(animalId) }}
+    >
       <ListGroup>
         <ProofAnimalRow name={draft.animalName} facts={draft.facts} photoId={draft.photoId} />
         {!!draft.subspecies && (

@@ -8,6 +8,6 @@ import { syncAnimals } from "./animal-sync";
 export function refreshAnimalQueries(): Promise<void> {
   void refreshBreedingQueries();
   refreshProofQueries();
-  void invalidateOperations("getListing", "listOwnListings");
+  void invalidateOperations("getProofDraft", "getListing", "listOwnListings");
   return syncAnimals();
 }

@@ -1,6 +1,7 @@
 import { hashKey } from "@tanstack/react-query";
 import { router } from "expo-router";
 import Joi from "joi";
+import { useEffect } from "react";
 
 import {
   issueProof,
@@ -86,6 +87,17 @@ function hasContent({ details }: OwnProof, content: ProofContent): boolean {
   return hashKey([storedValues]) === hashKey([content]);
 }
 
+/** Follows an edit of the profile, which issuing would otherwise overwrite with the old value. */
+function useProfileValue(
+  { setFieldValue }: Form<ProofFormValues>,
+  name: keyof ProofFormValues,
+  value: string | null,
+): void {
+  useEffect(() => {
+    if (value !== null) void setFieldValue(name, value, false);
+  }, [setFieldValue, name, value]);
+}
+
 export function useProofForm(source: ProofFormSource): Form<ProofFormValues> {
   const replaceRoute = useFocusGuard(router.replace);
   const { sendCreate } = useCreateRequest();
@@ -102,7 +114,7 @@ export function useProofForm(source: ProofFormSource): Form<ProofFormValues> {
     });
   }
 
-  return useForm({
+  const form = useForm({
     initialValues: createInitialValues(source),
     schema: createSchema(source.draft),
     onSubmit: async ({ origin, ...values }) => {
@@ -114,4 +126,9 @@ export function useProofForm(source: ProofFormSource): Form<ProofFormValues> {
       return true;
     },
   });
+  useProfileValue(form, "origin", source.draft.origin);
+  useProfileValue(form, "marking", source.draft.marking);
+  useProfileValue(form, "certificateNumber", source.draft.certificateNumber);
+
+  return form;
 }

@@ -5,6 +5,7 @@ import { apiMock } from "@/testing/api-mock";
 import { createAccount } from "@/testing/factories/account";
 import { createAnimal, mockAnimals } from "@/testing/factories/animals";
 import { createClutch, createMating } from "@/testing/factories/breeding";
+import { pressText } from "@/testing/press";
 import { renderApp } from "@/testing/render-app";
 
 beforeEach(() => mockAnimals([]));
@@ -67,6 +68,16 @@ test("the form of a live-bearer has no egg fields", async () => {
 
   expect(await screen.findByLabelText("Lebend geboren")).toBeOnTheScreen();
   expect(screen.queryByLabelText("Gelegte Eier")).toBeNull();
+});
+
+test("the clutch form leads to the date of its mating", async () => {
+  const mating = createMating();
+  apiMock.onGet(`/matings/${mating.id}`).reply(200, mating);
+  await renderApp(`/clutches/new?matingId=${mating.id}`);
+
+  await pressText("Verpaart am");
+
+  expect(screen).toHavePathname(`/matings/${mating.id}/edit`);
 });
 
 test("saving an unchanged clutch sends its stored values", async () => {

@@ -4,9 +4,10 @@ import { router } from "expo-router";
 import { verifyProofQueryKey } from "@/api/generated/@tanstack/react-query.gen";
 import { queryClient } from "@/api/query-client";
 import { SignedInStack } from "@/components/navigation/signed-in-stack";
+import { refreshAnimalQueries } from "@/hooks/animals/animal-cache";
 import { apiMock } from "@/testing/api-mock";
 import { createProof, createProofDraft, PROOF_DETAILS } from "@/testing/factories/proofs";
-import { renderApp } from "@/testing/render-app";
+import { renderApp, runAndSettle } from "@/testing/render-app";
 
 describe("a scan", () => {
   test("of an unknown token says so", async () => {
@@ -98,6 +99,25 @@ describe("a correction", () => {
     await submitCorrection();
 
     expect(await screen.findByText(/lässt sich nicht drucken/)).toBeOnTheScreen();
+  });
+});
+
+describe("a profile that is edited from the form", () => {
+  beforeEach(async () => {
+    const draftRoute = apiMock.onGet("/animals/animal-1/proof-draft");
+    draftRoute.reply(200, createProofDraft());
+    await renderApp("/animals/animal-1/proof");
+    fireEvent.changeText(await screen.findByLabelText("Vor- und Nachname"), "Jonas Weber");
+    draftRoute.reply(200, { ...createProofDraft(), marking: "276100" });
+    await runAndSettle(refreshAnimalQueries);
+  });
+
+  test("brings its new marking", () => {
+    expect(screen.getByLabelText(/^Kennzeichnung/)).toHaveDisplayValue("276100");
+  });
+
+  test("leaves the typed buyer", () => {
+    expect(screen.getByLabelText("Vor- und Nachname")).toHaveDisplayValue("Jonas Weber");
   });
 });
 
