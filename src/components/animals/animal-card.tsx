@@ -22,7 +22,6 @@ const FADE_COLORS = [
   `${CAPTION_COLOR}33`,
   `${CAPTION_COLOR}B3`,
   CAPTION_COLOR,
-  CAPTION_COLOR,
 ] as const;
 /** The screen width that each character of a name needs to fit a card in the title face. */
 const SCREEN_WIDTH_PER_CHARACTER = 43;
@@ -41,17 +40,18 @@ export function AnimalCard({ animal }: { animal: ScheduledAnimal }): ReactElemen
       aria-label={describeAnimal(animal)}
       onPress={() => openAnimal(animal.id)}
       onLongPress={acceptsRecords(animal) ? () => openRecordKinds(animal.id) : undefined}
-      style={[styles.card, { aspectRatio, backgroundColor: colors.surfaceMuted }]}
+      style={[
+        styles.card,
+        { aspectRatio, backgroundColor: photoId ? CAPTION_COLOR : colors.surfaceMuted },
+      ]}
     >
-      <Photo mediaId={photoId} illustration={getAnimalIllustration(animal)} style={styles.photo} />
-      {!!photoId && (
-        <LinearGradient
-          colors={FADE_COLORS}
-          locations={[0, 0.18, 0.38, 0.52, 1]}
-          style={styles.fade}
+      <View style={styles.picture}>
+        <Photo
+          mediaId={photoId}
+          illustration={getAnimalIllustration(animal)}
+          style={StyleSheet.absoluteFill}
         />
-      )}
-      <View style={styles.status}>
+        {!!photoId && <LinearGradient colors={FADE_COLORS} style={styles.fade} />}
         {status && <Pill {...status} tone={status.tone === "neutral" ? "onPhoto" : status.tone} />}
       </View>
       <View style={styles.caption}>
@@ -70,17 +70,10 @@ export function AnimalCard({ animal }: { animal: ScheduledAnimal }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: {
-    justifyContent: "space-between",
-    borderRadius: radii.panel,
-    overflow: "hidden",
-  },
+  card: { borderRadius: radii.panel, overflow: "hidden" },
   // Filling the whole card would cut 40% off the width of a 4:3 photo, and with it most heads.
-  photo: { position: "absolute", top: 0, width: "100%", height: "79%" },
-  fade: { position: "absolute", bottom: 0, width: "100%", height: "45%" },
-  status: { padding: 10 },
-  caption: {
-    paddingHorizontal: spacing.rowInset,
-    paddingBottom: spacing.md,
-  },
+  picture: { flex: 1, padding: 10, marginBottom: -spacing.md },
+  // It ends below the photo, so that rounding leaves no line between the two.
+  fade: { position: "absolute", left: 0, right: 0, bottom: -1, height: 56 },
+  caption: { paddingHorizontal: spacing.rowInset, paddingBottom: spacing.md },
 });

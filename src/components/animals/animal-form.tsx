@@ -50,6 +50,7 @@ export function AnimalForm({ animal, template }: AnimalFormOptions): ReactElemen
           label={t("animals.fields.subspecies")}
           placeholder={t("animals.form.optional")}
           autoCapitalize="none"
+          returnKeyType="next"
           autoCorrect={false}
         />
         <TextField

@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
 import { spacing, tones } from "@/constants/theme";
 import { openFeedingSchedule, openRecordForm } from "@/hooks/animals/animal-navigation";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { getAnimalSpeciesName } from "@/utils/animal";
 import { getDueStatus } from "@/utils/animal-status";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
@@ -15,6 +16,7 @@ import { AnimalRow } from "./animal-row";
 /** An animal with a button that logs its feeding or, without a due date, edits its schedule. */
 export function DueRow({ animal }: { animal: ScheduledAnimal }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { id, name, enclosure } = animal;
   const status = getDueStatus(animal);
 
@@ -23,7 +25,8 @@ export function DueRow({ animal }: { animal: ScheduledAnimal }): ReactElement {
       <AppText variant="secondaryStrong" color={tones[status.tone].foreground}>
         {status.label}
       </AppText>
-      {` · ${enclosure ?? getAnimalSpeciesName(animal)}`}
+      {isLargeText ? "\n" : " · "}
+      {enclosure ?? getAnimalSpeciesName(animal)}
     </>
   );
 

@@ -21,7 +21,8 @@ export function useAnimalFilter(animals: ScheduledAnimal[]): AnimalFilter {
   const [searchText, setSearchText] = useState<string | null>(null);
   const [selectedEnclosure, setEnclosure] = useState<string | null>(null);
   const searchQuery = useDebouncedValue(searchText ?? "", SEARCH_DELAY_MS);
-  const enclosures = listEnclosures(animals);
+  const hasOneEnclosure = animals.every((animal) => animal.enclosure === animals[0]?.enclosure);
+  const enclosures = hasOneEnclosure ? [] : listEnclosures(animals);
   const enclosure = enclosures.find((name) => name === selectedEnclosure) ?? null;
   const enclosureAnimals = animals.filter((animal) => !enclosure || animal.enclosure === enclosure);
 
