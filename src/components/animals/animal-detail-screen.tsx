@@ -26,7 +26,7 @@ const SKELETON = (
 
 export function AnimalDetailScreen({ animalId }: { animalId: string }): ReactElement {
   const { t } = useTranslation();
-  const { animal } = useScheduledAnimal(animalId);
+  const animal = useScheduledAnimal(animalId);
   if (animal) return <AnimalDetail animal={animal} />;
 
   return (

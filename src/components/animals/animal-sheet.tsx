@@ -20,7 +20,7 @@ export function AnimalSheet({
   skeleton,
   children,
 }: AnimalSheetProps): ReactElement {
-  const { animal } = useScheduledAnimal(animalId);
+  const animal = useScheduledAnimal(animalId);
   if (animal) return children(animal);
 
   return (

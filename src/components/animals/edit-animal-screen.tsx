@@ -12,7 +12,7 @@ import { AnimalLimitNotice } from "./animal-limit-notice";
 
 export function EditAnimalScreen({ animalId }: { animalId: string }): ReactElement {
   const { t } = useTranslation();
-  const { animal } = useAnimal(animalId);
+  const animal = useAnimal(animalId);
   if (animal && !animal.isReadOnly) return <AnimalForm animal={animal} />;
 
   return (

@@ -117,7 +117,7 @@ type ParentRowProps = { sex: "male" | "female"; animalId: string | null; name: s
 
 function ParentRow({ sex, animalId, name }: ParentRowProps): ReactElement {
   const { t } = useTranslation();
-  const { animal } = useAnimal(animalId);
+  const animal = useAnimal(animalId);
 
   return (
     <ListRow

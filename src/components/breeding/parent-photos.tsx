@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { MatingDetail } from "@/api/generated";
 import { Photo } from "@/components/media/photo";
 import { radii } from "@/constants/theme";
-import { useAnimals } from "@/hooks/animals/use-animals";
+import { useAnimal } from "@/hooks/animals/use-animals";
 import { useTheme } from "@/hooks/use-theme";
 import { getAnimalIllustration } from "@/utils/animal";
 
@@ -13,17 +13,16 @@ const PHOTO_OVERLAP = 16;
 
 export function ParentPhotos({ mating }: { mating: MatingDetail }): ReactElement {
   const { colors } = useTheme();
-  const { animals = [] } = useAnimals();
+  const male = useAnimal(mating.maleId);
+  const female = useAnimal(mating.femaleId);
   const photoStyle = [styles.photo, { borderColor: colors.surface }];
   const illustration = getAnimalIllustration(mating);
-  const findPhotoId = (animalId: string | null) =>
-    animals.find(({ id }) => id === animalId)?.photoIds[0];
 
   return (
     <View style={styles.row}>
-      <Photo mediaId={findPhotoId(mating.maleId)} illustration={illustration} style={photoStyle} />
+      <Photo mediaId={male?.photoIds[0]} illustration={illustration} style={photoStyle} />
       <Photo
-        mediaId={findPhotoId(mating.femaleId)}
+        mediaId={female?.photoIds[0]}
         illustration={illustration}
         style={[photoStyle, styles.overlapping]}
       />

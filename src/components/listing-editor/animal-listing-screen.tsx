@@ -19,7 +19,7 @@ import { ListingForm } from "./listing-form";
 /** Starts a listing from an animal's profile, or leads to the animal's open listing. */
 export function AnimalListingScreen({ animalId }: { animalId: string }): ReactElement {
   const { t } = useTranslation();
-  const { animal } = useAnimal(animalId);
+  const animal = useAnimal(animalId);
   const { data: listedAnimals = [], isFetchedAfterMount } = useListedAnimals();
   if (animal && isFetchedAfterMount) {
     return <AnimalListing animal={animal} listedAnimals={listedAnimals} />;

@@ -27,7 +27,7 @@ const QR_CODE_SIZE = 208;
 
 export function PedigreeShareScreen({ animalId }: { animalId: string }): ReactElement {
   const { t } = useTranslation();
-  const { animal } = useAnimal(animalId);
+  const animal = useAnimal(animalId);
 
   return (
     <Screen>

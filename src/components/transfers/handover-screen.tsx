@@ -75,7 +75,7 @@ type ProofStepProps = { animalId: string; proof: Handover["proof"] };
 
 function ProofStep({ animalId, proof }: ProofStepProps): ReactElement {
   const { t } = useTranslation();
-  const { animal } = useAnimal(animalId);
+  const animal = useAnimal(animalId);
 
   return (
     <Section title={t("proofs.title")}>

@@ -8,7 +8,7 @@ import { ALWAYS_PERSISTED } from "@/api/query-persistence";
 import { animalSnapshots$, removeSnapshots, saveSnapshots } from "@/state/animal-snapshots";
 
 /** The stored snapshots are complete up to `revision`. */
-type SyncState = { revision: number; writableIds: string[] | null };
+export type SyncState = { revision: number; writableIds: string[] | null };
 
 type Download = { state: SyncState; receivedIds: Set<string>; totalCount: number };
 

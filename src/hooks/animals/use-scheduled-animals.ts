@@ -40,16 +40,10 @@ export function useScheduledAnimals(): {
   };
 }
 
-export function useScheduledAnimal(animalId: string): {
-  animal: ScheduledAnimal | undefined;
-  query: QueryStatus;
-} {
-  const { animal, query } = useAnimal(animalId);
+export function useScheduledAnimal(animalId: string): ScheduledAnimal | undefined {
+  const animal = useAnimal(animalId);
   const unsentRecords = useUnsentRecordsByAnimalId();
   const today = useToday();
 
-  return {
-    animal: animal && scheduleAnimal(animal, unsentRecords.get(animalId) ?? [], today),
-    query,
-  };
+  return animal && scheduleAnimal(animal, unsentRecords.get(animalId) ?? [], today);
 }

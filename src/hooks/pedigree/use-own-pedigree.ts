@@ -11,8 +11,8 @@ type OwnPedigreeResult = {
 };
 
 export function useOwnPedigree(animalId: string): OwnPedigreeResult {
-  const { animal, query } = useAnimal(animalId);
-  const { animals = [] } = useAnimals();
+  const animal = useAnimal(animalId);
+  const { animals = [], query } = useAnimals();
 
   return {
     query,

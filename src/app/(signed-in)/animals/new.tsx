@@ -6,5 +6,5 @@ import { useAnimal } from "@/hooks/animals/use-animals";
 
 export default function NewAnimalRoute(): ReactElement {
   const { templateId } = useLocalSearchParams<{ templateId?: string }>();
-  return <AnimalForm template={useAnimal(templateId).animal} />;
+  return <AnimalForm template={useAnimal(templateId)} />;
 }
