@@ -5,9 +5,9 @@ from fastapi import APIRouter, Query
 from sonnenplatz.accounts.dependencies import CurrentUser
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.map.clustering import cluster_cells, limit_zoom
-from sonnenplatz.map.locations import fetch_cells
 from sonnenplatz.map.pins import fetch_pin_page
 from sonnenplatz.map.schemas import ClusterRequest, MapCluster, MapPin, PinRequest
+from sonnenplatz.map.viewports import fetch_viewport_cells
 from sonnenplatz.pagination import Page
 
 router = APIRouter(prefix="/map", tags=["map"])
@@ -19,7 +19,7 @@ async def list_map_clusters(
 ) -> list[MapCluster]:
     """Return the markers of a viewport. A `zoom` that is too high for its size is lowered."""
     zoom = limit_zoom(request.zoom, viewport=request)
-    cells = await fetch_cells(session, viewer_id=user.id, map_filter=request, zoom=zoom)
+    cells = await fetch_viewport_cells(session, viewer_id=user.id, map_filter=request, zoom=zoom)
     return cluster_cells(cells, zoom=zoom)
 
 
