@@ -6,39 +6,41 @@ from datetime import date
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, any_, bindparam, func, select, true, union_all
+from sqlalchemy import Executable, Select, any_, bindparam, func, select, true, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
+from sqlalchemy.orm import joinedload
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.animals.models import Animal
 from sonnenplatz.animals.schemas import AnimalProfile
-from sonnenplatz.animals.service import find_writable_ids, select_own_animals
+from sonnenplatz.animals.service import find_writable_ids
 from sonnenplatz.pagination import MAX_PAGE_SIZE
 from sonnenplatz.records.models import NEWEST_FIRST, Record, RecordKind
-from sonnenplatz.records.schemas import AnimalChanges, AnimalSnapshot, RecordEntry, SavedRecord
+from sonnenplatz.records.schemas import (
+    RECORD_ENTRY_ADAPTER,
+    AnimalChanges,
+    AnimalSnapshot,
+    RecordEntry,
+    SavedRecord,
+)
 from sonnenplatz.records.service import build_record_entry
 
 RECENT_RECORDS_PER_KIND = 6
 
 IS_REQUESTED_ANIMAL = Animal.id == any_(bindparam("animal_ids"))
+IS_OWN_ANIMAL = Animal.owner_id == bindparam("owner_id")
+ANIMAL_COUNT = select(func.count()).where(IS_OWN_ANIMAL)
 
 
 async def fetch_animal_changes(
     session: AsyncSession, *, owner: User, after_revision: int
 ) -> AnimalChanges:
-    statement = (
-        select_own_animals(owner_id=owner.id)
-        .where(Animal.revision > after_revision)
-        .order_by(Animal.revision)
-        .limit(MAX_PAGE_SIZE + 1)
-    )
-    animals = (await session.scalars(statement)).all()
-    count_statement = select(func.count()).where(Animal.owner_id == owner.id)
+    parameters = {"owner_id": owner.id, "after_revision": after_revision}
+    animals = (await session.scalars(_select_changed_animals(), parameters)).all()
     return AnimalChanges(
         items=await _build_snapshots(session, animals[:MAX_PAGE_SIZE]),
         has_more=len(animals) > MAX_PAGE_SIZE,
-        total_count=(await session.scalars(count_statement)).one(),
+        total_count=(await session.scalars(ANIMAL_COUNT, parameters)).one(),
         writable_ids=await find_writable_ids(session, owner=owner),
     )
 
@@ -67,7 +69,7 @@ async def _build_snapshots(
     last_fed_dates = dict(last_fed_rows.all())
     return [
         AnimalSnapshot(
-            **dict(AnimalProfile.model_validate(animal)),
+            **vars(AnimalProfile.model_validate(animal)),
             revision=animal.revision,
             last_fed_on=last_fed_dates.get(animal.id),
             recent_records=records_by_animal_id[animal.id],
@@ -79,15 +81,30 @@ async def _build_snapshots(
 async def _fetch_recent_records(
     session: AsyncSession, animal_ids: list[UUID]
 ) -> defaultdict[UUID, list[RecordEntry]]:
-    records = await session.scalars(_select_recent_records(), {"animal_ids": animal_ids})
+    # A first download holds up to 2,400 records, which load faster as rows than as entities.
+    rows = await session.execute(_select_recent_records(), {"animal_ids": animal_ids})
     records_by_animal_id = defaultdict(list)
-    for record in records:
-        records_by_animal_id[record.animal_id].append(build_record_entry(record))
+    for row in rows:
+        values = row._asdict()
+        records_by_animal_id[values["animal_id"]].append(
+            RECORD_ENTRY_ADAPTER.validate_python(values)
+        )
     return records_by_animal_id
 
 
 @cache
-def _select_recent_records() -> Select[Record]:
+def _select_changed_animals() -> Select[Animal]:
+    return (
+        select(Animal)
+        .where(IS_OWN_ANIMAL, Animal.revision > bindparam("after_revision"))
+        .options(joinedload(Animal.species))
+        .order_by(Animal.revision)
+        .limit(MAX_PAGE_SIZE + 1)
+    )
+
+
+@cache
+def _select_recent_records() -> Executable:
     # One index scan per animal and kind, however long the history is.
     statements = [
         select(Record)
@@ -97,7 +114,7 @@ def _select_recent_records() -> Select[Record]:
         .correlate(Animal)
         for kind in RecordKind
     ]
-    recent_record = aliased(Record, union_all(*statements).lateral())
+    recent_record = union_all(*statements).lateral()
     return select(recent_record).join_from(Animal, recent_record, true()).where(IS_REQUESTED_ANIMAL)
 
 
