@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sonnenplatz.accounts.tiers import TIER_LIMITS, Tier, TierLimits
@@ -35,6 +35,8 @@ class User(Entity):
             "deleted_at IS NOT NULL OR num_nulls(email, password_hash, postcode) = 0",
             name="complete_unless_deleted",
         ),
+        Index("ix_users_paying", "id", "tier", postgresql_where=text("tier <> 'free'")),
+        Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
     )
 
     email: Mapped[str | None] = mapped_column(unique=True)
