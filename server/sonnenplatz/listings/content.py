@@ -5,12 +5,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sonnenplatz.birth_dates import normalize_birth_date
 from sonnenplatz.geo.service import get_postcode
 from sonnenplatz.listings.animal_links import check_animal_is_linkable
-from sonnenplatz.listings.models import AccessoryCategory, Listing, ListingKind
+from sonnenplatz.listings.models import Listing, ListingKind
 from sonnenplatz.listings.schemas import ListingContent
-from sonnenplatz.sex import Sex
-from sonnenplatz.species.models import SpeciesGroup
+from sonnenplatz.listings.search_text import build_listing_search_text
 from sonnenplatz.species.service import get_optional_species
-from sonnenplatz.text_search import build_search_text
 
 UNUSED_FIELDS_BY_KIND = {
     ListingKind.ANIMAL: ["accessory_category"],
@@ -24,32 +22,6 @@ UNUSED_FIELDS_BY_KIND = {
         "animal_id",
     ],
 }
-
-SEARCH_TERMS_BY_CATEGORY = {
-    AccessoryCategory.TERRARIUM: "Zubehör Terrarium Terrarien",
-    AccessoryCategory.LIGHTING_HEATING: "Zubehör Licht Beleuchtung Wärme Heizung",
-    AccessoryCategory.FOOD: "Zubehör Futter",
-    AccessoryCategory.DECORATION: "Zubehör Dekoration Einrichtung",
-    AccessoryCategory.OTHER: "Zubehör",
-}
-SEARCH_TERMS_BY_GROUP = {
-    SpeciesGroup.SNAKE: "Schlange",
-    SpeciesGroup.GECKO: "Echse Gecko",
-    SpeciesGroup.AGAMA: "Echse Agame",
-    SpeciesGroup.CHAMELEON: "Echse Chamäleon",
-    SpeciesGroup.MONITOR: "Echse Waran",
-    SpeciesGroup.IGUANA: "Echse Leguan",
-    SpeciesGroup.SKINK: "Echse Skink",
-    SpeciesGroup.OTHER_LIZARD: "Echse",
-    SpeciesGroup.TORTOISE: "Landschildkröte",
-    SpeciesGroup.TURTLE: "Wasserschildkröte",
-    SpeciesGroup.FROG: "Amphibie Frosch",
-    SpeciesGroup.SALAMANDER: "Amphibie",
-    SpeciesGroup.SPIDER: "Wirbellose Spinne",
-    SpeciesGroup.OTHER_INVERTEBRATE: "Wirbellose",
-}
-# An unknown sex has no terms, because a query for "0.1" would match its "0.0.1".
-SEARCH_TERMS_BY_SEX = {Sex.MALE: "1.0 Männchen männlich", Sex.FEMALE: "0.1 Weibchen weiblich"}
 
 
 async def apply_content(
@@ -78,16 +50,7 @@ async def update_derived_columns(session: AsyncSession, *, listing: Listing) -> 
         postcode = await get_postcode(session, code=listing.postcode)
         species = await get_optional_species(session, species_id=listing.species_id)
 
-    search_terms = [listing.title, listing.subspecies, listing.morph]
-    if species:
-        search_terms += [*species.common_names, *species.scientific_names]
-        search_terms.append(SEARCH_TERMS_BY_GROUP[species.group])
-    if listing.sex:
-        search_terms.append(SEARCH_TERMS_BY_SEX.get(listing.sex))
-    if listing.accessory_category:
-        search_terms.append(SEARCH_TERMS_BY_CATEGORY[listing.accessory_category])
-
     listing.city, listing.lat, listing.lng = postcode.city, postcode.lat, postcode.lng
     listing.species = species
     listing.species_group = species.group if species else None
-    listing.search_text = build_search_text(*search_terms)
+    listing.search_text = build_listing_search_text(listing)
