@@ -1,15 +1,27 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { ClutchDetail } from "@/api/generated";
 import { Columns } from "@/components/ui/columns";
 import { FactTile } from "@/components/ui/fact-tile";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
+import { spacing } from "@/constants/theme";
 import { getClutchKind } from "@/utils/breeding";
 import { formatCalendarDate } from "@/utils/format-date";
 import { formatDecimal, formatTemperature } from "@/utils/format-number";
+
+/** Below this screen width, a third of the row is too narrow for "Befruchtet". */
+const MIN_WIDTH_FOR_EQUAL_TILES = 384;
+
+function TileRow({ children }: { children: ReactNode }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale >= MIN_WIDTH_FOR_EQUAL_TILES) return <Columns>{children}</Columns>;
+
+  return <View style={styles.wrappingRow}>{children}</View>;
+}
 
 export function ClutchFacts({ clutch }: { clutch: ClutchDetail }): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +31,7 @@ export function ClutchFacts({ clutch }: { clutch: ClutchDetail }): ReactElement 
   return (
     <>
       {eggs !== null && fertile !== null && (
-        <Columns>
+        <TileRow>
           <FactTile
             label={t("breeding.detail.eggs")}
             value={formatDecimal(eggs)}
@@ -31,7 +43,7 @@ export function ClutchFacts({ clutch }: { clutch: ClutchDetail }): ReactElement 
             onPress={openEditor}
           />
           <FactTile label={t("breeding.clutch.hatched")} value={formatDecimal(hatchedCount)} />
-        </Columns>
+        </TileRow>
       )}
       <ListGroup>
         <ListRow
@@ -58,3 +70,7 @@ export function ClutchFacts({ clutch }: { clutch: ClutchDetail }): ReactElement 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  wrappingRow: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+});

@@ -46,6 +46,12 @@ function ClutchForm({ mating, clutch }: ClutchFormProps): ReactElement {
   const { form, kind } = useClutchForm(mating, clutch);
   const today = useToday();
 
+  function editMating(): void {
+    // The server's refusal of the laid date may no longer apply afterwards.
+    form.setStatus(undefined);
+    router.navigate(`/matings/${mating.id}/edit`);
+  }
+
   return (
     <FormScreen
       form={form}
@@ -58,7 +64,7 @@ function ClutchForm({ mating, clutch }: ClutchFormProps): ReactElement {
           icon="heart-outline"
           title={t("breeding.mating.date")}
           value={formatCalendarDate(mating.date)}
-          onPress={() => router.navigate(`/matings/${mating.id}/edit`)}
+          onPress={editMating}
         />
       </ListGroup>
       <DateField name="laidDate" label={t(`breeding.${kind}.laidDate`)} maximumDate={today} />

@@ -110,8 +110,8 @@ function ClutchOverview({ clutch, onRefresh }: ClutchOverviewProps): ReactElemen
           />
         )}
         <ClutchProgressPanel clutch={clutch} />
-        <ClutchFacts clutch={clutch} />
         <HatchlingsSection hatchlings={hatchlings} />
+        <ClutchFacts clutch={clutch} />
         <NoteSection note={clutch.note} />
       </ScrollContent>
       {nextStep && (

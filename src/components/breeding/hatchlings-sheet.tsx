@@ -15,7 +15,10 @@ import { ScreenIntro } from "@/components/ui/screen-intro";
 import { Sheet } from "@/components/ui/sheet";
 import { spacing } from "@/constants/theme";
 import { useHatchlings } from "@/hooks/breeding/use-hatchlings";
-import { useHatchlingsForm } from "@/hooks/breeding/use-hatchlings-form";
+import {
+  TRAILING_SEPARATOR_PATTERN,
+  useHatchlingsForm,
+} from "@/hooks/breeding/use-hatchlings-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useToday } from "@/hooks/use-today";
 import { getAnimalIllustration } from "@/utils/animal";
@@ -63,7 +66,7 @@ function HatchlingsForm({ clutch }: { clutch: ClutchDetail }): ReactElement {
         name="namePrefix"
         label={t("breeding.hatchlings.prefix")}
         hint={t("breeding.hatchlings.prefixHint", {
-          prefix: namePrefix.trim(),
+          prefix: namePrefix.replace(TRAILING_SEPARATOR_PATTERN, ""),
           year: hatchDate.slice(2, 4),
         })}
         autoCapitalize="characters"

@@ -14,8 +14,14 @@ import { createOptionalTextSchema, createRequiredTextSchema } from "@/utils/vali
 import { cacheClutch } from "./breeding-cache";
 import { MAX_NAME_PREFIX_LENGTH, MAX_TEXT_LENGTH } from "./input-limits";
 
+/** The server adds its own hyphen after the prefix. */
+export const TRAILING_SEPARATOR_PATTERN = /[-\s]+$/;
+
 const schema = Joi.object({
-  namePrefix: createRequiredTextSchema(MAX_NAME_PREFIX_LENGTH),
+  namePrefix: createRequiredTextSchema(MAX_NAME_PREFIX_LENGTH).replace(
+    TRAILING_SEPARATOR_PATTERN,
+    "",
+  ),
   morph: createOptionalTextSchema(MAX_TEXT_LENGTH),
   enclosure: createEnclosureSchema(),
   feedingIntervalDays: feedingIntervalSchema,

@@ -155,3 +155,14 @@ test("profiles above the quota are refused with the reason", async () => {
     await screen.findByText("Du hast das Tierlimit deines Tarifs erreicht."),
   ).toBeOnTheScreen();
 });
+
+test("a hyphen after the name prefix is not sent", async () => {
+  const clutch = mockClutch({ status: "hatched", hatchedCount: 4, missingProfileCount: 4 });
+  apiMock.onPost(`/clutches/${clutch.id}/hatchlings`).reply(200, clutch);
+  await renderApp(`/sheets/hatchlings?clutchId=${clutch.id}`);
+  fireEvent.changeText(await screen.findByLabelText("Namenskürzel"), "KP-");
+
+  await pressText("4 Profile anlegen");
+
+  expect(JSON.parse(apiMock.history.post[0].data).namePrefix).toBe("KP");
+});
