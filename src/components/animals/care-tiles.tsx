@@ -81,12 +81,15 @@ function ScheduleTile({ animal }: { animal: ScheduledAnimal }): ReactElement {
   const status = getDueStatus(animal);
   const setupHint = isWritable ? t("animals.detail.addSchedule") : undefined;
 
+  function formatInactiveSchedule(): string {
+    if (isBrumating) return t("animals.status.brumating");
+    return t(feedingIntervalDays ? "animals.detail.pausedSchedule" : "animals.detail.noSchedule");
+  }
+
   return (
     <FactTile
       label={t("animals.schedule.title")}
-      value={
-        status?.label ?? t(isBrumating ? "animals.status.brumating" : "animals.detail.noSchedule")
-      }
+      value={status?.label ?? formatInactiveSchedule()}
       valueColor={status?.tone === "danger" ? "danger" : undefined}
       detail={
         feedingIntervalDays

@@ -54,6 +54,15 @@ test("a read-only animal offers no new entry", async () => {
   expect(screen.queryByText("Eintrag hinzufügen")).toBeNull();
 });
 
+test("the schedule of an archived animal is paused", async () => {
+  const animal = createAnimal({ archived: true, feedingIntervalDays: 7 });
+  mockAnimals([animal]);
+
+  await renderApp(`/animals/${animal.id}`);
+
+  expect(await screen.findByLabelText("Futterplan, pausiert, alle 7 Tage")).toBeOnTheScreen();
+});
+
 test("switching the reminder on schedules it on the phone", async () => {
   mockAnimals([createAnimal({ feedingIntervalDays: 7 })]);
   const { services } = await renderApp("/animals?segment=due");
