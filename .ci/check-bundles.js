@@ -2,8 +2,13 @@
 const assert = require("node:assert/strict");
 const fs = require("node:fs");
 
-// Guards against growth. The bundles miss their target of 7.5 MB; see docs/performance.md.
-const MAX_BUNDLE_BYTES = 8_100_000;
+const MAX_BUNDLE_BYTES = 7_500_000;
+/** These run for their side effects. The app crashes at start if tree shaking drops one. */
+const REQUIRED_SOURCES = [
+  "/index.ts",
+  "/node_modules/react-native-reanimated/src/initializers.ts",
+  "/node_modules/react-native-worklets/src/initializers/initializers.native.ts",
+];
 const DEV_SOURCE_PATTERN = /^\/(dev|testing|e2e)\//;
 
 function readJson(file) {
@@ -15,7 +20,9 @@ for (const [platform, { bundle }] of Object.entries(readJson("dist/metadata.json
   const { size } = fs.statSync(`dist/${bundle}`);
   const devSources = sources.filter((source) => DEV_SOURCE_PATTERN.test(source));
 
-  assert(sources.includes("/index.ts"), `The ${platform} source map lacks the release entry.`);
+  for (const source of REQUIRED_SOURCES) {
+    assert(sources.includes(source), `The ${platform} bundle lacks ${source}.`);
+  }
   assert.deepEqual(devSources, [], `The ${platform} bundle contains ${devSources.join(", ")}.`);
   assert(
     size <= MAX_BUNDLE_BYTES,
