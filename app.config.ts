@@ -21,6 +21,7 @@ const config: ExpoConfig = {
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
+  primaryColor: "#E8A33A",
   icon: "./assets/icon.png",
   locales: {
     en: {
@@ -31,6 +32,7 @@ const config: ExpoConfig = {
           "Sonnenplatz uses the photos you pick for listings, animals, posts and chats.",
         NSLocationWhenInUseUsageDescription:
           "Sonnenplatz uses your approximate location to show what is near you.",
+        NSMotionUsageDescription: "Sonnenplatz does not read motion and fitness data.",
       },
     },
   },
@@ -65,12 +67,13 @@ const config: ExpoConfig = {
   },
   plugins: [
     ["expo-router", { sitemap: false }],
+    ["./plugins/with-accent-color", { light: "#874C08", dark: "#EDB45C" }],
     "./plugins/with-notification-icon",
     "expo-font",
     "expo-image",
-    "@react-native-community/datetimepicker",
     ...sentryPlugins,
-    ["expo-localization", { supportedLocales: ["de", "en"] }],
+    // An Android phone set to a right-to-left language would mirror the German screens.
+    ["expo-localization", { supportedLocales: ["de", "en"], supportsRTL: false }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["react-native-maps", { androidGoogleMapsApiKey: googleMapsApiKey }],
     [
@@ -106,7 +109,8 @@ const config: ExpoConfig = {
           "Sonnenplatz nutzt deinen ungefähren Standort, um Angebote in deiner Nähe zu zeigen.",
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, so App Store Connect rejects a build without this text.
+        motionUsagePermission: "Sonnenplatz liest keine Bewegungs- und Fitnessdaten.",
       },
     ],
     [
