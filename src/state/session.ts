@@ -17,11 +17,24 @@ function createEmptySession(): Session {
 /** All properties are `null` while signed out. */
 export const session$ = observable<Session>(createEmptySession());
 
+const sessionEndListeners: (() => void)[] = [];
+
+function notifySessionEnd(): void {
+  sessionEndListeners.forEach((listener) => listener());
+}
+
+session$.userId.onChange(({ getPrevious }) => {
+  if (getPrevious()) notifySessionEnd();
+});
+
 /** Loads the stored credentials and keeps `tokenStorage` in sync with later changes. */
 export function restoreSession(tokenStorage: TokenStorage): void {
   const storedCredentials = tokenStorage.read();
   if (storedCredentials) {
     session$.set(JSON.parse(storedCredentials) as Credentials);
+  } else {
+    // A restored backup or a reset keystore has a user's data but not their credentials.
+    notifySessionEnd();
   }
   session$.onChange(({ value }) => {
     if (value.userId) {
@@ -51,9 +64,5 @@ export function endDeletedAccountSession(): void {
 
 /** Registers a `listener` that discards state belonging to the user who signed out. */
 export function onSessionEnd(listener: () => void): void {
-  session$.userId.onChange(({ getPrevious }) => {
-    if (getPrevious()) {
-      listener();
-    }
-  });
+  sessionEndListeners.push(listener);
 }
