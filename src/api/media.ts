@@ -40,9 +40,8 @@ export async function uploadMedia({
   signal,
   ...body
 }: UploadOptions): Promise<UploadedMedia> {
-  const controller = new AbortController();
-  const abortUpload = () => controller.abort();
-  signal?.addEventListener("abort", abortUpload);
+  const inactivity = new AbortController();
+  const abortUpload = () => inactivity.abort();
   let inactivityTimer = setTimeout(abortUpload, INACTIVITY_TIMEOUT_MS);
 
   try {
@@ -51,7 +50,7 @@ export async function uploadMedia({
       bodySerializer: () => buildFormData(body),
       // Without it, axios sends a URL-encoded content type, which Android refuses for FormData.
       headers: { "Content-Type": "multipart/form-data" },
-      signal: controller.signal,
+      signal: signal ? AbortSignal.any([signal, inactivity.signal]) : inactivity.signal,
       timeout: 0,
       onUploadProgress: ({ progress = 0 }) => {
         clearTimeout(inactivityTimer);
@@ -61,7 +60,7 @@ export async function uploadMedia({
     });
     return response.data;
   } catch (error) {
-    if (controller.signal.aborted && !signal?.aborted) {
+    if (inactivity.signal.aborted) {
       throw new AxiosError(
         `The upload made no progress for ${INACTIVITY_TIMEOUT_MS} ms.`,
         AxiosError.ETIMEDOUT,
@@ -70,6 +69,5 @@ export async function uploadMedia({
     throw error;
   } finally {
     clearTimeout(inactivityTimer);
-    signal?.removeEventListener("abort", abortUpload);
   }
 }

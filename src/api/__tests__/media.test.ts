@@ -70,3 +70,12 @@ it("is cancelled by its signal", async () => {
 
   expect(await isCancelled).toBe(true);
 });
+
+it("sends nothing if its signal is already aborted", async () => {
+  const controller = new AbortController();
+  controller.abort();
+
+  await expect(uploadMedia({ ...UPLOAD, signal: controller.signal })).rejects.toThrow();
+
+  expect(apiMock.history.post).toEqual([]);
+});
