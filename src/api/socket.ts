@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from "react";
-import { AppState } from "react-native";
 import { io, type Socket } from "socket.io-client";
 
 import { connection$ } from "@/state/connection";
 import { session$ } from "@/state/session";
+import { onForeground } from "@/utils/app-state";
 
 import { getApiUrl } from "./api-url";
 import { SocketEventError } from "./errors";
@@ -89,14 +89,12 @@ export function startSocket(): () => void {
   openSocket();
   const removeSessionListener = session$.userId.onChange(() => openSocket());
   const removeNetworkListener = connection$.hasNetwork.onChange(() => openSocket());
-  const appStateSubscription = AppState.addEventListener("change", (status) => {
-    if (status === "active") reopenIfDisconnected();
-  });
+  const removeForegroundListener = onForeground(reopenIfDisconnected);
 
   return () => {
     removeSessionListener();
     removeNetworkListener();
-    appStateSubscription.remove();
+    removeForegroundListener();
     closeSocket();
   };
 }

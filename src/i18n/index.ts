@@ -33,4 +33,10 @@ void i18n.use(initReactI18next).init({
   initAsync: false,
 });
 
-settings$.language.onChange(() => void i18n.changeLanguage(getLanguage()));
+/** Follows the setting and the device, whose language Android changes without restarting the app. */
+export function updateLanguage(): void {
+  const language = getLanguage();
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+}
+
+settings$.language.onChange(updateLanguage);

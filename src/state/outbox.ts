@@ -1,9 +1,9 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useSyncExternalStore } from "react";
-import { AppState } from "react-native";
 
 import type { Services } from "@/services/services";
+import { onForeground } from "@/utils/app-state";
 
 import { connection$ } from "./connection";
 import { OutboxSender, type WriteKind } from "./outbox-sender";
@@ -38,14 +38,12 @@ export function startOutbox(kinds: WriteKind[], services: Services): () => void 
   const removeNetworkListener = connection$.hasNetwork.onChange(({ value: hasNetwork }) => {
     if (hasNetwork) void flushOutbox();
   });
-  const appStateSubscription = AppState.addEventListener("change", (status) => {
-    if (status === "active") void flushOutbox();
-  });
+  const removeForegroundListener = onForeground(() => void flushOutbox());
 
   return () => {
     removeSessionListener();
     removeNetworkListener();
-    appStateSubscription.remove();
+    removeForegroundListener();
     sender?.stop();
   };
 }
