@@ -13,8 +13,6 @@ import { dismissToast, toast$, type ToastTone } from "@/state/toast";
 
 const BASE_DURATION_MS = 2500;
 const DURATION_PER_CHARACTER_MS = 40;
-/** The toast appears below a screen's header, so that the back button stays visible. */
-const HEADER_HEIGHT = spacing.sm + sizes.touchTarget + spacing.sm;
 
 const TONE_ICONS: Record<ToastTone, IconName> = {
   success: "check-circle",
@@ -39,7 +37,7 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
 
   const content = (
-    <View style={[styles.container, { top: insets.top + HEADER_HEIGHT }]}>
+    <View style={[styles.container, { top: insets.top + spacing.sm }]}>
       <Animated.View
         key={toast.id}
         entering={FadeInUp.duration(180)}
@@ -73,16 +71,19 @@ const styles = StyleSheet.create({
     position: "absolute",
     left: spacing.md,
     right: spacing.md,
+    // A short message then covers only the header's title, and none of its buttons.
+    alignItems: "center",
     pointerEvents: "none",
   },
   toast: {
-    minHeight: sizes.button,
+    maxWidth: "100%",
+    minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radii.panel,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.tile,
     boxShadow: floatingShadow,
   },
   message: { flexShrink: 1 },
