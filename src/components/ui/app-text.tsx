@@ -3,7 +3,7 @@ import { StyleSheet, Text, useWindowDimensions, type TextProps } from "react-nat
 
 import { sizes, typography, type ColorName, type TextVariant } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
-import { insertSoftHyphens } from "@/utils/hyphenation";
+import { insertNoBreakSpaces, insertSoftHyphens } from "@/utils/line-breaks";
 
 export type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -17,6 +17,12 @@ const MUTED_VARIANTS: readonly TextVariant[] = ["secondary", "small", "caption"]
 
 /** Shorter words fit half of the screen, and read better when they move to the next line whole. */
 const MIN_HYPHENATED_LENGTHS = { regularLines: 20, shortLines: 12 };
+
+function markLineBreaks(text: string, hasShortLines: boolean): string {
+  return hasShortLines
+    ? insertSoftHyphens(insertNoBreakSpaces(text), MIN_HYPHENATED_LENGTHS.shortLines)
+    : insertSoftHyphens(text, MIN_HYPHENATED_LENGTHS.regularLines);
+}
 
 /** Halves the spaces of monospaced text, so that "240 €" reads as one figure. */
 function narrowSpaces(text: string, fontSize: number): ReactNode {
@@ -47,14 +53,11 @@ export function AppText({
   const colorName = color ?? (MUTED_VARIANTS.includes(variant) ? "textSecondary" : "text");
   const hasShortLines = width / fontScale < sizes.minRegularScreenWidth;
 
-  const formatText = (text: string): ReactNode => {
-    if (variant.startsWith("figure")) return narrowSpaces(text, fontSize);
-    // A single line is truncated instead, and a copy of selected text would contain the hyphens.
-    if (textProps.numberOfLines === 1 || textProps.selectable) return text;
-    return insertSoftHyphens(
-      text,
-      MIN_HYPHENATED_LENGTHS[hasShortLines ? "shortLines" : "regularLines"],
-    );
+  const formatText = (rawText: string): ReactNode => {
+    // A copy of selected text would contain the inserted characters.
+    const isWrapped = textProps.numberOfLines !== 1 && !textProps.selectable;
+    const text = isWrapped ? markLineBreaks(rawText, hasShortLines) : rawText;
+    return variant.startsWith("figure") ? narrowSpaces(text, fontSize) : text;
   };
 
   return (

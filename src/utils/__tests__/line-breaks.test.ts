@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 
 import { de } from "@/i18n/locales/de";
 
-import { insertSoftHyphens } from "../hyphenation";
+import { insertNoBreakSpaces, insertSoftHyphens } from "../line-breaks";
 
 const MAX_UNBREAKABLE_LENGTH = 14;
 
@@ -36,4 +36,12 @@ test("every long German species name can break", () => {
   const germanNames = rows.map((row) => row.split(",")[2]);
 
   expect(findUnbreakableParts(germanNames.join(" "))).toEqual([]);
+});
+
+test.each([
+  ["5. Januar – 20. Januar", "5._Januar – 20._Januar"],
+  ["Clown · 5 Jahre", "Clown_· 5_Jahre"],
+  ["seit 2024 dabei", "seit 2024 dabei"],
+])("%s is bound as %s", (text, expected) => {
+  expect(insertNoBreakSpaces(text).replaceAll("\u00A0", "_")).toBe(expected);
 });

@@ -35,3 +35,8 @@ export function insertSoftHyphens(text: string, minWordLength: number): string {
     word.length < minWordLength ? word : hyphenateWord(word),
   );
 }
+
+/** Keeps a figure with the word after it ("20. Januar"), and a "·" with the word before it. */
+export function insertNoBreakSpaces(text: string): string {
+  return text.replace(/(\b\d{1,3}\.?) (?=[a-zäöü])| (?=·)/gi, "$1\u00A0");
+}
