@@ -9,6 +9,7 @@ import { Pill } from "@/components/ui/pill";
 import { radii, spacing } from "@/constants/theme";
 import { openAnimal, openRecordKinds } from "@/hooks/animals/animal-navigation";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { useTheme } from "@/hooks/use-theme";
 import { acceptsRecords, getAnimalIllustration, getAnimalSpeciesName } from "@/utils/animal";
 import { describeAnimal, getAnimalStatus } from "@/utils/animal-status";
@@ -30,6 +31,7 @@ export function AnimalCard({ animal }: { animal: ScheduledAnimal }): ReactElemen
   const { colors } = useTheme();
   // At large font scales, a card is as wide as the screen.
   const aspectRatio = useIsLargeText() ? 1 : 4 / 5;
+  const isNarrowScreen = useIsNarrowScreen();
   const status = getAnimalStatus(animal);
   const [photoId] = animal.photoIds;
   const isNameLong = animal.name.length * SCREEN_WIDTH_PER_CHARACTER > useWindowDimensions().width;
@@ -52,7 +54,13 @@ export function AnimalCard({ animal }: { animal: ScheduledAnimal }): ReactElemen
           style={StyleSheet.absoluteFill}
         />
         {!!photoId && <LinearGradient colors={FADE_COLORS} style={styles.fade} />}
-        {status && <Pill {...status} tone={status.tone === "neutral" ? "onPhoto" : status.tone} />}
+        {status && (
+          <Pill
+            label={status.label}
+            icon={isNarrowScreen && status.tone === "danger" ? undefined : status.icon}
+            tone={status.tone === "neutral" ? "onPhoto" : status.tone}
+          />
+        )}
       </View>
       <View style={styles.caption}>
         <AnimalName

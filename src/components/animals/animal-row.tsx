@@ -7,6 +7,7 @@ import { Pill } from "@/components/ui/pill";
 import { spacing } from "@/constants/theme";
 import { openAnimal, openRecordKinds } from "@/hooks/animals/animal-navigation";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { acceptsRecords, getAnimalSpeciesName } from "@/utils/animal";
 import { describeAnimal, type AnimalStatus } from "@/utils/animal-status";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
@@ -24,6 +25,7 @@ type AnimalRowProps = {
 
 export function AnimalRow({ animal, status, subtitle }: AnimalRowProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const isPillBelowName = useIsNarrowScreen() || isLargeText;
   const pill = status && <Pill {...status} />;
 
   return (
@@ -39,12 +41,12 @@ export function AnimalRow({ animal, status, subtitle }: AnimalRowProps): ReactEl
           <View style={styles.text}>
             <AnimalName animal={animal} />
           </View>
-          {!isLargeText && pill}
+          {!isPillBelowName && pill}
         </View>
         <AppText variant="secondary" numberOfLines={isLargeText ? 2 : 1}>
           {subtitle ?? joinDetails(getAnimalSpeciesName(animal), animal.enclosure, animal.morph)}
         </AppText>
-        {isLargeText && pill}
+        {isPillBelowName && pill}
       </View>
     </AppPressable>
   );

@@ -5,6 +5,7 @@ import type { OwnProof } from "@/api/generated";
 import { AnimalThumbnail } from "@/components/animals/animal-thumbnail";
 import { ListRow } from "@/components/ui/list-row";
 import { openProof } from "@/hooks/proofs/proof-navigation";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { getAnimalSpeciesName } from "@/utils/animal";
 import { getIssuerName } from "@/utils/proofs";
 
@@ -12,6 +13,7 @@ import { ProofStatusPill } from "./proof-status-pill";
 
 export function ProofRow({ proof }: { proof: OwnProof }): ReactElement {
   const { t } = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const { facts, details, photoId } = proof;
   const party =
     proof.role === "issuer" && details
@@ -20,7 +22,7 @@ export function ProofRow({ proof }: { proof: OwnProof }): ReactElement {
 
   return (
     <ListRow
-      leading={<AnimalThumbnail animal={{ ...facts, photoId }} />}
+      leading={!isNarrowScreen && <AnimalThumbnail animal={{ ...facts, photoId }} />}
       title={details?.animalName ?? getAnimalSpeciesName(facts)}
       titleLineCount={1}
       subtitle={`${proof.number}\n${party}`}
