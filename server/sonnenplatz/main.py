@@ -2,6 +2,7 @@ import asyncio
 import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import partial
 
 import socketio
 from fastapi import FastAPI
@@ -27,11 +28,12 @@ def create_app(settings: Settings) -> FastAPI:
     app.state.resources = create_resources(settings)
     app.state.socket_gateway = SocketGateway(app.state.resources)
     app.add_middleware(BodyLimitMiddleware)
+    # It answers /socket.io/. Under a mount, each open socket would hold the router's stack frames.
+    app.add_middleware(partial(socketio.ASGIApp, app.state.resources.socket_server))
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
     app.mount("/static", static_files)
-    app.mount("/socket.io", socketio.ASGIApp(app.state.resources.socket_server))
     return app
 
 
