@@ -2,25 +2,26 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from typing import Any, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
-from pydantic import AwareDatetime, BaseModel, Field, FiniteFloat
+from pydantic import AwareDatetime, BaseModel, Field
 from sqlalchemy import Row
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.errors import InvalidValueError
-from sonnenplatz.geo.distance import BoundingBox
+from sonnenplatz.geo.distance import BoundingBox, Point
 from sonnenplatz.listings.feed_keys import FEATURED_SEGMENT, REGULAR_SEGMENT
 from sonnenplatz.listings.feed_statements import (
     build_count_statement,
     build_page_statement,
 )
-from sonnenplatz.listings.filters import build_filter_parameters
+from sonnenplatz.listings.filters import build_filter_parameters, build_radius_parameters
 from sonnenplatz.listings.models import BOOST_DURATION
 from sonnenplatz.listings.schemas import (
+    MAX_RADIUS_KM,
     FeedRequest,
     ListingCount,
     ListingFilter,
@@ -36,7 +37,11 @@ EXTRA_KEY_COUNT = 10
 FIRST_SEARCH_KEY_LIMIT = 150
 # A text that needs more keys to fill a page is rare enough for the search index.
 MAX_SEARCH_KEY_LIMIT = 4000
+# Also from an island, this reaches enough listings to tell a common filter from a rare one.
+SCAN_DISTANCE_KM = 100
 
+FeedRows = Sequence[Row[*tuple[Any, ...]]]
+DistanceKm = Annotated[float, Field(ge=0, allow_inf_nan=False)]
 SortKeyT = TypeVar("SortKeyT")
 
 
@@ -54,7 +59,7 @@ CURSOR_CLASSES_BY_SORT: dict[ListingSort, type[FeedCursor[Any]]] = {
     ListingSort.NEWEST: FeedCursor[AwareDatetime],
     ListingSort.PRICE_ASC: FeedCursor[PriceCents],
     ListingSort.PRICE_DESC: FeedCursor[PriceCents],
-    ListingSort.DISTANCE: FeedCursor[FiniteFloat],
+    ListingSort.DISTANCE: FeedCursor[DistanceKm],
 }
 
 
@@ -89,7 +94,8 @@ async def _fetch_page(
     now = get_current_time()
     first_page_at = min(cursor.first_page_at, now) if cursor else now
     parameters |= _build_page_parameters(cursor, first_page_at=first_page_at, limit=request.limit)
-    rows = await _fetch_rows(session, request, parameters, cursor.segment if cursor else None)
+    # The connection skips the session's ORM result processing.
+    rows = await _fetch_rows(await session.connection(), request, parameters, cursor)
 
     cards = [row.card_json for row in rows[: request.limit]]
     if len(rows) <= request.limit:
@@ -106,30 +112,56 @@ async def _fetch_page(
 
 
 async def _fetch_rows(
-    session: AsyncSession,
+    connection: AsyncConnection,
     request: FeedRequest,
-    parameters: dict[str, object],
+    parameters: dict[str, Any],
+    cursor: FeedCursor[Any] | None,
+) -> FeedRows:
+    """Scan the listings in sort order. If that shows the matches to be rare, sort all of them."""
+    cursor_segment = cursor.segment if cursor else None
+    nearby_area = _build_nearby_area(request, parameters, cursor)
+    rows = await _scan_rows(connection, request, parameters | nearby_area, cursor_segment)
+    if rows is not None and (len(rows) > request.limit or not nearby_area):
+        return rows
+    index_condition = get_index_condition(request.query)
+    statement = build_page_statement(request.sort, cursor_segment, index_condition)
+    return (await connection.execute(statement, parameters | {"key_limit": None})).all()
+
+
+async def _scan_rows(
+    connection: AsyncConnection,
+    request: FeedRequest,
+    parameters: dict[str, Any],
     cursor_segment: int | None,
-) -> Sequence[Row[*tuple[Any, ...]]]:
-    """Fill the page from the first keys, and repeat with more keys if those run out.
+) -> FeedRows | None:
+    """Fill the page from the first keys, with more keys if those run out. A rare text gives None.
 
     PostgreSQL cannot estimate how often a text occurs under a filter. Without a key limit, it
     reads every listing in sort order for a text that it wrongly expects to find soon.
     """
-    index_condition = get_index_condition(request.query)
-    is_search = index_condition is not None
+    is_search = bool(parameters["query_patterns"])
     key_limit = FIRST_SEARCH_KEY_LIMIT if is_search else request.limit + EXTRA_KEY_COUNT
     statement = build_page_statement(request.sort, cursor_segment, None)
-    # The connection skips the session's ORM result processing.
-    connection = await session.connection()
     while not is_search or key_limit <= MAX_SEARCH_KEY_LIMIT:
         rows = (await connection.execute(statement, parameters | {"key_limit": key_limit})).all()
         if not rows or rows[-1].key_number < key_limit:
             return rows
         # Twice the keys that a page needs at this share of matches.
         key_limit = 2 * key_limit * (request.limit + 1) // len(rows)
-    statement = build_page_statement(request.sort, cursor_segment, index_condition)
-    return (await connection.execute(statement, parameters | {"key_limit": None})).all()
+    return None
+
+
+def _build_nearby_area(
+    request: FeedRequest, parameters: dict[str, Any], cursor: FeedCursor[Any] | None
+) -> dict[str, object]:
+    """Return the parameters that narrow a scan by distance, or none if it needs no narrowing."""
+    if request.sort != ListingSort.DISTANCE:
+        return {}
+    radius_km = SCAN_DISTANCE_KM + (int(cursor.sort_key) if cursor else 0)
+    if radius_km >= (request.radius_km or MAX_RADIUS_KM):
+        return {}
+    origin = Point(parameters["origin_lat"], parameters["origin_lng"])
+    return build_radius_parameters(origin, radius_km=radius_km)
 
 
 def _build_match_parameters(listing_filter: ListingFilter, viewer: User) -> dict[str, object]:

@@ -61,7 +61,7 @@ def select_page_keys(
     elif index_condition is None:
         keys = _select_nearest_keys(candidates, has_cursor=has_cursor)
     else:
-        # Most postcodes hold no match, and the search index finds the matches directly.
+        # Most postcodes hold no match.
         distance_km = build_distance_km_expression(
             ORIGIN, lat=candidates.c.lat, lng=candidates.c.lng
         )
@@ -75,15 +75,18 @@ def _select_candidates(index_condition: ColumnElement[bool] | None) -> CTE:
         Listing.published_at,
         Listing.featured_until,
         Listing.price_cents,
-        Listing.postcode,
         Listing.lat,
         Listing.lng,
         and_(IS_FEATURED, HAS_FEATURED_SEGMENT).label("is_featured"),
     ).where(IS_CANDIDATE)
     if index_condition is None:
         # Each use reads the index of its own sort order.
-        return candidates.cte("candidates").prefix_with("NOT MATERIALIZED")
-    # All uses share one lookup in the search index.
+        return (
+            candidates.add_columns(Listing.postcode)
+            .cte("candidates")
+            .prefix_with("NOT MATERIALIZED")
+        )
+    # All uses share one lookup, which reads only an index unless it has a search text.
     return candidates.where(index_condition).cte("candidates").prefix_with("MATERIALIZED")
 
 

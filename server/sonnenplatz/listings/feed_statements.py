@@ -66,6 +66,7 @@ def build_page_statement(
 ) -> Executable:
     """Select one page of cards. `cursor_segment` is None for the first page.
 
+    Without an `index_condition`, it scans an index in sort order. With one, it sorts all matches.
     The row whose `key_number` is `key_limit` is returned even if it is no match. It tells the
     caller that the keys ran out.
     """
@@ -95,10 +96,8 @@ def build_page_statement(
 
 
 @cache
-def build_count_statement(index_condition: ColumnElement[bool] | None) -> Select[int]:
+def build_count_statement(index_condition: ColumnElement[bool]) -> Select[int]:
     """Count the matches, up to `row_limit`."""
     is_visible = build_visible_user_condition(Listing.seller_id, viewer_id=VIEWER_ID)
-    matches = select(Listing.id).where(IS_CANDIDATE, MATCHES_QUERY, is_visible).limit(ROW_LIMIT)
-    if index_condition is not None:
-        matches = matches.where(index_condition)
-    return select(func.count()).select_from(matches.subquery())
+    matches = select(Listing.id).where(IS_CANDIDATE, index_condition, MATCHES_QUERY, is_visible)
+    return select(func.count()).select_from(matches.limit(ROW_LIMIT).subquery())

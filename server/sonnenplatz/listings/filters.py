@@ -13,6 +13,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sonnenplatz.accounts.models import User
 from sonnenplatz.geo.distance import (
     BoundingBox,
+    Point,
     SqlPoint,
     build_box_condition,
     build_distance_km_expression,
@@ -69,8 +70,12 @@ def build_filter_parameters(listing_filter: ListingFilter, *, viewer: User) -> d
     parameters = _get_field_values(listing_filter) | UNSET_BOUNDING_BOX
     parameters |= {"viewer_id": viewer.id, "origin_lat": origin.lat, "origin_lng": origin.lng}
     if listing_filter.radius_km:
-        parameters |= vars(calculate_bounding_box(origin, radius_km=listing_filter.radius_km))
+        parameters |= build_radius_parameters(origin, radius_km=listing_filter.radius_km)
     return parameters
+
+
+def build_radius_parameters(origin: Point, *, radius_km: int) -> dict[str, object]:
+    return vars(calculate_bounding_box(origin, radius_km=radius_km)) | {"radius_km": radius_km}
 
 
 def has_filter_values(listing_filter: ListingFilter) -> bool:

@@ -3,7 +3,7 @@
 import re
 from functools import cache
 
-from sqlalchemy import ColumnElement, String, Text, and_, bindparam, cast
+from sqlalchemy import ColumnElement, String, Text, and_, bindparam, cast, true
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from sonnenplatz.listings.filters import build_optional_condition
@@ -19,10 +19,10 @@ CATEGORY_FIELDS = ("kind", "species_id", "accessory_category", "sex")
 MATCHES_QUERY = Listing.search_text.like(ALL_QUERY_PATTERNS)
 
 
-def get_index_condition(query: str) -> ColumnElement[bool] | None:
-    """Return a condition that the search index serves and every match meets, or None if blank."""
+def get_index_condition(query: str) -> ColumnElement[bool]:
+    """Return a condition that the search index serves and every match meets."""
     terms = list_search_terms(query)
-    return _build_index_condition(len(_list_trigram_terms(terms))) if terms else None
+    return _build_index_condition(len(_list_trigram_terms(terms))) if terms else true()
 
 
 def build_search_parameters(listing_filter: ListingFilter) -> dict[str, object]:

@@ -29,6 +29,30 @@ async def test_search_finds_a_match_beyond_the_first_keys(
     assert await fetch_all_ids(client, sort="price_asc", query="albino") == get_ids(albino)
 
 
+@pytest.mark.parametrize("limit", [1, 2, 30])
+@pytest.mark.parametrize("query", ["", "python"])
+async def test_distance_order_continues_beyond_the_scanned_area(
+    client, session, user, query, limit
+):
+    cologne, bonn, frankfurt, dresden = [
+        await create_listing(session, seller=user, postcode=postcode)
+        for postcode in ("50667", "53111", "60311", "01067")
+    ]
+
+    ids = await fetch_all_ids(client, sort="distance", postcode="50667", query=query, limit=limit)
+
+    assert ids == get_ids(cologne, bonn, frankfurt, dresden)
+
+
+async def test_radius_holds_beyond_the_scanned_area(client, session, user):
+    frankfurt = await create_listing(session, seller=user, postcode="60311")
+    await create_listing(session, seller=user, postcode="01067")
+
+    ids = await fetch_all_ids(client, sort="distance", postcode="50667", radiusKm=200)
+
+    assert ids == get_ids(frankfurt)
+
+
 async def test_last_key_is_not_shown_if_it_is_no_match(client, session, user, monkeypatch):
     monkeypatch.setattr(feed, "FIRST_SEARCH_KEY_LIMIT", 2)
     await create_listings(session, seller=user, count=2)
