@@ -3,6 +3,8 @@ import { differenceInHours } from "date-fns/differenceInHours";
 import type { PhotoEventSummary } from "@/api/generated";
 import { i18n } from "@/i18n";
 
+export const EVENT_STATUS_TONES = { open: "accent", judging: "info", decided: "success" } as const;
+
 /** "noch 4 Tage" or "noch 5 Stunden" while `event` is open, else its status. */
 export function formatEventStatus(
   event: Pick<PhotoEventSummary, "status" | "endsAt">,

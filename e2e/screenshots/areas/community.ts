@@ -4,8 +4,8 @@ import type { TestUser } from "../../support/users";
 import { findRow } from "../demo-rows";
 import type { ScreenArea } from "../screen-entry";
 
-export async function findChannelId({ client }: TestUser) {
-  const { data: channels } = await listChannels({ client, query: { query: "Königspython" } });
+export async function findChannelId({ client }: TestUser, query = "Königspython") {
+  const { data: channels } = await listChannels({ client, query: { query } });
   return channels[0].id;
 }
 
@@ -30,6 +30,13 @@ export const communityArea: ScreenArea = {
       login: "pro",
       emptyState: "emptyPages",
       url: async (user) => `/community/channels/${await findChannelId(user)}`,
+    },
+    {
+      name: "channel-with-event",
+      route: "/community/channels/[id]",
+      login: "pro",
+      isStatic: true,
+      url: async (user) => `/community/channels/${await findChannelId(user, "Bartagamen")}`,
     },
     {
       name: "new-post",

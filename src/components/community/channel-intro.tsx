@@ -5,10 +5,11 @@ import { StyleSheet, View } from "react-native";
 import type { ChannelDetail } from "@/api/generated";
 import { ChannelDrawing } from "@/components/community/channel-drawing";
 import { Photo } from "@/components/media/photo";
-import { PhotoEventBanner } from "@/components/photo-events/photo-event-banner";
+import { EventRow } from "@/components/photo-events/event-row";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
+import { ListGroup } from "@/components/ui/list-group";
 import { Notice } from "@/components/ui/notice";
 import { Panel } from "@/components/ui/panel";
 import { Pill } from "@/components/ui/pill";
@@ -63,7 +64,17 @@ export function ChannelIntro({ channel }: { channel: ChannelDetail }): ReactElem
       {isArchived && (
         <Notice tone="neutral" icon="archive-outline" message={t("errors.channel_archived")} />
       )}
-      {photoEvent && !isArchived && <PhotoEventBanner event={photoEvent} />}
+      {photoEvent && !isArchived && (
+        <ListGroup>
+          <EventRow
+            event={photoEvent}
+            detail={
+              photoEvent.status === "open" ? t("photoEvents.invitation") : t("photoEvents.title")
+            }
+            onPress={() => openPhotoEvent(photoEvent.id)}
+          />
+        </ListGroup>
+      )}
     </>
   );
 }

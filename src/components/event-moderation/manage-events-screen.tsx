@@ -5,17 +5,14 @@ import { useTranslation } from "react-i18next";
 
 import { listModeratedPhotoEventsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination } from "@/api/pagination";
-import { ChannelThumbnail } from "@/components/community/channel-thumbnail";
-import { EventStatusPill } from "@/components/photo-events/event-headline";
+import { EventRow } from "@/components/photo-events/event-row";
 import { EmptyState } from "@/components/ui/empty-state";
 import { FloatingActionButton } from "@/components/ui/floating-action-button";
-import { ListRow } from "@/components/ui/list-row";
 import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { MODERATION_QUERY_OPTIONS } from "@/hooks/moderation/moderation-cache";
 import { getChannelName } from "@/utils/community";
-import { joinDetails } from "@/utils/join-text";
 
 export function ManageEventsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -33,15 +30,9 @@ export function ManageEventsScreen(): ReactElement {
         isGrouped
         hasFloatingButton
         renderItem={(event) => (
-          <ListRow
-            leading={<ChannelThumbnail channel={event.channel} photoId={event.photoId} />}
-            title={event.theme}
-            subtitle={joinDetails(
-              t("photoEvents.entryCount", { count: event.entryCount }),
-              getChannelName(event.channel),
-            )}
-            subtitleLineCount={1}
-            trailing={<EventStatusPill event={event} />}
+          <EventRow
+            event={event}
+            detail={getChannelName(event.channel)}
             onPress={() =>
               router.navigate({
                 pathname: "/moderation/photo-events/[id]",

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { PhotoEventDetail, PhotoEventSummary } from "@/api/generated";
+import type { PhotoEventDetail } from "@/api/generated";
 import { ChannelThumbnail } from "@/components/community/channel-thumbnail";
 import { AppText } from "@/components/ui/app-text";
 import { Columns } from "@/components/ui/columns";
@@ -16,23 +16,17 @@ import { useNow } from "@/hooks/use-now";
 import { getChannelName } from "@/utils/community";
 import { formatCalendarDate } from "@/utils/format-date";
 import { formatDecimal } from "@/utils/format-number";
-import { formatEventStatus } from "@/utils/photo-events";
-
-export function EventStatusPill({ event }: { event: PhotoEventSummary }): ReactElement {
-  const now = useNow();
-  const tonesByStatus = { open: "accent", judging: "info", decided: "success" } as const;
-
-  return <Pill tone={tonesByStatus[event.status]} label={formatEventStatus(event, now)} />;
-}
+import { EVENT_STATUS_TONES, formatEventStatus } from "@/utils/photo-events";
 
 export function EventHeadline({ event }: { event: PhotoEventDetail }): ReactElement {
   const { t } = useTranslation();
+  const now = useNow();
   const winningPhotoId = event.winningEntry?.photoId;
 
   return (
     <>
       <View style={styles.text}>
-        <EventStatusPill event={event} />
+        <Pill tone={EVENT_STATUS_TONES[event.status]} label={formatEventStatus(event, now)} />
         <AppText role="heading" variant="detailTitle">
           {event.theme}
         </AppText>

@@ -1,25 +1,20 @@
 import type { ReactElement } from "react";
 
-import { Columns } from "@/components/ui/columns";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { Skeleton } from "@/components/ui/skeleton";
-import { SkeletonGrid } from "@/components/ui/skeleton-grid";
-import { radii, spacing } from "@/constants/theme";
+import { SkeletonLayout } from "@/components/ui/skeleton-layout";
+
+const ROWS = [
+  { height: 22, width: 90 },
+  { height: 26, width: 220 },
+  { height: 70, columnCount: 2 },
+  { height: 70 },
+  { height: 172, columnCount: 2 },
+];
 
 export function EventSkeleton(): ReactElement {
-  const panel = <Skeleton height={70} radius={radii.panel} />;
-
   return (
-    <ScrollContent gap={spacing.md}>
-      <Skeleton width="25%" height={22} />
-      <Skeleton width="65%" height={26} />
-      <Skeleton width="90%" />
-      <Columns>
-        {panel}
-        {panel}
-      </Columns>
-      {panel}
-      <SkeletonGrid rowCount={1} tileAspectRatio={1} />
+    <ScrollContent>
+      <SkeletonLayout rows={ROWS} />
     </ScrollContent>
   );
 }

@@ -11,6 +11,7 @@ import {
 } from "@/api/generated";
 import { refreshEventQueries } from "@/hooks/community/community-cache";
 import { useCreateRequest } from "@/hooks/use-create-request";
+import { useFocusGuard } from "@/hooks/use-focus-guard";
 import { useForm, type Form } from "@/hooks/use-form";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useServices } from "@/services/services-context";
@@ -48,6 +49,7 @@ export function useEventForm(event: PhotoEventSummary | undefined): EventFormRes
   const { dialogs } = useServices();
   const { sendCreate } = useCreateRequest();
   const goBack = useGoBack();
+  const dismissTo = useFocusGuard(router.dismissTo);
 
   const form = useForm<EventFormValues>({
     initialValues: event ?? {
@@ -87,7 +89,7 @@ export function useEventForm(event: PhotoEventSummary | undefined): EventFormRes
     if (!isConfirmed) return false;
     await deletePhotoEvent({ path: { event_id: eventId } });
     showToast(t("communityModeration.events.delete.result"));
-    router.dismissTo("/moderation/photo-events");
+    dismissTo("/moderation/photo-events");
     await refreshEventQueries();
     return true;
   };
