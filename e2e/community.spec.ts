@@ -48,3 +48,29 @@ test("a reply's notification opens that reply on a later page", async ({ openApp
   await expect(reply).toContainText("Im Winter typisch.");
   await expect(reply).toBeInViewport({ ratio: 1 });
 });
+
+test("a post written far down the channel comes into view", async ({ openApp }) => {
+  const [author, channel] = await Promise.all([registerUser(), createTestChannel()]);
+  for (let index = 0; index < 8; index += 1)
+    await publishPost(author, channel.id, `Frage ${index}`);
+  const page = await openApp(await registerUser(), `/community/channels/${channel.id}`);
+  await page.getByText("Frage 7").hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(page.getByText("Frage 0")).toBeInViewport();
+
+  await page.getByRole("button", { name: "Beitrag schreiben" }).click();
+  await page.getByRole("textbox", { name: "Dein Text" }).fill("Meine Frage");
+  await page.getByRole("button", { name: "Veröffentlichen" }).click();
+
+  await expect(page.getByRole("article").getByText("Meine Frage")).toBeInViewport();
+});
+
+test("replying from the channel focuses the input", async ({ openApp }) => {
+  const [author, channel] = await Promise.all([registerUser(), createTestChannel()]);
+  await publishPost(author, channel.id, "Welche Eier passen?");
+  const page = await openApp(author, `/community/channels/${channel.id}`);
+
+  await page.getByRole("button", { name: "Antworten" }).click();
+
+  await expect(page.getByRole("textbox", { name: "Antwort schreiben" })).toBeFocused();
+});

@@ -4,13 +4,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { ChannelGroup, ChannelSummary } from "@/api/generated";
+import { MovableRow } from "@/components/channel-moderation/movable-row";
 import { ChannelGroupSection } from "@/components/community/channel-group-section";
 import { ChannelThumbnail } from "@/components/community/channel-thumbnail";
-import { Chip } from "@/components/ui/chip";
-import { ChipRow } from "@/components/ui/chip-row";
+import { GroupChips } from "@/components/community/group-chips";
 import { EmptyState } from "@/components/ui/empty-state";
 import { FloatingActionButton } from "@/components/ui/floating-action-button";
-import { IconButton } from "@/components/ui/icon-button";
 import { ItemList } from "@/components/ui/item-list";
 import { ListRow } from "@/components/ui/list-row";
 import { QueryView } from "@/components/ui/query-view";
@@ -79,17 +78,7 @@ export function ManageChannelsScreen(): ReactElement {
             <ItemList
               items={visibleSections}
               header={
-                <ChipRow>
-                  {groups.map((group) => (
-                    <Chip
-                      key={group}
-                      role="radio"
-                      label={t(`community.groups.${group}`)}
-                      isSelected={group === selectedGroup}
-                      onPress={() => setSelectedGroup(group)}
-                    />
-                  ))}
-                </ChipRow>
+                <GroupChips groups={groups} value={selectedGroup} onChange={setSelectedGroup} />
               }
               renderItem={renderSection}
               emptyState={
@@ -115,40 +104,6 @@ export function ManageChannelsScreen(): ReactElement {
   );
 }
 
-type MovableRowProps = {
-  name: string;
-  canMoveUp: boolean;
-  canMoveDown: boolean;
-  onMove: (offset: -1 | 1) => void;
-};
-
-function MovableRow({ name, canMoveUp, canMoveDown, onMove }: MovableRowProps): ReactElement {
-  const { t } = useTranslation();
-
-  return (
-    <ListRow
-      title={name}
-      trailing={
-        <View style={styles.arrows}>
-          <IconButton
-            icon="arrow-up"
-            label={t("communityModeration.channels.moveUp", { name })}
-            disabled={!canMoveUp}
-            onPress={() => onMove(-1)}
-          />
-          <IconButton
-            icon="arrow-down"
-            label={t("communityModeration.channels.moveDown", { name })}
-            disabled={!canMoveDown}
-            onPress={() => onMove(1)}
-          />
-        </View>
-      }
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   modes: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  arrows: { flexDirection: "row", gap: spacing.sm, marginVertical: -spacing.xs },
 });

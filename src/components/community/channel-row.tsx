@@ -19,7 +19,7 @@ export function ChannelRow({ channel }: { channel: ChannelListItem }): ReactElem
       title={getChannelName(channel)}
       subtitle={subtitle || t("community.photoOnly")}
       subtitleLineCount={1}
-      trailing={
+      accessory={
         newPostCount.value > 0 && (
           <Pill
             tone="accent"

@@ -12,13 +12,12 @@ import { PagedList } from "@/components/ui/paged-list";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { openThread } from "@/hooks/community/community-routes";
 import { useChannel } from "@/hooks/community/use-channel";
 import { getChannelName } from "@/utils/community";
 
 export function ChannelScreen({ channelId }: { channelId: string }): ReactElement {
   const { t } = useTranslation();
-  const { channelQuery, postsQuery } = useChannel(channelId);
+  const { listRef, channelQuery, postsQuery } = useChannel(channelId);
   const isEmpty = postsQuery.data?.pages[0]?.items.length === 0;
   const createAction: ButtonAction = {
     label: t("community.channel.newPost"),
@@ -40,9 +39,10 @@ export function ChannelScreen({ channelId }: { channelId: string }): ReactElemen
         {(channel) => (
           <>
             <PagedList
+              ref={listRef}
               query={postsQuery}
               header={<ChannelIntro channel={channel} />}
-              renderItem={(post) => <PostCard post={post} onOpen={() => openThread(post.id)} />}
+              renderItem={(post) => <PostCard post={post} isPreview />}
               skeleton={<PostSkeleton />}
               emptyState={
                 <EmptyState

@@ -6,9 +6,8 @@ import { AccountButton } from "@/components/account/account-button";
 import { ChannelGroupSection } from "@/components/community/channel-group-section";
 import { ChannelRow } from "@/components/community/channel-row";
 import { DirectorySkeleton } from "@/components/community/community-skeletons";
+import { GroupChips } from "@/components/community/group-chips";
 import { PhotoEventCarousel } from "@/components/photo-events/photo-event-carousel";
-import { Chip } from "@/components/ui/chip";
-import { ChipRow } from "@/components/ui/chip-row";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { ItemList } from "@/components/ui/item-list";
@@ -29,17 +28,11 @@ export function CommunityScreen(): ReactElement {
   const header = (
     <>
       <PhotoEventCarousel events={directory.events} />
-      <ChipRow>
-        {directory.filters.map((filter) => (
-          <Chip
-            key={filter}
-            role="radio"
-            label={t(`community.groups.${filter}`)}
-            isSelected={filter === directory.filter}
-            onPress={() => directory.setFilter(filter)}
-          />
-        ))}
-      </ChipRow>
+      <GroupChips
+        groups={directory.filters}
+        value={directory.filter}
+        onChange={directory.setFilter}
+      />
     </>
   );
 

@@ -2,28 +2,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { ChipRow } from "@/components/ui/chip-row";
 import { Panel } from "@/components/ui/panel";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { Skeleton } from "@/components/ui/skeleton";
+import { CHIP_SKELETONS, SkeletonLayout } from "@/components/ui/skeleton-layout";
 import { SkeletonList } from "@/components/ui/skeleton-list";
 import { radii, spacing } from "@/constants/theme";
 
-const CHIP_WIDTHS = [56, 76, 96, 76];
-
 /** The event banner, filter chips and channel rows of the tab. */
 export function DirectorySkeleton(): ReactElement {
-  return (
-    <View style={styles.column}>
-      <Skeleton height={176} radius={radii.panel} />
-      <ChipRow>
-        {CHIP_WIDTHS.map((width, index) => (
-          <Skeleton key={index} width={width} height={36} radius={radii.pill} />
-        ))}
-      </ChipRow>
-      <SkeletonList rowCount={5} />
-    </View>
-  );
+  return <SkeletonLayout rows={[{ height: 176 }, CHIP_SKELETONS]} listRowCount={5} />;
 }
 
 export function PostSkeleton(): ReactElement {
@@ -62,6 +50,5 @@ export function ThreadSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { gap: spacing.lg },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md, marginBottom: spacing.xs },
 });

@@ -6,6 +6,7 @@ import { QuotedReply } from "@/components/community/quoted-reply";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { spacing } from "@/constants/theme";
+import { joinLines } from "@/utils/join-lines";
 
 const PREVIEW_LINE_COUNT = 5;
 
@@ -19,7 +20,7 @@ type PostBodyProps = {
 export function PostBody({ post, onTextPress }: PostBodyProps): ReactElement {
   const text = onTextPress ? (
     <AppPressable hitSlop={spacing.md} onPress={onTextPress}>
-      <AppText numberOfLines={PREVIEW_LINE_COUNT}>{post.text}</AppText>
+      <AppText numberOfLines={PREVIEW_LINE_COUNT}>{joinLines(post.text, "\n")}</AppText>
     </AppPressable>
   ) : (
     <AppText selectable>{post.text}</AppText>

@@ -12,22 +12,23 @@ import { TextButton } from "@/components/ui/text-button";
 import { UserAvatar } from "@/components/users/user-avatar";
 import { UserName } from "@/components/users/user-name";
 import { sizes, spacing } from "@/constants/theme";
-import { openUserPage } from "@/hooks/community/community-routes";
+import { openThread, openUserPage } from "@/hooks/community/community-routes";
 import { useNow } from "@/hooks/use-now";
 import { formatPostTime, formatReplyCount } from "@/utils/community";
 
 type PostCardProps = {
   post: PostSummary;
-  /** Shows `post` as a preview, with shortened text and its reply count. */
-  onOpen?: () => void;
+  /** Shortens the text, and links to the thread. */
+  isPreview?: boolean;
   onHidden?: () => void;
 };
 
 /** The first post of a thread. */
-export function PostCard({ post, onOpen, onHidden }: PostCardProps): ReactElement {
+export function PostCard({ post, isPreview = false, onHidden }: PostCardProps): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const { author, replyCount } = post;
+  const hasReplies = replyCount.value > 0;
 
   return (
     <Panel role="article" isPadded={false} style={styles.card}>
@@ -47,12 +48,12 @@ export function PostCard({ post, onOpen, onHidden }: PostCardProps): ReactElemen
           {post.status === "removed" ? t("community.post.removed") : t("community.post.deleted")}
         </AppText>
       )}
-      <PostBody post={post} onTextPress={onOpen} />
-      {onOpen && (
+      <PostBody post={post} onTextPress={isPreview ? () => openThread(post.id) : undefined} />
+      {isPreview && (
         <TextButton
           icon="comment-outline"
-          label={replyCount.value > 0 ? formatReplyCount(replyCount) : t("community.thread.reply")}
-          onPress={onOpen}
+          label={hasReplies ? formatReplyCount(replyCount) : t("community.thread.reply")}
+          onPress={() => openThread(post.id, hasReplies ? undefined : "composer")}
           style={styles.action}
         />
       )}

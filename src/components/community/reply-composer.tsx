@@ -18,9 +18,11 @@ import {
 import { usePhotosField } from "@/hooks/media/use-photos-field";
 import type { SubmitFailure } from "@/hooks/use-form";
 import { useFormField } from "@/hooks/use-form-field";
+import { joinLines } from "@/utils/join-lines";
 
 type ReplyComposerProps = {
   postId: string;
+  autoFocus: boolean;
   quotedReply: PostSummary | null;
   onQuoteCleared: () => void;
   onSent: (replyId: string) => void;
@@ -28,6 +30,7 @@ type ReplyComposerProps = {
 
 export function ReplyComposer({
   postId,
+  autoFocus,
   quotedReply,
   onQuoteCleared,
   onSent,
@@ -46,7 +49,10 @@ export function ReplyComposer({
     <FormikProvider value={form}>
       {quotedReply?.author && (
         <View style={styles.quoteRow}>
-          <QuotedReply authorName={quotedReply.author.displayName} text={quotedReply.text} />
+          <QuotedReply
+            authorName={quotedReply.author.displayName}
+            text={joinLines(quotedReply.text, " ")}
+          />
           <IconButton
             icon="close"
             variant="ghost"
@@ -55,12 +61,14 @@ export function ReplyComposer({
           />
         </View>
       )}
-      <ReplyFields quotedId={quotedReply?.id} />
+      <ReplyFields autoFocus={autoFocus} quotedId={quotedReply?.id} />
     </FormikProvider>
   );
 }
 
-function ReplyFields({ quotedId }: { quotedId?: string }): ReactElement {
+type ReplyFieldsProps = { autoFocus: boolean; quotedId?: string };
+
+function ReplyFields({ autoFocus, quotedId }: ReplyFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { status, isSubmitting, submitForm } = useFormikContext<PostFormValues>();
   const textField = useFormField<string>("text");
@@ -101,6 +109,7 @@ function ReplyFields({ quotedId }: { quotedId?: string }): ReactElement {
       )}
       <ComposerRow
         ref={inputRef}
+        autoFocus={autoFocus}
         aria-label={t("community.composer.placeholder")}
         placeholder={t("community.composer.placeholder")}
         readOnly={isSubmitting}

@@ -35,7 +35,8 @@ export function ReplyRow({ reply, isHighlighted, onQuote, onHidden }: ReplyRowPr
     <View
       role="article"
       aria-label={isHighlighted ? t("community.thread.highlighted") : undefined}
-      style={[styles.row, isHighlighted && { backgroundColor: colors.accentBackground }]}
+      // Fainter than `accentBackground`, on which an avatar would vanish.
+      style={[styles.row, isHighlighted && { backgroundColor: `${colors.accent}1A` }]}
     >
       {author && (
         <View style={styles.header}>

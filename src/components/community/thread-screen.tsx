@@ -23,16 +23,17 @@ import { Section } from "@/components/ui/section";
 import { SkeletonList } from "@/components/ui/skeleton-list";
 import { openChannel } from "@/hooks/community/community-routes";
 import { useReplies } from "@/hooks/community/use-replies";
+import { useFocusGuard } from "@/hooks/use-focus-guard";
 import { useGoBack } from "@/hooks/use-go-back";
 import { formatReplyCount, getChannelName } from "@/utils/community";
 
-type ThreadScreenProps = { postId: string; replyId?: string };
+type ThreadScreenProps = { postId: string; replyId?: string; shouldFocusComposer: boolean };
 
-function highlightReply(replyId: string | undefined): void {
-  router.setParams({ replyId });
-}
-
-export function ThreadScreen({ postId, replyId }: ThreadScreenProps): ReactElement {
+export function ThreadScreen({
+  postId,
+  replyId,
+  shouldFocusComposer,
+}: ThreadScreenProps): ReactElement {
   const { t } = useTranslation();
   const query = useQuery({ ...getPostOptions({ path: { post_id: postId } }), staleTime: 0 });
   const channel = query.data?.channel;
@@ -54,21 +55,34 @@ export function ThreadScreen({ postId, replyId }: ThreadScreenProps): ReactEleme
           }
         />
         <QueryView query={query} skeleton={<ThreadSkeleton />}>
-          {(post) => <Thread post={post} replyId={replyId} onRefresh={query.refetch} />}
+          {(post) => (
+            <Thread
+              post={post}
+              replyId={replyId}
+              shouldFocusComposer={shouldFocusComposer}
+              onRefresh={query.refetch}
+            />
+          )}
         </QueryView>
       </KeyboardAvoidingContent>
     </Screen>
   );
 }
 
-type ThreadProps = { post: PostDetail; replyId?: string; onRefresh: () => unknown };
+type ThreadProps = {
+  post: PostDetail;
+  replyId?: string;
+  shouldFocusComposer: boolean;
+  onRefresh: () => unknown;
+};
 
-function Thread({ post, replyId, onRefresh }: ThreadProps): ReactElement {
+function Thread({ post, replyId, shouldFocusComposer, onRefresh }: ThreadProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const [quotedReply, setQuotedReply] = useState<PostSummary | null>(null);
   const { listRef, repliesQuery, hasSkippedReplies, isReplyMissing } = useReplies(post.id, replyId);
   const { replyCount } = post;
+  const highlightReply = useFocusGuard((id?: string) => router.setParams({ replyId: id }));
   const clearHighlight = () => highlightReply(undefined);
 
   const header = (
@@ -123,6 +137,7 @@ function Thread({ post, replyId, onRefresh }: ThreadProps): ReactElement {
         {post.canReply ? (
           <ReplyComposer
             postId={post.id}
+            autoFocus={shouldFocusComposer}
             quotedReply={quotedReply}
             onQuoteCleared={() => setQuotedReply(null)}
             onSent={highlightReply}

@@ -14,6 +14,7 @@ import { UserAvatar } from "@/components/users/user-avatar";
 import { UserName } from "@/components/users/user-name";
 import { UserRatingLine } from "@/components/users/user-rating-line";
 import { spacing } from "@/constants/theme";
+import { joinLines } from "@/utils/join-lines";
 import { formatListingPrice, getListingIllustration, getListingSubtitle } from "@/utils/listing";
 
 type PreviewProps = { onPress: () => void };
@@ -62,7 +63,7 @@ function BreederPreview({
       <UserRatingLine user={breeder} />
       {!!breeder.bio && (
         <AppText align="center" numberOfLines={3}>
-          {breeder.bio}
+          {joinLines(breeder.bio, " ")}
         </AppText>
       )}
     </Panel>

@@ -12,6 +12,7 @@ import { Panel } from "@/components/ui/panel";
 import { Pill } from "@/components/ui/pill";
 import { radii, spacing } from "@/constants/theme";
 import { formatRelativeTime } from "@/utils/format-date";
+import { joinLines } from "@/utils/join-lines";
 import { joinDetails, joinLabels } from "@/utils/join-text";
 import { getReportTone, TARGET_ICONS } from "@/utils/moderation";
 import { getUserName } from "@/utils/user-name";
@@ -29,7 +30,7 @@ export function ReportCard({ report }: { report: ReportSummary }): ReactElement 
     t(`moderation.targets.${targetType}`),
     target?.author && getUserName(target.author),
   );
-  const excerpt = (target?.text || report.details).replace(/\n+/g, " · ");
+  const excerpt = joinLines(target?.text || report.details, " · ");
 
   return (
     <Panel

@@ -4,8 +4,9 @@ export function openChannel(id: string): void {
   router.navigate({ pathname: "/community/channels/[id]", params: { id } });
 }
 
-export function openThread(id: string): void {
-  router.navigate({ pathname: "/community/posts/[id]", params: { id } });
+/** With `focus`, the keyboard opens for a reply. */
+export function openThread(id: string, focus?: "composer"): void {
+  router.navigate({ pathname: "/community/posts/[id]", params: { id, focus } });
 }
 
 export function openPhotoEvent(id: string): void {

@@ -1,3 +1,4 @@
+import type { FlashListRef } from "@shopify/flash-list";
 import {
   useInfiniteQuery,
   useMutation,
@@ -5,13 +6,14 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useRef, type RefObject } from "react";
 
 import {
   followChannel,
   unfollowChannel,
   type ChannelDetail,
   type PagePostSummary,
+  type PostSummary,
 } from "@/api/generated";
 import {
   getChannelOptions,
@@ -20,13 +22,16 @@ import {
 } from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination, type PagedQuery } from "@/api/pagination";
 import { invalidateOperations } from "@/api/query-client";
+import { useAccount } from "@/hooks/use-account";
 
 type ChannelResult = {
+  listRef: RefObject<FlashListRef<PostSummary> | null>;
   channelQuery: UseQueryResult<ChannelDetail>;
   postsQuery: PagedQuery<PagePostSummary>;
 };
 
 export function useChannel(channelId: string): ChannelResult {
+  const account = useAccount();
   const path = { channel_id: channelId };
   const channelQuery = useQuery(getChannelOptions({ path }));
   const postsQuery = useInfiniteQuery({
@@ -35,10 +40,17 @@ export function useChannel(channelId: string): ChannelResult {
     // The channel list may already count posts that the cached pages lack.
     staleTime: 0,
   });
-  const newestPostTime = postsQuery.data?.pages[0]?.items[0]?.createdAt;
-  useReadPosition(channelId, channelQuery.data?.isFollowed ? newestPostTime : undefined);
+  const newestPost = postsQuery.data?.pages[0]?.items[0];
+  useReadPosition(channelId, channelQuery.data?.isFollowed ? newestPost?.createdAt : undefined);
 
-  return { channelQuery, postsQuery };
+  // A post can be written from anywhere in the list, but appears at its top.
+  const listRef = useRef<FlashListRef<PostSummary>>(null);
+  const ownPostId = newestPost?.author?.id === account.id ? newestPost.id : undefined;
+  useEffect(() => {
+    if (ownPostId) listRef.current?.scrollToTop();
+  }, [ownPostId]);
+
+  return { listRef, channelQuery, postsQuery };
 }
 
 function useReadPosition(channelId: string, readUntil: string | undefined): void {

@@ -1,8 +1,10 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { ChannelDetail, ChannelListItem } from "@/api/generated";
+import { PostBody } from "@/components/community/post-body";
 import { apiMock } from "@/testing/api-mock";
 import { createChannel, createPost } from "@/testing/factories/community";
+import { renderWithProviders } from "@/testing/render";
 import { renderApp, runAndSettle } from "@/testing/render-app";
 
 const POST = createPost();
@@ -82,4 +84,14 @@ test("an archived channel offers no new post", async () => {
   await renderChannel(createChannel({ isArchived: true }));
 
   expect(screen.queryByRole("button", { name: "Beitrag schreiben" })).not.toBeOnTheScreen();
+});
+
+test("a preview skips the blank lines after a greeting", async () => {
+  renderWithProviders(
+    <PostBody post={createPost({ text: "Hallo,\n\n \nwer hilft?" })} onTextPress={jest.fn()} />,
+  );
+
+  expect(
+    await screen.findByText("Hallo,\nwer hilft?", { normalizer: (text) => text }),
+  ).toBeOnTheScreen();
 });
