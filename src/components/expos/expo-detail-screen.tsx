@@ -1,8 +1,10 @@
+import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Linking, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { ExpoDetail } from "@/api/generated";
+import { getExpoOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { Illustration } from "@/components/illustrations/illustration";
 import { AppText } from "@/components/ui/app-text";
 import { BottomBar } from "@/components/ui/bottom-bar";
@@ -18,16 +20,25 @@ import { ScrollContent } from "@/components/ui/scroll-content";
 import { Section } from "@/components/ui/section";
 import { SkeletonDetail } from "@/components/ui/skeleton-detail";
 import { radii, spacing } from "@/constants/theme";
-import { useExpoDetail } from "@/hooks/expos/use-expo-detail";
 import { useTheme } from "@/hooks/use-theme";
+import { i18n } from "@/i18n";
+import { showToast } from "@/state/toast";
 import { buildDirectionsUrl } from "@/utils/directions";
 
 import { ExpoFacts } from "./expo-facts";
 import { ExpoHeadline } from "./expo-headline";
 
-type ExpoSectionsProps = { expo: ExpoDetail; onOpenUrl: (url: string) => void };
+/** A domain with an umlaut arrives as Punycode ("xn--brse-5qa.de"), which is not shown. */
+function getReadableHostname(url: string): string | undefined {
+  const { hostname } = new URL(url);
+  return hostname.includes("xn--") ? undefined : hostname;
+}
 
-function ExpoSections({ expo, onOpenUrl }: ExpoSectionsProps): ReactElement {
+function openExternalUrl(url: string): void {
+  Linking.openURL(url).catch(() => showToast(i18n.t("expos.detail.noApp"), "danger"));
+}
+
+function ExpoSections({ expo }: { expo: ExpoDetail }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
@@ -48,9 +59,9 @@ function ExpoSections({ expo, onOpenUrl }: ExpoSectionsProps): ReactElement {
             role="link"
             icon="web"
             title={t("expos.detail.website")}
-            subtitle={new URL(websiteUrl).hostname}
+            subtitle={getReadableHostname(websiteUrl)}
             trailing={<Icon name="open-in-new" size={18} color="textSecondary" />}
-            onPress={() => onOpenUrl(websiteUrl)}
+            onPress={() => openExternalUrl(websiteUrl)}
           />
         </ListGroup>
       )}
@@ -66,7 +77,7 @@ function ExpoSections({ expo, onOpenUrl }: ExpoSectionsProps): ReactElement {
 
 export function ExpoDetailScreen({ expoId }: { expoId: string }): ReactElement {
   const { t } = useTranslation();
-  const { query, openExternalUrl } = useExpoDetail(expoId);
+  const query = useQuery(getExpoOptions({ path: { expo_id: expoId } }));
 
   return (
     <Screen>
@@ -80,8 +91,8 @@ export function ExpoDetailScreen({ expoId }: { expoId: string }): ReactElement {
       >
         {(expo) => (
           <>
-            <ScrollContent gap={spacing.lg} onRefresh={query.refetch}>
-              <ExpoSections expo={expo} onOpenUrl={openExternalUrl} />
+            <ScrollContent onRefresh={query.refetch}>
+              <ExpoSections expo={expo} />
             </ScrollContent>
             <BottomBar>
               <Button

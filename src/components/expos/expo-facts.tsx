@@ -17,7 +17,7 @@ export function ExpoFacts({ expo }: { expo: ExpoDetail }): ReactElement {
       <ListRow
         icon="map-marker-outline"
         title={expo.venue}
-        subtitle={`${expo.street}, ${formatPinLocation(expo)}`}
+        subtitle={`${expo.street}\n${formatPinLocation(expo)}`}
       />
     </ListGroup>
   );

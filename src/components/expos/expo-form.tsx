@@ -45,6 +45,7 @@ export function ExpoForm({ expo }: { expo?: ExpoDetail }): ReactElement {
             name="opensAt"
             label={t("expos.form.opensAt")}
             placeholder="10:00"
+            returnKeyType="next"
             keyboardType="numbers-and-punctuation"
             isFigure
           />
@@ -52,14 +53,15 @@ export function ExpoForm({ expo }: { expo?: ExpoDetail }): ReactElement {
             name="closesAt"
             label={t("expos.form.closesAt")}
             placeholder="16:00"
+            returnKeyType="next"
             keyboardType="numbers-and-punctuation"
             isFigure
           />
         </Columns>
       </FormSection>
       <FormSection title={t("expos.form.location")}>
-        <TextField name="venue" label={t("expos.form.venue")} />
-        <TextField name="street" label={t("expos.form.street")} />
+        <TextField name="venue" label={t("expos.form.venue")} returnKeyType="next" />
+        <TextField name="street" label={t("expos.form.street")} returnKeyType="next" />
         <PostcodeField autoComplete="off" hint={t("expos.form.postcodeHint")} />
       </FormSection>
       <FormSection title={t("expos.form.details")}>

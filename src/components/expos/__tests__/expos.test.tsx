@@ -51,3 +51,12 @@ test("the editor deletes an expo after confirmation", async () => {
 
   await waitFor(() => expect(apiMock.history.delete).toHaveLength(1));
 });
+
+test("a website with an umlaut shows no Punycode", async () => {
+  const websiteUrl = "https://xn--brse-5qa.example.com/";
+  apiMock.onGet("/expos/expo-1").reply(200, createExpoDetail({ websiteUrl }));
+
+  await renderApp("/expos/expo-1");
+
+  expect(await screen.findByRole("link")).not.toHaveTextContent(/xn--/);
+});
