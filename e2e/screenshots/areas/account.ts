@@ -1,3 +1,6 @@
+import { blockUser } from "@/api/generated";
+
+import { registerUser } from "../../support/users";
 import type { ScreenArea } from "../screen-entry";
 
 export const accountArea: ScreenArea = {
@@ -14,6 +17,17 @@ export const accountArea: ScreenArea = {
       route: "/account/blocked-users",
       login: "free",
       emptyState: "newUser",
+    },
+    {
+      name: "blocked-user",
+      route: "/account/blocked-users",
+      login: "newUser",
+      isStatic: true,
+      url: async ({ client }) => {
+        const { user } = await registerUser({ displayName: "Exoten-Discount" });
+        await blockUser({ client, path: { user_id: user.id } });
+        return "/account/blocked-users";
+      },
     },
     { name: "notification-settings", route: "/account/notification-settings", login: "free" },
     { name: "subscription", route: "/account/subscription", login: "free" },

@@ -40,12 +40,16 @@ function EmailForm(): ReactElement {
           icon="email-outline"
           title={email}
           subtitle={t("account.email.current")}
-          trailing={
+          accessory={
             isEmailConfirmed && <Pill tone="success" label={t("account.email.confirmed")} />
           }
         />
       </ListGroup>
-      <EmailField label={t("account.email.new")} hint={t("account.email.newHint")} />
+      <EmailField
+        label={t("account.email.new")}
+        hint={t("account.email.newHint")}
+        returnKeyType="next"
+      />
       <TextField
         name="password"
         label={t("account.password.current")}

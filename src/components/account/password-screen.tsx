@@ -20,6 +20,7 @@ export function PasswordScreen(): ReactElement {
         label={t("account.password.current")}
         isPassword
         autoComplete="current-password"
+        returnKeyType="next"
       />
       <TextField
         name="newPassword"

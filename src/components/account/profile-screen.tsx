@@ -27,6 +27,7 @@ export function ProfileScreen(): ReactElement {
         label={t("auth.signUp.displayName")}
         autoComplete="nickname"
         autoCapitalize="words"
+        returnKeyType="next"
       />
       <PostcodeField hint={t("account.profile.postcodeHint")} />
       <TextField

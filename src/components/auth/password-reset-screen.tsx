@@ -7,7 +7,6 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenIntro } from "@/components/ui/screen-intro";
-import { ScrollContent } from "@/components/ui/scroll-content";
 import { usePasswordResetForm } from "@/hooks/auth/use-password-reset-form";
 import { useGoBack } from "@/hooks/use-go-back";
 
@@ -20,13 +19,12 @@ export function PasswordResetScreen({ initialEmail }: { initialEmail: string }):
     return (
       <Screen>
         <ScreenHeader />
-        <ScrollContent>
-          <EmptyState
-            title={t("auth.passwordReset.sentTitle")}
-            message={t("auth.passwordReset.sentMessage", { email: requestedEmail })}
-            action={{ label: t("auth.passwordReset.backToSignIn"), onPress: goBack }}
-          />
-        </ScrollContent>
+
+        <EmptyState
+          title={t("auth.passwordReset.sentTitle")}
+          message={t("auth.passwordReset.sentMessage", { email: requestedEmail })}
+          action={{ label: t("auth.passwordReset.backToSignIn"), onPress: goBack }}
+        />
       </Screen>
     );
   }

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
-import { useRef, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
 
 import { EmailField } from "@/components/form/email-field";
 import { FormScreen } from "@/components/form/form-screen";
@@ -13,7 +12,6 @@ import { useSignInForm } from "@/hooks/auth/use-sign-in-form";
 export function SignInScreen({ initialEmail }: { initialEmail: string }): ReactElement {
   const { t } = useTranslation();
   const form = useSignInForm(initialEmail);
-  const passwordRef = useRef<TextInput>(null);
 
   return (
     <FormScreen form={form} submitLabel={t("auth.signIn.submit")} shouldConfirmDiscard={false}>
@@ -22,14 +20,8 @@ export function SignInScreen({ initialEmail }: { initialEmail: string }): ReactE
         title={t("auth.signIn.title")}
         message={t("auth.signIn.message")}
       />
-      <EmailField
-        textContentType="username"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => passwordRef.current?.focus()}
-      />
+      <EmailField textContentType="username" returnKeyType="next" />
       <TextField
-        ref={passwordRef}
         name="password"
         label={t("common.password")}
         isPassword

@@ -33,7 +33,7 @@ export function SignUpScreen(): ReactElement {
       />
       {isFirstStep ? (
         <>
-          <EmailField textContentType="username" />
+          <EmailField textContentType="username" returnKeyType="next" />
           <TextField
             name="password"
             label={t("common.password")}
@@ -58,6 +58,7 @@ export function SignUpScreen(): ReactElement {
             hint={t("auth.signUp.displayNameHint")}
             autoComplete="nickname"
             autoCapitalize="words"
+            returnKeyType="next"
           />
           <PostcodeField hint={t("auth.signUp.postcodeHint")} />
           <CheckboxField name="consentAccepted" label={t("auth.signUp.consent")} />

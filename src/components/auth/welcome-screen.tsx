@@ -12,6 +12,7 @@ import { IconDisc } from "@/components/ui/icon-disc";
 import { Screen } from "@/components/ui/screen";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { spacing } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 
 const FEATURES = [
   { key: "market", icon: "storefront-outline", tone: "accent" },
@@ -25,7 +26,8 @@ const MIN_FULL_LAYOUT_HEIGHT = 760;
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const isLargeText = useIsLargeText();
+  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT || isLargeText;
 
   return (
     <Screen edges={[]}>

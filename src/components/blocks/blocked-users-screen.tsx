@@ -52,8 +52,9 @@ function BlockedUserRow({ user, blockedAt }: BlockedUser): ReactElement {
     <ListRow
       leading={<UserAvatar user={user} />}
       title={displayName}
+      titleLineCount={2}
       subtitle={t("blocks.since", { date: formatCalendarDate(blockedAt) })}
-      trailing={
+      accessory={
         <Button
           isCompact
           variant="secondary"

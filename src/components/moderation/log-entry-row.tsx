@@ -16,6 +16,7 @@ export function LogEntryRow({ entry }: { entry: LogEntryDetail }): ReactElement 
     entry.undoneAt && t("moderation.log.undone"),
     formatRelativeTime(entry.createdAt),
     entry.affectedUser && getUserName(entry.affectedUser),
+    getTargetLabel(entry),
   );
 
   return (
@@ -29,8 +30,8 @@ export function LogEntryRow({ entry }: { entry: LogEntryDetail }): ReactElement 
       }
       title={t(`moderation.actions.${entry.action}`)}
       titleColor={entry.undoneAt ? "textSecondary" : "text"}
-      subtitle={`${details}\n${getTargetLabel(entry)}`.trim()}
-      subtitleLineCount={3}
+      subtitle={details}
+      subtitleLineCount={2}
       onPress={() => router.navigate(`/moderation/log/${entry.id}`)}
     />
   );

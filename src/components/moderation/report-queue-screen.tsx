@@ -7,9 +7,12 @@ import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { SkeletonLayout } from "@/components/ui/skeleton-layout";
 import { useReportQueue } from "@/hooks/moderation/use-report-queue";
 
 import { ReportCard } from "./report-card";
+
+const CARD_SKELETON = { height: 124 };
 
 export function ReportQueueScreen(): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +24,7 @@ export function ReportQueueScreen(): ReactElement {
       <ScreenHeader title={t("moderation.queue.title")} />
       <PagedList
         query={query}
+        skeleton={<SkeletonLayout rows={[CARD_SKELETON, CARD_SKELETON, CARD_SKELETON]} />}
         header={
           <SegmentedControl
             label={t("moderation.queue.status")}

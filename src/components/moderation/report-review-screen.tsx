@@ -83,7 +83,7 @@ function AuthorSection({
           subtitle={t("moderation.review.memberSince", {
             date: formatCalendarDate(author.createdAt),
           })}
-          trailing={
+          accessory={
             report.isAuthorSuspended ? (
               <Pill tone="danger" label={t("moderation.review.suspended")} />
             ) : undefined

@@ -65,9 +65,14 @@ function NameFields(): ReactElement {
       <TextField
         name="scientificName"
         label={t("speciesModeration.form.scientificName")}
+        returnKeyType="next"
         autoCorrect={false}
       />
-      <TextField name="germanName" label={t("speciesModeration.form.germanName")} />
+      <TextField
+        name="germanName"
+        label={t("speciesModeration.form.germanName")}
+        returnKeyType="next"
+      />
       <TextField
         name="englishName"
         label={t("speciesModeration.form.englishName")}

@@ -23,7 +23,7 @@ export function SpeciesRequestsScreen(): ReactElement {
       <PagedList
         query={query}
         isGrouped
-        getItemKey={({ name }) => name}
+
         header={
           hasRequests && (
             <AppText color="textSecondary">{t("speciesModeration.requests.intro")}</AppText>

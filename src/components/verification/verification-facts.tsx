@@ -29,7 +29,7 @@ export function VerificationFacts({ request }: { request: Verification }): React
         <ListRow
           title={t("verification.facts.status")}
           titleVariant="body"
-          trailing={
+          accessory={
             <Pill tone={TONES_BY_STATUS[status]} label={t(`verification.statuses.${status}`)} />
           }
         />

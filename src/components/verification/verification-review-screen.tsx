@@ -62,7 +62,7 @@ function ApplicantRows({ user }: Pick<VerificationReview, "user">): ReactElement
       <ListRow
         leading={<UserAvatar user={user} />}
         title={user.displayName}
-        titleLineCount={1}
+
         subtitle={joinDetails(t(`account.profile.sellerTypes.${user.sellerType}`), user.postcode)}
         onPress={() => router.navigate(`/users/${user.id}`)}
       />
