@@ -5,6 +5,7 @@ import { useEffect, useRef, type RefObject } from "react";
 import type { PostSummary, ReplyPage } from "@/api/generated";
 import { listRepliesInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination, flattenPages, type PagedQuery } from "@/api/pagination";
+import { spacing } from "@/constants/theme";
 
 type RepliesResult = {
   listRef: RefObject<FlashListRef<PostSummary> | null>;
@@ -27,7 +28,12 @@ export function useReplies(postId: string, replyId: string | undefined): Replies
 
   useEffect(() => {
     if (replyIndex === -1) return;
-    void listRef.current?.scrollToIndex({ index: replyIndex, animated: false });
+    // The offset leaves the end of the previous reply visible.
+    void listRef.current?.scrollToIndex({
+      index: replyIndex,
+      viewOffset: -spacing.xxxl,
+      animated: false,
+    });
   }, [replyId, replyIndex]);
 
   return {
