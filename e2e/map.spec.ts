@@ -24,6 +24,8 @@ test("a buyer goes from a cluster to a pin to its listing", async ({ openApp }) 
   const page = await openApp(await registerUser({ postcode: SOUTHERN_POSTCODE }), "/map");
 
   await page.getByRole("button", { name: "3 Anzeigen", exact: true }).click();
+  // The markers of the previous viewport stay until those of the new one have loaded.
+  await expect(page.getByRole("button", { name: /^\d+ Anzeige/ })).toHaveCount(2);
   await page.getByRole("button", { name: "1 Anzeige", exact: true }).click();
   await expect(page.getByRole("dialog").getByText(listing.title)).toBeVisible();
   await page.getByRole("button", { name: "Anzeige ansehen" }).click();

@@ -34,8 +34,15 @@ export function ClusterMap({ MapView, size }: ClusterMapProps): ReactElement {
   const visibleSize = { width: size.width, height: size.height - insets.top - insets.bottom };
 
   const { origin, locateDevice, isLocating, fallbackNote, dismissFallbackNote } = useMapOrigin();
-  const { camera, targetCamera, onCameraChange, moveCamera, showOrigin, showCountry } =
-    useMapCamera(origin, visibleSize);
+  const {
+    camera,
+    targetCamera,
+    onCameraChange,
+    moveCamera,
+    stopFollowing,
+    showOrigin,
+    showCountry,
+  } = useMapCamera(origin, visibleSize);
   const { query, hasLayers, clusters, openCluster } = useMapClusters(camera, size, moveCamera);
   const nextExpo = useNextExpo();
 
@@ -54,13 +61,15 @@ export function ClusterMap({ MapView, size }: ClusterMapProps): ReactElement {
 
   return (
     <>
-      <MapView
-        size={size}
-        targetCamera={targetCamera}
-        insets={insets}
-        markers={markers}
-        onCameraChange={onCameraChange}
-      />
+      <View onTouchMove={stopFollowing}>
+        <MapView
+          size={size}
+          targetCamera={targetCamera}
+          insets={insets}
+          markers={markers}
+          onCameraChange={onCameraChange}
+        />
+      </View>
       <View style={[styles.overlay, { top }]}>
         <LayerChips />
         <MapStatus query={query} hasLayers={hasLayers} />

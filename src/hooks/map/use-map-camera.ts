@@ -11,11 +11,12 @@ type MapCameraResult = {
   targetCamera: MapCamera;
   onCameraChange: (value: MapCamera) => void;
   moveCamera: (newCamera: MapCamera) => void;
+  stopFollowing: () => void;
   showOrigin: () => void;
   showCountry: () => void;
 };
 
-/** Follows `origin`, and shows all of Germany while it is unknown. */
+/** Follows `origin` until the user moves the map. Shows all of Germany while it is unknown. */
 export function useMapCamera(origin: Coordinates | undefined, visibleSize: Size): MapCameraResult {
   const createOriginCamera = (): MapCamera =>
     origin
@@ -25,16 +26,20 @@ export function useMapCamera(origin: Coordinates | undefined, visibleSize: Size)
   const [targetCamera, setTargetCamera] = useState(createOriginCamera);
   const [camera, setCamera] = useState(targetCamera);
   const [previousOrigin, setPreviousOrigin] = useState(origin);
+  const [isFollowing, setIsFollowing] = useState(true);
 
-  const moveCamera = (newCamera: MapCamera) => {
+  const moveCamera = (newCamera: MapCamera, shouldFollow = false) => {
+    setIsFollowing(shouldFollow);
     setTargetCamera(newCamera);
     // The markers load during the animation.
     setCamera(newCamera);
   };
 
+  const showOrigin = () => moveCamera(createOriginCamera(), true);
+
   if (origin !== previousOrigin) {
     setPreviousOrigin(origin);
-    moveCamera(createOriginCamera());
+    if (isFollowing) showOrigin();
   }
 
   return {
@@ -42,7 +47,8 @@ export function useMapCamera(origin: Coordinates | undefined, visibleSize: Size)
     targetCamera,
     onCameraChange: setCamera,
     moveCamera,
-    showOrigin: () => moveCamera(createOriginCamera()),
+    stopFollowing: () => setIsFollowing(false),
+    showOrigin,
     showCountry: () => moveCamera(createCountryCamera(visibleSize)),
   };
 }

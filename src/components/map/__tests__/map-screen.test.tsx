@@ -1,4 +1,4 @@
-import { fireEvent, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, waitFor } from "@testing-library/react-native";
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from "expo-location";
 import { screen } from "expo-router/testing-library";
 import { Pressable, Text, View } from "react-native";
@@ -76,6 +76,26 @@ test("starts at the device's location when it is granted", async () => {
   await renderMap([]);
 
   expect(await screen.findByText("camera 51.06 13.72 7.5")).toBeOnTheScreen();
+});
+
+test("a late location does not move a map that the user has dragged", async () => {
+  const dresden = { postcode: "01067", city: "Dresden", lat: 51.06, lng: 13.72 };
+  const position = { coords: { latitude: 51.061, longitude: 13.719 } };
+  jest.mocked(requestForegroundPermissionsAsync).mockResolvedValue({ granted: true } as never);
+  jest
+    .mocked(getCurrentPositionAsync)
+    .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 5000, position)));
+  apiMock.onGet(/^\/postcodes\/(nearest|01067)/).reply(200, dresden);
+  await renderMap([]);
+
+  fireEvent(await screen.findByText("camera 50.94 6.96 7.5"), "touchMove");
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await waitFor(() =>
+    expect(apiMock.history.get.map(({ url }) => url)).toContain("/postcodes/01067"),
+  );
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  expect(screen.getByText("camera 50.94 6.96 7.5")).toBeOnTheScreen();
 });
 
 test("zooms into a cluster that can split", async () => {
