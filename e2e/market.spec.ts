@@ -37,6 +37,22 @@ test("the search shows only matching listings", async ({ openApp }) => {
   ]);
 });
 
+test("a card's height does not depend on its title", async ({ openApp }) => {
+  const seller = await registerUser();
+  const titles = [createUniqueName("Pied"), createUniqueName("Piebald mit hohem Weißanteil")];
+  await Promise.all(titles.map((title) => publishListing(seller, { title })));
+  const page = await openApp(await registerUser());
+
+  const heights: number[] = [];
+  for (const title of titles) {
+    await searchMarket(page, title);
+    await expect(page.getByRole("button", { name: /€/ })).toHaveText([new RegExp(title)]);
+    heights.push((await getListingCard(page, title).boundingBox())!.height);
+  }
+
+  expect(heights[1]).toBe(heights[0]);
+});
+
 test("resetting an empty result restores the feed", async ({ openApp }) => {
   await publishListing(await registerUser());
   const page = await openApp(await registerUser());

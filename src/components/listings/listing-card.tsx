@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { ListingCard as ListingCardData } from "@/api/generated";
 import { FavoriteButton } from "@/components/favorites/favorite-button";
@@ -9,10 +9,8 @@ import { Photo } from "@/components/media/photo";
 import { AppText } from "@/components/ui/app-text";
 import { Panel } from "@/components/ui/panel";
 import { Pill } from "@/components/ui/pill";
-import { SexIcon } from "@/components/ui/sex-icon";
 import { VerifiedSeal } from "@/components/ui/verified-seal";
 import { spacing } from "@/constants/theme";
-import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { PHOTO_ASPECT_RATIO } from "@/utils/crop-geometry";
 import { joinLabels } from "@/utils/join-text";
 import {
@@ -22,21 +20,15 @@ import {
   getListingSubtitle,
 } from "@/utils/listing";
 
-const TITLE_LINE_HEIGHT = 19;
-/** The height of the seal, so that cards with and without one line up. */
-const ROW_HEIGHT = 20;
+import { ListingCardHeading } from "./listing-card-heading";
 
 export function ListingCard({ listing }: { listing: ListingCardData }): ReactElement {
   const { t } = useTranslation();
-  const fontScale = Math.max(1, useWindowDimensions().fontScale);
-  // FlashList overlaps a grid's rows when it replaces cells of different heights.
-  const headingHeight = useIsLargeText() ? 0 : (2 * TITLE_LINE_HEIGHT + ROW_HEIGHT) * fontScale;
-  const subtitle = getListingSubtitle(listing);
   const price = formatListingPrice(listing);
   const distance = formatListingDistance(listing);
   const labelParts = [
     listing.title,
-    subtitle,
+    getListingSubtitle(listing),
     listing.sex && t(`common.sex.${listing.sex}`),
     price,
     listing.city,
@@ -64,18 +56,8 @@ export function ListingCard({ listing }: { listing: ListingCardData }): ReactEle
           {listing.isReserved && <Pill tone="info" label={t("listings.reserved")} />}
         </View>
         <View style={styles.content}>
-          <View style={{ minHeight: headingHeight }}>
-            <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
-              {listing.title}
-            </AppText>
-            <View style={styles.row}>
-              <SexIcon sex={listing.sex} />
-              <AppText variant="secondary" numberOfLines={1} style={styles.truncated}>
-                {subtitle}
-              </AppText>
-            </View>
-          </View>
-          <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit style={styles.price}>
+          <ListingCardHeading listing={listing} />
+          <AppText variant="figure" style={styles.price}>
             {price}
           </AppText>
           <View style={styles.row}>
@@ -103,9 +85,9 @@ const styles = StyleSheet.create({
   pills: { position: "absolute", top: spacing.sm, left: spacing.sm, gap: spacing.xs },
   favorite: { position: "absolute", top: 2, right: 2 },
   content: { flexGrow: 1, gap: 2, padding: 10 },
-  title: { lineHeight: 19 },
-  row: { minHeight: ROW_HEIGHT, flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  // The height of the seal, so that cards with and without one line up.
+  row: { minHeight: 20, flexDirection: "row", alignItems: "center", gap: spacing.xs },
   truncated: { flexShrink: 1 },
   distance: { flexShrink: 0 },
-  price: { marginTop: "auto", paddingTop: 2 },
+  price: { marginTop: 3 },
 });
