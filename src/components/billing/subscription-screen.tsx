@@ -19,11 +19,18 @@ import { PlanTile } from "./plan-tile";
 import { PurchaseBar } from "./purchase-bar";
 import { SubscriptionTerms } from "./subscription-terms";
 
+const TILE_SKELETON = <Skeleton height={142} radius={radii.panel} />;
+
 const SKELETON = (
   <ScrollContent gap={spacing.lg}>
-    <Skeleton height={102} radius={radii.tile} />
-    <Skeleton height={142} radius={radii.panel} />
-    <SkeletonList rowCount={5} hasThumbnail={false} />
+    <Skeleton height={86} radius={radii.tile} />
+    <Columns>
+      {TILE_SKELETON}
+      {TILE_SKELETON}
+      {TILE_SKELETON}
+    </Columns>
+    <Skeleton height={304} radius={radii.panel} />
+    <SkeletonList rowCount={2} hasThumbnail={false} />
   </ScrollContent>
 );
 

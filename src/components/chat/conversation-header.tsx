@@ -8,7 +8,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { UserName } from "@/components/users/user-name";
 import { UserRatingLine } from "@/components/users/user-rating-line";
-import { sizes } from "@/constants/theme";
+import { MAX_BAR_FONT_SCALE, sizes } from "@/constants/theme";
 import type { Thread } from "@/hooks/chat/thread";
 import { openPartnerProfile, useConversationMenu } from "@/hooks/chat/use-conversation-menu";
 import { useIsPartnerTyping } from "@/hooks/chat/use-typing";
@@ -40,11 +40,16 @@ export function ConversationHeader({ thread }: { thread: Thread }): ReactElement
         <AppPressable onPress={() => openPartnerProfile(thread)} style={styles.partner}>
           {name}
           {isTyping ? (
-            <AppText variant="secondary" color="success" aria-live="polite">
+            <AppText
+              variant="secondary"
+              color="success"
+              aria-live="polite"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {t("chat.typing")}
             </AppText>
           ) : (
-            <UserRatingLine user={partner} lineCount={1} />
+            <UserRatingLine user={partner} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} />
           )}
         </AppPressable>
       )}

@@ -8,10 +8,10 @@ import { Icon } from "@/components/ui/icon";
 import { spacing } from "@/constants/theme";
 import { formatDecimal, formatRating } from "@/utils/format-number";
 
-type UserRatingLineProps = { user: UserSummary; lineCount?: number };
+type UserRatingLineProps = { user: UserSummary; maxFontSizeMultiplier?: number };
 
 /** "4,9 (38) · dabei seit 2024", with "Neu" in place of a missing rating. */
-export function UserRatingLine({ user, lineCount }: UserRatingLineProps): ReactElement {
+export function UserRatingLine({ user, ...textProps }: UserRatingLineProps): ReactElement {
   const { t } = useTranslation();
   const { ratingAvg, ratingCount } = user;
   const average = ratingAvg === null ? null : formatRating(ratingAvg);
@@ -28,7 +28,7 @@ export function UserRatingLine({ user, lineCount }: UserRatingLineProps): ReactE
   return (
     <View accessible aria-label={`${ratingLabel}, ${memberSince}`} style={styles.row}>
       <Icon name={average ? "star" : "star-outline"} size={15} color="accentText" />
-      <AppText variant="secondary" numberOfLines={lineCount} style={styles.text}>
+      <AppText variant="secondary" {...textProps} style={styles.text}>
         {rating} · {memberSince}
       </AppText>
     </View>
