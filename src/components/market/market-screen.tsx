@@ -17,7 +17,7 @@ import { PagedList } from "@/components/ui/paged-list";
 import { Screen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
 import { Section } from "@/components/ui/section";
-import { spacing } from "@/constants/theme";
+import { MAX_BAR_FONT_SCALE, spacing } from "@/constants/theme";
 import { useMarketFeed } from "@/hooks/market/use-market-feed";
 import { useSaveSearchAction } from "@/hooks/saved-searches/use-save-search-action";
 import { updateMarketFilters } from "@/state/market-filters";
@@ -68,6 +68,7 @@ export function MarketScreen(): ReactElement {
             value={filters.query}
             onChangeText={(query) => updateMarketFilters({ query })}
             placeholder={t("market.searchPlaceholder")}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.fill}
           />
           <IconButton
