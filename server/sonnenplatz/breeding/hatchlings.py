@@ -90,10 +90,10 @@ async def _set_hatch_date(session: AsyncSession, clutch: Clutch, hatch_date: dat
 async def _find_next_number(session: AsyncSession, owner_id: UUID, name_stem: str) -> int:
     names = await session.scalars(
         select(Animal.name).where(
-            Animal.owner_id == owner_id, Animal.name.startswith(name_stem, autoescape=True)
+            Animal.owner_id == owner_id, Animal.name.istartswith(name_stem, autoescape=True)
         )
     )
-    suffixes = (name.removeprefix(name_stem) for name in names)
+    suffixes = (name[len(name_stem) :] for name in names)
     return max((int(suffix) for suffix in suffixes if suffix.isdecimal()), default=0) + 1
 
 

@@ -42,10 +42,11 @@ async def test_first_names_use_the_initials_of_the_species(client, session, hatc
     assert names == ["PR-26-01", "PR-26-02", "PR-26-03", "PR-26-04"]
 
 
-async def test_names_continue_the_owners_numbering(client, session, user, hatched_clutch):
-    await create_animal(session, owner=user, name="KP-26-08", archived=True)
+@pytest.mark.parametrize("name", ["KP-26-08", "kp-26-08"])
+async def test_names_continue_the_owners_numbering(client, session, user, hatched_clutch, name):
+    await create_animal(session, owner=user, name=name, archived=True)
 
-    await post_hatchlings(client, hatched_clutch)
+    await post_hatchlings(client, hatched_clutch, namePrefix="KP")
 
     names = [child.name for child in await list_offspring(session)]
     assert names == ["KP-26-09", "KP-26-10", "KP-26-11", "KP-26-12"]
