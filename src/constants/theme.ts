@@ -114,7 +114,7 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** The `maxFontSizeMultiplier` of headers and tab bars, whose height is lost to the content. */
+/** The `maxFontSizeMultiplier` of headers and search fields, whose height is lost to the content. */
 export const MAX_BAR_FONT_SCALE = 1.25;
 
 export const spacing = {

@@ -1,11 +1,14 @@
-/** A route's top-level directory decides whether it is presented as a sheet. */
-const SHEET_HEIGHT_RATIOS: Record<string, number> = { sheets: 0.92, "half-sheets": 0.6 };
+const SHEET_HEIGHT_RATIO = 0.92;
+const HALF_SHEET_HEIGHT_RATIO = 0.6;
+
 /** These can open on top of a sheet, where iOS would show a pushed screen behind it. */
 export const MODAL_ROUTE_NAMES = ["crop-photo", "photo-viewer"];
 
-export function getSheetHeightRatio(routeName: string): number | undefined {
-  const [directory = ""] = routeName.split("/");
-  return SHEET_HEIGHT_RATIOS[directory];
+/** A route's top-level directory decides whether it is presented as a sheet. */
+export function getSheetHeightRatio(routeName: string, isLargeText = false): number | undefined {
+  if (routeName.startsWith("sheets/")) return SHEET_HEIGHT_RATIO;
+  if (!routeName.startsWith("half-sheets/")) return undefined;
+  return isLargeText ? SHEET_HEIGHT_RATIO : HALF_SHEET_HEIGHT_RATIO;
 }
 
 export function isModalRoute(routeName: string): boolean {

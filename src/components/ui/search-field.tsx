@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { AppTextInput, type AppTextInputProps } from "@/components/ui/app-text-input";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
-import { radii, sizes, spacing, typography } from "@/constants/theme";
+import { MAX_BAR_FONT_SCALE, radii, sizes, spacing, typography } from "@/constants/theme";
 import { useTheme } from "@/hooks/use-theme";
 
 const MAX_QUERY_LENGTH = 100;
@@ -41,6 +41,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.input}
         {...inputProps}
       />
