@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
@@ -10,7 +10,7 @@ import { useFormField } from "@/hooks/use-form-field";
 import { formatDecimal } from "@/utils/format-number";
 
 type TextFieldProps = FieldProps &
-  Omit<TextBoxProps, "value" | "hasError" | "maxLength"> & {
+  Omit<TextBoxProps, "ref" | "value" | "hasError" | "maxLength"> & {
     /** Hides the text and adds a reveal button. */
     isPassword?: boolean;
     /** The counter's limit in a multiline field. The schema enforces it, so pasted text is never cut. */
@@ -24,7 +24,6 @@ const NEXT_KEY_PROPS = {
 } as const;
 
 export function TextField({
-  ref,
   name,
   label,
   hint,
@@ -40,7 +39,6 @@ export function TextField({
   const { value, error, setValue, markTouched } = useFormField<string>(name);
   const [isRevealed, setIsRevealed] = useState(false);
   const inputRef = useRef<TextInput>(null);
-  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
 
   const counter =
     boxProps.multiline && maxLength
