@@ -4,11 +4,13 @@ import { renderRouter } from "expo-router/testing-library";
 import type { Account } from "@/api/generated";
 import type { Services } from "@/services/services";
 import { ServicesContext } from "@/services/services-context";
-import { endSession, startSession } from "@/state/session";
+import { endSession } from "@/state/session";
+
 
 import { apiMock } from "./api-mock";
 import { createTestServices } from "./create-test-services";
 import { createAccount } from "./factories/account";
+import { startTestSession } from "./session";
 
 interface RenderAppOptions {
   /** `null` starts signed out. */
@@ -25,7 +27,7 @@ export async function renderApp(
   endSession();
   if (account) {
     apiMock.onGet("/account").reply(200, account);
-    startSession({ userId: account.id, accessToken: "access", refreshToken: "refresh" });
+    startTestSession(account.id);
   }
   renderRouter("src/app", {
     initialUrl,

@@ -12,7 +12,7 @@ import "./api-mock";
 import { createTestServices } from "./create-test-services";
 import { createAccount } from "./factories/account";
 
-export interface RenderOptions {
+interface RenderOptions {
   account?: Account;
   services?: Partial<Services>;
 }

@@ -6,11 +6,8 @@ import {
 
 import { queryClient } from "@/api/query-client";
 import { ALWAYS_PERSISTED, persistOptions } from "@/api/query-persistence";
-import { endSession, startSession } from "@/state/session";
-
-function signIn(userId) {
-  startSession({ userId, accessToken: "access", refreshToken: "refresh" });
-}
+import { endSession } from "@/state/session";
+import { startTestSession } from "@/testing/session";
 
 async function restoreQueryClient() {
   const restoredClient = new QueryClient({ defaultOptions: queryClient.getDefaultOptions() });
@@ -25,7 +22,7 @@ async function restartApp() {
 
 beforeEach(() => {
   endSession();
-  signIn("lena");
+  startTestSession("lena");
 });
 
 test("cached data survives a failed refetch and a restart", async () => {
@@ -63,7 +60,7 @@ test("the next user does not see the previous user's cache", async () => {
   queryClient.setQueryData(["feed"], "private");
   await persistQueryClientSave({ queryClient, ...persistOptions });
   endSession();
-  signIn("jonas");
+  startTestSession("jonas");
 
   const restoredClient = await restoreQueryClient();
 

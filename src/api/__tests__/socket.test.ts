@@ -3,8 +3,9 @@ import { renderHook } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
 import { connection$ } from "@/state/connection";
-import { endSession, session$, startSession } from "@/state/session";
+import { endSession, session$ } from "@/state/session";
 import { apiMock } from "@/testing/api-mock";
+import { startTestSession } from "@/testing/session";
 import { socketMock } from "@/testing/socket-mock";
 
 import { getErrorCode, isNetworkError } from "../errors";
@@ -23,7 +24,7 @@ function enterForeground() {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  startSession({ userId: "lena", accessToken: "access", refreshToken: "refresh" });
+  startTestSession();
 });
 
 describe("the connection", () => {

@@ -2,9 +2,10 @@ import { router } from "expo-router";
 import { screen } from "expo-router/testing-library";
 
 import { renderApp, runAndSettle } from "@/testing/render-app";
+import { startTestSession } from "@/testing/session";
 
 import { redirectSystemPath } from "../incoming-links";
-import { endSession, startSession } from "../session";
+import { endSession } from "../session";
 
 const PROOF_URL = "https://sonnenplatz.example/share/proof/abc-123";
 
@@ -30,7 +31,7 @@ test("a link closes the open sheet first", async () => {
 });
 
 test("the router opens the link that starts the app", () => {
-  startSession({ userId: "lena", accessToken: "access", refreshToken: "refresh" });
+  startTestSession();
 
   expect(redirectSystemPath({ path: PROOF_URL, initial: true })).toBe(PROOF_URL);
 });

@@ -3,10 +3,11 @@ import * as fc from "fast-check";
 import { SocketEventError } from "@/api/errors";
 import { createTestServices } from "@/testing/create-test-services";
 import { startTestOutbox } from "@/testing/outbox";
+import { startTestSession } from "@/testing/session";
 
 import { discardWrite, editWrite, enqueueWrite, type WriteKind } from "../outbox";
 import { outboxEntries$ } from "../outbox-store";
-import { endSession, session$, startSession } from "../session";
+import { endSession, session$ } from "../session";
 import { storage } from "../storage";
 
 type Note = { queueKey: string; text: string; isInvalid: boolean };
@@ -76,7 +77,7 @@ const services = createTestServices();
 
 function signIn(userId: string) {
   endSession();
-  startSession({ userId, accessToken: "access", refreshToken: "refresh" });
+  startTestSession(userId);
 }
 
 /** Performs `step` and records in `expectedRows` what the user meant to store. */

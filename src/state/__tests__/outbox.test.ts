@@ -3,6 +3,7 @@ import { act, renderHook } from "@testing-library/react-native";
 import { SocketEventError } from "@/api/errors";
 import { createTestServices } from "@/testing/create-test-services";
 import { startTestOutbox } from "@/testing/outbox";
+import { startTestSession } from "@/testing/session";
 
 import { connection$ } from "../connection";
 import {
@@ -15,7 +16,7 @@ import {
   type WriteKind,
 } from "../outbox";
 import { outboxEntries$ } from "../outbox-store";
-import { endSession, startSession } from "../session";
+import { endSession } from "../session";
 import { storage } from "../storage";
 
 const NETWORK_ERROR = new SocketEventError("No acknowledgement");
@@ -37,10 +38,6 @@ function createRefusal(status: number) {
   return new SocketEventError("Refused", { status, data: { code: "forbidden", message: "" } });
 }
 
-function signIn(userId: string) {
-  startSession({ userId, accessToken: "access", refreshToken: "refresh" });
-}
-
 function acceptWrites() {
   createRow.mockReset().mockImplementation(async (entry) => entry.payload);
 }
@@ -59,7 +56,7 @@ async function enqueueOfflineWrite(payload: string) {
 beforeEach(() => {
   jest.useFakeTimers();
   acceptWrites();
-  signIn("lena");
+  startTestSession("lena");
   startTestOutbox([kind]);
 });
 
@@ -271,7 +268,7 @@ describe("stored entries", () => {
     await enqueueOfflineWrite("a1");
 
     endSession();
-    signIn("tom");
+    startTestSession("tom");
     await advanceTime(60_000);
 
     expect(outboxEntries$.peek()).toEqual([]);
@@ -282,7 +279,7 @@ describe("stored entries", () => {
     await enqueueOfflineWrite("a1");
 
     endSession();
-    signIn("lena");
+    startTestSession("lena");
     await advanceTime();
 
     expect(getDeliveredRows()).toEqual(["a1"]);

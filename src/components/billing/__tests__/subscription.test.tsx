@@ -1,6 +1,6 @@
 import { act, fireEvent } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
-import { Dimensions } from "react-native";
+
 
 import { showUpgradePrompt, type TierLimit } from "@/hooks/billing/upgrade-prompt";
 import { serverBilling } from "@/services/native/server-billing";
@@ -8,16 +8,13 @@ import { apiMock } from "@/testing/api-mock";
 import { createAccount } from "@/testing/factories/account";
 import { PLANS } from "@/testing/factories/billing";
 import { renderApp } from "@/testing/render-app";
+import { setWindowDimensions } from "@/testing/window";
 
 const PATH = "/account/subscription";
 const PRO_ENTITLEMENT = { tier: "pro", source: "store", validUntil: "2027-06-30" };
 
-function setFontScale(fontScale: number) {
-  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
-}
-
 beforeEach(() => {
-  setFontScale(1);
+  setWindowDimensions({ fontScale: 1 });
   apiMock.onGet("/billing/plans").reply(200, PLANS);
   apiMock
     .onGet("/billing/entitlement")
@@ -34,7 +31,7 @@ describe("the subscription screen", () => {
   });
 
   test("lists the selected plan's limits as text at a large font scale", async () => {
-    setFontScale(2);
+    setWindowDimensions({ fontScale: 2 });
     await renderApp(`${PATH}?tier=pro`);
 
     expect(await screen.findAllByText("unbegrenzt")).toHaveLength(2);

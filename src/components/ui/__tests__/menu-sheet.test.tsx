@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { MenuSheetHost, showMenuSheet } from "@/components/ui/menu-sheet";
-import { endSession, startSession } from "@/state/session";
+import { endSession } from "@/state/session";
 import { renderWithProviders } from "@/testing/render";
+import { startTestSession } from "@/testing/session";
 
 async function openMenu() {
   const onSelect = jest.fn();
@@ -40,7 +41,7 @@ it("reports a cancellation", async () => {
 });
 
 it("closes when the session ends", async () => {
-  startSession({ userId: "own-user", accessToken: "access", refreshToken: "refresh" });
+  startTestSession("own-user");
   await openMenu();
 
   await act(async () => endSession());

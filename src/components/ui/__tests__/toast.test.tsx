@@ -1,9 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { ToastHost } from "@/components/ui/toast";
-import { endSession, startSession } from "@/state/session";
+import { endSession } from "@/state/session";
 import { showToast } from "@/state/toast";
 import { renderWithProviders } from "@/testing/render";
+import { startTestSession } from "@/testing/session";
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -28,7 +29,7 @@ it("restarts the timeout for a new toast", async () => {
 });
 
 it("hides a toast when the session ends", async () => {
-  startSession({ userId: "own-user", accessToken: "access", refreshToken: "refresh" });
+  startTestSession("own-user");
   renderWithProviders(<ToastHost />);
   await act(async () => showToast("Nala gespeichert"));
 

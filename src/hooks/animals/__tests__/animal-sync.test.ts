@@ -1,10 +1,11 @@
 import type { AnimalChanges } from "@/api/generated";
 import { queryClient } from "@/api/query-client";
 import { animalSnapshots$, saveSnapshots } from "@/state/animal-snapshots";
-import { endSession, startSession } from "@/state/session";
+import { endSession } from "@/state/session";
 import { storage } from "@/state/storage";
 import { apiMock } from "@/testing/api-mock";
 import { createAnimal } from "@/testing/factories/animals";
+import { startTestSession } from "@/testing/session";
 
 import { animalSyncOptions } from "../animal-sync";
 
@@ -27,7 +28,7 @@ function getStoredNames() {
 
 beforeEach(async () => {
   endSession();
-  startSession({ userId: "user", accessToken: "access", refreshToken: "refresh" });
+  startTestSession("user");
   mockChanges(0, { items: [balu], hasMore: true });
   mockChanges(1, { items: [nala] });
   await runSync();

@@ -1,10 +1,10 @@
 import { flushOutbox } from "@/state/outbox";
-import { startSession } from "@/state/session";
 import { apiMock } from "@/testing/api-mock";
 import { mockAcknowledgement } from "@/testing/chat";
 import { createTestServices } from "@/testing/create-test-services";
 import { createConversation } from "@/testing/factories/chat";
 import { startTestOutbox } from "@/testing/outbox";
+import { startTestSession } from "@/testing/session";
 import { socketMock } from "@/testing/socket-mock";
 
 import { enqueueMessage, messageWrite } from "../message-write";
@@ -13,7 +13,7 @@ const conversation = createConversation();
 
 beforeEach(() => {
   jest.useFakeTimers();
-  startSession({ userId: conversation.buyerId, accessToken: "access", refreshToken: "refresh" });
+  startTestSession(conversation.buyerId);
 });
 
 it("sends offline messages in order after a restart", async () => {

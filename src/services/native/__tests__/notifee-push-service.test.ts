@@ -2,7 +2,7 @@ import notifee, { AlarmType, AuthorizationStatus, EventType } from "@notifee/rea
 import { Platform } from "react-native";
 
 import type { PushMessage } from "@/services/push";
-import { startSession } from "@/state/session";
+import { startTestSession } from "@/testing/session";
 
 import { createNotifeePushService } from "../notifee-push-service";
 
@@ -24,7 +24,7 @@ const pressEvent = { type: EventType.PRESS, detail: { notification } };
 const expectedPush = { id: "id", userId: "lena", payload };
 
 beforeEach(() => {
-  startSession({ userId: "lena", accessToken: "access", refreshToken: "refresh" });
+  startTestSession();
   notifeeMock.getInitialNotification.mockResolvedValue(null);
 });
 

@@ -1,0 +1,5 @@
+import { startSession } from "@/state/session";
+
+export function startTestSession(userId = "lena"): void {
+  startSession({ userId, accessToken: "access", refreshToken: "refresh" });
+}
