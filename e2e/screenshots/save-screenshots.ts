@@ -8,7 +8,7 @@ const STABLE_TIMEOUT_MS = 10_000;
 /** Ends the pictures of endless lists. */
 const MAX_HEIGHT = 2400;
 
-export type ColorScheme = "light" | "dark";
+type ColorScheme = "light" | "dark";
 
 /** Resolves once the DOM stops changing and its images are loaded, or after the timeout. */
 export async function waitUntilStable(page: Page) {

@@ -1,10 +1,10 @@
 import { useCallback, useSyncExternalStore } from "react";
 
+import type { ShallowObservable } from "@/state/shallow-observable";
+
 const THROTTLE_INTERVAL_MS = 1_000;
 
-type Source<Value> = { peek(): Value; onChange(listener: () => void): () => void };
-
-function subscribeThrottled(source$: Source<unknown>, listener: () => void): () => void {
+function subscribeThrottled(source$: ShallowObservable<unknown>, listener: () => void): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let hasChanged = false;
 
@@ -30,7 +30,7 @@ function subscribeThrottled(source$: Source<unknown>, listener: () => void): () 
  * Returns the current value of the observable `source$`. The first change renders at once, and a
  * burst of further changes renders once an interval.
  */
-export function useThrottledValue<Value>(source$: Source<Value>): Value {
+export function useThrottledValue<Value>(source$: ShallowObservable<Value>): Value {
   const subscribe = useCallback(
     (listener: () => void) => subscribeThrottled(source$, listener),
     [source$],

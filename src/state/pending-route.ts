@@ -8,7 +8,7 @@ export interface RouteTarget {
   screen?: Href;
 }
 
-export interface PendingRoute extends RouteTarget {
+interface PendingRoute extends RouteTarget {
   /** Restricts the route to this user. It is dropped if another one is signed in. */
   userId?: string;
   /** The notification to mark as read when the route opens. */

@@ -2,7 +2,7 @@ import { observable } from "@legendapp/state";
 
 import type { TokenStorage } from "@/services/token-storage";
 
-export interface Credentials {
+interface Credentials {
   userId: string;
   accessToken: string;
   refreshToken: string;

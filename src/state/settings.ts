@@ -2,7 +2,7 @@ import type { Language } from "@/api/generated";
 
 import { createPersistedObservable } from "./storage";
 
-export interface Settings {
+interface Settings {
   appearance: "system" | "light" | "dark";
   language: "system" | Language;
 }

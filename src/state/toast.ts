@@ -3,7 +3,7 @@ import { observable } from "@legendapp/state";
 import { onSessionEnd } from "./session";
 
 export type ToastTone = "success" | "danger" | "info";
-export type Toast = { id: number; message: string; tone: ToastTone };
+type Toast = { id: number; message: string; tone: ToastTone };
 
 export const toast$ = observable<Toast | null>(null);
 

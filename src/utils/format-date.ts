@@ -11,7 +11,7 @@ import type { DatePrecision } from "@/api/generated";
 import { i18n } from "@/i18n";
 
 /** A "YYYY-MM-DD" calendar date, an ISO instant or a `Date`. Instants show in local time. */
-export type DateInput = string | Date;
+type DateInput = string | Date;
 
 const GERMAN_PATTERNS = {
   date: "d. MMM yyyy",

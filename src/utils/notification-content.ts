@@ -4,7 +4,7 @@ import type { Tone } from "@/constants/theme";
 import { i18n } from "@/i18n";
 import { formatDayAndMonth } from "@/utils/format-date";
 
-export interface NotificationContent {
+interface NotificationContent {
   title: string;
   body: string;
   icon: IconName;

@@ -2,7 +2,7 @@ import type { Plan, Tier, TierLimits } from "@/api/generated";
 import { i18n } from "@/i18n";
 import { formatPrice } from "@/utils/format-number";
 
-export type CountedLimit = "listings" | "animals" | "photos" | "boosts";
+type CountedLimit = "listings" | "animals" | "photos" | "boosts";
 
 /** Returns `null` for unlimited. */
 export function getAllowance(limits: TierLimits, limit: CountedLimit): number | null {

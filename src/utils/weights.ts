@@ -7,7 +7,7 @@ const MAX_UNCONFIRMED_CHANGE_RATIO = 0.5;
 const MIN_AXIS_PADDING_RATIO = 0.02;
 const MIN_AXIS_UNIT_GRAMS = 0.01;
 
-export type ChartScale = {
+type ChartScale = {
   minGrams: number;
   maxGrams: number;
   /** Each point's position from 0 to 1: `x` by its date, `y` between the two bounds. */

@@ -23,7 +23,7 @@ const VARIANT_COLORS = {
   danger: { foreground: "danger", background: "dangerBackground", border: "dangerBackground" },
 } as const satisfies Record<string, Record<string, ColorName>>;
 
-export type ButtonVariant = keyof typeof VARIANT_COLORS;
+type ButtonVariant = keyof typeof VARIANT_COLORS;
 
 type ButtonProps = ButtonAction & {
   variant?: ButtonVariant;

@@ -16,7 +16,7 @@ const DEFAULT_ICONS = {
   neutral: "information-outline",
 } as const satisfies Record<string, IconName>;
 
-export type NoticeTone = keyof typeof DEFAULT_ICONS;
+type NoticeTone = keyof typeof DEFAULT_ICONS;
 
 type NoticeProps = {
   tone?: NoticeTone;

@@ -9,14 +9,14 @@ export type SourcePhoto = { uri: string; width: number; height: number };
 /** "fixed" is 4:3. "optional" lets the user choose between 4:3 and the photo's own ratio. */
 export type CropAspect = "fixed" | "optional" | "square";
 
-export type CropInput = {
+type CropInput = {
   photos: SourcePhoto[];
   aspect: CropAspect;
   /** Called for each photo, so that closing the screen early keeps the finished ones. */
   onPhotoCropped: (photo: CroppedPhoto) => void;
 };
 
-export type PhotoViewerInput = {
+type PhotoViewerInput = {
   mediaIds: string[];
   initialIndex?: number;
   isPrivate?: boolean;
