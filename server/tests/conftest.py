@@ -4,13 +4,10 @@ A test marked `real_commits` runs on a disposable copy of that database instead.
 separate connections and can race, so it calls `await session.commit()` after arranging its data.
 """
 
-import os
 from types import SimpleNamespace
 from uuid import UUID, uuid4
 
-import psutil
 import pytest
-from anyio import to_process
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import event
 
@@ -24,7 +21,6 @@ from sonnenplatz.resources import open_resources
 from tests.factories.account_data import create_account_data
 from tests.factories.accounts import create_auth_headers, create_user
 from tests.settings import BASE_SETTINGS, override_settings
-from tests.support.polling import wait_until
 from tests.support.rollback import open_rollback_resources
 
 
@@ -181,14 +177,3 @@ def executed_statements(resources):
     event.listen(resources.engine.sync_engine, "before_cursor_execute", record_statement)
     yield statements
     event.remove(resources.engine.sync_engine, "before_cursor_execute", record_statement)
-
-
-@pytest.fixture(scope="session")
-async def first_subprocess_id():
-    return await to_process.run_sync(os.getpid)
-
-
-@pytest.fixture(scope="session")
-async def subprocess_pool(first_subprocess_id):
-    """AnyIO kills its pool when the first task that used it ends, which must not be a test."""
-    await wait_until(lambda: not psutil.pid_exists(first_subprocess_id))

@@ -4,7 +4,6 @@ import re
 from dataclasses import dataclass
 from io import BytesIO
 
-from anyio import to_process
 from reportlab.graphics.barcode.qr import QrCode
 from reportlab.lib.pagesizes import A4
 from reportlab.lib.styles import ParagraphStyle
@@ -58,9 +57,8 @@ async def render_label_sheets(labels: list[Label]) -> bytes:
 
 
 async def render_label_picture(label: Label) -> bytes:
-    """Return a PNG. PDFium is not thread-safe, so it runs in a subprocess."""
-    document = await render_in_thread(lambda: _draw_single_label(label))
-    return await to_process.run_sync(_convert_to_png, document)
+    """Return a PNG. PDFium is not thread-safe, so only the render thread may use it."""
+    return await render_in_thread(lambda: _convert_to_png(_draw_single_label(label)))
 
 
 def _draw_sheets(labels: list[Label]) -> bytes:
@@ -122,7 +120,7 @@ def _build_paragraph(text: str, style: ParagraphStyle) -> Paragraph:
 
 
 def _convert_to_png(document: bytes) -> bytes:
-    # Only the subprocess needs PDFium, which would add 3 MB to each API worker.
+    # PDFium adds 3 MB to an API worker, and most never draw a picture.
     import pypdfium2  # noqa: PLC0415
 
     output = BytesIO()

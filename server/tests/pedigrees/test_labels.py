@@ -8,8 +8,6 @@ from dev.pdf_reader import extract_page_texts
 from tests.factories.animals import create_animals
 from tests.support.rows import update_row
 
-pytestmark = pytest.mark.usefixtures("subprocess_pool")
-
 
 @pytest.fixture
 def read_label_sheets(client, auth_headers):

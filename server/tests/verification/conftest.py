@@ -1,6 +1,9 @@
+import os
+from contextlib import suppress
 from uuid import uuid4
 
 import pytest
+from anyio import BrokenWorkerProcess, to_process
 
 from tests.factories.verification import create_verification_request
 
@@ -8,6 +11,19 @@ from tests.factories.verification import create_verification_request
 @pytest.fixture
 async def pending_request(session, resources, user):
     return await create_verification_request(session, resources, user=user)
+
+
+@pytest.fixture(scope="session")
+async def first_subprocess():
+    """AnyIO kills its subprocesses when the first task that used one ends."""
+    await to_process.run_sync(os.getpid)
+
+
+@pytest.fixture(scope="session")
+async def subprocess_pool(first_subprocess):
+    """Removes the killed subprocess from the pool, so that no test gets it."""
+    with suppress(BrokenWorkerProcess):
+        await to_process.run_sync(os.getpid)
 
 
 @pytest.fixture
