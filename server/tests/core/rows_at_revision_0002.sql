@@ -27,3 +27,6 @@ SELECT gen_random_uuid(), users.id, gen_random_uuid(), 'animal', 'Nachzucht', ''
     '50667', '{}', species.id, 'snake', 'female', 'active', false, 'Köln', 50.94, 6.96,
     'nachzucht koenigspython konigspython ball python regius', now(), now()
 FROM users, species;
+
+INSERT INTO saved_searches (id, user_id, query, query_patterns, origin_lat, origin_lng, created_at)
+SELECT gen_random_uuid(), id, 'Geckos', '{%geckos%}', 50.94, 6.96, now() FROM users;

@@ -3,13 +3,14 @@
 from pathlib import Path
 
 import pytest
-from sqlalchemy import NullPool, create_engine, select
+from sqlalchemy import NullPool, create_engine, select, text
 from sqlalchemy.orm import Session, joinedload
 
 from dev import databases
 from sonnenplatz.listings.models import Listing
 from sonnenplatz.listings.search_text import build_listing_search_text
 from sonnenplatz.migrations import upgrade_database
+from sonnenplatz.saved_searches.models import SavedSearch
 
 RELEASED_ROWS = Path(__file__).with_name("rows_at_revision_0002.sql").read_text(encoding="utf-8")
 
@@ -22,7 +23,7 @@ def upgraded_session(settings):
     engine = create_engine(database_url, poolclass=NullPool)
     upgrade_database(database_url, revision="0002")
     with engine.begin() as connection:
-        connection.exec_driver_sql(RELEASED_ROWS)
+        connection.execute(text(RELEASED_ROWS))
     upgrade_database(database_url)
     with Session(engine) as session:
         yield session
@@ -33,3 +34,7 @@ def test_listing_has_the_search_terms_of_a_new_one(upgraded_session):
     listing = upgraded_session.scalars(select(Listing).options(joinedload(Listing.species))).one()
 
     assert listing.search_text == build_listing_search_text(listing)
+
+
+def test_saved_search_for_a_plural_matches_the_singular(upgraded_session):
+    assert upgraded_session.scalars(select(SavedSearch.query_patterns)).one() == ["%gecko%"]
