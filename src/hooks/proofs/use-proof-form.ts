@@ -94,7 +94,7 @@ function useProfileValue(
   value: string | null,
 ): void {
   useEffect(() => {
-    if (value !== null) void setFieldValue(name, value, false);
+    void setFieldValue(name, value, false);
   }, [setFieldValue, name, value]);
 }
 
@@ -114,8 +114,9 @@ export function useProofForm(source: ProofFormSource): Form<ProofFormValues> {
     });
   }
 
+  const initialValues = createInitialValues(source);
   const form = useForm({
-    initialValues: createInitialValues(source),
+    initialValues,
     schema: createSchema(source.draft),
     onSubmit: async ({ origin, ...values }) => {
       if (!origin) return false;
@@ -126,9 +127,9 @@ export function useProofForm(source: ProofFormSource): Form<ProofFormValues> {
       return true;
     },
   });
-  useProfileValue(form, "origin", source.draft.origin);
-  useProfileValue(form, "marking", source.draft.marking);
-  useProfileValue(form, "certificateNumber", source.draft.certificateNumber);
+  useProfileValue(form, "origin", initialValues.origin);
+  useProfileValue(form, "marking", initialValues.marking);
+  useProfileValue(form, "certificateNumber", initialValues.certificateNumber);
 
   return form;
 }

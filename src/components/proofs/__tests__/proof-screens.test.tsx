@@ -116,6 +116,13 @@ describe("a profile that is edited from the form", () => {
     expect(screen.getByLabelText(/^Kennzeichnung/)).toHaveDisplayValue("276100");
   });
 
+  test("removes its deleted marking", async () => {
+    apiMock.onGet("/animals/animal-1/proof-draft").reply(200, createProofDraft());
+    await runAndSettle(refreshAnimalQueries);
+
+    expect(screen.getByLabelText(/^Kennzeichnung/)).toHaveDisplayValue("");
+  });
+
   test("leaves the typed buyer", () => {
     expect(screen.getByLabelText("Vor- und Nachname")).toHaveDisplayValue("Jonas Weber");
   });
