@@ -12,6 +12,14 @@ export function getAnimalSpeciesName({ species, customSpeciesName }: AnimalSpeci
   return species ? getSpeciesName(species) : (customSpeciesName ?? "");
 }
 
+/** Animals of a species outside the table match by its typed name. */
+export function haveSameSpecies(first: AnimalProfile, second: AnimalProfile): boolean {
+  return (
+    first.speciesId === second.speciesId &&
+    first.customSpeciesName?.toLowerCase() === second.customSpeciesName?.toLowerCase()
+  );
+}
+
 export function getAnimalIllustration({
   species,
 }: Pick<AnimalProfile, "species">): IllustrationName {

@@ -1,7 +1,7 @@
 import type { AnimalProfile, PedigreeAnimal } from "@/api/generated";
 import { i18n } from "@/i18n";
 
-import { getAnimalSpeciesName, type OwnAnimal } from "./animal";
+import { getAnimalSpeciesName, haveSameSpecies, type OwnAnimal } from "./animal";
 import { joinDetails } from "./join-text";
 
 const GENERATION_COUNT = 3;
@@ -106,7 +106,7 @@ export function listSiblings(animal: OwnAnimal, animals: readonly OwnAnimal[]): 
 export function isLikelyParent(animal: AnimalProfile, child: AnimalProfile): boolean {
   const isOlder = !animal.birthDate || !child.birthDate || animal.birthDate < child.birthDate;
   const isOffspring = animal.fatherId === child.id || animal.motherId === child.id;
-  return animal.speciesId === child.speciesId && isOlder && !isOffspring;
+  return haveSameSpecies(animal, child) && isOlder && !isOffspring;
 }
 
 /** "Pastel het. Clown · 2020", with the species in place of a missing morph. */

@@ -14,6 +14,7 @@ import { MAX_NOTE_LENGTH } from "@/hooks/breeding/input-limits";
 import { useMating } from "@/hooks/breeding/use-breeding-queries";
 import { MALE_SOURCES, useMatingForm } from "@/hooks/breeding/use-mating-form";
 import { useToday } from "@/hooks/use-today";
+import { haveSameSpecies } from "@/utils/animal";
 
 export function EditMatingScreen({ matingId }: { matingId: string }): ReactElement {
   const { t } = useTranslation();
@@ -42,8 +43,7 @@ export function MatingForm({ mating }: { mating?: MatingDetail }): ReactElement 
       label: t(`breeding.mating.${sex}`),
       sex,
       excludedId: partnerId,
-      isLikely: ({ archived, speciesId }) =>
-        !archived && (!partner || speciesId === partner.speciesId),
+      isLikely: (animal) => !animal.archived && (!partner || haveSameSpecies(animal, partner)),
       emptyMessage: t("breeding.mating.noCandidates"),
     };
   }

@@ -13,6 +13,7 @@ import { useScheduledAnimals } from "@/hooks/animals/use-scheduled-animals";
 import { MAX_DIARY_LENGTH } from "@/hooks/records/record-form-values";
 import { useRecordForm, type RecordFormOptions } from "@/hooks/records/use-record-form";
 import { useToday } from "@/hooks/use-today";
+import { haveSameSpecies } from "@/utils/animal";
 import { parseCalendarDate } from "@/utils/calendar-date";
 import { addCalendarDays } from "@/utils/epoch-day";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
@@ -29,7 +30,7 @@ const SUGGESTED_DAY_OFFSETS = [0, -1, -2];
 function FeedingFields({ animal }: { animal: ScheduledAnimal }): ReactElement {
   const { t } = useTranslation();
   const { animals = [] } = useScheduledAnimals();
-  const sameSpeciesAnimals = animals.filter(({ speciesId }) => speciesId === animal.speciesId);
+  const sameSpeciesAnimals = animals.filter((other) => haveSameSpecies(other, animal));
 
   return (
     <>
