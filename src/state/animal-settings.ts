@@ -9,6 +9,7 @@ interface AnimalSettings {
   sortOrder: AnimalSortOrder;
   isReminderEnabled: boolean;
   reminderHour: number;
+  hasUsedLongPress: boolean;
 }
 
 export const animalSettings$ = createPersistedObservable<AnimalSettings>("animal-settings", {
@@ -16,4 +17,5 @@ export const animalSettings$ = createPersistedObservable<AnimalSettings>("animal
   sortOrder: "name",
   isReminderEnabled: false,
   reminderHour: 18,
+  hasUsedLongPress: false,
 });

@@ -3,19 +3,18 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Photo } from "@/components/media/photo";
-import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { Pill } from "@/components/ui/pill";
 import { radii, spacing } from "@/constants/theme";
-import { openAnimal, openRecordKinds } from "@/hooks/animals/animal-navigation";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { useTheme } from "@/hooks/use-theme";
-import { acceptsRecords, getAnimalIllustration, getAnimalSpeciesName } from "@/utils/animal";
-import { describeAnimal, getAnimalStatus } from "@/utils/animal-status";
+import { getAnimalIllustration, getAnimalSpeciesName } from "@/utils/animal";
+import { getAnimalStatus } from "@/utils/animal-status";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 
 import { AnimalName } from "./animal-name";
+import { AnimalPressable } from "./animal-pressable";
 
 const CAPTION_COLOR = "#241A10";
 const FADE_COLORS = [
@@ -38,10 +37,8 @@ export function AnimalCard({ animal }: { animal: ScheduledAnimal }): ReactElemen
   const textColor = photoId ? "onPhoto" : "text";
 
   return (
-    <AppPressable
-      aria-label={describeAnimal(animal)}
-      onPress={() => openAnimal(animal.id)}
-      onLongPress={acceptsRecords(animal) ? () => openRecordKinds(animal.id) : undefined}
+    <AnimalPressable
+      animal={animal}
       style={[
         styles.card,
         { aspectRatio, backgroundColor: photoId ? CAPTION_COLOR : colors.surfaceMuted },
@@ -73,7 +70,7 @@ export function AnimalCard({ animal }: { animal: ScheduledAnimal }): ReactElemen
           {getAnimalSpeciesName(animal)}
         </AppText>
       </View>
-    </AppPressable>
+    </AnimalPressable>
   );
 }
 

@@ -29,6 +29,7 @@ import { AnimalLimitNotice } from "./animal-limit-notice";
 import { AnimalQuota } from "./animal-quota";
 import { AnimalRow } from "./animal-row";
 import { EnclosureChips } from "./enclosure-chips";
+import { LongPressHint } from "./long-press-hint";
 import { NoAnimalsState } from "./no-animals-state";
 import { NoMatchState } from "./no-match-state";
 
@@ -110,6 +111,7 @@ export function AnimalList({ animals, archivedCount }: AnimalListProps): ReactEl
       {readOnlyCount > 0 && (
         <AnimalLimitNotice message={t("animals.list.overLimit", { count: readOnlyCount })} />
       )}
+      {matches.length > 0 && <LongPressHint />}
     </>
   );
 

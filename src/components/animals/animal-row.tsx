@@ -1,19 +1,18 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { Pill } from "@/components/ui/pill";
 import { spacing } from "@/constants/theme";
-import { openAnimal, openRecordKinds } from "@/hooks/animals/animal-navigation";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
-import { acceptsRecords, getAnimalSpeciesName } from "@/utils/animal";
-import { describeAnimal, type AnimalStatus } from "@/utils/animal-status";
+import { getAnimalSpeciesName } from "@/utils/animal";
+import { type AnimalStatus } from "@/utils/animal-status";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
 import { joinDetails } from "@/utils/join-text";
 
 import { AnimalName } from "./animal-name";
+import { AnimalPressable } from "./animal-pressable";
 import { AnimalThumbnail } from "./animal-thumbnail";
 
 type AnimalRowProps = {
@@ -29,12 +28,7 @@ export function AnimalRow({ animal, status, subtitle }: AnimalRowProps): ReactEl
   const pill = status && <Pill {...status} />;
 
   return (
-    <AppPressable
-      aria-label={describeAnimal(animal)}
-      onPress={() => openAnimal(animal.id)}
-      onLongPress={acceptsRecords(animal) ? () => openRecordKinds(animal.id) : undefined}
-      style={styles.row}
-    >
+    <AnimalPressable animal={animal} style={styles.row}>
       <AnimalThumbnail animal={animal} />
       <View style={styles.text}>
         <View style={styles.titleRow}>
@@ -48,7 +42,7 @@ export function AnimalRow({ animal, status, subtitle }: AnimalRowProps): ReactEl
         </AppText>
         {isPillBelowName && pill}
       </View>
-    </AppPressable>
+    </AnimalPressable>
   );
 }
 

@@ -6,7 +6,9 @@ import { apiMock } from "@/testing/api-mock";
 import { createAnimal, createRecord, mockAnimals } from "@/testing/factories/animals";
 import { renderApp } from "@/testing/render-app";
 
-beforeEach(() => animalSettings$.isReminderEnabled.set(false));
+beforeEach(() => {
+  animalSettings$.assign({ isReminderEnabled: false, hasUsedLongPress: false });
+});
 
 test("the quota excludes archived animals", async () => {
   mockAnimals([createAnimal(), createAnimal({ archived: true })]);
@@ -33,6 +35,25 @@ test("a long press on an animal offers a new entry", async () => {
   fireEvent(await screen.findByText("Nala"), "longPress");
 
   expect(await screen.findByText("Was gibt es Neues bei Nala?")).toBeOnTheScreen();
+});
+
+test("a screen reader action on an animal offers a new entry", async () => {
+  mockAnimals([createAnimal()]);
+  await renderApp("/animals");
+
+  fireEvent(await screen.findByRole("button", { name: /^Nala/ }), "accessibilityAction");
+
+  expect(await screen.findByText("Was gibt es Neues bei Nala?")).toBeOnTheScreen();
+});
+
+test("the first long press removes its hint", async () => {
+  mockAnimals([createAnimal()]);
+  await renderApp("/animals");
+  const hint = await screen.findByText(/Halt ein Tier gedrückt/);
+
+  await act(async () => fireEvent(screen.getByText("Nala"), "longPress"));
+
+  expect(hint).not.toBeOnTheScreen();
 });
 
 test("adding an animal at the limit shows the upgrade prompt", async () => {
