@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     left: spacing.md,
     right: spacing.md,
-    // A short message then covers only the header's title, and none of its buttons.
+    // A short message then leaves the header's back button visible.
     alignItems: "center",
     pointerEvents: "none",
   },

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 import { Dialog } from "@/components/ui/dialog";
 import { useTheme } from "@/hooks/use-theme";
@@ -52,9 +52,15 @@ function IosDatePicker(props: DatePickerProps): ReactElement {
         themeVariant={isDark ? "dark" : "light"}
         value={date}
         onValueChange={(_event, selectedDate) => setDate(selectedDate)}
+        style={styles.calendar}
       />
     </Dialog>
   );
 }
 
 export const NativeDatePicker = Platform.OS === "ios" ? IosDatePicker : AndroidDatePicker;
+
+const styles = StyleSheet.create({
+  // The calendar sets its own width, which exceeds the dialog's padding on a narrow phone.
+  calendar: { alignSelf: "center" },
+});
