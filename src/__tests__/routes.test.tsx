@@ -2,6 +2,7 @@ import { readdirSync } from "node:fs";
 
 import { act } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
+import { Platform } from "react-native";
 
 import { husbandryRequest } from "@/hooks/animals/husbandry-request";
 import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
@@ -22,7 +23,11 @@ import {
   fireLayoutEvents,
 } from "@/testing/native-tree";
 import { renderApp } from "@/testing/render-app";
+import { setWindowDimensions } from "@/testing/window";
 import { scheduleAnimal } from "@/utils/feeding-schedule";
+
+/** One preset covers the regular layouts, and the other those for large font scales. */
+const WINDOW = { width: 390, height: 844, fontScale: Platform.OS === "ios" ? 1 : 2 };
 
 const MODERATOR = createAccount({ role: "moderator", tier: "pro" });
 
@@ -94,6 +99,8 @@ function getPathname(routeFile: string): string {
 async function settleRequests() {
   for (let depth = 0; depth < 4; depth++) await act(() => jest.advanceTimersByTimeAsync(100));
 }
+
+beforeEach(() => setWindowDimensions(WINDOW));
 
 test.each(routeFiles)("%s renders its content as a valid native tree", async (routeFile) => {
   const pathname = getPathname(routeFile);
