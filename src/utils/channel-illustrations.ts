@@ -1,68 +1,66 @@
 import type { ChannelIllustration, ChannelSummary } from "@/api/generated";
 import type { IllustrationName } from "@/components/illustrations/illustration";
 
-type VariantsByName = Record<string, IllustrationName>;
+type VariantsByKey = Record<string, IllustrationName>;
 
-/** A channel stores one of twelve illustrations. These are closer ones, by `germanName`. */
-export const VARIANTS_BY_ILLUSTRATION: Partial<Record<ChannelIllustration, VariantsByName>> = {
+/** A channel stores one of twelve illustrations. These are closer ones, by its `key`. */
+export const VARIANTS_BY_ILLUSTRATION: Partial<Record<ChannelIllustration, VariantsByKey>> = {
   snake: {
-    Kornnattern: "corn-snake",
-    Hakennasennattern: "hognose-snake",
-    Boas: "boa",
-    Teppichpythons: "carpet-python",
-    "Baumpythons & Baumboas": "tree-python",
-    "Königsnattern & Milchschlangen": "milk-snake",
-    Strumpfbandnattern: "garter-snake",
-    Kletternattern: "rat-snake",
-    "Sandboas & Zwergpythons": "sand-boa",
-    "Große Pythons": "albino-python",
-    Giftschlangen: "pit-viper",
-    "Genetik & Morphen": "albino-python",
+    "corn-snakes": "corn-snake",
+    "hognose-snakes": "hognose-snake",
+    boas: "boa",
+    "carpet-pythons": "carpet-python",
+    "tree-pythons": "tree-python",
+    kingsnakes: "milk-snake",
+    "garter-snakes": "garter-snake",
+    "rat-snakes": "rat-snake",
+    "small-boids": "sand-boa",
+    "large-pythons": "albino-python",
+    "venomous-snakes": "pit-viper",
+    genetics: "albino-python",
   },
   gecko: {
-    Taggeckos: "day-gecko",
-    Kronengeckos: "crested-gecko",
-    "Riesengeckos & Höckerkopfgeckos": "giant-gecko",
-    "Zwerggeckos & Jungferngeckos": "dwarf-gecko",
-    "Fettschwanzgeckos & Krallengeckos": "fat-tailed-gecko",
-    Blattschwanzgeckos: "leaf-tailed-gecko",
-    "Weitere Geckos": "tokay-gecko",
+    "day-geckos": "day-gecko",
+    "crested-geckos": "crested-gecko",
+    "giant-geckos": "giant-gecko",
+    "dwarf-geckos": "dwarf-gecko",
+    "fat-tailed-geckos": "fat-tailed-gecko",
+    "leaf-tailed-geckos": "leaf-tailed-gecko",
+    "other-geckos": "tokay-gecko",
   },
   agama: {
-    Dornschwanzagamen: "spiny-tailed-lizard",
-    "Wasseragamen & weitere Agamen": "water-dragon",
-    Leguane: "iguana",
-    "Anolis & Basilisken": "water-dragon",
+    "spiny-tailed-lizards": "spiny-tailed-lizard",
+    "other-agamas": "water-dragon",
+    iguanas: "iguana",
+    anoles: "water-dragon",
   },
-  chameleon: { Pantherchamäleons: "panther-chameleon", Jemenchamäleons: "veiled-chameleon" },
+  chameleon: { "panther-chameleons": "panther-chameleon", "veiled-chameleons": "veiled-chameleon" },
   monitor: {
-    "Großwarane & Tejus": "tegu",
-    Skinke: "skink",
-    "Eidechsen & weitere Echsen": "ocellated-lizard",
+    "large-monitors": "tegu",
+    skinks: "skink",
+    lacertids: "ocellated-lizard",
   },
   tortoise: {
-    "Maurische & Breitrandschildkröten": "marginated-tortoise",
-    Steppenschildkröten: "steppe-tortoise",
-    "Tropische Landschildkröten": "red-footed-tortoise",
-    Wasserschildkröten: "turtle",
-    Moschusschildkröten: "turtle",
-    Sumpfschildkröten: "turtle",
+    "mediterranean-tortoises": "marginated-tortoise",
+    "horsfields-tortoises": "steppe-tortoise",
+    "tropical-tortoises": "red-footed-tortoise",
+    "pond-turtles": "turtle",
+    "musk-turtles": "turtle",
+    "box-turtles": "turtle",
   },
   frog: {
-    Laubfrösche: "tree-frog",
-    "Hornfrösche & Bodenfrösche": "horned-frog",
-    "Kröten & Unken": "toad",
-    Axolotl: "axolotl",
-    "Molche & Salamander": "salamander",
+    "tree-frogs": "tree-frog",
+    "horned-frogs": "horned-frog",
+    toads: "toad",
+    axolotls: "axolotl",
+    newts: "salamander",
   },
-  spider: { Springspinnen: "blue-spider", "Skorpione & Geißelspinnen": "scorpion" },
-  "feeder-insect": { Gottesanbeterinnen: "mantis" },
-  lamp: { "Heizung & Steuerung": "heat-lamp" },
+  spider: { "jumping-spiders": "blue-spider", scorpions: "scorpion" },
+  "feeder-insect": { mantises: "mantis" },
+  lamp: { heating: "heat-lamp" },
 };
 
-export function getChannelIllustration({
-  illustration,
-  germanName,
-}: ChannelSummary): IllustrationName {
-  return VARIANTS_BY_ILLUSTRATION[illustration]?.[germanName] ?? illustration;
+export function getChannelIllustration({ illustration, key }: ChannelSummary): IllustrationName {
+  if (!key) return illustration;
+  return VARIANTS_BY_ILLUSTRATION[illustration]?.[key] ?? illustration;
 }

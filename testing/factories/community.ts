@@ -7,6 +7,7 @@ type Channel = ChannelListItem & ChannelDetail;
 export function createChannel(overrides: Partial<Channel> = {}): Channel {
   return {
     id: "channel-1",
+    key: "ball-pythons",
     group: "snakes",
     germanName: "Königspythons",
     englishName: "Ball pythons",

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from dev.seed.context import SeedContext
 from dev.seed.photos import create_demo_photo, parse_drawing_name
 from sonnenplatz.accounts.models import User
-from sonnenplatz.channels.product_data import derive_channel_id
+from sonnenplatz.channels.keys import derive_channel_id
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.community.models import ChannelFollow, Post
 from sonnenplatz.csv_files import read_csv_rows

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from dev.seed.context import SeedContext
 from sonnenplatz.animals.models import Animal
-from sonnenplatz.channels.product_data import derive_channel_id
+from sonnenplatz.channels.keys import derive_channel_id
 from sonnenplatz.chat.models import Message
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.community.models import Post

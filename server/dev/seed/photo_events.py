@@ -4,7 +4,7 @@ from uuid import uuid4
 
 from dev.seed.community import create_named_photo
 from dev.seed.context import SeedContext
-from sonnenplatz.channels.product_data import derive_channel_id
+from sonnenplatz.channels.keys import derive_channel_id
 from sonnenplatz.clock import get_berlin_day_start, get_current_berlin_date
 from sonnenplatz.media.models import MediaPurpose
 from sonnenplatz.photo_events.models import EventEntry, PhotoEvent

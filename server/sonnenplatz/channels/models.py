@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import event
 from sqlalchemy.orm import Mapped, mapped_column
 
+from sonnenplatz.channels.keys import read_keys_by_channel_id
 from sonnenplatz.database import Entity
 from sonnenplatz.text_search import build_search_text
 
@@ -63,6 +64,10 @@ class Channel(Entity):
     edited_at: Mapped[datetime | None]
     # Written by `update_search_text`.
     search_text: Mapped[str]
+
+    @property
+    def key(self) -> str | None:
+        return read_keys_by_channel_id().get(self.id)
 
     @property
     def is_archived(self) -> bool:

@@ -1,20 +1,12 @@
-from pathlib import Path
-from uuid import UUID, uuid5
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sonnenplatz.channels.keys import CHANNELS_FILE, derive_channel_id
 from sonnenplatz.channels.models import Channel
 from sonnenplatz.channels.schemas import ChannelAttributes
 from sonnenplatz.channels.service import get_next_sort, lock_all_channels
 from sonnenplatz.csv_files import read_csv_rows
-
-CHANNELS_FILE = Path(__file__).with_name("channels.csv")
-CHANNEL_ID_NAMESPACE = UUID("6f0f5c0e-7a53-4c0b-9d55-3c1f0b8a2e41")
-
-
-def derive_channel_id(key: str) -> UUID:
-    """Return the id of the bundled channel whose `key` column is `key`."""
-    return uuid5(CHANNEL_ID_NAMESPACE, key)
 
 
 async def load_channels(session: AsyncSession) -> None:

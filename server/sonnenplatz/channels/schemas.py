@@ -24,7 +24,10 @@ class CreateChannelRequest(ChannelAttributes):
 
 
 class ChannelSummary(ApiModel):
+    """`key` never changes. It is null for a channel that a moderator created."""
+
     id: UUID
+    key: str | None
     group: ChannelGroup
     german_name: str
     english_name: str

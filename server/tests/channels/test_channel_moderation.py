@@ -70,6 +70,18 @@ async def test_edit_survives_a_product_data_load(client, session):
     assert (await list_snake_channels(client, "germanName"))[0] == "Regius"
 
 
+async def test_renamed_channel_keeps_its_key(client):
+    await client.put(f"/moderation/channels/{CHANNEL_ID}", json=build_body(germanName="Regius"))
+
+    assert (await list_snake_channels(client, "key"))[0] == "ball-pythons"
+
+
+async def test_new_channel_has_no_key(client):
+    response = await client.post("/moderation/channels", json=build_body())
+
+    assert response.json()["key"] is None
+
+
 async def test_order_is_stored(client):
     expected_ids = (await list_snake_channels(client, "id"))[::-1]
 

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
-from sonnenplatz.channels.product_data import derive_channel_id
+from sonnenplatz.channels.keys import derive_channel_id
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.community.models import Post
 from sonnenplatz.media.models import MediaPurpose

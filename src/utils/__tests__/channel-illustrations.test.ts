@@ -8,17 +8,26 @@ test.each([
   ["frog", "axolotl"],
   ["egg", "egg"],
 ])("the axolotl channel with the illustration %s shows %s", (illustration, expected) => {
-  const channel = createChannel({ germanName: "Axolotl", illustration });
+  const channel = createChannel({ key: "axolotls", illustration });
 
   expect(getChannelIllustration(channel)).toBe(expected);
 });
 
-test("every variant belongs to a channel of the product data", () => {
-  const csv = readFileSync("server/sonnenplatz/channels/channels.csv", "utf8");
+test("a renamed channel keeps its variant", () => {
+  const channel = createChannel({ key: "corn-snakes", germanName: "Pantherophis" });
 
-  const columnPairs = Object.entries(VARIANTS_BY_ILLUSTRATION).flatMap(([illustration, variants]) =>
-    Object.keys(variants).map((germanName) => `,${illustration},${germanName},`),
+  expect(getChannelIllustration(channel)).toBe("corn-snake");
+});
+
+test("every variant belongs to a channel of the product data", () => {
+  const bundledChannels = readFileSync("server/sonnenplatz/channels/channels.csv", "utf8")
+    .split("\n")
+    .map((line) => line.split(","))
+    .map(([key, , illustration]) => ({ key, illustration }));
+
+  const variantChannels = Object.entries(VARIANTS_BY_ILLUSTRATION).flatMap(
+    ([illustration, variants]) => Object.keys(variants).map((key) => ({ key, illustration })),
   );
 
-  expect(columnPairs.filter((columnPair) => !csv.includes(columnPair))).toEqual([]);
+  expect(bundledChannels).toEqual(expect.arrayContaining(variantChannels));
 });
