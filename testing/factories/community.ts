@@ -1,4 +1,4 @@
-import type { ChannelDetail, ChannelListItem, PostDetail } from "@/api/generated";
+import type { ChannelDetail, ChannelListItem, PhotoEventDetail, PostDetail } from "@/api/generated";
 
 import { createUserSummary } from "./account";
 
@@ -20,6 +20,7 @@ export function createChannel(overrides: Partial<Channel> = {}): Channel {
     coverPhotoId: null,
     cover: null,
     photoEvent: null,
+    hasPastPhotoEvents: false,
     latestPostExcerpt: null,
     newPostCount: { value: 0, isCapped: false },
     ...overrides,
@@ -43,6 +44,24 @@ export function createPost(overrides: Partial<PostDetail> = {}): PostDetail {
     replyCount: { value: 0, isCapped: false },
     actions: ["report"],
     canReply: true,
+    ...overrides,
+  };
+}
+
+export function createPhotoEvent(overrides: Partial<PhotoEventDetail> = {}): PhotoEventDetail {
+  return {
+    id: "event-1",
+    channel: createChannel(),
+    theme: "Muster und Morphen",
+    description: "",
+    endsAt: "2027-01-13T23:00:00Z",
+    lastDay: "2027-01-13",
+    status: "judging",
+    entryCount: 0,
+    photoId: null,
+    winningEntry: null,
+    ownEntry: null,
+    canSubmit: false,
     ...overrides,
   };
 }

@@ -29,6 +29,7 @@ export const accountArea: ScreenArea = {
         return "/account/blocked-users";
       },
     },
+    { name: "photo-events", route: "/account/photo-events", login: "pro", emptyState: "newUser" },
     { name: "notification-settings", route: "/account/notification-settings", login: "free" },
     { name: "subscription", route: "/account/subscription", login: "free" },
     { name: "active-subscription", route: "/account/subscription", login: "plus" },

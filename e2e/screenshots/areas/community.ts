@@ -76,6 +76,13 @@ export const communityArea: ScreenArea = {
       },
     },
     {
+      name: "past-events",
+      route: "/community/channels/[id]/past-events",
+      login: "pro",
+      emptyState: "emptyPages",
+      url: async (user) => `/community/channels/${await findChannelId(user)}/past-events`,
+    },
+    {
       name: "submit-entry",
       route: "/community/events/[id]/submit",
       login: "newUser",

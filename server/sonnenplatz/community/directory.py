@@ -15,7 +15,7 @@ from sonnenplatz.community.models import ChannelFollow, Post
 from sonnenplatz.community.schemas import ChannelDetail, ChannelListItem
 from sonnenplatz.photo_events.covers import find_channel_covers
 from sonnenplatz.photo_events.responses import build_event_summaries
-from sonnenplatz.photo_events.service import find_undecided_event
+from sonnenplatz.photo_events.service import find_undecided_event, has_past_events
 from sonnenplatz.text_search import ALL_QUERY_PATTERNS, build_search_patterns
 
 
@@ -76,4 +76,5 @@ async def build_channel_detail(
         cover=covers.get(channel.id),
         is_followed=follow is not None,
         photo_event=event_summary,
+        has_past_photo_events=await has_past_events(session, channel_id=channel.id),
     )

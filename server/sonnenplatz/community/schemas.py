@@ -96,3 +96,4 @@ class ChannelDetail(ChannelSummary):
     cover: EventEntryDetail | None
     is_followed: bool
     photo_event: PhotoEventSummary | None
+    has_past_photo_events: bool

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from sonnenplatz.accounts.dependencies import CurrentModerator
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.moderation import photo_event_editing
-from sonnenplatz.pagination import Page, PageDependency, fetch_page
+from sonnenplatz.pagination import Page, PageDependency
 from sonnenplatz.photo_events import responses, service
 from sonnenplatz.photo_events.models import PhotoEvent
 from sonnenplatz.photo_events.schemas import (
@@ -23,15 +23,13 @@ router = APIRouter(prefix="/moderation/photo-events", tags=["moderation"])
 async def list_moderated_photo_events(
     page: PageDependency, session: SessionDependency, _moderator: CurrentModerator
 ) -> Page[PhotoEventSummary]:
-    events, next_cursor = await fetch_page(
+    return await responses.fetch_event_page(
         session,
         service.select_events(),
         timestamp_column=PhotoEvent.created_at,
-        id_column=PhotoEvent.id,
+        viewer_id=None,
         page=page,
     )
-    items = await responses.build_event_summaries(session, events=events, viewer_id=None)
-    return Page(items=items, next_cursor=next_cursor)
 
 
 @router.post("", status_code=201)

@@ -1,8 +1,10 @@
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from sonnenplatz.channels.schemas import ChannelSummary
 from sonnenplatz.pagination import Page, PageRequest, fetch_page
@@ -73,6 +75,21 @@ async def build_event_detail(
         own_entry=OwnEventEntry.model_validate(own_entry) if own_entry else None,
         can_submit=is_open and (own_entry is None or own_entry.removed_at is None),
     )
+
+
+async def fetch_event_page(
+    session: AsyncSession,
+    statement: Select[PhotoEvent],
+    *,
+    timestamp_column: InstrumentedAttribute[datetime | None],
+    viewer_id: UUID | None,
+    page: PageRequest,
+) -> Page[PhotoEventSummary]:
+    events, next_cursor = await fetch_page(
+        session, statement, timestamp_column=timestamp_column, id_column=PhotoEvent.id, page=page
+    )
+    items = await build_event_summaries(session, events=events, viewer_id=viewer_id)
+    return Page(items=items, next_cursor=next_cursor)
 
 
 async def fetch_entry_page(

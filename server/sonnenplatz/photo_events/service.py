@@ -8,7 +8,7 @@ from sqlalchemy.orm import contains_eager, joinedload
 from sonnenplatz.channels.models import Channel
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.errors import NotFoundError
-from sonnenplatz.photo_events.models import PhotoEvent
+from sonnenplatz.photo_events.models import EventEntry, PhotoEvent
 
 MAX_LISTED_OPEN_EVENT_COUNT = 10
 
@@ -20,6 +20,21 @@ def select_events() -> Select[PhotoEvent]:
         .join(PhotoEvent.channel)
         .options(contains_eager(PhotoEvent.channel))
     )
+
+
+def select_past_events(*, channel_id: UUID) -> Select[PhotoEvent]:
+    return select_events().where(
+        PhotoEvent.channel_id == channel_id, PhotoEvent.decided_at.is_not(None)
+    )
+
+
+def select_entered_events(*, user_id: UUID) -> Select[PhotoEvent]:
+    entered_event_ids = select(EventEntry.event_id).where(EventEntry.user_id == user_id)
+    return select_events().where(PhotoEvent.id.in_(entered_event_ids))
+
+
+async def has_past_events(session: AsyncSession, *, channel_id: UUID) -> bool:
+    return bool(await session.scalar(select(select_past_events(channel_id=channel_id).exists())))
 
 
 async def get_event(session: AsyncSession, *, event_id: UUID) -> PhotoEvent:

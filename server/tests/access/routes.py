@@ -31,6 +31,7 @@ PUBLIC_ROUTES = [
 # Every signed-in user may read the resource in the path, or add a row of their own to it.
 SHARED_ROUTES = [
     "GET /channels/{channel_id}",
+    "GET /channels/{channel_id}/past-photo-events",
     "GET /channels/{channel_id}/posts",
     "GET /expos/{expo_id}",
     "GET /photo-events/{event_id}",

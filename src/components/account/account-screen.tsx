@@ -93,6 +93,11 @@ export function AccountScreen(): ReactElement {
         </LinkSection>
         <LinkSection caption={t("privacy.section")}>
           <LinkRow
+            icon="camera-outline"
+            title={t("photoEvents.entered.title")}
+            href="/account/photo-events"
+          />
+          <LinkRow
             icon="tray-arrow-down"
             title={t("privacy.export.title")}
             href="/account/export"

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,6 +11,7 @@ import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { ListGroup } from "@/components/ui/list-group";
+import { ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { Panel } from "@/components/ui/panel";
 import { Pill } from "@/components/ui/pill";
@@ -20,7 +22,7 @@ import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { getChannelDescription } from "@/utils/community";
 
-/** The cover, description and photo event above a channel's posts. */
+/** The cover, description and photo events above a channel's posts. */
 export function ChannelIntro({ channel }: { channel: ChannelDetail }): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
@@ -64,8 +66,8 @@ export function ChannelIntro({ channel }: { channel: ChannelDetail }): ReactElem
       {isArchived && (
         <Notice tone="neutral" icon="archive-outline" message={t("errors.channel_archived")} />
       )}
-      {photoEvent && !isArchived && (
-        <ListGroup>
+      <ListGroup>
+        {photoEvent && !isArchived && (
           <EventRow
             event={photoEvent}
             detail={
@@ -73,8 +75,20 @@ export function ChannelIntro({ channel }: { channel: ChannelDetail }): ReactElem
             }
             onPress={() => openPhotoEvent(photoEvent.id)}
           />
-        </ListGroup>
-      )}
+        )}
+        {channel.hasPastPhotoEvents && (
+          <ListRow
+            icon="trophy-outline"
+            title={t("photoEvents.past.title")}
+            onPress={() =>
+              router.navigate({
+                pathname: "/community/channels/[id]/past-events",
+                params: { id: channel.id },
+              })
+            }
+          />
+        )}
+      </ListGroup>
     </>
   );
 }

@@ -75,19 +75,26 @@ function EventIntro({ event }: { event: PhotoEventDetail }): ReactElement {
   return (
     <>
       {event.winningEntry && <EntryCard entry={event.winningEntry} isLarge />}
-      {event.ownEntry && <OwnEntryNotice entry={event.ownEntry} />}
+      {event.ownEntry && (
+        <OwnEntryNotice entry={event.ownEntry} isDecided={event.status === "decided"} />
+      )}
       <EventHeadline event={event} />
       {event.entryCount > 0 && <Section caption={t("photoEvents.entries")} />}
     </>
   );
 }
 
-function OwnEntryNotice({ entry }: { entry: OwnEventEntry }): ReactElement {
+type OwnEntryNoticeProps = { entry: OwnEventEntry; isDecided: boolean };
+
+function OwnEntryNotice({ entry, isDecided }: OwnEntryNoticeProps): ReactElement {
   const { t } = useTranslation();
   const withdrawAction = useWithdrawAction(entry);
   if (entry.removedAt) return <Notice tone="danger" message={t("errors.event_entry_removed")} />;
-  if (entry.winner)
-    return <Notice tone="success" icon="trophy-outline" title={t("photoEvents.hasWon")} />;
+  if (entry.winner) {
+    const title = t("photoEvents.hasWon");
+    return <Notice tone="success" icon="trophy-outline" title={title} action={withdrawAction} />;
+  }
 
-  return <Notice tone="success" message={t("photoEvents.hasEntered")} action={withdrawAction} />;
+  const message = isDecided ? t("photoEvents.hasTakenPart") : t("photoEvents.hasEntered");
+  return <Notice tone="success" message={message} action={withdrawAction} />;
 }

@@ -19,6 +19,8 @@ export function refreshEventQueries(): Promise<unknown> {
     invalidateOperations(
       "getPhotoEvent",
       "listEventEntries",
+      "listPastPhotoEvents",
+      "listEnteredPhotoEvents",
       "listModeratedPhotoEvents",
       "listModeratedEventEntries",
     ),

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import type { ChannelDetail, ChannelListItem } from "@/api/generated";
 import { PostBody } from "@/components/community/post-body";
 import { apiMock } from "@/testing/api-mock";
-import { createChannel, createPost } from "@/testing/factories/community";
+import { createChannel, createPhotoEvent, createPost } from "@/testing/factories/community";
 import { renderWithProviders } from "@/testing/render";
 import { renderApp, runAndSettle } from "@/testing/render-app";
 
@@ -84,6 +84,16 @@ test("an archived channel offers no new post", async () => {
   await renderChannel(createChannel({ isArchived: true }));
 
   expect(screen.queryByRole("button", { name: "Beitrag schreiben" })).not.toBeOnTheScreen();
+});
+
+test("a channel leads to its past photo events", async () => {
+  const items = [createPhotoEvent({ status: "decided", theme: "Herbstfarben" })];
+  apiMock.onGet("/channels/channel-1/past-photo-events").reply(200, { items, nextCursor: null });
+  await renderChannel(createChannel({ hasPastPhotoEvents: true }));
+
+  fireEvent.press(screen.getByRole("button", { name: "Frühere Foto-Events" }));
+
+  expect(await screen.findByText("Herbstfarben")).toBeOnTheScreen();
 });
 
 test("a preview skips the blank lines after a greeting", async () => {

@@ -4,7 +4,7 @@ import { Photo } from "@/components/media/photo";
 import { photoViewerRequest } from "@/hooks/media/photo-requests";
 import { apiMock } from "@/testing/api-mock";
 import { createUserSummary } from "@/testing/factories/account";
-import { createChannel } from "@/testing/factories/community";
+import { createPhotoEvent } from "@/testing/factories/community";
 import { renderApp } from "@/testing/render-app";
 
 const ENTRIES = ["Sabine", "Tobias"].map((displayName, index) => ({
@@ -16,17 +16,8 @@ const ENTRIES = ["Sabine", "Tobias"].map((displayName, index) => ({
 }));
 
 async function renderEvent(overrides = {}) {
-  apiMock.onGet("/photo-events/event-1").reply(200, {
-    id: "event-1",
-    channel: createChannel(),
-    theme: "Muster und Morphen",
-    description: "",
-    endsAt: "2027-01-13T23:00:00Z",
-    lastDay: "2027-01-13",
-    status: "judging",
-    entryCount: ENTRIES.length,
-    ...overrides,
-  });
+  const event = createPhotoEvent({ entryCount: ENTRIES.length, ...overrides });
+  apiMock.onGet("/photo-events/event-1").reply(200, event);
   apiMock.onGet("/photo-events/event-1/entries").reply(200, { items: ENTRIES, nextCursor: null });
   await renderApp("/community/events/event-1");
 }
@@ -46,4 +37,19 @@ test("an entry opens the viewer at its position among all entries", async () => 
   fireEvent.press(await screen.findByRole("button", { name: "Foto von Tobias" }));
 
   expect(openViewer).toHaveBeenCalledWith({ mediaIds: ["photo-0", "photo-1"], initialIndex: 1 });
+});
+
+test.each([true, false])(
+  "a decided event offers to withdraw an entry with winner %s",
+  async (winner) => {
+    await renderEvent({ status: "decided", ownEntry: { ...ENTRIES[0], winner } });
+
+    expect(await screen.findByRole("button", { name: "Foto zurückziehen" })).toBeOnTheScreen();
+  },
+);
+
+test("an entry that did not win is no longer promised a result", async () => {
+  await renderEvent({ status: "decided", ownEntry: ENTRIES[0] });
+
+  expect(await screen.findByText(/^Danke fürs Mitmachen/)).toBeOnTheScreen();
 });

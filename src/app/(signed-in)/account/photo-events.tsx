@@ -1,0 +1,1 @@
+export { EnteredEventsScreen as default } from "@/components/photo-events/entered-events-screen";
