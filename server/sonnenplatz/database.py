@@ -1,3 +1,4 @@
+import asyncio
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
@@ -13,6 +14,7 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 from sonnenplatz.clock import get_current_time
 from sonnenplatz.database_errors import translate_database_outage
+from sonnenplatz.errors import ServiceUnavailableError
 from sonnenplatz.resources import Resources, get_resources
 
 logger = logging.getLogger(__name__)
@@ -20,6 +22,7 @@ logger = logging.getLogger(__name__)
 AfterCommitCallback = Callable[[Resources], Awaitable[object]]
 
 AFTER_COMMIT_CALLBACKS_KEY = "after_commit_callbacks"
+REQUEST_QUEUE_TIMEOUT_SECONDS = 30
 
 ADVISORY_LOCK = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
 NAMING_CONVENTION = {
@@ -97,9 +100,24 @@ async def open_read_session(resources: Resources) -> AsyncIterator[AsyncSession]
             yield session
 
 
+@asynccontextmanager
+async def acquire_request_slot(resources: Resources) -> AsyncIterator[None]:
+    """Admit requests in order of arrival. The pool lets a new request overtake the waiting ones."""
+    try:
+        async with asyncio.timeout(REQUEST_QUEUE_TIMEOUT_SECONDS):
+            await resources.request_semaphore.acquire()
+    except TimeoutError as error:
+        raise ServiceUnavailableError("All database connections are in use") from error
+    try:
+        yield
+    finally:
+        resources.request_semaphore.release()
+
+
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+    resources = await get_resources(request)
     open_session = open_read_session if request.method == "GET" else open_transaction
-    async with open_session(await get_resources(request)) as session:
+    async with acquire_request_slot(resources), open_session(resources) as session:
         yield session
 
 

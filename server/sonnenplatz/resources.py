@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
@@ -35,6 +36,7 @@ class Resources:
     engine: AsyncEngine
     session_factory: async_sessionmaker[AsyncSession]
     autocommit_session_factory: async_sessionmaker[AsyncSession]
+    request_semaphore: asyncio.Semaphore
     redis: Redis
     rate_limiter: RateLimiter
     celery: Celery
@@ -52,6 +54,7 @@ def create_resources(settings: Settings) -> Resources:
         autocommit_session_factory=create_session_factory(
             settings, engine.execution_options(isolation_level="AUTOCOMMIT")
         ),
+        request_semaphore=asyncio.Semaphore(settings.database_pool_size),
         redis=redis,
         rate_limiter=create_rate_limiter(settings, redis),
         celery=create_celery(settings),
