@@ -57,7 +57,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   const isValueBelowTitle = isLargeText || (value?.length ?? 0) > MAX_INLINE_VALUE_LENGTH;
-  const hasEndElement = !!trailing || !!accessory;
+  const hasEndElement = !!trailing || (!!accessory && !isLargeText);
   const isChevronVisible = hasChevron ?? (!!onPress && !hasEndElement && !isDestructive);
   const resolvedValueVariant = valueVariant ?? (onPress ? "body" : "bodyStrong");
 
@@ -99,9 +99,9 @@ export function ListRow({
   );
 
   if (!onPress && !onLongPress) {
-    // An element at the end may be a control, which must stay focusable on its own.
+    // `trailing` or `accessory` may be a control, which must stay focusable on its own.
     return (
-      <View accessible={!hasEndElement} style={styles.row} {...accessibilityProps}>
+      <View accessible={!trailing && !accessory} style={styles.row} {...accessibilityProps}>
         {content}
       </View>
     );
