@@ -7,7 +7,7 @@ EXPORT_READY_MAILS = {
         subject="Dein Datenexport ist fertig",
         heading="Dein Archiv liegt bereit",
         paragraphs=[
-            "Öffne in der App dein Konto und tipp auf „Daten exportieren“, um es herunterzuladen.",
+            "Du kannst es jetzt in der App herunterladen, im Konto unter „Daten exportieren“.",
             f"Nach {EXPORT_LIFETIME.days} Tagen löschen wir es.",
         ],
         button_label="Zum Archiv",
@@ -17,7 +17,7 @@ EXPORT_READY_MAILS = {
         subject="Your data export is ready",
         heading="Your archive is ready",
         paragraphs=[
-            "To download it, open your account in the app and tap “Export data”.",
+            "You can now download it in the app, under “Export data” in your account.",
             f"We delete it after {EXPORT_LIFETIME.days} days.",
         ],
         button_label="Open the archive",

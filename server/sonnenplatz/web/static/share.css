@@ -46,6 +46,7 @@
   display: block;
   width: 100%;
   aspect-ratio: 4 / 3;
+  border: 1px solid var(--border);
   border-radius: inherit;
   background: var(--surface-muted);
   object-fit: cover;

@@ -61,7 +61,7 @@
   {{ render_fact("Farbform", "Morph", animal.morph) }}
   {{ render_sex_fact(animal.sex) }}
   {% if animal.birth_date %}
-  {{ render_fact("Geboren", "Born", animal.birth_date | format_date(animal.birth_date_precision), is_figure=true) }}
+  {{ render_fact("Geburtsdatum", "Date of birth", animal.birth_date | format_date(animal.birth_date_precision), is_figure=true) }}
   {% endif %}
 </dl>
 {% endmacro %}

@@ -15,7 +15,7 @@
 <ul>
   <li><strong>Konto:</strong> E-Mail-Adresse, Passwort (nur als Hash), Anzeigename, Postleitzahl, Sprache, deine Anmeldungen sowie Zeitpunkt und Fassung deiner Zustimmung. Vor der ersten Tieranzeige speichern wir deine Bestätigung, dass du volljährig bist.</li>
   <li><strong>Profil:</strong> Bild, Beschreibung, ob du privat oder gewerblich verkaufst, und gegebenenfalls dein Impressum.</li>
-  <li><strong>Markt:</strong> Anzeigen, gemerkte Anzeigen, gespeicherte Suchen, Käufe, Verkäufe und Bewertungen.</li>
+  <li><strong>Markt:</strong> Anzeigen, Favoriten, gespeicherte Suchen, Käufe, Verkäufe und Bewertungen.</li>
   <li><strong>Tiere:</strong> Tierprofile mit Gewichten, Häutungen, Fütterungen und Tagebuch, Stammbäume, Verpaarungen und Gelege.</li>
   <li><strong>Chats und Community:</strong> Nachrichten mit Bildern und Lesestatus, Beiträge, abonnierte Kanäle, Mitteilungen und wen du blockiert hast. Chats sind nicht Ende-zu-Ende-verschlüsselt.</li>
   <li><strong>Herkunftsnachweise:</strong> Angaben zum Tier sowie Namen und Anschriften beider Seiten. Die Daten der kaufenden Person erhalten wir von der verkaufenden und verarbeiten sie im Interesse beider am Nachweis (Art. 6 Abs. 1 lit. f DSGVO).</li>
@@ -45,7 +45,7 @@
 <p>Über Meldungen und Verifizierungen entscheiden Menschen. Automatisierte Entscheidungen nach Art. 22 DSGVO gibt es nicht.</p>
 
 <h2>5. Auf deinem Gerät</h2>
-<p>Die App speichert deine Anmeldung, Einstellungen, zuletzt geladene Inhalte und noch nicht gesendete Einträge, damit sie auch offline funktioniert (§ 25 Abs. 2 Nr. 2 TDDDG). Nach dem Löschen deines Kontos entfernt jedes angemeldete Gerät deine Tiere, Entwürfe, ungesendeten Einträge und Erinnerungen, sobald es online ist.</p>
+<p>Die App speichert deine Anmeldung, Einstellungen, zuletzt geladene Inhalte und noch nicht gesendete Einträge, damit sie auch offline funktioniert (§ 25 Abs. 2 Nr. 2 TDDDG). Deine letzten Suchbegriffe merkt sie sich nur auf dem Gerät, bis du sie entfernst oder dich abmeldest. Nach dem Löschen deines Kontos entfernt jedes angemeldete Gerät deine Tiere, Entwürfe, ungesendeten Einträge und Erinnerungen, sobald es online ist.</p>
 <p>Nach Kamera, Standort und Mitteilungen fragt sie erst, wenn du die jeweilige Funktion nutzt. Deinen ungefähren Standort wandeln wir in eine Postleitzahl um, ohne ihn zu speichern. Ohne Freigabe gilt die Postleitzahl aus deinem Profil.</p>
 
 <h2>6. Wer Daten erhält</h2>
