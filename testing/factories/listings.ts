@@ -22,6 +22,7 @@ const LISTING_SUMMARY = {
   postcode: "53111",
   city: "Bonn",
   distanceKm: 24,
+  isOwn: false,
   publishedAt: "2027-01-05T10:00:00Z",
 } as const;
 
@@ -82,7 +83,6 @@ export function createListingDetail(overrides: Partial<ListingDetail> = {}): Lis
     protection: createProtection(),
     reproductionMode: null,
     pedigree: null,
-    isOwn: false,
     ownerDetails: null,
     ...overrides,
   };

@@ -23,6 +23,7 @@ MAX_COUNTED_CONVERSATIONS = 100
 
 IS_OWN = ConversationMember.user_id == VIEWER_ID
 IS_IN_CONVERSATION = ConversationMember.conversation_id == bindparam("conversation_id")
+IS_UNREAD = ConversationMember.unread_count > 0
 HAS_BLOCK = ConversationMember.partner_id.in_(select_blocked_user_ids(viewer_id=VIEWER_ID))
 
 
@@ -31,10 +32,19 @@ class SequenceCursor(BaseModel):
 
 
 async def fetch_conversations_page(
-    session: AsyncSession, *, user_id: UUID, is_blocked: bool, page: PageRequest
+    session: AsyncSession,
+    *,
+    user_id: UUID,
+    is_blocked: bool,
+    is_unread_only: bool,
+    listing_id: UUID | None,
+    page: PageRequest,
 ) -> Page[ChatConversation]:
-    members, next_cursor = await _build_member_pages(is_blocked=is_blocked).fetch_page(
-        session, page, viewer_id=user_id
+    statement = _build_member_pages(
+        is_blocked=is_blocked, is_unread_only=is_unread_only, has_listing_id=listing_id is not None
+    )
+    members, next_cursor = await statement.fetch_page(
+        session, page, viewer_id=user_id, listing_id=listing_id
     )
     items = [build_conversation(member) for member in members]
     return Page[ChatConversation](items=items, next_cursor=next_cursor)
@@ -66,7 +76,7 @@ async def build_chat_summary(session: AsyncSession, *, user_id: UUID) -> ChatSum
     parameters = {"viewer_id": user_id}
     unread_counts = await session.scalars(
         select(ConversationMember.unread_count)
-        .where(IS_OWN, ~HAS_BLOCK, ConversationMember.unread_count > 0)
+        .where(IS_OWN, ~HAS_BLOCK, IS_UNREAD)
         .limit(MAX_COUNTED_CONVERSATIONS),
         parameters,
     )
@@ -96,9 +106,16 @@ async def fetch_messages_page(
 
 
 @cache
-def _build_member_pages(*, is_blocked: bool) -> PagedStatement[ConversationMember]:
+def _build_member_pages(
+    *, is_blocked: bool, is_unread_only: bool, has_listing_id: bool
+) -> PagedStatement[ConversationMember]:
+    statement = _select_members().where(HAS_BLOCK if is_blocked else ~HAS_BLOCK)
+    if is_unread_only:
+        statement = statement.where(IS_UNREAD)
+    if has_listing_id:
+        statement = statement.where(Conversation.listing_id == bindparam("listing_id"))
     return PagedStatement(
-        _select_members().where(HAS_BLOCK if is_blocked else ~HAS_BLOCK),
+        statement,
         timestamp_column=ConversationMember.last_message_at,
         id_column=ConversationMember.id,
     )

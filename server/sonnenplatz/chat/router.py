@@ -18,9 +18,16 @@ async def list_conversations(
     user: CurrentUser,
     page: PageDependency,
     is_blocked: Annotated[bool, Query(alias="isBlocked")] = False,
+    is_unread_only: Annotated[bool, Query(alias="isUnreadOnly")] = False,
+    listing_id: Annotated[UUID | None, Query(alias="listingId")] = None,
 ) -> Page[ChatConversation]:
     return await conversations.fetch_conversations_page(
-        session, user_id=user.id, is_blocked=is_blocked, page=page
+        session,
+        user_id=user.id,
+        is_blocked=is_blocked,
+        is_unread_only=is_unread_only,
+        listing_id=listing_id,
+        page=page,
     )
 
 

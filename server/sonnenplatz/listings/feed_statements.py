@@ -57,6 +57,7 @@ CARD_JSON = build_json_expression(
     cover_photo_id=Listing.photo_ids[1],
     distance_km=DISTANCE_KM.cast(Numeric(6, 1)),
     is_seller_verified=User.verified,
+    is_own=Listing.seller_id == VIEWER_ID,
 )
 
 

@@ -16,7 +16,7 @@ from sqlalchemy import (
     text,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, array
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.birth_dates import DatePrecision
@@ -199,6 +199,9 @@ class Listing(Entity):
 
     seller: Mapped[User] = relationship(foreign_keys=seller_id, lazy="raise")
     species: Mapped[Species | None] = relationship(lazy="raise")
+
+    # Loaded only for a page of the seller's own listings.
+    conversation_count: Mapped[int] = query_expression()
 
     @property
     def is_featured(self) -> bool:

@@ -1,9 +1,11 @@
 """Builds the responses for a single listing and for a seller's own listings."""
 
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import with_expression
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.schemas import UserSummary
+from sonnenplatz.chat.partners import build_conversation_count_expression
 from sonnenplatz.listings.access import select_own_listings
 from sonnenplatz.listings.actions import list_permitted_actions
 from sonnenplatz.listings.animal_links import find_linked_pedigree
@@ -45,7 +47,10 @@ async def build_own_listing_detail(session: AsyncSession, *, listing: Listing) -
 async def fetch_own_listings_page(
     session: AsyncSession, *, seller: User, status: ListingStatus | None, page: PageRequest
 ) -> Page[OwnListing]:
-    statement = select_own_listings(seller_id=seller.id)
+    conversation_count = build_conversation_count_expression(seller_id=seller.id)
+    statement = select_own_listings(seller_id=seller.id).options(
+        with_expression(Listing.conversation_count, conversation_count)
+    )
     if status:
         statement = statement.where(Listing.status == status)
     listings, next_cursor = await fetch_page(
@@ -55,6 +60,7 @@ async def fetch_own_listings_page(
         OwnListing(
             **dict(_build_attributes(listing)),
             owner_details=_build_owner_details(listing),
+            conversation_count=listing.conversation_count,
         )
         for listing in listings
     ]

@@ -140,6 +140,7 @@ class ListingCard(ListingSummary):
     cover_photo_id: UUID | None
     distance_km: float
     is_seller_verified: bool
+    is_own: bool
 
 
 class ListingAttributes(ListingSummary):
@@ -174,6 +175,7 @@ class ListingOwnerDetails(ApiModel):
 
 class OwnListing(ListingAttributes):
     owner_details: ListingOwnerDetails
+    conversation_count: int
 
 
 class ListingDetail(ListingAttributes):

@@ -4,7 +4,11 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sonnenplatz.chat.models import Conversation
-from sonnenplatz.chat.partners import is_chat_partner, select_listing_conversations
+from sonnenplatz.chat.partners import (
+    build_conversation_count_expression,
+    is_chat_partner,
+    select_listing_conversations,
+)
 from sonnenplatz.favorites.models import Favorite
 from sonnenplatz.listings.lifecycle import mark_listing_sold
 from sonnenplatz.listings.models import Listing, ListingStatus
@@ -44,9 +48,9 @@ async def fetch_buyer_candidates_page(
 
 async def fetch_listing_statistics(session: AsyncSession, *, listing: Listing) -> ListingStatistics:
     favorites = select(func.count()).where(Favorite.listing_id == listing.id)
-    conversations = select(func.count()).where(Conversation.listing_id == listing.id)
+    conversations = build_conversation_count_expression(seller_id=listing.seller_id)
     result = await session.execute(
-        select(favorites.scalar_subquery(), conversations.scalar_subquery())
+        select(favorites.scalar_subquery(), conversations).where(Listing.id == listing.id)
     )
     favorite_count, conversation_count = result.one()
     return ListingStatistics(favorite_count=favorite_count, conversation_count=conversation_count)

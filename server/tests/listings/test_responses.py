@@ -47,6 +47,15 @@ async def test_feed_card_agrees_with_the_detail(client, session, other_user):
     assert card == {field: expected[field] for field in card}
 
 
+async def test_card_is_own_only_for_its_seller(client, session, user, other_user):
+    await create_listing(session, seller=user, title="Pastel")
+    await create_listing(session, seller=other_user, title="Banana")
+
+    cards = (await fetch_json(client, "/listings"))["items"]
+
+    assert {card["title"]: card["isOwn"] for card in cards} == {"Pastel": True, "Banana": False}
+
+
 @pytest.mark.parametrize("create", [create_listing, create_accessory_listing])
 async def test_feed_page_has_the_format_of_its_schema(client, session, user, create):
     for _ in range(2):
