@@ -36,6 +36,7 @@ export function ListingCard({ listing }: { listing: ListingCardData }): ReactEle
     listing.isSellerVerified && t("ui.verified"),
     listing.isReserved && t("listings.reserved"),
     listing.isFeatured && t("listings.featured"),
+    listing.isOwn && t("listings.own"),
   ];
 
   return (
@@ -54,6 +55,7 @@ export function ListingCard({ listing }: { listing: ListingCardData }): ReactEle
         <View style={styles.pills}>
           {listing.isFeatured && <Pill tone="accentSolid" label={t("listings.featured")} />}
           {listing.isReserved && <Pill tone="info" label={t("listings.reserved")} />}
+          {listing.isOwn && <Pill tone="onPhoto" label={t("listings.own")} />}
         </View>
         <View style={styles.content}>
           <ListingCardHeading listing={listing} />
@@ -74,7 +76,9 @@ export function ListingCard({ listing }: { listing: ListingCardData }): ReactEle
         </View>
       </Panel>
       {/* Inside the pressable panel, screen readers could not focus it. */}
-      <FavoriteButton listingId={listing.id} variant="onPhoto" style={styles.favorite} />
+      {!listing.isOwn && (
+        <FavoriteButton listingId={listing.id} variant="onPhoto" style={styles.favorite} />
+      )}
     </View>
   );
 }

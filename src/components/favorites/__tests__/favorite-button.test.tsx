@@ -7,11 +7,9 @@ import { renderApp } from "@/testing/render-app";
 const ADD_BUTTON = { name: "Zu Favoriten hinzufügen" };
 const REMOVE_BUTTON = { name: "Aus Favoriten entfernen" };
 
-async function renderFeed(favoriteIds: string[] = []) {
+async function renderFeed(favoriteIds: string[] = [], card = createListingCard()) {
   apiMock.onGet("/favorites/listing-ids").replyOnce(200, favoriteIds);
-  apiMock
-    .onGet("/listings?sort=newest")
-    .reply(200, { items: [createListingCard()], nextCursor: null });
+  apiMock.onGet("/listings?sort=newest").reply(200, { items: [card], nextCursor: null });
   await renderApp("/");
 }
 
@@ -19,6 +17,14 @@ test("a favorite's card offers its removal", async () => {
   await renderFeed(["listing-1"]);
 
   expect(await screen.findByRole("button", REMOVE_BUTTON)).toBeOnTheScreen();
+});
+
+test("the card of an own listing has no favorite button", async () => {
+  await renderFeed([], createListingCard({ isOwn: true }));
+
+  await screen.findByRole("button", { name: /Deine Anzeige$/ });
+
+  expect(screen.queryByRole("button", ADD_BUTTON)).toBeNull();
 });
 
 test("the button changes before the server responds", async () => {
