@@ -1,6 +1,6 @@
 import { API_URL } from "./support/environment";
 import { expect, test } from "./support/fixtures";
-import { publishListing } from "./support/listings";
+import { findSpecies, publishListing } from "./support/listings";
 import {
   applyRadius,
   BUYER_POSTCODE,
@@ -8,7 +8,7 @@ import {
   POSTCODE_30_KM_AWAY,
   searchMarket,
 } from "./support/market";
-import { createUniqueName, registerUser } from "./support/users";
+import { createUniqueName, registerUser, signInDemoUser } from "./support/users";
 
 test("a listing 30 km away is hidden at 20 km and opens at 50 km", async ({ openApp }) => {
   const { title } = await publishListing(await registerUser({ postcode: POSTCODE_30_KM_AWAY }));
@@ -51,6 +51,52 @@ test("a card's height does not depend on its title", async ({ openApp }) => {
   }
 
   expect(heights[1]).toBe(heights[0]);
+});
+
+test("a long species name is whole below a two-line title", async ({ openApp }) => {
+  const seller = await registerUser();
+  const { title } = await publishListing(seller, {
+    title: createUniqueName("Conda het. Albino aus eigener Nachzucht"),
+    speciesId: (await findSpecies(seller, "Heterodon nasicus")).id,
+  });
+  const page = await openApp(await registerUser());
+
+  await searchMarket(page, title);
+
+  const speciesName = getListingCard(page, title).getByText("Westliche");
+  await expect(speciesName).toBeInViewport({ ratio: 1 });
+  expect(await speciesName.evaluate((text) => text.scrollHeight - text.clientHeight)).toBe(0);
+});
+
+test("a recent search can be repeated after a restart", async ({ openApp }) => {
+  const { title } = await publishListing(await registerUser());
+  const page = await openApp(await registerUser());
+  await searchMarket(page, title);
+  await page.getByRole("searchbox").press("Enter");
+  await expect(page.getByRole("searchbox")).not.toBeFocused();
+  await searchMarket(page, "");
+  await page.reload();
+
+  await page.getByRole("searchbox").click();
+  await page.getByRole("button", { name: title, exact: true }).click();
+
+  await expect(page.getByRole("button", { name: /€/ })).toHaveText([new RegExp(title)]);
+});
+
+test("a seller's page keeps its scroll position when the tab changes", async ({ openApp }) => {
+  const seller = await signInDemoUser("pro");
+  const page = await openApp(await registerUser(), `/users/${seller.user.id}`);
+  const ratingsTab = page.getByRole("radio", { name: /^Bewertungen/ });
+  const sellerName = page.getByRole("heading", { name: seller.user.displayName });
+  await page.getByRole("button", { name: /€/ }).first().hover();
+  await page.mouse.wheel(0, 150);
+  await expect(sellerName).not.toBeInViewport();
+
+  await ratingsTab.click();
+
+  await expect(ratingsTab).toBeChecked();
+  await expect(sellerName).toBeAttached();
+  await expect(sellerName).not.toBeInViewport();
 });
 
 test("resetting an empty result restores the feed", async ({ openApp }) => {

@@ -12,6 +12,9 @@ import { flushOutbox, startOutbox } from "@/state/outbox";
 import { WRITE_KINDS } from "@/state/outbox-kinds";
 import { onSessionEnd, restoreSession, session$ } from "@/state/session";
 import { onForeground } from "@/utils/app-state";
+// Routes load later, but `restoreSession` may already have to erase these.
+import "@/state/market-filters";
+import "@/state/recent-searches";
 
 /** Starts the app with the `services` of the calling entry point. */
 export function registerApp(services: Services): void {

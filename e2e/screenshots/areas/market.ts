@@ -20,6 +20,19 @@ export const marketArea: ScreenArea = {
   },
   screens: [
     { name: "feed", route: "/", login: "free", emptyState: "emptyPages" },
+    {
+      name: "recent-searches",
+      route: "/",
+      login: "free",
+      interact: async (page) => {
+        const searchField = page.getByRole("searchbox");
+        for (const query of ["Griechische Landschildkröte Weibchen", "Terrarium 120", "Banana"]) {
+          await searchField.fill(query);
+          await searchField.blur();
+        }
+        await searchField.clear();
+      },
+    },
     { name: "filter", route: "/sheets/market-filter", login: "free" },
     { name: "listing", route: "/listings/[id]", login: "free", url: getListingUrl },
     {
