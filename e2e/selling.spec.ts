@@ -1,3 +1,6 @@
+import type { Page } from "@playwright/test";
+
+import { getMessage, sendInquiry } from "./support/chat";
 import { expect, test } from "./support/fixtures";
 import { publishListing } from "./support/listings";
 import { submitSignIn } from "./support/sign-in";
@@ -27,6 +30,37 @@ test("an inquiry leads to a sale and to a rating on the seller's page", async ({
 
   await expect(buyerPage.getByText("4,0 von 5")).toBeVisible();
   await expect(buyerPage.getByText("Gesundes Tier.").filter({ visible: true })).toBeVisible();
+});
+
+test.describe("a seller reaches the chat about a listing", () => {
+  let title: string;
+  let buyerName: string;
+  let page: Page;
+
+  test.beforeEach(async ({ openApp }) => {
+    const [seller, buyer] = await Promise.all([registerUser(), registerUser()]);
+    const listing = await publishListing(seller);
+    title = listing.title;
+    buyerName = buyer.user.displayName;
+    await sendInquiry(buyer, listing.id, "Noch verfügbar?");
+    page = await openApp(seller, "/account/listings");
+  });
+
+  test("from the list of their listings", async () => {
+    await page.getByRole("button", { name: "1 Anfrage" }).click();
+    await page.getByRole("button", { name: `${buyerName}, ${title}` }).click();
+
+    await expect(getMessage(page, "Noch verfügbar?")).toBeVisible();
+  });
+
+  test("from the listing's screen", async () => {
+    await page.getByRole("button", { name: `${title}, Königspython` }).click();
+    await expect(page.getByRole("heading", { name: title })).toBeVisible();
+    await page.getByRole("button", { name: "1 Anfrage" }).click();
+    await page.getByRole("button", { name: `${buyerName}, ${title}` }).click();
+
+    await expect(getMessage(page, "Noch verfügbar?")).toBeVisible();
+  });
 });
 
 test("a shared link opens its listing after the sign-in", async ({ openApp }) => {

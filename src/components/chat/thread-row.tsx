@@ -18,6 +18,7 @@ import { getLatestRow } from "@/hooks/chat/message-rows";
 import { messageWrite } from "@/hooks/chat/message-write";
 import { getListingAvailability, getThreadKey } from "@/hooks/chat/thread";
 import { useAccount } from "@/hooks/use-account";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { useNow } from "@/hooks/use-now";
 import { usePendingWrites } from "@/state/outbox";
 import { formatDayLabel, formatTime } from "@/utils/format-date";
@@ -27,6 +28,7 @@ import { getUserName } from "@/utils/user-name";
 export function ThreadRow({ conversation }: { conversation: ChatConversation }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const account = useAccount();
   const pendingMessages = usePendingWrites(messageWrite, getThreadKey(conversation));
   const { id, listing, partner, lastMessage, unreadCount } = conversation;
@@ -46,6 +48,11 @@ export function ThreadRow({ conversation }: { conversation: ChatConversation }):
     time,
     isUnread && t("chat.unread", { unreadCount }),
   ];
+  const timeText = (
+    <AppText variant="secondary" color={isUnread ? "accentText" : "textSecondary"}>
+      {time}
+    </AppText>
+  );
 
   return (
     <AppPressable
@@ -59,9 +66,7 @@ export function ThreadRow({ conversation }: { conversation: ChatConversation }):
           <View style={styles.fill}>
             <UserName user={partner} hasTierBadge={false} />
           </View>
-          <AppText variant="secondary" color={isUnread ? "accentText" : "textSecondary"}>
-            {time}
-          </AppText>
+          {!isLargeText && timeText}
         </View>
         <AppText variant="secondary" color="text" numberOfLines={1}>
           {subject}
@@ -78,6 +83,7 @@ export function ThreadRow({ conversation }: { conversation: ChatConversation }):
           </AppText>
           <CountBadge count={unreadCount} />
         </View>
+        {isLargeText && timeText}
       </View>
     </AppPressable>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { ListingStatus, OwnListing, OwnListingsSummary } from "@/api/generated";
+import { ListingChatsRow } from "@/components/chat/listing-chats-row";
 import { Divider } from "@/components/ui/divider";
 import { IconButton } from "@/components/ui/icon-button";
 import { Panel } from "@/components/ui/panel";
@@ -53,6 +54,12 @@ export function OwnListingCard({ listing, summary, actions }: OwnListingCardProp
         onPress={() => router.navigate({ pathname, params: { id: listing.id } })}
       />
       <Divider />
+      {listing.conversationCount > 0 && (
+        <>
+          <ListingChatsRow listingId={listing.id} conversationCount={listing.conversationCount} />
+          <Divider />
+        </>
+      )}
       <View style={styles.footer}>
         <View style={styles.buttons}>
           {listing.status === "sold" && !!listing.animalId && (

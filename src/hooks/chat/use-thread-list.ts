@@ -4,7 +4,7 @@ import {
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
 
-import type { ListConversationsResponse } from "@/api/generated";
+import type { ListConversationsData, ListConversationsResponse } from "@/api/generated";
 import { listConversationsInfiniteOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { cursorPagination, flattenPages } from "@/api/pagination";
 import { usePendingWrites } from "@/state/outbox";
@@ -18,9 +18,9 @@ type ThreadList = {
   unsentInquiries: PendingMessage[];
 };
 
-export function useThreadList({ isBlocked }: { isBlocked: boolean }): ThreadList {
+export function useThreadList(filter: ListConversationsData["query"]): ThreadList {
   const query = useInfiniteQuery({
-    ...listConversationsInfiniteOptions({ query: { isBlocked } }),
+    ...listConversationsInfiniteOptions({ query: filter }),
     ...cursorPagination,
   });
   const listedKeys = new Set(flattenPages(query.data).map(getThreadKey));

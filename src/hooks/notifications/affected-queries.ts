@@ -9,7 +9,7 @@ import { refreshTransferQueries } from "@/hooks/transfers/transfer-cache";
 export function refreshAffectedQueries(payload: NotificationPayload): void {
   switch (payload.type) {
     case "chat":
-      void invalidateOperations("getListingStatistics");
+      void invalidateOperations("getListingStatistics", "listOwnListings");
       break;
     case "rating_request":
       void refreshListingQueries();
