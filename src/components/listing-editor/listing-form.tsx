@@ -11,6 +11,7 @@ import { SwitchField } from "@/components/form/switch-field";
 import { TextField } from "@/components/form/text-field";
 import { PhotosField } from "@/components/media/photos-field";
 import { TextButton } from "@/components/ui/text-button";
+import { MAX_BAR_FONT_SCALE } from "@/constants/theme";
 import { showUpgradePrompt } from "@/hooks/billing/upgrade-prompt";
 import { MAX_DESCRIPTION_LENGTH } from "@/hooks/listing-editor/listing-schemas";
 import { useListingForm, type ListingFormSource } from "@/hooks/listing-editor/use-listing-form";
@@ -41,6 +42,7 @@ export function ListingForm({ listing, animal }: ListingFormSource): ReactElemen
         isDraft && (
           <TextButton
             label={t("listingEditor.saveDraft")}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             disabled={form.isSubmitting || (!listing && !animal && !form.dirty)}
             onPress={saveDraft}
           />

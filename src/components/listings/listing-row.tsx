@@ -6,8 +6,9 @@ import { Photo } from "@/components/media/photo";
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
 import { Pill } from "@/components/ui/pill";
-import { radii, spacing } from "@/constants/theme";
+import { radii, sizes, spacing } from "@/constants/theme";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { useTheme } from "@/hooks/use-theme";
 import { PHOTO_ASPECT_RATIO } from "@/utils/crop-geometry";
 import { joinLabels } from "@/utils/join-text";
 import {
@@ -41,6 +42,7 @@ export function ListingRow({
   onPress,
 }: ListingRowProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const title = listing.title || t("listings.removedTitle");
   const price = listing.priceCents !== null && formatListingPrice(listing);
@@ -53,7 +55,12 @@ export function ListingRow({
       <Photo
         mediaId={photoId}
         illustration={getListingIllustration(listing)}
-        style={[styles.photo, isLargeText && styles.smallPhoto, isUnavailable && styles.faded]}
+        style={[
+          styles.photo,
+          { borderColor: colors.border },
+          isLargeText && styles.smallPhoto,
+          isUnavailable && styles.faded,
+        ]}
       />
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={2}>
@@ -87,7 +94,13 @@ export function ListingRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
-  photo: { width: 96, aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: radii.thumbnail },
+  // The border outlines a photo with a white background.
+  photo: {
+    width: 96,
+    aspectRatio: PHOTO_ASPECT_RATIO,
+    borderRadius: radii.thumbnail,
+    borderWidth: sizes.hairline,
+  },
   smallPhoto: { width: 60, alignSelf: "flex-start" },
   faded: { opacity: 0.4 },
   priceRow: {

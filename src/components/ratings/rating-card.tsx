@@ -11,6 +11,7 @@ import { StarRating } from "@/components/ui/star-rating";
 import { UserAvatar } from "@/components/users/user-avatar";
 import { spacing } from "@/constants/theme";
 import { useAccount } from "@/hooks/use-account";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 import { openReportSheet } from "@/state/report";
 import { formatCalendarDate } from "@/utils/format-date";
 
@@ -19,6 +20,7 @@ const AVATAR_SIZE = 36;
 export function RatingCard({ rating }: { rating: SellerRating }): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
+  const isLargeText = useIsLargeText();
   const { buyer } = rating;
 
   return (
@@ -33,7 +35,7 @@ export function RatingCard({ rating }: { rating: SellerRating }): ReactElement {
           <AppText variant="bodyStrong" numberOfLines={1}>
             {buyer?.displayName ?? t("listings.user.deleted")}
           </AppText>
-          <View style={styles.starsAndDate}>
+          <View style={!isLargeText && styles.starsAndDate}>
             <StarRating value={rating.stars} size={15} />
             <AppText variant="secondary">{formatCalendarDate(rating.createdAt)}</AppText>
           </View>

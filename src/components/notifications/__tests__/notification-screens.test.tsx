@@ -32,7 +32,7 @@ describe("the inbox", () => {
     });
     await renderApp("/notifications");
 
-    fireEvent.press(await screen.findByText("Alle gelesen"));
+    fireEvent.press(await screen.findByText("Als gelesen markieren"));
 
     expect(await screen.findByLabelText(/^Nachricht von/)).toBeOnTheScreen();
   });
