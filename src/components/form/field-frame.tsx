@@ -52,7 +52,11 @@ export function FieldFrame({
           >
             {message}
           </AppText>
-          {!!counter && <AppText variant="secondary">{counter}</AppText>}
+          {!!counter && (
+            <AppText variant="secondary" style={styles.counter}>
+              {counter}
+            </AppText>
+          )}
         </View>
       )}
     </View>
@@ -63,4 +67,5 @@ const styles = StyleSheet.create({
   frame: { gap: spacing.sm },
   footer: { flexDirection: "row", gap: 6, marginTop: -2, paddingHorizontal: spacing.xs },
   message: { flex: 1 },
+  counter: { marginLeft: spacing.md },
 });

@@ -24,7 +24,7 @@ export function ScreenIntro({ illustration, title, message }: ScreenIntroProps):
 const styles = StyleSheet.create({
   intro: {
     alignItems: "center",
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     marginBottom: spacing.sm,
   },
