@@ -22,16 +22,23 @@ const ILLUSTRATIONS_BY_GROUP: Record<SpeciesGroup, IllustrationName> = {
 /** The genera that look unlike the drawing of their group. */
 const ILLUSTRATIONS_BY_GENUS: Record<string, IllustrationName> = {
   Boa: "boa",
+  Corallus: "tree-python",
   Eryx: "sand-boa",
   Heterodon: "hognose-snake",
   Lampropeltis: "milk-snake",
+  Morelia: "carpet-python",
   Pantherophis: "corn-snake",
   Thamnophis: "garter-snake",
   Correlophus: "crested-gecko",
   Gekko: "tokay-gecko",
+  Hemitheconyx: "fat-tailed-gecko",
   Lygodactylus: "dwarf-gecko",
   Phelsuma: "day-gecko",
+  Rhacodactylus: "giant-gecko",
+  Uroplatus: "leaf-tailed-gecko",
+  Physignathus: "water-dragon",
   Uromastyx: "spiny-tailed-lizard",
+  Furcifer: "panther-chameleon",
   Lacerta: "ocellated-lizard",
   Timon: "ocellated-lizard",
   Salvator: "tegu",
@@ -51,6 +58,14 @@ const ILLUSTRATIONS_BY_GENUS: Record<string, IllustrationName> = {
   Locusta: "feeder-insect",
 };
 
+/** The species that look unlike the drawing of their genus. */
+const ILLUSTRATIONS_BY_SPECIES: Record<string, IllustrationName> = {
+  "Morelia azurea": "tree-python",
+  "Morelia viridis": "tree-python",
+  "Testudo horsfieldii": "steppe-tortoise",
+  "Testudo marginata": "marginated-tortoise",
+};
+
 /** Returns the common name in the app's language. */
 export function getSpeciesName(
   species: Pick<SpeciesSummary, "germanName" | "englishName">,
@@ -63,5 +78,9 @@ export function getSpeciesIllustration({
   group,
 }: Pick<SpeciesSummary, "scientificName" | "group">): IllustrationName {
   const [genus = ""] = scientificName.split(" ");
-  return ILLUSTRATIONS_BY_GENUS[genus] ?? ILLUSTRATIONS_BY_GROUP[group];
+  return (
+    ILLUSTRATIONS_BY_SPECIES[scientificName] ??
+    ILLUSTRATIONS_BY_GENUS[genus] ??
+    ILLUSTRATIONS_BY_GROUP[group]
+  );
 }

@@ -2,6 +2,8 @@ import { getSpeciesIllustration } from "../species";
 
 test.each([
   ["Python regius", "snake", "snake"],
+  ["Morelia spilota", "snake", "carpet-python"],
+  ["Morelia viridis", "snake", "tree-python"],
   ["Emys orbicularis", "turtle", "turtle"],
   ["Triturus cristatus", "salamander", "salamander"],
   ["Ambystoma mexicanum", "salamander", "axolotl"],
