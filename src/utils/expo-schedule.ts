@@ -21,9 +21,13 @@ export function formatTimeOfDay(time: string): string {
   return time.slice(0, 5).replace(/^0/, "");
 }
 
-/** "10:00–16:00 Uhr" */
+/** "10–16 Uhr" or "9:30–16:00 Uhr" */
 function formatExpoHours({ opensAt, closesAt }: ExpoHours): string {
-  return i18n.t("expos.hours", { start: formatTimeOfDay(opensAt), end: formatTimeOfDay(closesAt) });
+  const start = formatTimeOfDay(opensAt);
+  const end = formatTimeOfDay(closesAt);
+  return start.endsWith(":00") && end.endsWith(":00")
+    ? i18n.t("expos.fullHours", { start: parseInt(start, 10), end: parseInt(end, 10) })
+    : i18n.t("expos.hours", { start, end });
 }
 
 /** "13. März 2027" or "13. März – 14. März 2027" */
@@ -39,7 +43,7 @@ function formatExpoWeekdays({ date, endDate }: ExpoDays): string {
     : `${formatWeekday(date)}–${formatWeekday(endDate)}`;
 }
 
-/** "Samstag, 10:00–16:00 Uhr" */
+/** "Samstag, 10–16 Uhr" */
 export function formatExpoOpeningTimes(expo: ExpoDays & ExpoHours): string {
   return `${formatExpoWeekdays(expo)}, ${formatExpoHours(expo)}`;
 }

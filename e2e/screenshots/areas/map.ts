@@ -17,7 +17,7 @@ export const mapArea: ScreenArea = {
       route: "/half-sheets/map-pins",
       login: "free",
       emptyState: "emptyPages",
-      url: "/half-sheets/map-pins?minLat=50.6&maxLat=51&minLng=6.8&maxLng=7.2",
+      url: "/half-sheets/map-pins?minLat=50.72&maxLat=50.76&minLng=7.08&maxLng=7.12",
     },
     {
       name: "country",

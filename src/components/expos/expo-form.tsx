@@ -44,7 +44,6 @@ export function ExpoForm({ expo }: { expo?: ExpoDetail }): ReactElement {
           <TextField
             name="opensAt"
             label={t("expos.form.opensAt")}
-            placeholder="10:00"
             returnKeyType="next"
             keyboardType="numbers-and-punctuation"
             isFigure
@@ -52,7 +51,6 @@ export function ExpoForm({ expo }: { expo?: ExpoDetail }): ReactElement {
           <TextField
             name="closesAt"
             label={t("expos.form.closesAt")}
-            placeholder="16:00"
             returnKeyType="next"
             keyboardType="numbers-and-punctuation"
             isFigure

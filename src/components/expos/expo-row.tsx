@@ -23,7 +23,7 @@ export function ExpoRow({
       aria-label={joinLabels(expo.name, formatExpoDates(expo), openingTimes, location)}
       leading={<ExpoDateTile date={expo.date} />}
       title={expo.name}
-      titleLineCount={2}
+      titleLineCount={3}
       subtitle={`${openingTimes}\n${location}`}
       onPress={onPress}
     />

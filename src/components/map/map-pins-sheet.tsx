@@ -28,7 +28,7 @@ export function MapPinsSheet({ bounds }: { bounds: MapBounds }): ReactElement {
     return (
       <Sheet
         title={t(`map.preview.${firstPin.layer}.title`)}
-        subtitle={location}
+        subtitle={firstPin.layer === "expos" ? undefined : location}
         footer={
           <Button
             label={t(`map.preview.${firstPin.layer}.action`)}

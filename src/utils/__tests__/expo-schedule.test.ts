@@ -1,4 +1,9 @@
-import { formatExpoCountdown, formatExpoDates, parseTimeInput } from "../expo-schedule";
+import {
+  formatExpoCountdown,
+  formatExpoDates,
+  formatExpoOpeningTimes,
+  parseTimeInput,
+} from "../expo-schedule";
 
 const WEEKEND = { date: "2027-03-13", endDate: "2027-03-14" };
 
@@ -25,4 +30,11 @@ test.each([
   ["2027-03-14T09:00", "Heute"],
 ])("the countdown at %s is %s", (now, expected) => {
   expect(formatExpoCountdown(WEEKEND, new Date(now))).toBe(expected);
+});
+
+test.each([
+  ["10:00:00", "Samstag–Sonntag, 10–16\u00a0Uhr"],
+  ["09:30:00", "Samstag–Sonntag, 9:30–16:00\u00a0Uhr"],
+])("the opening times from %s are %s", (opensAt, expected) => {
+  expect(formatExpoOpeningTimes({ ...WEEKEND, opensAt, closesAt: "16:00:00" })).toBe(expected);
 });
