@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { ChannelIntro } from "@/components/community/channel-intro";
 import { ChannelSkeleton, PostSkeleton } from "@/components/community/community-skeletons";
 import { PostCard } from "@/components/community/post-card";
-import type { ButtonAction } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { FloatingActionButton } from "@/components/ui/floating-action-button";
 import { PagedList } from "@/components/ui/paged-list";
@@ -18,13 +17,6 @@ import { getChannelName } from "@/utils/community";
 export function ChannelScreen({ channelId }: { channelId: string }): ReactElement {
   const { t } = useTranslation();
   const { listRef, channelQuery, postsQuery } = useChannel(channelId);
-  const isEmpty = postsQuery.data?.pages[0]?.items.length === 0;
-  const createAction: ButtonAction = {
-    label: t("community.channel.newPost"),
-    icon: "pencil-outline",
-    onPress: () =>
-      router.navigate({ pathname: "/community/channels/[id]/new-post", params: { id: channelId } }),
-  };
 
   return (
     <Screen>
@@ -50,13 +42,23 @@ export function ChannelScreen({ channelId }: { channelId: string }): ReactElemen
                   illustration="sun"
                   title={t("community.empty.posts.title")}
                   message={channel.isArchived ? undefined : t("community.empty.posts.message")}
-                  action={channel.isArchived ? undefined : createAction}
                 />
               }
               hasFloatingButton
               onRefresh={channelQuery.refetch}
             />
-            {!channel.isArchived && !isEmpty && <FloatingActionButton {...createAction} />}
+            {!channel.isArchived && (
+              <FloatingActionButton
+                icon="pencil-outline"
+                label={t("community.channel.newPost")}
+                onPress={() =>
+                  router.navigate({
+                    pathname: "/community/channels/[id]/new-post",
+                    params: { id: channelId },
+                  })
+                }
+              />
+            )}
           </>
         )}
       </QueryView>

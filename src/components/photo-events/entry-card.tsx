@@ -57,7 +57,7 @@ export function EntryCard({
         <AppText
           variant={isLarge ? "bodyStrong" : "secondaryStrong"}
           color={isOwnEntry ? "accentText" : "text"}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.name}
         >
           {isOwnEntry ? t("photoEvents.ownEntry") : name}

@@ -10,6 +10,7 @@ import { FactTile } from "@/components/ui/fact-tile";
 import { ListGroup } from "@/components/ui/list-group";
 import { ListRow } from "@/components/ui/list-row";
 import { Pill } from "@/components/ui/pill";
+import { Section } from "@/components/ui/section";
 import { spacing } from "@/constants/theme";
 import { openChannel } from "@/hooks/community/community-routes";
 import { useNow } from "@/hooks/use-now";
@@ -44,6 +45,7 @@ export function EventHeadline({ event }: { event: PhotoEventDetail }): ReactElem
           onPress={() => openChannel(event.channel.id)}
         />
       </ListGroup>
+      {event.entryCount > 0 && <Section caption={t("photoEvents.entries")} />}
     </>
   );
 }

@@ -14,7 +14,6 @@ import { PagedList } from "@/components/ui/paged-list";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { Section } from "@/components/ui/section";
 import { useWithdrawAction } from "@/hooks/photo-events/use-entry-actions";
 import { useEventEntries, usePhotoEvent } from "@/hooks/photo-events/use-photo-event";
 
@@ -79,7 +78,6 @@ function EventIntro({ event }: { event: PhotoEventDetail }): ReactElement {
         <OwnEntryNotice entry={event.ownEntry} isDecided={event.status === "decided"} />
       )}
       <EventHeadline event={event} />
-      {event.entryCount > 0 && <Section caption={t("photoEvents.entries")} />}
     </>
   );
 }
