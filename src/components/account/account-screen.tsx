@@ -57,7 +57,7 @@ export function AccountScreen(): ReactElement {
           <LinkRow
             icon="check-decagram-outline"
             title={t("verification.title")}
-            value={account.verified ? t("verification.statuses.approved") : null}
+            subtitle={account.verified ? t("verification.statuses.approved") : null}
             href="/account/verification"
           />
         </LinkSection>

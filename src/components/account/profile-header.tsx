@@ -10,14 +10,18 @@ import { UserName } from "@/components/users/user-name";
 import { UserRatingLine } from "@/components/users/user-rating-line";
 import { spacing } from "@/constants/theme";
 import { useAccount } from "@/hooks/use-account";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 
 export function ProfileHeader(): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
+  const isLargeText = useIsLargeText();
+  const isRow = !useIsNarrowScreen() && !isLargeText;
 
   return (
     <View style={styles.header}>
-      <View style={styles.identity}>
+      <View style={isRow ? styles.row : styles.column}>
         <UserAvatar user={account} size={72} />
         <View style={styles.text}>
           <UserName user={account} variant="title" />
@@ -43,6 +47,7 @@ export function ProfileHeader(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.lg, paddingVertical: spacing.xs },
-  identity: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
-  text: { flex: 1, gap: spacing.xs },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  column: { gap: spacing.sm },
+  text: { flexShrink: 1, gap: spacing.xs },
 });

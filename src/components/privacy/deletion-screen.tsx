@@ -44,7 +44,7 @@ export function DeletionScreen(): ReactElement {
         {tier !== "free" && (
           <Notice
             tone="accent"
-            icon="crown-outline"
+            icon="white-balance-sunny"
             title={t("privacy.deletion.subscription.title")}
             message={t("privacy.deletion.subscription.message")}
           />

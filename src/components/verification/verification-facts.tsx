@@ -47,8 +47,7 @@ export function VerificationFacts({ request }: { request: Verification }): React
         )}
         <ListRow
           title={t("verification.facts.evidence")}
-          titleVariant="body"
-          subtitle={formatEvidenceKinds(evidenceKinds)}
+          value={formatEvidenceKinds(evidenceKinds)}
         />
       </ListGroup>
     </>

@@ -49,7 +49,6 @@ export function VerificationQueueScreen(): ReactElement {
               formatRelativeTime(createdAt),
               formatEvidenceKinds(evidenceKinds),
             )}
-            subtitleLineCount={2}
             onPress={() => router.navigate(`/moderation/verifications/${id}`)}
           />
         )}
