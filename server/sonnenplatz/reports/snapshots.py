@@ -74,7 +74,7 @@ def copy_listing(listing: Listing) -> SnapshotItem:
             listing.subspecies,
             listing.morph,
             format_currency((listing.price_cents or 0) / 100, "EUR", locale="de"),
-            listing.description,
+            listing.description and f"\n{listing.description}",
         ),
         photo_ids=listing.photo_ids,
         written_at=listing.created_at,

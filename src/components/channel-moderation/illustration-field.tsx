@@ -34,7 +34,7 @@ export function IllustrationField({ name, label, hint }: FieldProps): ReactEleme
               },
             ]}
           >
-            <Illustration name={illustration} size={60} />
+            <Illustration name={illustration} size={54} />
           </Panel>
         ))}
       </View>

@@ -33,11 +33,11 @@ export function ChannelPickerSheet(): ReactElement {
           <ItemList
             items={channels}
             isGrouped
+            getSectionTitle={({ group }) => t(`community.groups.${group}`)}
             renderItem={(channel) => (
               <ListRow
                 leading={<ChannelThumbnail channel={channel} photoId={channel.coverPhotoId} />}
                 title={getChannelName(channel)}
-                subtitle={t(`community.groups.${channel.group}`)}
                 onPress={() => request?.complete(channel)}
               />
             )}

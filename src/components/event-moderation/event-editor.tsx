@@ -44,6 +44,7 @@ function EventForm({ event }: { event?: PhotoEventSummary }): ReactElement {
     <FormScreen
       form={form}
       title={event ? t("communityModeration.events.edit") : t("communityModeration.events.new")}
+      subtitle={event && getChannelName(event.channel)}
       submitLabel={event ? undefined : t("communityModeration.events.start")}
       actions={
         event && (
@@ -56,11 +57,9 @@ function EventForm({ event }: { event?: PhotoEventSummary }): ReactElement {
         )
       }
     >
-      <ChannelField
-        name="channel"
-        label={t("communityModeration.events.fields.channel")}
-        disabled={!!event}
-      />
+      {!event && (
+        <ChannelField name="channel" label={t("communityModeration.events.fields.channel")} />
+      )}
       <TextField
         name="theme"
         label={t("communityModeration.events.fields.theme")}
@@ -82,7 +81,7 @@ function EventForm({ event }: { event?: PhotoEventSummary }): ReactElement {
   );
 }
 
-function ChannelField({ name, label, disabled }: FieldProps): ReactElement {
+function ChannelField({ name, label }: FieldProps): ReactElement {
   const { t } = useTranslation();
   const { value, error, setValue } = useFormField<ChannelSummary | null>(name);
 
@@ -100,7 +99,6 @@ function ChannelField({ name, label, disabled }: FieldProps): ReactElement {
         value={value && getChannelName(value)}
         placeholder={t("communityModeration.events.pickChannel")}
         hasError={!!error}
-        disabled={disabled}
         onPress={pickChannel}
       />
     </FieldFrame>

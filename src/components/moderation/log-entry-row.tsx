@@ -16,8 +16,8 @@ export function LogEntryRow({ entry }: { entry: LogEntryDetail }): ReactElement 
     entry.undoneAt && t("moderation.log.undone"),
     formatRelativeTime(entry.createdAt),
     entry.affectedUser && getUserName(entry.affectedUser),
-    getTargetLabel(entry),
   );
+  const targetLabel = getTargetLabel(entry);
 
   return (
     <ListRow
@@ -30,8 +30,8 @@ export function LogEntryRow({ entry }: { entry: LogEntryDetail }): ReactElement 
       }
       title={t(`moderation.actions.${entry.action}`)}
       titleColor={entry.undoneAt ? "textSecondary" : "text"}
-      subtitle={details}
-      subtitleLineCount={2}
+      subtitle={targetLabel ? `${details}\n${targetLabel}` : details}
+      subtitleLineCount={3}
       onPress={() => router.navigate(`/moderation/log/${entry.id}`)}
     />
   );

@@ -69,10 +69,10 @@ function NoticeScreen({ query, kind }: NoticeScreenProps): ReactElement {
                   <TextRow label={t("moderation.target")} text={notice.targetLabel} />
                 )}
                 {!!notice.reason && <TextRow label={t("moderation.reason")} text={notice.reason} />}
-                <ListRow
-                  title={t("moderation.notice.reference")}
-                  value={notice.reference}
-                  valueVariant="figure"
+                <TextRow
+                  label={t("moderation.notice.reference")}
+                  text={notice.reference}
+                  variant="figure"
                 />
               </ListGroup>
             </Section>

@@ -54,7 +54,7 @@ export function ReportCard({ report }: { report: ReportSummary }): ReactElement 
           <IconDisc icon={TARGET_ICONS[targetType]} tone="neutral" size={THUMBNAIL_SIZE} />
         )}
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
           </AppText>
           {!!excerpt && (

@@ -79,7 +79,7 @@ function AuthorSection({
         <ListRow
           leading={<UserAvatar user={author} />}
           title={getUserName(author)}
-          titleLineCount={1}
+          titleLineCount={2}
           subtitle={t("moderation.review.memberSince", {
             date: formatCalendarDate(author.createdAt),
           })}

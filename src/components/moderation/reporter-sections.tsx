@@ -27,7 +27,7 @@ export function ReporterSections({ report }: { report: ReportReview }): ReactEle
             title={
               reporter ? getUserName(reporter) : reporterName || t("moderation.review.anonymous")
             }
-            titleLineCount={1}
+            titleLineCount={2}
             subtitle={[reporterEmail, formatDateAndTime(report.createdAt)]
               .filter(Boolean)
               .join("\n")}

@@ -32,5 +32,5 @@ export function SnapshotItem({ item, hasTitleLine = false }: SnapshotItemProps):
 }
 
 const styles = StyleSheet.create({
-  item: { gap: spacing.xs, padding: spacing.rowInset },
+  item: { gap: spacing.sm, padding: spacing.rowInset },
 });

@@ -2,14 +2,18 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { spacing } from "@/constants/theme";
+import { spacing, type TextVariant } from "@/constants/theme";
 
-/** A `ListGroup` row for a long text that can be copied. */
-export function TextRow({ label, text }: { label: string; text: string }): ReactElement {
+type TextRowProps = { label: string; text: string; variant?: TextVariant };
+
+/** A `ListGroup` row for a text that can be copied. */
+export function TextRow({ label, text, variant }: TextRowProps): ReactElement {
   return (
     <View style={styles.row}>
       <AppText variant="secondary">{label}</AppText>
-      <AppText selectable>{text}</AppText>
+      <AppText selectable variant={variant}>
+        {text}
+      </AppText>
     </View>
   );
 }

@@ -130,7 +130,7 @@ function LegalFields(): ReactElement {
 
   return (
     <FormSection title={t("law")}>
-      <SegmentedField
+      <ChipsField
         name="euAnnex"
         label={t("euAnnex")}
         options={[null, ...Object.values(EuAnnex)].map((value) => ({
