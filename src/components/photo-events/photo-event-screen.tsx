@@ -69,8 +69,6 @@ export function PhotoEventScreen({ eventId }: { eventId: string }): ReactElement
 }
 
 function EventIntro({ event }: { event: PhotoEventDetail }): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <>
       {event.winningEntry && <EntryCard entry={event.winningEntry} isLarge />}
