@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppPressable } from "@/components/ui/app-pressable";
 import { AppText } from "@/components/ui/app-text";
@@ -30,6 +30,8 @@ export function Chip({
 }: ChipProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // A scrolling row does not limit its chips, and must show that it continues.
+  const maxWidth = useWindowDimensions().width * 0.8;
   const isFilled = isSelected || isRemovable;
   const isCheckable = role === "radio" || role === "checkbox";
   const foreground = isFilled ? "background" : "text";
@@ -48,6 +50,7 @@ export function Chip({
         style={[
           styles.chip,
           {
+            maxWidth,
             backgroundColor: isFilled ? colors.text : colors.surface,
             borderColor: isFilled ? colors.text : colors.border,
           },

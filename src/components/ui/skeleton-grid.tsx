@@ -24,6 +24,7 @@ export function SkeletonGrid({ rowCount = 3, tileAspectRatio }: SkeletonGridProp
       <View style={styles.lines}>
         <Skeleton width="85%" />
         <Skeleton width="60%" height={10} />
+        <Skeleton width="45%" height={10} />
         <Skeleton width="40%" />
         <Skeleton width="55%" height={10} />
       </View>
@@ -44,5 +45,5 @@ export function SkeletonGrid({ rowCount = 3, tileAspectRatio }: SkeletonGridProp
 
 const styles = StyleSheet.create({
   grid: { gap: spacing.md },
-  lines: { gap: spacing.sm, padding: spacing.md },
+  lines: { gap: spacing.md, padding: spacing.md },
 });
