@@ -68,7 +68,7 @@ const OPENERS_BY_PATHNAME: Record<string, () => unknown> = {
       record: createExample("RecordEntry"),
       history: [],
     }),
-  "/sheets/portion": () =>
+  "/half-sheets/portion": () =>
     portionRequest.open({ subtitle: "Nala", portion: null, suggestions: ["Maus"] }),
   "/sheets/species-picker": () => openSpeciesPicker(),
 };

@@ -3,6 +3,7 @@ import { i18n } from "@/i18n";
 
 import type { ScheduledAnimal } from "./feeding-schedule";
 import { selectRecords } from "./records";
+import { sortByText } from "./text-search";
 
 export type Portion = { food: string; count: number };
 
@@ -26,7 +27,8 @@ export function sumPortions(portions: Portion[]): Portion[] {
     const total = totalsByKey.get(key) ?? { food, count: 0 };
     totalsByKey.set(key, { ...total, count: total.count + count });
   }
-  return [...totalsByKey.values()].sort((first, second) => second.count - first.count);
+  const totals = sortByText([...totalsByKey.values()], (total) => total.food);
+  return totals.sort((first, second) => second.count - first.count);
 }
 
 function listCommonFoodKeys(group: SpeciesGroup | undefined) {

@@ -1,6 +1,10 @@
+import type { Page } from "@playwright/test";
+
 import { getPedigreeShare, RecordKind } from "@/api/generated";
+import type { de } from "@/i18n/locales/de";
 
 import type { TestUser } from "../../support/users";
+import { resetNavigation } from "../app-loader";
 import { findAnimalId } from "../demo-rows";
 import type { ScreenArea, ScreenEntry } from "../screen-entry";
 
@@ -9,6 +13,14 @@ const ANIMAL_NAME = "KP-26-03";
 /** Replaces `[id]` in `url` with the id of a demo animal. */
 function createAnimalUrl(url: string, animalName = ANIMAL_NAME) {
   return async (user: TestUser) => url.replace("[id]", await findAnimalId(user, animalName));
+}
+
+async function addFirstAnimal(page: Page, texts: typeof de) {
+  await page.getByRole("textbox", { name: texts.animals.fields.name }).fill("Mango");
+  await page.getByRole("button", { name: new RegExp(`^${texts.species.label}`) }).click();
+  await page.getByRole("button", { name: /Eublepharis macularius/ }).click();
+  await page.getByRole("button", { name: texts.form.save }).click();
+  await page.getByRole("button", { name: texts.records.add }).waitFor();
 }
 
 const TAB_SCREENS = [...Object.values(RecordKind), "pedigree" as const].map((tab): ScreenEntry => ({
@@ -45,20 +57,17 @@ export const animalsArea: ScreenArea = {
       route: "/animals/[id]",
       login: "newUser",
       url: "/animals/new",
-      interact: async (page, texts) => {
-        await page.getByRole("textbox", { name: texts.animals.fields.name }).fill("Mango");
-        await page.getByRole("button", { name: new RegExp(`^${texts.species.label}`) }).click();
-        await page.getByRole("button", { name: /Eublepharis macularius/ }).click();
-        await page.getByRole("button", { name: texts.form.save }).click();
-        await page.getByRole("button", { name: texts.records.add }).waitFor();
-      },
+      interact: addFirstAnimal,
     },
     {
       name: "first-schedule",
       route: "/animals",
       login: "newUser",
-      url: "/animals?segment=due",
-      isStatic: true,
+      url: "/animals/new",
+      interact: async (page, texts) => {
+        await addFirstAnimal(page, texts);
+        await resetNavigation(page, "/animals?segment=due");
+      },
     },
     {
       name: "feeding-schedule",
@@ -132,7 +141,7 @@ export const animalsArea: ScreenArea = {
     { name: "feeding-round", route: "/animals/feeding-round", login: "pro", emptyState: "newUser" },
     {
       name: "portion",
-      route: "/sheets/portion",
+      route: "/half-sheets/portion",
       login: "pro",
       url: "/animals/feeding-round",
       interact: (page, texts) => page.getByText(texts.records.round.changeAll).click(),

@@ -24,7 +24,7 @@ export function PortionSheet(): ReactElement {
   return (
     <FormSheet
       form={form}
-      title={t("records.feeding.food")}
+      title={t("records.round.selectFood")}
       subtitle={request.input.subtitle}
       submitLabel={t("records.round.apply")}
     >

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { RecordKind } from "@/api/generated";
+import { IconDisc } from "@/components/ui/icon-disc";
 import { ListRow } from "@/components/ui/list-row";
 import { Pill } from "@/components/ui/pill";
 import { spacing, type TextVariant } from "@/constants/theme";
@@ -32,6 +33,7 @@ const TITLE_VARIANTS_BY_KIND: Record<RecordKind, TextVariant> = {
 export function RecordRow({ record, previousRecord, onPress }: RecordRowProps): ReactElement {
   const { t } = useTranslation();
   const isRefused = record.kind === "feeding" && record.refused;
+  const isIncomplete = record.kind === "shedding" && !record.complete;
 
   function formatTitle(): string {
     switch (record.kind) {
@@ -59,7 +61,13 @@ export function RecordRow({ record, previousRecord, onPress }: RecordRowProps): 
 
   return (
     <ListRow
-      leading={<RecordDisc kind={record.kind} />}
+      leading={
+        isIncomplete ? (
+          <IconDisc icon="alert-outline" tone="danger" />
+        ) : (
+          <RecordDisc kind={record.kind} />
+        )
+      }
       title={formatTitle()}
       titleVariant={TITLE_VARIANTS_BY_KIND[record.kind]}
       subtitle={formatCalendarDate(record.date)}

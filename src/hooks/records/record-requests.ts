@@ -14,4 +14,4 @@ type PortionInput = { subtitle: string; portion: Portion | null; suggestions: st
 
 export const recordEditRequest = createRouteRequest<RecordEditInput, void>("/sheets/edit-record");
 
-export const portionRequest = createRouteRequest<PortionInput, Portion>("/sheets/portion");
+export const portionRequest = createRouteRequest<PortionInput, Portion>("/half-sheets/portion");
