@@ -15,6 +15,7 @@ import { spacing } from "@/constants/theme";
 import { useAnimals } from "@/hooks/animals/use-animals";
 import { useBreedingAccess } from "@/hooks/breeding/use-breeding-access";
 import { useMatings } from "@/hooks/breeding/use-breeding-queries";
+import { useIsLargeText } from "@/hooks/use-is-large-text";
 
 import { BreedingUpgrade } from "./breeding-upgrade";
 import { CLUTCH_CARD_SKELETONS, ClutchList } from "./clutch-list";
@@ -63,6 +64,7 @@ function BreedingLists(): ReactElement {
   const { t } = useTranslation();
   const { hasBreeding, openNewMating, showProPlan } = useBreedingAccess();
   const [view, setView] = useState<(typeof VIEWS)[number]>("incubating");
+  const isLargeText = useIsLargeText();
 
   const downgradeNotice = !hasBreeding && (
     <Notice
@@ -77,7 +79,7 @@ function BreedingLists(): ReactElement {
   return (
     <>
       <View style={styles.views}>
-        <ChipRow>
+        <ChipRow isWrapping={isLargeText}>
           {VIEWS.map((name) => (
             <Chip
               key={name}

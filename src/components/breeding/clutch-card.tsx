@@ -10,6 +10,7 @@ import { Panel } from "@/components/ui/panel";
 import { Pill } from "@/components/ui/pill";
 import { spacing } from "@/constants/theme";
 import { useIsLargeText } from "@/hooks/use-is-large-text";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { useToday } from "@/hooks/use-today";
 import { getAnimalSpeciesName } from "@/utils/animal";
 import { formatOutcome, getClutchBadge, getClutchTitle, getPairName } from "@/utils/breeding";
@@ -34,7 +35,9 @@ type ClutchCardProps = {
 
 export function ClutchCard({ clutch, hasParents = true }: ClutchCardProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const isStacked = useIsNarrowScreen() || isLargeText;
   const { id, mating, status } = clutch;
+  const details = [getClutchTitle(clutch), getAnimalSpeciesName(mating)];
 
   return (
     <Panel
@@ -48,8 +51,8 @@ export function ClutchCard({ clutch, hasParents = true }: ClutchCardProps): Reac
             {hasParents ? getPairName(mating) : getClutchTitle(clutch)}
           </AppText>
           {hasParents && (
-            <AppText variant="secondary" numberOfLines={isLargeText ? 2 : 1}>
-              {joinDetails(getClutchTitle(clutch), getAnimalSpeciesName(mating))}
+            <AppText variant="secondary" numberOfLines={isStacked ? 2 : 1}>
+              {isStacked ? details.join("\n") : joinDetails(...details)}
             </AppText>
           )}
         </View>

@@ -33,7 +33,7 @@ export function EditClutchScreen({ clutchId }: { clutchId: string }): ReactEleme
   const { t } = useTranslation();
   const query = useClutch(clutchId);
   return (
-    <QueryScreen query={query} title={t("common.edit")}>
+    <QueryScreen query={query} title={t("breeding.clutch.fallbackTitle")}>
       {(clutch) => <ClutchForm mating={clutch.mating} clutch={clutch} />}
     </QueryScreen>
   );
@@ -91,6 +91,7 @@ function ClutchForm({ mating, clutch }: ClutchFormProps): ReactElement {
       <TextField
         name="note"
         label={t("breeding.form.note")}
+        placeholder={t(`breeding.${kind}.notePlaceholder`)}
         multiline
         maxLength={MAX_NOTE_LENGTH}
       />

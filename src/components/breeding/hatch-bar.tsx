@@ -10,7 +10,7 @@ export function HatchBar({ elapsed, windowStart }: HatchProgress): ReactElement 
   const { colors } = useTheme();
 
   return (
-    <View style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
+    <View style={[styles.track, { backgroundColor: colors.border }]}>
       <View
         style={[
           StyleSheet.absoluteFill,

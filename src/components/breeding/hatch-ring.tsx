@@ -41,7 +41,7 @@ export function HatchRing({ progress, title, subtitle }: HatchRingProps): ReactE
   return (
     <View style={styles.ring}>
       <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
-        <Arc start={0} end={1} color={colors.surfaceMuted} />
+        <Arc start={0} end={1} color={colors.border} />
         {progress && <Arc start={progress.windowStart} end={1} color={HATCH_WINDOW_COLOR} />}
         {progress && <Arc start={0} end={progress.elapsed} color={colors.accent} isRounded />}
       </Svg>
