@@ -9,6 +9,7 @@ import { Button } from "@/components/ui/button";
 import { spacing, type TextVariant } from "@/constants/theme";
 import { openAnimalEditor } from "@/hooks/animals/animal-navigation";
 import { usePhotoHeaderHeight } from "@/hooks/media/use-photo-header";
+import { useIsNarrowScreen } from "@/hooks/use-is-narrow-screen";
 import { useTheme } from "@/hooks/use-theme";
 import { acceptsRecords, getAnimalIllustration, getAnimalSpeciesName } from "@/utils/animal";
 import type { ScheduledAnimal } from "@/utils/feeding-schedule";
@@ -56,7 +57,9 @@ export function AnimalHero({ animal }: { animal: ScheduledAnimal }): ReactElemen
 function PhotoPlaceholder({ animal }: { animal: ScheduledAnimal }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const paddingTop = usePhotoHeaderHeight() - spacing.xl;
+  // On a narrow screen, the drawing does not fit between the header's buttons.
+  const headerOverlap = useIsNarrowScreen() ? spacing.sm : spacing.xl;
+  const paddingTop = usePhotoHeaderHeight() - headerOverlap;
 
   return (
     <View style={[styles.placeholder, { paddingTop, backgroundColor: colors.surfaceMuted }]}>

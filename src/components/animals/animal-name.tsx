@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { AnimalProfile } from "@/api/generated";
-import { AppText } from "@/components/ui/app-text";
+import { AppText, type AppTextProps } from "@/components/ui/app-text";
 import { SexIcon } from "@/components/ui/sex-icon";
 import { spacing, typography, type ColorName, type TextVariant } from "@/constants/theme";
 
@@ -12,6 +12,7 @@ type AnimalNameProps = {
   animal: Pick<AnimalProfile, "name" | "sex">;
   variant?: TextVariant;
   color?: ColorName;
+  align?: AppTextProps["align"];
   lineCount?: number;
 };
 
@@ -19,11 +20,18 @@ export function AnimalName({
   animal,
   variant = "bodyStrong",
   color,
+  align,
   lineCount = 1,
 }: AnimalNameProps): ReactElement {
   return (
     <View style={styles.row}>
-      <AppText variant={variant} color={color} numberOfLines={lineCount} style={styles.name}>
+      <AppText
+        variant={variant}
+        color={color}
+        align={align}
+        numberOfLines={lineCount}
+        style={styles.name}
+      >
         {animal.name}
       </AppText>
       <SexIcon

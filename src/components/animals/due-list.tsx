@@ -89,7 +89,7 @@ export function DueList({ animals }: { animals: ScheduledAnimal[] }): ReactEleme
             message={t("animals.due.emptyMessage")}
           />
         }
-        hasFloatingButton
+        hasFloatingButton={animals.length > 0}
         onRefresh={syncAnimals}
       />
       {animals.length > 0 && (

@@ -34,12 +34,12 @@ export function ParentSheet({ animalId, parentRole }: ParentSheetProps): ReactEl
 function ParentForm({ child, parentRole }: ParentFormProps): ReactElement {
   const { t } = useTranslation();
   const { form, hasParent, removeParent } = useParentForm(child, parentRole);
-  const title = t(`pedigree.relations.${parentRole}`, { name: child.name });
 
   return (
     <FormSheet
       form={form}
-      title={title}
+      title={t(`pedigree.roles.${parentRole}`)}
+      subtitle={t("pedigree.parent.child", { name: child.name })}
       headerAction={
         hasParent ? { label: t("pedigree.parent.remove"), onPress: removeParent } : undefined
       }
@@ -56,7 +56,7 @@ function ParentForm({ child, parentRole }: ParentFormProps): ReactElement {
       {form.values.source === "own" ? (
         <ParentField
           name="parentId"
-          label={title}
+          label={t(`pedigree.relations.${parentRole}`, { name: child.name })}
           placeholder={t("pedigree.parent.selectAnimal")}
           sex={PARENT_FIELDS[parentRole].sex}
           excludedId={child.id}

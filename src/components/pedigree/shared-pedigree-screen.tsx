@@ -57,7 +57,7 @@ export function SharedPedigreeScreen({ token }: { token: string }): ReactElement
                 <ListRow title={t("listings.detail.sex")} value={formatSex(animal.sex)} />
                 {!!animal.birthDate && (
                   <ListRow
-                    title={t("pedigree.shared.birthDate")}
+                    title={t("animals.fields.birthDate")}
                     value={formatBirthDate(animal.birthDate, animal.birthDatePrecision)}
                   />
                 )}

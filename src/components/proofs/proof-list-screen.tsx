@@ -29,7 +29,7 @@ export function ProofListScreen({ proofRole }: { proofRole: ProofRole }): ReactE
     if (animal) openProofForm(animal.id);
   }
 
-  const issueAction = { label: t("proofs.issue"), onPress: selectAnimal };
+  const issueAction = { label: t("proofs.issue"), icon: "plus", onPress: selectAnimal } as const;
   const purchasesAction = {
     label: t("account.links.purchases"),
     onPress: () => router.navigate("/account/purchases"),
@@ -37,10 +37,7 @@ export function ProofListScreen({ proofRole }: { proofRole: ProofRole }): ReactE
 
   return (
     <Screen>
-      <ScreenHeader
-        title={t("proofs.list.title")}
-        actions={<IconButton icon="plus" {...issueAction} />}
-      />
+      <ScreenHeader title={t("proofs.list.title")} actions={<IconButton {...issueAction} />} />
       <PagedList
         query={query}
         isGrouped

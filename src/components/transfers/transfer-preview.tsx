@@ -36,7 +36,7 @@ export function TransferPreview({ seller, content }: TransferPreviewProps): Reac
           illustration={getAnimalIllustration(animal)}
           style={styles.photo}
         />
-        <AnimalName animal={animal} variant="detailTitle" lineCount={2} />
+        <AnimalName animal={animal} variant="detailTitle" align="center" lineCount={2} />
         <AppText variant="secondary" align="center">
           {joinDetails(getAnimalSpeciesName(animal), animal.morph)}
         </AppText>
