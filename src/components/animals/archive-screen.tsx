@@ -27,7 +27,7 @@ export function ArchiveScreen(): ReactElement {
     if (!isEmpty) return <NoMatchState onReset={() => setSearchText("")} />;
     return (
       <EmptyState
-        illustration="tortoise"
+        illustration="terrarium"
         title={t("animals.archive.emptyTitle")}
         message={t("animals.archive.emptyMessage")}
       />

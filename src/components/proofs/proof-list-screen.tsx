@@ -54,7 +54,7 @@ export function ProofListScreen({ proofRole }: { proofRole: ProofRole }): ReactE
         renderItem={(proof) => <ProofRow proof={proof} />}
         emptyState={
           <EmptyState
-            illustration="tortoise"
+            illustration="snake"
             title={t(`proofs.list.${proofRole}.emptyTitle`)}
             message={t(`proofs.list.${proofRole}.emptyMessage`)}
             action={proofRole === "issuer" ? issueAction : purchasesAction}
