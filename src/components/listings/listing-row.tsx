@@ -67,7 +67,7 @@ export function ListingRow({
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="secondary" numberOfLines={isLargeText ? 2 : 1}>
+          <AppText variant="secondary" numberOfLines={2}>
             {subtitle}
           </AppText>
         )}

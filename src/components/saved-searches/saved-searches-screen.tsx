@@ -72,5 +72,5 @@ export function SavedSearchesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingRight: spacing.xs },
-  search: { flex: 1 },
+  search: { flex: 1, marginRight: -spacing.sm },
 });
