@@ -65,7 +65,11 @@ test("a long species name is whole below a two-line title", async ({ openApp }) 
 
   const speciesName = getListingCard(page, title).getByText("Westliche");
   await expect(speciesName).toBeInViewport({ ratio: 1 });
-  expect(await speciesName.evaluate((text) => text.scrollHeight - text.clientHeight)).toBe(0);
+  const overflow = await speciesName.evaluate((text) => ({
+    width: text.scrollWidth - text.clientWidth,
+    height: text.scrollHeight - text.clientHeight,
+  }));
+  expect(overflow).toEqual({ width: 0, height: 0 });
 });
 
 test("a recent search can be repeated after a restart", async ({ openApp }) => {
