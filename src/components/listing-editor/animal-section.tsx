@@ -8,7 +8,6 @@ import { SegmentedField } from "@/components/form/segmented-field";
 import { TextField } from "@/components/form/text-field";
 import { ProtectionNotice } from "@/components/listings/protection-notice";
 import { SpeciesField } from "@/components/species/species-field";
-import { Columns } from "@/components/ui/columns";
 
 import { CertificateField } from "./certificate-field";
 
@@ -19,23 +18,21 @@ export function AnimalSection({ protection }: { protection: Protection | null })
     <FormSection title={t("listingEditor.animal.section")}>
       <SpeciesField name="species" label={t("species.label")} />
       {protection && <ProtectionNotice protection={protection} />}
-      <Columns>
-        <TextField
-          name="subspecies"
-          label={t("listingEditor.animal.subspecies")}
-          placeholder={t("listingEditor.optional")}
-          returnKeyType="next"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        <TextField
-          name="morph"
-          label={t("listingEditor.animal.morph")}
-          placeholder={t("listingEditor.optional")}
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-      </Columns>
+      <TextField
+        name="subspecies"
+        label={t("listingEditor.animal.subspecies")}
+        placeholder={t("listingEditor.optional")}
+        returnKeyType="next"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <TextField
+        name="morph"
+        label={t("listingEditor.animal.morph")}
+        placeholder={t("listingEditor.optional")}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       <CertificateField isRequired={protection?.isCertificateRequired ?? false} />
       <SegmentedField
         name="sex"
