@@ -51,7 +51,7 @@ export function AccountScreen(): ReactElement {
           <LinkRow
             icon="white-balance-sunny"
             title={t("account.links.subscription")}
-            value={t(`billing.tiers.${account.tier}`)}
+            subtitle={t(`billing.tiers.${account.tier}`)}
             href="/account/subscription"
           />
           <LinkRow

@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   photo: { aspectRatio: PHOTO_ASPECT_RATIO },
   badge: { position: "absolute", top: spacing.sm, left: spacing.sm, pointerEvents: "none" },
   footer: { flexDirection: "row", alignItems: "center", paddingLeft: spacing.md },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -33,7 +33,7 @@ export function PastEventsScreen({ channelId }: { channelId: string }): ReactEle
         renderItem={(event) => (
           <EventRow
             event={event}
-            detail={t("photoEvents.past.lastDay", { date: formatCalendarDate(event.lastDay) })}
+            detail={formatCalendarDate(event.lastDay)}
             onPress={() => openPhotoEvent(event.id)}
           />
         )}

@@ -87,8 +87,10 @@ function OwnEntryNotice({ entry, isDecided }: OwnEntryNoticeProps): ReactElement
   const withdrawAction = useWithdrawAction(entry);
   if (entry.removedAt) return <Notice tone="danger" message={t("errors.event_entry_removed")} />;
   if (entry.winner) {
-    const title = t("photoEvents.hasWon");
-    return <Notice tone="success" icon="trophy-outline" title={title} action={withdrawAction} />;
+    const message = t("photoEvents.hasWon");
+    return (
+      <Notice tone="success" icon="trophy-outline" message={message} action={withdrawAction} />
+    );
   }
 
   const message = isDecided ? t("photoEvents.hasTakenPart") : t("photoEvents.hasEntered");
