@@ -23,7 +23,7 @@ export function NewClutchScreen({ matingId }: { matingId: string }): ReactElemen
   const { t } = useTranslation();
   const query = useMating(matingId);
   return (
-    <QueryScreen query={query} title={t("breeding.clutch.add")}>
+    <QueryScreen query={query} title={t("breeding.clutch.add")} backIcon="close">
       {(mating) => <ClutchForm mating={mating} />}
     </QueryScreen>
   );
@@ -33,7 +33,7 @@ export function EditClutchScreen({ clutchId }: { clutchId: string }): ReactEleme
   const { t } = useTranslation();
   const query = useClutch(clutchId);
   return (
-    <QueryScreen query={query} title={t("breeding.clutch.fallbackTitle")}>
+    <QueryScreen query={query} title={t("breeding.clutch.fallbackTitle")} backIcon="close">
       {(clutch) => <ClutchForm mating={clutch.mating} clutch={clutch} />}
     </QueryScreen>
   );

@@ -20,7 +20,7 @@ export function EditMatingScreen({ matingId }: { matingId: string }): ReactEleme
   const { t } = useTranslation();
   const query = useMating(matingId);
   return (
-    <QueryScreen query={query} title={t("breeding.mating.edit")}>
+    <QueryScreen query={query} title={t("breeding.mating.edit")} backIcon="close">
       {(mating) => <MatingForm mating={mating} />}
     </QueryScreen>
   );
