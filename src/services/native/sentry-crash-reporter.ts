@@ -1,4 +1,4 @@
-import * as Sentry from "@sentry/react-native";
+import { captureException, init, setUser } from "@sentry/react-native";
 import Constants from "expo-constants";
 
 import type { CrashReporter } from "../crash-reporter";
@@ -6,7 +6,7 @@ import type { CrashReporter } from "../crash-reporter";
 /** Reports carry the release and the user id. Without `dsn`, Sentry is never initialised. */
 export function createSentryCrashReporter(dsn: string | undefined): CrashReporter {
   if (dsn) {
-    Sentry.init({
+    init({
       dsn,
       release: `sonnenplatz@${Constants.expoConfig?.version}`,
       sendDefaultPii: false,
@@ -15,7 +15,7 @@ export function createSentryCrashReporter(dsn: string | undefined): CrashReporte
     });
   }
   return {
-    setUserId: (userId) => Sentry.setUser(userId ? { id: userId } : null),
-    reportError: (error) => void Sentry.captureException(error),
+    setUserId: (userId) => setUser(userId ? { id: userId } : null),
+    reportError: (error) => void captureException(error),
   };
 }
