@@ -67,8 +67,9 @@ async def _build_snapshots(
     records_by_animal_id = await _fetch_recent_records(session, animal_ids)
     last_fed_rows = await session.execute(_select_last_fed_dates(), {"animal_ids": animal_ids})
     last_fed_dates = dict(last_fed_rows.all())
+    # The values are validated. A second validation would try each record as every kind.
     return [
-        AnimalSnapshot(
+        AnimalSnapshot.model_construct(
             **vars(AnimalProfile.model_validate(animal)),
             revision=animal.revision,
             last_fed_on=last_fed_dates.get(animal.id),
