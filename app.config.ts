@@ -16,7 +16,7 @@ const sentryPlugins = process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/exp
 const config: ExpoConfig = {
   name: "Sonnenplatz",
   slug: "sonnenplatz",
-  version: "0.1.0",
+  version: "0.2.0",
   scheme: "sonnenplatz",
   platforms: ["ios", "android"],
   orientation: "portrait",

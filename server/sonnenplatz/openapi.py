@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from importlib.metadata import version
 from typing import Any
 
 from fastapi import FastAPI
@@ -14,6 +15,7 @@ from sonnenplatz.routers import ROUTERS
 def build_openapi_document() -> dict[str, Any]:
     app = FastAPI(
         title="Sonnenplatz",
+        version=version("sonnenplatz"),
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
