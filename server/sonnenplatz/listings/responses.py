@@ -1,12 +1,9 @@
 """Builds the responses for a single listing and for a seller's own listings."""
 
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import with_expression
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.accounts.schemas import UserSummary
-from sonnenplatz.chat.partners import build_conversation_count_expression
-from sonnenplatz.listings.access import select_own_listings
 from sonnenplatz.listings.actions import list_permitted_actions
 from sonnenplatz.listings.animal_links import find_linked_pedigree
 from sonnenplatz.listings.boosts import count_boosts_left, get_boost_reset_date
@@ -21,7 +18,6 @@ from sonnenplatz.listings.schemas import (
     OwnListing,
     OwnListingsSummary,
 )
-from sonnenplatz.pagination import Page, PageRequest, fetch_page
 
 
 async def build_listing_detail(
@@ -44,27 +40,12 @@ async def build_own_listing_detail(session: AsyncSession, *, listing: Listing) -
     return await build_listing_detail(session, listing=listing, viewer=listing.seller)
 
 
-async def fetch_own_listings_page(
-    session: AsyncSession, *, seller: User, status: ListingStatus | None, page: PageRequest
-) -> Page[OwnListing]:
-    conversation_count = build_conversation_count_expression(seller_id=seller.id)
-    statement = select_own_listings(seller_id=seller.id).options(
-        with_expression(Listing.conversation_count, conversation_count)
+def build_own_listing(listing: Listing) -> OwnListing:
+    return OwnListing(
+        **dict(_build_attributes(listing)),
+        owner_details=_build_owner_details(listing),
+        conversation_count=listing.conversation_count,
     )
-    if status:
-        statement = statement.where(Listing.status == status)
-    listings, next_cursor = await fetch_page(
-        session, statement, timestamp_column=Listing.created_at, id_column=Listing.id, page=page
-    )
-    items = [
-        OwnListing(
-            **dict(_build_attributes(listing)),
-            owner_details=_build_owner_details(listing),
-            conversation_count=listing.conversation_count,
-        )
-        for listing in listings
-    ]
-    return Page[OwnListing](items=items, next_cursor=next_cursor)
 
 
 async def build_own_listings_summary(session: AsyncSession, *, seller: User) -> OwnListingsSummary:

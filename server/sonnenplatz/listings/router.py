@@ -8,7 +8,6 @@ from sonnenplatz.database import SessionDependency
 from sonnenplatz.geo.schemas import PostcodeText
 from sonnenplatz.listings import animal_links, boosts, feed, lifecycle, responses, service
 from sonnenplatz.listings.dependencies import LockedOwnListing, VisibleListing
-from sonnenplatz.listings.models import ListingStatus
 from sonnenplatz.listings.schemas import (
     CopyListingRequest,
     CreateListingRequest,
@@ -18,12 +17,11 @@ from sonnenplatz.listings.schemas import (
     ListingCount,
     ListingDetail,
     ListingFilter,
-    OwnListing,
     OwnListingsSummary,
     UpdateListingRequest,
     VacationRequest,
 )
-from sonnenplatz.pagination import Page, PageDependency
+from sonnenplatz.pagination import Page
 
 router = APIRouter(tags=["listings"])
 
@@ -118,16 +116,6 @@ async def unreserve_listing(listing: LockedOwnListing, session: SessionDependenc
 async def boost_listing(listing: LockedOwnListing, session: SessionDependency) -> ListingDetail:
     await boosts.boost_listing(session, listing=listing)
     return await responses.build_own_listing_detail(session, listing=listing)
-
-
-@router.get("/account/listings")
-async def list_own_listings(
-    session: SessionDependency,
-    user: CurrentUser,
-    page: PageDependency,
-    status: ListingStatus | None = None,
-) -> Page[OwnListing]:
-    return await responses.fetch_own_listings_page(session, seller=user, status=status, page=page)
 
 
 @router.get("/account/listings/summary")

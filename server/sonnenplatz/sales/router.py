@@ -7,13 +7,24 @@ from sonnenplatz.accounts.rate_limits import limit_by_user
 from sonnenplatz.database import SessionDependency
 from sonnenplatz.listings.access import get_own_listing
 from sonnenplatz.listings.dependencies import LockedOwnListing
+from sonnenplatz.listings.models import ListingStatus
 from sonnenplatz.listings.responses import build_own_listing_detail
-from sonnenplatz.listings.schemas import ListingDetail
+from sonnenplatz.listings.schemas import ListingDetail, OwnListing
 from sonnenplatz.pagination import Page, PageDependency
 from sonnenplatz.sales import service
 from sonnenplatz.sales.schemas import BuyerCandidate, ListingStatistics, SellListingRequest
 
 router = APIRouter(tags=["sales"])
+
+
+@router.get("/account/listings")
+async def list_own_listings(
+    session: SessionDependency,
+    user: CurrentUser,
+    page: PageDependency,
+    status: ListingStatus | None = None,
+) -> Page[OwnListing]:
+    return await service.fetch_own_listings_page(session, seller=user, status=status, page=page)
 
 
 @router.get("/listings/{listing_id}/buyer-candidates")
