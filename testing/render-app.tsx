@@ -6,7 +6,6 @@ import type { Services } from "@/services/services";
 import { ServicesContext } from "@/services/services-context";
 import { endSession } from "@/state/session";
 
-
 import { apiMock } from "./api-mock";
 import { createTestServices } from "./create-test-services";
 import { createAccount } from "./factories/account";

@@ -1,7 +1,6 @@
 import { act, fireEvent } from "@testing-library/react-native";
 import { screen } from "expo-router/testing-library";
 
-
 import { showUpgradePrompt, type TierLimit } from "@/hooks/billing/upgrade-prompt";
 import { serverBilling } from "@/services/native/server-billing";
 import { apiMock } from "@/testing/api-mock";
