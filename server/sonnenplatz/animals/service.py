@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import BindParameter, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -30,7 +30,7 @@ NAME_FIELDS_BY_ID_FIELD = {
 }
 
 
-def select_own_animals(*, owner_id: UUID) -> Select[Animal]:
+def select_own_animals(*, owner_id: UUID | BindParameter[UUID]) -> Select[Animal]:
     return select(Animal).where(Animal.owner_id == owner_id).options(joinedload(Animal.species))
 
 

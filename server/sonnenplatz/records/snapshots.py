@@ -6,14 +6,13 @@ from datetime import date
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Executable, Select, any_, bindparam, func, select, true, union_all
+from sqlalchemy import Executable, Select, Uuid, any_, bindparam, func, select, true, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from sonnenplatz.accounts.models import User
 from sonnenplatz.animals.models import Animal
 from sonnenplatz.animals.schemas import AnimalProfile
-from sonnenplatz.animals.service import find_writable_ids
+from sonnenplatz.animals.service import find_writable_ids, select_own_animals
 from sonnenplatz.pagination import MAX_PAGE_SIZE
 from sonnenplatz.records.models import NEWEST_FIRST, Record, RecordKind
 from sonnenplatz.records.schemas import (
@@ -28,8 +27,8 @@ from sonnenplatz.records.service import build_record_entry
 RECENT_RECORDS_PER_KIND = 6
 
 IS_REQUESTED_ANIMAL = Animal.id == any_(bindparam("animal_ids"))
-IS_OWN_ANIMAL = Animal.owner_id == bindparam("owner_id")
-ANIMAL_COUNT = select(func.count()).where(IS_OWN_ANIMAL)
+OWNER_ID = bindparam("owner_id", type_=Uuid[UUID]())
+ANIMAL_COUNT = select(func.count()).where(Animal.owner_id == OWNER_ID)
 
 
 async def fetch_animal_changes(
@@ -96,9 +95,8 @@ async def _fetch_recent_records(
 @cache
 def _select_changed_animals() -> Select[Animal]:
     return (
-        select(Animal)
-        .where(IS_OWN_ANIMAL, Animal.revision > bindparam("after_revision"))
-        .options(joinedload(Animal.species))
+        select_own_animals(owner_id=OWNER_ID)
+        .where(Animal.revision > bindparam("after_revision"))
         .order_by(Animal.revision)
         .limit(MAX_PAGE_SIZE + 1)
     )
