@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from typing import Literal, NamedTuple
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
@@ -140,12 +140,16 @@ async def seed_chat(context: SeedContext) -> None:
             await append_demo_message(context, conversation, message, sent_at)
 
 
+def get_partner_id(conversation: Conversation, user_id: UUID) -> UUID:
+    return conversation.seller_id if user_id == conversation.buyer_id else conversation.buyer_id
+
+
 async def append_demo_message(
     context: SeedContext, conversation: Conversation, demo: DemoMessage, sent_at: datetime
 ) -> None:
     session = context.session
     sender_id = conversation.buyer_id if demo.sender == "buyer" else conversation.seller_id
-    recipient_id = conversation.get_partner_id(sender_id)
+    recipient_id = get_partner_id(conversation, sender_id)
     image_id = None
     if demo.has_python_photo:
         photo = await create_demo_photo(

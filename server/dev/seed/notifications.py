@@ -6,6 +6,7 @@ from sqlalchemy import Uuid, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, joinedload
 
+from dev.seed.chat import get_partner_id
 from dev.seed.context import SeedContext
 from sonnenplatz.accounts.models import User
 from sonnenplatz.chat.models import Conversation, Message
@@ -46,7 +47,7 @@ async def notify_about_unread_messages(session: AsyncSession) -> None:
     )
     for message, conversation, sender in rows:
         payload = ChatPayload(conversation_id=conversation.id)
-        recipient_id = conversation.get_partner_id(sender.id)
+        recipient_id = get_partner_id(conversation, sender.id)
         await notify_user(
             session, user_id=recipient_id, payload=payload, actor=sender, excerpt=message.text
         )

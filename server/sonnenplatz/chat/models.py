@@ -45,9 +45,6 @@ class Conversation(Entity):
         lazy="raise",
     )
 
-    def get_partner_id(self, user_id: UUID) -> UUID:
-        return self.seller_id if user_id == self.buyer_id else self.buyer_id
-
 
 class ConversationMember(Entity):
     """One user's side of a conversation, so that one index serves their thread list."""
